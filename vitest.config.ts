@@ -1,0 +1,51 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  ssr: { resolve: { conditions: ['source'] } },
+  test: {
+    // Valhalla's binding aborts the process in a worker thread.
+    pool: 'forks',
+    testTimeout: 60_000,
+    hookTimeout: 180_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{packages,dev,bench,apps/entrance-editor}/**/__tests__/*.test.ts'],
+        },
+      },
+      { extends: true, test: { name: 'server', include: ['apps/server/{src,test}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'e2e',
+          include: ['e2e/app/*.test.ts'],
+          globalSetup: 'e2e/support/global-setup.ts',
+          testTimeout: 180_000,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'maps',
+          include: ['e2e/maps/*.test.ts'],
+          globalSetup: 'e2e/maps/global-setup.ts',
+          testTimeout: 600_000,
+          hookTimeout: 900_000,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'cluster',
+          include: ['e2e/cluster/*.test.ts'],
+          globalSetup: 'e2e/cluster/global-setup.ts',
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+    ],
+  },
+});
