@@ -1,0 +1,2 @@
+export type ChatClientEvents = Record<never, never>;
+export type ChatServerEvents = Record<never, never>;

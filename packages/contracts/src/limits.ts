@@ -1,0 +1,38 @@
+export const MAX_ROUTE_COUNT = 3;
+export const MAX_WAYPOINT_COUNT = 5;
+
+export const OFF_ROUTE_DISTANCE_M = 40;
+export const OFF_ROUTE_DURATION_S = 5;
+export const OFF_ROUTE_MIN_SPEED_KMH = 10;
+export const REROUTE_INTERVAL_S = 10;
+export const ROUTE_REFRESH_INTERVAL_S = 120;
+export const FASTER_ROUTE_MIN_SAVING_S = 180;
+export const ARRIVAL_RADIUS_M = 30;
+export const WEAK_GPS_ACCURACY_M = 50;
+
+export const PARKING_RADIUS_M = 500;
+export const PARKING_LOOP_MAX_DISTANCE_M = 2000;
+
+export const SPEED_ALERT_INTERVAL_S = 30;
+export const MAX_SPEED_TOLERANCE_KMH = 20;
+
+export const INCIDENT_WARNING_DISTANCE_M = 800;
+export const INCIDENT_LIFETIME_S = 2 * 3600;
+export const INCIDENT_CONFIRMATION_EXTENSION_S = 3600;
+export const INCIDENT_NET_DISMISSAL_LIMIT = 3;
+export const INCIDENT_COMMENT_MAX_LENGTH = 140;
+export const INCIDENT_REPORT_INTERVAL_S = 60;
+export const INCIDENT_REPORTS_PER_DAY = 20;
+export const QUEUED_REPORT_LIFETIME_S = 600;
+
+export const CHAT_MESSAGE_MAX_LENGTH = 500;
+export const CHAT_MESSAGE_INTERVAL_S = 5;
+export const AUTO_HIDE_FLAG_COUNT = 3;
+
+export const NICKNAME_MIN_LENGTH = 3;
+export const NICKNAME_MAX_LENGTH = 20;
+
+export const SEARCH_DEBOUNCE_MS = 300;
+export const SEARCH_QUERY_MAX_LENGTH = 200;
+export const SEARCH_HISTORY_LIMIT = 200;
+export const ROUTE_HISTORY_LIMIT = 100;

@@ -1,0 +1,5 @@
+import type { ChatClientEvents, ChatServerEvents } from './chat.ts';
+import type { IncidentClientEvents, IncidentServerEvents } from './incidents.ts';
+
+export type ClientToServerEvents = ChatClientEvents & IncidentClientEvents;
+export type ServerToClientEvents = ChatServerEvents & IncidentServerEvents;
