@@ -1,0 +1,1 @@
+export type ApiClients = Record<never, never>;

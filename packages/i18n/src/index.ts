@@ -1,0 +1,2 @@
+export * from './instructions/index.ts';
+export * from './translator.ts';

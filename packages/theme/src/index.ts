@@ -1,0 +1,3 @@
+export * from './colors.ts';
+export * from './dimensions.ts';
+export * from './map-colors.ts';
