@@ -1,0 +1,2 @@
+/** A fault that the operator can correct. Commands print its message without a stack trace. */
+export class OperatorError extends Error {}

@@ -1,0 +1,7 @@
+import type { MigrationInterface } from 'typeorm';
+
+export class CreateTraffic1799300000011 implements MigrationInterface {
+  async up(): Promise<void> {}
+
+  async down(): Promise<void> {}
+}

@@ -1,0 +1,33 @@
+import { createHmac } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
+
+import { Injectable } from '@nestjs/common';
+import ipaddr from 'ipaddr.js';
+import proxyAddress from 'proxy-addr';
+
+import { ServerConfig } from '../config/server-config.ts';
+
+/** Identifies the client of an HTTP request or a socket handshake, behind the trusted proxies. */
+@Injectable()
+export class ClientKeyService {
+  private readonly isProxyTrusted: (address: string, hopIndex: number) => boolean;
+
+  constructor(private readonly config: ServerConfig) {
+    const trust = config.settings.TRUST_PROXY;
+    this.isProxyTrusted = Array.isArray(trust)
+      ? proxyAddress.compile(trust)
+      : (_address, hopIndex) => trust === true || hopIndex < Number(trust);
+  }
+
+  /** Returns a keyed hash of the IPv4 address, or of the IPv6 /64 network, which one subscriber holds whole. */
+  getClientKey(request: IncomingMessage): string {
+    const addressText = proxyAddress(request, this.isProxyTrusted);
+    const networkBytes = ipaddr.isValid(addressText)
+      ? ipaddr.process(addressText).toByteArray().slice(0, 8)
+      : [];
+    return createHmac('sha256', this.config.settings.JWT_SECRET)
+      .update(`client:${networkBytes.join('.')}`)
+      .digest('base64url')
+      .slice(0, 16);
+  }
+}
