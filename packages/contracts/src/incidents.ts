@@ -1,7 +1,19 @@
 import { z } from 'zod';
 
-import { headingSchema, pointSchema } from './geometry.ts';
+import type { AcknowledgedEvent } from './acknowledgement.ts';
+import {
+  boundingBoxParameterSchema,
+  headingSchema,
+  pointSchema,
+  polylineSchema,
+} from './geometry.ts';
+import { INCIDENT_COMMENT_MAX_LENGTH } from './limits.ts';
 import { timestampSchema } from './locale.ts';
+import { liveViewportSchema } from './traffic.ts';
+
+/** A route subscription covers at most this much of its polyline, from the start. */
+export const ROUTE_SUBSCRIPTION_DISTANCE_M = 50_000;
+export const MAX_ROUTE_SUBSCRIPTION_POINT_COUNT = 5000;
 
 export const INCIDENT_TYPES = [
   'accident',
@@ -26,10 +38,60 @@ export const incidentSchema = pointSchema.extend({
   confirmations: z.int(),
   dismissals: z.int(),
   status: z.enum(['active', 'expired', 'hidden']),
+  /**
+   * The directed graph edge under the incident; absent where no road is near. The incident is on a
+   * route with the same `edges.datasetId` only if the route's `edges.ids` include `id`.
+   */
+  edge: z.object({ datasetId: z.string(), id: z.number() }).optional(),
 });
 export type Incident = z.infer<typeof incidentSchema>;
 
-export type IncidentClientEvents = Record<never, never>;
+export const incidentIdSchema = z.string().regex(/^[\w-]{1,64}$/, 'expected an id such as a UUID');
+
+export const incidentReportSchema = pointSchema.extend({
+  type: incidentTypeSchema,
+  heading: headingSchema,
+  comment: z.string().max(INCIDENT_COMMENT_MAX_LENGTH).optional(),
+  /** Chosen by the client, so that a repeated request files the report once. */
+  id: incidentIdSchema.optional(),
+  /** When the driver made the report, if it was queued. */
+  createdAt: timestampSchema.optional(),
+});
+export type IncidentReport = z.infer<typeof incidentReportSchema>;
+
+export const incidentVoteSchema = z.enum(['confirm', 'dismiss']);
+export type IncidentVote = z.infer<typeof incidentVoteSchema>;
+
+export const incidentVoteRequestSchema = z.object({ vote: incidentVoteSchema });
+export type IncidentVoteRequest = z.infer<typeof incidentVoteRequestSchema>;
+
+export const incidentsQuerySchema = z.object({
+  bbox: boundingBoxParameterSchema.pipe(liveViewportSchema),
+});
+export type IncidentsQuery = z.output<typeof incidentsQuerySchema>;
+
+export const incidentResponseSchema = z.object({ incident: incidentSchema });
+export type IncidentResponse = z.infer<typeof incidentResponseSchema>;
+
+export const incidentsResponseSchema = z.object({ incidents: z.array(incidentSchema) });
+export type IncidentsResponse = z.infer<typeof incidentsResponseSchema>;
+
+export const viewportSubscriptionSchema = z.object({ bbox: liveViewportSchema.nullable() });
+export type ViewportSubscription = z.infer<typeof viewportSubscriptionSchema>;
+
+export const routeSubscriptionSchema = z.object({
+  polyline: polylineSchema.max(MAX_ROUTE_SUBSCRIPTION_POINT_COUNT).nullable(),
+});
+export type RouteSubscription = z.infer<typeof routeSubscriptionSchema>;
+
+/**
+ * A socket has one subscription of each kind. An event replaces it, `null` ends it, and the
+ * acknowledgement holds the area's active incidents. Neither event needs a token.
+ */
+export interface IncidentClientEvents {
+  'incident:subscribe-viewport': AcknowledgedEvent<ViewportSubscription, IncidentsResponse>;
+  'incident:subscribe-route': AcknowledgedEvent<RouteSubscription, IncidentsResponse>;
+}
 
 export interface IncidentServerEvents {
   'incident:new': (incident: Incident) => void;
