@@ -1,4 +1,7 @@
-import { Module } from '@nestjs/common';
+import { Global, Module } from '@nestjs/common';
 
-@Module({})
+import { DatasetService } from './dataset.service.ts';
+
+@Global()
+@Module({ providers: [DatasetService], exports: [DatasetService] })
 export class DatasetsModule {}

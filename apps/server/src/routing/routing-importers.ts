@@ -1,0 +1,3 @@
+import type { MapImporterFactory } from '../map-import/map-importer.ts';
+
+export const ROUTING_IMPORTERS: MapImporterFactory[] = [];
