@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+
 import { DataSource } from 'typeorm';
 
 import { ServerClient } from '../../../dev/server-client.ts';
@@ -21,7 +24,15 @@ export class TestClock extends Clock {
   }
 }
 
-export function importTestMap({ variables }, files) {
+/** Each of `mapFiles` is a path or an `OsmBuilder`. */
+export async function importTestMap({ variables, temporaryDirectory }, mapFiles) {
+  const files = await Promise.all(
+    mapFiles.map((file) =>
+      typeof file === 'string'
+        ? file
+        : file.writeFile(join(temporaryDirectory, `${randomUUID()}.osm`)),
+    ),
+  );
   return runWithDatabase(variables.DATABASE_URL, (dataSource) =>
     importMap({ dataSource, mapDataDirectory: variables.MAP_DATA_DIRECTORY, files }),
   );
