@@ -1,6 +1,7 @@
 export * from './accounts.ts';
 export * from './acknowledgement.ts';
 export * from './along-route.ts';
+export * from './announcements.ts';
 export * from './chat.ts';
 export * from './danger-zones.ts';
 export * from './entrances.ts';

@@ -1,0 +1,77 @@
+import type { Announcement, Language, ManeuverAnnouncement, Units } from '@virage/contracts';
+
+import { GRAMMARS } from './grammars.ts';
+import { getRoadLabel } from './road-name.ts';
+import { formatStepClause, getArrival, toSpokenRoad } from './step-clause.ts';
+import { capitalizeText } from './text.ts';
+import { convertSpeed, roundSpokenDistance } from './units.ts';
+
+/** Returns the text for the voice, with rounded distances and no abbreviations. */
+export function formatAnnouncement(
+  announcement: Announcement,
+  units: Units,
+  language: Language,
+): string {
+  return formatSentences(announcement, units, language)
+    .flatMap((sentence) => (sentence ? [capitalizeText(sentence, language)] : []))
+    .join('. ');
+}
+
+function formatSpokenDistance(distanceM: number, units: Units, language: Language): string {
+  return GRAMMARS[language].formatSpokenDistance(roundSpokenDistance(distanceM, units));
+}
+
+function formatSentences(
+  announcement: Announcement,
+  units: Units,
+  language: Language,
+): (string | undefined)[] {
+  const grammar = GRAMMARS[language];
+  switch (announcement.kind) {
+    case 'maneuver':
+      return formatManeuverSentences(announcement, units, language);
+    case 'follow_road': {
+      const road = getRoadLabel(announcement.road, language);
+      const distance = formatSpokenDistance(announcement.distanceM, units, language);
+      return [grammar.formatFollowRoad(distance, road && toSpokenRoad(road, grammar))];
+    }
+    case 'incident': {
+      const distance = formatSpokenDistance(announcement.distanceM, units, language);
+      return [grammar.formatIncident(grammar.incidents[announcement.incidentType], distance)];
+    }
+    case 'danger_zone':
+    case 'speed_alert': {
+      const { kind, zoneKind, speedLimitKmh } = announcement;
+      return [
+        kind === 'speed_alert' ? grammar.slowDown : undefined,
+        zoneKind && grammar.zones[zoneKind],
+        speedLimitKmh ? grammar.formatSpeedLimit(convertSpeed(speedLimitKmh, units)) : undefined,
+      ];
+    }
+    case 'status':
+      return [grammar.statuses[announcement.status]];
+  }
+}
+
+function formatManeuverSentences(
+  announcement: ManeuverAnnouncement,
+  units: Units,
+  language: Language,
+): (string | undefined)[] {
+  const grammar = GRAMMARS[language];
+  const { step, followingStep, distanceM } = announcement;
+  const options = { ...announcement, isSpoken: true };
+  let clause = formatStepClause(step, language, options);
+
+  if (distanceM !== undefined) {
+    clause = grammar.addDistance(clause, formatSpokenDistance(distanceM, units, language));
+  } else if (step.maneuver === 'arrive' || step.maneuver === 'waypoint') {
+    const { target, side, entranceLabel } = getArrival(step, announcement);
+    const isSideUseful = target !== 'parking_loop_end' && (side !== 'ahead' || entranceLabel);
+    return [grammar.arrivals[target], isSideUseful ? clause : undefined];
+  }
+
+  if (!followingStep) return [clause];
+  const followingClause = formatStepClause(followingStep, language, { ...options, isBrief: true });
+  return [grammar.joinClauses(clause, followingClause)];
+}

@@ -1,0 +1,107 @@
+import type { Gender } from './numerals.ts';
+
+/** «на Тверскую улицу» and «по Тверской улице». */
+export type GrammaticalCase = 'accusative' | 'dative';
+
+type EndingRule = readonly [ending: RegExp, accusative: string, dative: string];
+
+/** The first rule that matches applies. Possessives («Брюсов», «Гаврикова») come last. */
+const RUSSIAN_ADJECTIVE_RULES: Record<Gender, EndingRule[]> = {
+  feminine: [
+    [/(\d)-а?я$/, '$1-ю', '$1-й'],
+    [/(Больш)ая$/i, '$1ую', '$1ой'],
+    [/([жчшщ])ая$/, '$1ую', '$1ей'],
+    [/ая$/, 'ую', 'ой'],
+    [/яя$/, 'юю', 'ей'],
+    [/ья$/, 'ью', 'ьей'],
+    [/([оеё]в|[иы]н)а$/, '$1у', '$1ой'],
+  ],
+  masculine: [
+    [/(\d)-[ыио]?й$/, '$&', '$1-му'],
+    [/(трет|[ая]ч)ий$/i, '$&', '$1ьему'],
+    [/([гкх])ий$/, '$&', '$1ому'],
+    [/ий$/, '$&', 'ему'],
+    [/[ыо]й$/, '$&', 'ому'],
+    [/([оеё]в|[иы]н)$/, '$&', '$1у'],
+  ],
+  neuter: [
+    [/(\d)-о?е$/, '$&', '$1-му'],
+    [/ое$/, '$&', 'ому'],
+    [/ее$/, '$&', 'ему'],
+    [/ье$/, '$&', 'ьему'],
+  ],
+};
+
+/** Most streets in Ukraine have no Russian name on the map, and decline by their own rules. */
+const UKRAINIAN_FEMININE_RULES: EndingRule[] = [
+  [/а$/, 'у', 'ій'],
+  [/я$/, 'ю', 'ій'],
+];
+const UKRAINIAN_MASCULINE_RULES: EndingRule[] = [[/ий$/, '$&', 'ому']];
+
+type StreetType = readonly [adjectiveRules: EndingRule[], accusative: string, dative: string];
+
+const { feminine, masculine, neuter } = RUSSIAN_ADJECTIVE_RULES;
+
+const REGULAR_FEMININE_TYPES = 'улица дорога эстакада хорда трасса развязка автодорога просека';
+const REGULAR_MASCULINE_TYPES =
+  'проспект проезд бульвар тупик мост тракт тоннель туннель путепровод спуск съезд вал дублёр обход';
+
+const STREET_TYPES = new Map<string, StreetType>([
+  ...REGULAR_FEMININE_TYPES.split(' ').map(
+    (noun) => [noun, [feminine, noun.replace(/а$/, 'у'), noun.replace(/а$/, 'е')]] as const,
+  ),
+  ...REGULAR_MASCULINE_TYPES.split(' ').map(
+    (noun) => [noun, [masculine, noun, `${noun}у`]] as const,
+  ),
+  ['площадь', [feminine, 'площадь', 'площади']],
+  ['магистраль', [feminine, 'магистраль', 'магистрали']],
+  ['набережная', [feminine, 'набережную', 'набережной']],
+  ['аллея', [feminine, 'аллею', 'аллее']],
+  ['линия', [feminine, 'линию', 'линии']],
+  ['переулок', [masculine, 'переулок', 'переулку']],
+  ['шоссе', [neuter, 'шоссе', 'шоссе']],
+  ['кольцо', [neuter, 'кольцо', 'кольцу']],
+  ['вулиця', [UKRAINIAN_FEMININE_RULES, 'вулицю', 'вулиці']],
+  ['площа', [UKRAINIAN_FEMININE_RULES, 'площу', 'площі']],
+  ['набережна', [UKRAINIAN_FEMININE_RULES, 'набережну', 'набережній']],
+  ['провулок', [UKRAINIAN_MASCULINE_RULES, 'провулок', 'провулку']],
+  ['узвіз', [UKRAINIAN_MASCULINE_RULES, 'узвіз', 'узвозу']],
+]);
+
+/** Endings that cannot be those of a name in the genitive, as in «улица Шамиевой». */
+const NOMINATIVE_ADJECTIVE_PATTERN = /(ая|яя|ый|кий|\d-[яй])$/;
+
+function declineAdjective(word: string, rules: EndingRule[], formIndex: 1 | 2): string {
+  // Both halves of «Садовая-Триумфальная» decline; the «1-» of «1-я» is not a half.
+  return word.replace(/(\d+-)?[^-]+/g, (part) => {
+    const rule = rules.find(([ending]) => ending.test(part));
+    return rule ? part.replace(rule[0], rule[formIndex]) : part;
+  });
+}
+
+/** In «улица Земляной Вал» and «Набережная улица», the word in lower case is the street type. */
+function findStreetTypeIndex(words: string[]): number {
+  const index = words.findIndex((word) => STREET_TYPES.has(word));
+  return index >= 0 ? index : words.findIndex((word) => STREET_TYPES.has(word.toLowerCase()));
+}
+
+/** Declines the street type and the adjectives that agree with it. Other names are unchanged. */
+export function declineStreetName(name: string, grammaticalCase: GrammaticalCase): string {
+  const formIndex = grammaticalCase === 'accusative' ? 1 : 2;
+  const words = name.split(' ');
+  const typeIndex = findStreetTypeIndex(words);
+  const streetType = STREET_TYPES.get(words[typeIndex]?.toLowerCase() ?? '');
+  const rules = streetType?.[0] ?? (name.endsWith('я') ? feminine : masculine);
+  const hasTrailingAdjectives = words
+    .slice(typeIndex + 1)
+    .every((word) => NOMINATIVE_ADJECTIVE_PATTERN.test(word));
+
+  return words
+    .map((word, index) => {
+      if (streetType && index === typeIndex) return word.charAt(0) + streetType[formIndex].slice(1);
+      const isAdjective = index < typeIndex || hasTrailingAdjectives;
+      return isAdjective ? declineAdjective(word, rules, formIndex) : word;
+    })
+    .join(' ');
+}

@@ -1,0 +1,44 @@
+import { createAbbreviationExpander } from '../text.ts';
+import { type Gender, spellOrdinal } from './numerals.ts';
+
+const expandAbbreviations = createAbbreviationExpander({
+  '№': 'номер',
+  ак: 'Академика',
+  акад: 'Академика',
+  'б-р': 'бульвар',
+  бул: 'бульвар',
+  бульв: 'бульвар',
+  вул: 'вулиця',
+  'м-н': 'микрорайон',
+  мкр: 'микрорайон',
+  наб: 'набережная',
+  пер: 'переулок',
+  пл: 'площадь',
+  пр: 'проспект',
+  'пр-д': 'проезд',
+  'пр-кт': 'проспект',
+  'пр-т': 'проспект',
+  пров: 'провулок',
+  просп: 'проспект',
+  ттк: 'Третье транспортное кольцо',
+  туп: 'тупик',
+  ул: 'улица',
+  ш: 'шоссе',
+});
+
+const GENDER_BY_ENDING: Record<string, Gender> = { й: 'masculine', я: 'feminine', е: 'neuter' };
+
+export function formatSpokenName(name: string): string {
+  return (
+    expandAbbreviations(name)
+      .replace(/^(.+) көшесі$/, 'улица $1')
+      .replace(/^(.+) даңғылы$/, 'проспект $1')
+      // Signs put a name in the genitive first: «Мира пр-т», «Энтузиастов ш.».
+      .replace(/^(.+(?:а|ов|ей)) (проспект|шоссе|бульвар|набережная)$/, '$2 $1')
+      .replace(
+        /(\d+)-[аыио]?([йяе])(?= |$)/g,
+        (numeral, digits: string, ending: string) =>
+          spellOrdinal(Number(digits), GENDER_BY_ENDING[ending]!) ?? numeral,
+      )
+  );
+}

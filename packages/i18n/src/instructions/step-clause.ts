@@ -1,0 +1,70 @@
+import type { ArrivalDetails, InstructionStep, Language } from '@virage/contracts';
+
+import type { Arrival, DrivingManeuver, Grammar, RoadLabel } from './grammar.ts';
+import { GRAMMARS } from './grammars.ts';
+import { getRoadLabel } from './road-name.ts';
+
+/** A driver cannot take in a whole gantry, and the sign is in view anyway. */
+const MAX_SIGN_DESTINATION_COUNT = 2;
+
+/** At these manoeuvres a driver looks for the direction sign, not for the street's name. */
+const SIGNPOSTED_MANEUVER_PATTERN = /^(exit|ramp|keep)_/;
+
+interface ClauseOptions extends ArrivalDetails {
+  isSpoken?: boolean;
+  isBrief?: boolean;
+}
+
+export function getArrival(step: InstructionStep, details: ArrivalDetails): Arrival {
+  const target = step.maneuver === 'waypoint' ? 'stop' : (details.arrivalTarget ?? 'destination');
+  return {
+    target,
+    side: step.arrivalSide ?? 'ahead',
+    entranceLabel: target === 'destination' ? details.entranceLabel : undefined,
+  };
+}
+
+/** Returns the sign's destinations where they identify the way better than the road's name. */
+export function getSignDestinations(step: InstructionStep, language: Language): string[] {
+  const isSignPreferred =
+    SIGNPOSTED_MANEUVER_PATTERN.test(step.maneuver) || !getRoadLabel(step.road, language);
+  return isSignPreferred ? (step.signDestinations?.slice(0, MAX_SIGN_DESTINATION_COUNT) ?? []) : [];
+}
+
+export function toSpokenRoad(road: RoadLabel, grammar: Grammar): RoadLabel {
+  return { ...road, text: grammar.formatSpokenName(road.text) };
+}
+
+function formatAction(step: InstructionStep, maneuver: DrivingManeuver, grammar: Grammar): string {
+  if (maneuver === 'roundabout' && step.roundaboutExitNumber) {
+    return grammar.formatRoundabout(step.roundaboutExitNumber);
+  }
+  if ((maneuver === 'exit_left' || maneuver === 'exit_right') && step.exitNumber) {
+    return grammar.formatNumberedExit(step.exitNumber, maneuver === 'exit_left' ? 'left' : 'right');
+  }
+  return grammar.maneuvers[maneuver];
+}
+
+export function formatStepClause(
+  step: InstructionStep,
+  language: Language,
+  options: ClauseOptions,
+): string {
+  const grammar = GRAMMARS[language];
+  const { maneuver } = step;
+  if (maneuver === 'arrive' || maneuver === 'waypoint') {
+    return grammar.formatArrivalSide(getArrival(step, options));
+  }
+
+  const action = formatAction(step, maneuver, grammar);
+  if (options.isBrief) return action;
+
+  const road = getRoadLabel(step.road, language);
+  const destinations = getSignDestinations(step, language).map((destination) =>
+    options.isSpoken ? grammar.formatSpokenName(destination) : destination,
+  );
+  if (destinations.length > 0) return grammar.addSignDestinations(action, destinations);
+  // A U-turn stays on the street that the driver is already on.
+  if (!road || maneuver === 'uturn' || maneuver === 'ferry') return action;
+  return grammar.addRoad(action, options.isSpoken ? toSpokenRoad(road, grammar) : road, maneuver);
+}

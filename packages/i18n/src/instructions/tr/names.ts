@@ -1,0 +1,55 @@
+import type { RoadLabel } from '../grammar.ts';
+import { createAbbreviationExpander, transliterateCyrillic } from '../text.ts';
+
+const expandAbbreviations = createAbbreviationExpander({
+  arşt: 'Araştırma',
+  blv: 'Bulvarı',
+  bul: 'Bulvarı',
+  bulv: 'Bulvarı',
+  cad: 'Caddesi',
+  cd: 'Caddesi',
+  çk: 'Çıkmazı',
+  dr: 'Doktor',
+  eğt: 'Eğitim',
+  fsm: 'Fatih Sultan Mehmet',
+  hst: 'Hastanesi',
+  kvş: 'Kavşağı',
+  mah: 'Mahallesi',
+  mh: 'Mahallesi',
+  org: 'Orgeneral',
+  prof: 'Profesör',
+  sk: 'Sokağı',
+  sok: 'Sokağı',
+  şht: 'Şehit',
+});
+
+const TURKISH_TRANSLITERATION = { ж: 'j', х: 'h', ч: 'ç', ш: 'ş', щ: 'şç', ы: 'ı' };
+
+/** Street types that end in the possessive suffix, which takes "n" before a case suffix. */
+const POSSESSIVE_TYPE_PATTERN =
+  /(caddesi|sokağı|bulvarı|yolu|çıkmazı|kavşağı|köprüsü|tüneli|bağlantısı|viyadüğü|geçidi|meydanı|yokuşu|asfaltı|mahallesi|otoparkı|terminali|girişi|çıkışı)$/i;
+
+export function formatSpokenName(name: string): string {
+  return (
+    expandAbbreviations(transliterateCyrillic(name, TURKISH_TRANSLITERATION))
+      .replace(/ ?\(.*\)/, '')
+      // The map has names such as "Bağdat Caddesi Cd.".
+      .replace(/(Cadde|Soka|Bulvar)(\S*) \1\S*$/i, '$1$2')
+      // A numbered street is not a compound noun, so it has no possessive suffix.
+      .replace(/^(\d+\.?) Sokağı$/, '$1 Sokak')
+      .replace(/^(\d+\.?) Caddesi$/, '$1 Cadde')
+  );
+}
+
+/** "Bağdat Caddesi'ne", "Moda Sokak'a", "D-100 yoluna". */
+export function addDativeSuffix({ text, isNumber }: RoadLabel): string {
+  const name = expandAbbreviations(text).replace(/ ?\(.*\)$/, '');
+  const ending = /([aıouâûAIOU]|[eiöüîEİÖÜ])([b-df-hj-np-tv-zçğş]*)$/.exec(name);
+  // The suffix of a number or of a foreign word depends on how it is read, so a noun carries it.
+  if (isNumber || !ending) return `${name} yoluna`;
+
+  const [, lastVowel = '', finalConsonants] = ending;
+  const suffixVowel = /[aıouâûAIOU]/.test(lastVowel) ? 'a' : 'e';
+  if (finalConsonants) return `${name}'${suffixVowel}`;
+  return `${name}'${POSSESSIVE_TYPE_PATTERN.test(name) ? 'n' : 'y'}${suffixVowel}`;
+}
