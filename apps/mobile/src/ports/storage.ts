@@ -8,7 +8,7 @@ export interface KeyValueStorage {
 /** Text files in the app's private directory, for values too large for `KeyValueStorage`. */
 export interface FileStorage {
   readFile(fileName: string): Promise<string | undefined>;
-  /** Replaces the file whole: a crash leaves the old content or the new. */
+  /** Replaces the file whole: a crash never leaves it partly written. */
   writeFile(fileName: string, content: string): Promise<void>;
   deleteFile(fileName: string): Promise<void>;
 }

@@ -1,0 +1,57 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
+
+import { createGuidanceNotification } from '../notification.ts';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+});
+
+test('updates one silent notification of a location service', async () => {
+  const notification = createGuidanceNotification();
+  await notification.showNotification({
+    channelName: 'Guidance',
+    title: '300 m',
+    body: 'Turn left',
+  });
+  await notification.showNotification({
+    channelName: 'Guidance',
+    title: '200 m',
+    body: 'Turn left',
+  });
+
+  const [[first], [second]] = notifee.displayNotification.mock.calls;
+  expect(second).toMatchObject({
+    id: first.id,
+    title: '200 m',
+    android: {
+      channelId: notifee.createChannel.mock.lastCall[0].id,
+      asForegroundService: true,
+      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION],
+      onlyAlertOnce: true,
+    },
+    ios: { interruptionLevel: 'passive' },
+  });
+});
+
+test('runs the service task until the notification is hidden', async () => {
+  const notification = createGuidanceNotification();
+  const handleTaskEnd = jest.fn();
+  const serviceTask = notifee.registerForegroundService.mock.lastCall[0]().then(handleTaskEnd);
+  await notification.showNotification({
+    channelName: 'Guidance',
+    title: '300 m',
+    body: 'Turn left',
+  });
+  expect(handleTaskEnd).not.toHaveBeenCalled();
+
+  await notification.hideNotification();
+  await serviceTask;
+
+  expect(notifee.stopForegroundService).toHaveBeenCalled();
+  expect(notifee.cancelNotification).toHaveBeenCalledWith(
+    notifee.displayNotification.mock.lastCall[0].id,
+  );
+});

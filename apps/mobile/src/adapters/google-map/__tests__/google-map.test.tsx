@@ -1,0 +1,140 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { MAP_COLORS } from '@virage/theme';
+import { createRef } from 'react';
+
+import { googleMapComponents } from '../index.ts';
+
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'NativeMapView',
+  Marker: 'NativeMarker',
+  Polyline: 'NativePolyline',
+  PROVIDER_GOOGLE: 'google',
+}));
+
+const { MapView, MapMarker, MapPolyline } = googleMapComponents;
+const CAMERA = { center: { lat: 48, lng: 2 }, zoom: 16, headingDeg: 90, pitchDeg: 40 };
+const GOOGLE_CAMERA = { center: { latitude: 48, longitude: 2 }, zoom: 16, heading: 90, pitch: 40 };
+const nativeMap = {
+  setCamera: jest.fn(),
+  animateCamera: jest.fn(),
+  getCamera: async () => GOOGLE_CAMERA,
+};
+
+function getNativeProps(type) {
+  return screen.UNSAFE_getByType(type).props;
+}
+
+function renderMap() {
+  const props = {
+    ref: createRef(),
+    initialCamera: { ...CAMERA, zoom: 3 },
+    padding: { top: 200, right: 0, bottom: 100, left: 0 },
+    theme: 'night',
+    onPress: jest.fn(),
+    onLongPress: jest.fn(),
+    onGestureStart: jest.fn(),
+    onViewportChange: jest.fn(),
+  };
+  render(<MapView {...props} />, { createNodeMock: () => nativeMap });
+  return { props, nativeProps: getNativeProps('NativeMapView') };
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+});
+
+test("draws a Google map with the theme's style and the padding", () => {
+  const { props, nativeProps } = renderMap();
+  expect(nativeProps).toMatchObject({ provider: 'google', mapPadding: props.padding });
+  expect(nativeProps.customMapStyle[0].stylers).toEqual([{ color: MAP_COLORS.night.land }]);
+});
+
+test('defers a camera move until the map is ready', () => {
+  const { props, nativeProps } = renderMap();
+  props.ref.current.moveCamera(CAMERA, 300);
+  expect(nativeMap.animateCamera).not.toHaveBeenCalled();
+
+  nativeProps.onMapReady();
+  expect(nativeMap.setCamera.mock.calls).toEqual([[GOOGLE_CAMERA]]);
+
+  props.ref.current.moveCamera(CAMERA, 300);
+  expect(nativeMap.animateCamera.mock.calls).toEqual([[GOOGLE_CAMERA, { duration: 300 }]]);
+});
+
+test("reports the user's gestures, and not the app's camera moves", () => {
+  const { props, nativeProps } = renderMap();
+  nativeProps.onRegionChangeStart({}, { isGesture: false });
+  expect(props.onGestureStart).not.toHaveBeenCalled();
+  nativeProps.onRegionChangeStart({}, { isGesture: true });
+  expect(props.onGestureStart).toHaveBeenCalled();
+});
+
+test("reports presses, but not Android's echo of a marker press", () => {
+  const { props, nativeProps } = renderMap();
+  const coordinate = GOOGLE_CAMERA.center;
+  nativeProps.onPress({ nativeEvent: { coordinate, action: 'marker-press' } });
+  nativeProps.onPress({ nativeEvent: { coordinate, action: 'press' } });
+  nativeProps.onLongPress({ nativeEvent: { coordinate } });
+  expect(props.onPress.mock.calls).toEqual([[CAMERA.center]]);
+  expect(props.onLongPress.mock.calls).toEqual([[CAMERA.center]]);
+});
+
+test.each([
+  [2, { west: 0, east: 4 }],
+  [179, { west: 177, east: 180 }],
+])('reports the viewport around longitude %i', async (longitude, expectedLongitudes) => {
+  const { props, nativeProps } = renderMap();
+  nativeProps.onRegionChangeComplete({
+    latitude: 48,
+    longitude,
+    latitudeDelta: 2,
+    longitudeDelta: 4,
+  });
+  await waitFor(() =>
+    expect(props.onViewportChange).toHaveBeenCalledWith({
+      center: CAMERA.center,
+      zoom: 16,
+      bounds: { south: 47, north: 49, ...expectedLongitudes },
+    }),
+  );
+});
+
+test('a polyline without onPress lets presses through', () => {
+  render(
+    <MapPolyline
+      polyline={[
+        [48, 2],
+        [49, 3],
+      ]}
+      color="#10B981"
+      width={8}
+      zIndex={2}
+    />,
+  );
+  expect(getNativeProps('NativePolyline')).toMatchObject({
+    coordinates: [
+      { latitude: 48, longitude: 2 },
+      { latitude: 49, longitude: 3 },
+    ],
+    strokeColor: '#10B981',
+    strokeWidth: 8,
+    tappable: false,
+  });
+});
+
+test('a marker lies flat with a heading, and stops tracking its view once drawn', () => {
+  jest.useFakeTimers();
+  render(<MapMarker point={CAMERA.center} zIndex={1} headingDeg={0} accessibilityLabel="Car" />);
+  expect(getNativeProps('NativeMarker')).toMatchObject({
+    anchor: { x: 0.5, y: 0.5 },
+    flat: true,
+    rotation: 0,
+    tracksViewChanges: true,
+  });
+
+  act(() => jest.runAllTimers());
+  jest.useRealTimers();
+  expect(getNativeProps('NativeMarker').tracksViewChanges).toBe(false);
+});

@@ -1,0 +1,98 @@
+import type { LocationFix } from '@virage/guidance';
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+
+import type { LocationAccuracy, LocationSource } from '../ports/location.ts';
+
+const BACKGROUND_TASK_NAME = 'virage-guidance-location';
+const KMH_PER_METER_PER_SECOND = 3.6;
+
+/** With a `distanceInterval` above 0, a car that stops gets no fix that says so. */
+const OPTIONS_BY_ACCURACY: Record<LocationAccuracy, Location.LocationOptions> = {
+  // `Accuracy.Balanced` leaves the GPS off, and its fixes have no speed from which to detect driving.
+  balanced: { accuracy: Location.Accuracy.High, timeInterval: 5000, distanceInterval: 10 },
+  navigation: {
+    accuracy: Location.Accuracy.BestForNavigation,
+    timeInterval: 1000,
+    distanceInterval: 0,
+  },
+};
+
+/**
+ * iOS reports an unknown value as negative, and Android as 0. A speed of 0 is passed on, because it
+ * is also the speed of a standing car.
+ */
+function toLocationFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+  const { latitude, longitude, accuracy, speed, heading } = coords;
+  return {
+    lat: latitude,
+    lng: longitude,
+    timestampMs: timestamp,
+    accuracyM: accuracy !== null && accuracy > 0 ? accuracy : undefined,
+    speedKmh: speed !== null && speed >= 0 ? speed * KMH_PER_METER_PER_SECOND : undefined,
+    headingDeg: heading !== null && heading > 0 ? heading : undefined,
+  };
+}
+
+export const expoLocationSource: LocationSource = {
+  async getAccess() {
+    const [foreground, background, areServicesEnabled] = await Promise.all([
+      Location.getForegroundPermissionsAsync(),
+      Location.getBackgroundPermissionsAsync(),
+      Location.hasServicesEnabledAsync(),
+    ]);
+    return {
+      foregroundPermission: foreground.status,
+      isBackgroundGranted: background.granted,
+      isPrecise:
+        foreground.android?.accuracy !== 'coarse' && foreground.ios?.accuracy !== 'reduced',
+      areServicesEnabled,
+    };
+  },
+
+  async requestForegroundPermission() {
+    await Location.requestForegroundPermissionsAsync();
+  },
+
+  async requestBackgroundPermission() {
+    await Location.requestBackgroundPermissionsAsync();
+  },
+
+  async watchPosition(accuracy, listener) {
+    const subscription = await Location.watchPositionAsync(
+      // Declining Google's "improve location accuracy" dialog would fail the watch, although GPS works.
+      { ...OPTIONS_BY_ACCURACY[accuracy], mayShowUserSettingsDialog: false },
+      (location) => listener(toLocationFix(location)),
+    );
+    return () => subscription.remove();
+  },
+
+  // Notifee runs the foreground service. The `foregroundService` option would add a second notification.
+  startBackgroundUpdates: () =>
+    Location.startLocationUpdatesAsync(BACKGROUND_TASK_NAME, {
+      ...OPTIONS_BY_ACCURACY.navigation,
+      activityType: Location.ActivityType.AutomotiveNavigation,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+    }),
+
+  async stopBackgroundUpdates() {
+    // Stopping a task that is not registered throws.
+    if (await Location.hasStartedLocationUpdatesAsync(BACKGROUND_TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(BACKGROUND_TASK_NAME);
+    }
+  },
+};
+
+/** Must be called while the entry module loads: a headless launch mounts no component. */
+export function defineBackgroundLocationTask(
+  receiveFixes: (fixes: LocationFix[]) => Promise<void>,
+): void {
+  defineTask<{ locations: Location.LocationObject[] }>(
+    BACKGROUND_TASK_NAME,
+    async ({ data, error }) => {
+      // An error means that there is no position, which guidance detects from the gap between fixes.
+      if (!error) await receiveFixes(data.locations.map(toLocationFix));
+    },
+  );
+}
