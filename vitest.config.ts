@@ -31,7 +31,8 @@ export default defineConfig({
         test: {
           name: 'maps',
           include: ['e2e/maps/*.test.ts'],
-          globalSetup: 'e2e/maps/global-setup.ts',
+          // The tests share imported maps.
+          fileParallelism: false,
           testTimeout: 600_000,
           hookTimeout: 900_000,
           expect: { poll: { timeout: 20_000 } },

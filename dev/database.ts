@@ -6,11 +6,6 @@ import { OperatorError } from '../apps/server/src/common/operator-error.ts';
 
 const DEFAULT_DATABASE_URL = 'mysql://root@127.0.0.1:3306/virage_dev';
 
-export interface TemporaryDatabase {
-  url: string;
-  dropDatabase(): Promise<void>;
-}
-
 function getDatabaseUrl(): URL {
   const text = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
   if (!URL.canParse(text) || !text.startsWith('mysql://')) {
@@ -56,13 +51,12 @@ export async function createDevelopmentDatabase(): Promise<string> {
   return createDatabase(url, url.pathname.slice(1) || 'virage_dev');
 }
 
-/** Creates an empty database with a random name, by default on the server of `DATABASE_URL`. */
-export async function createTemporaryDatabase(
-  serverUrl = getDatabaseUrl(),
-): Promise<TemporaryDatabase> {
-  const databaseName = `virage_test_${randomBytes(6).toString('hex')}`;
-  return {
-    url: await createDatabase(serverUrl, databaseName),
-    dropDatabase: () => runServerStatement(serverUrl, 'DROP DATABASE IF EXISTS ??', databaseName),
-  };
+/** Creates an empty database with a random name on the server of `DATABASE_URL`, and returns its URL. */
+export async function createTemporaryDatabase(): Promise<string> {
+  return createDatabase(getDatabaseUrl(), `virage_test_${randomBytes(6).toString('hex')}`);
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const url = new URL(databaseUrl);
+  await runServerStatement(url, 'DROP DATABASE IF EXISTS ??', url.pathname.slice(1));
 }

@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createTemporaryDatabase } from './database.ts';
+import { createTemporaryDatabase, dropDatabase } from './database.ts';
 import { type MailServer, startMailServer } from './mail-server.ts';
 
 export type ServerVariables = Record<string, string> & {
@@ -23,12 +23,12 @@ export interface TemporaryEnvironment {
 
 /** Creates what one test or benchmark needs to run a server, apart from a developer's own data. */
 export async function createTemporaryEnvironment(): Promise<TemporaryEnvironment> {
-  const database = await createTemporaryDatabase();
+  const databaseUrl = await createTemporaryDatabase();
   const temporaryDirectory = await mkdtemp(join(tmpdir(), 'virage-'));
   const mailServer = await startMailServer();
   return {
     variables: {
-      DATABASE_URL: database.url,
+      DATABASE_URL: databaseUrl,
       MAP_DATA_DIRECTORY: join(temporaryDirectory, 'maps'),
       SMTP_URL: mailServer.smtpUrl,
       MAIL_FROM: 'Virage <no-reply@virage.test>',
@@ -42,7 +42,7 @@ export async function createTemporaryEnvironment(): Promise<TemporaryEnvironment
     async dispose() {
       await Promise.all([
         mailServer.stop(),
-        database.dropDatabase(),
+        dropDatabase(databaseUrl),
         rm(temporaryDirectory, { recursive: true, force: true }),
       ]);
     },

@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
-
 import { DataSource } from 'typeorm';
 
 import { ServerClient } from '../../../dev/server-client.ts';
 import { createTemporaryEnvironment } from '../../../dev/temporary-environment.ts';
+import { writeMapFiles } from '../../../dev/temporary-server.ts';
 import { Clock } from '../src/common/clock.ts';
 import { ServerConfig } from '../src/config/server-config.ts';
 import { runWithDatabase } from '../src/database/data-source.ts';
@@ -25,14 +23,9 @@ export class TestClock extends Clock {
 }
 
 /** Each of `mapFiles` is a path or an `OsmBuilder`. */
-export async function importTestMap({ variables, temporaryDirectory }, mapFiles) {
-  const files = await Promise.all(
-    mapFiles.map((file) =>
-      typeof file === 'string'
-        ? file
-        : file.writeFile(join(temporaryDirectory, `${randomUUID()}.osm`)),
-    ),
-  );
+export async function importTestMap(environment, mapFiles) {
+  const { variables } = environment;
+  const files = await writeMapFiles(environment, mapFiles);
   return runWithDatabase(variables.DATABASE_URL, (dataSource) =>
     importMap({ dataSource, mapDataDirectory: variables.MAP_DATA_DIRECTORY, files }),
   );

@@ -1,0 +1,97 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { OperatorError } from '../apps/server/src/common/operator-error.ts';
+import { createTemporaryDatabase, dropDatabase } from './database.ts';
+import { buildServer, runServerCommand } from './server-process.ts';
+import { startTemporaryServer, type TemporaryServer } from './temporary-server.ts';
+
+const DATABASE_URL_SUFFIX = '.database-url';
+
+/**
+ * Runs `task`, whose child processes may call the other functions of this module. Each map is
+ * imported once, and removed at the end unless `MAP_CACHE_DIRECTORY` names a directory to keep it in.
+ */
+export async function runWithReferenceData(
+  referenceDirectory: string | undefined,
+  task: () => Promise<void>,
+): Promise<void> {
+  const directory = resolve(process.env.INIT_CWD ?? '', referenceDirectory ?? '');
+  if (!referenceDirectory || !existsSync(join(directory, 'maps'))) {
+    throw new OperatorError(
+      'Expected, as the first argument, a directory that holds maps/ and cases/.',
+    );
+  }
+  const isCacheKept = Boolean(process.env.MAP_CACHE_DIRECTORY);
+  const cacheDirectory = (process.env.MAP_CACHE_DIRECTORY ||= await mkdtemp(
+    join(tmpdir(), 'virage-maps-'),
+  ));
+  process.env.REFERENCE_DIRECTORY = directory;
+  await mkdir(cacheDirectory, { recursive: true });
+  try {
+    await buildServer();
+    await task();
+  } finally {
+    if (!isCacheKept) await removeMapCache(cacheDirectory);
+  }
+}
+
+async function removeMapCache(cacheDirectory: string): Promise<void> {
+  for (const fileName of await readdir(cacheDirectory)) {
+    if (fileName.endsWith(DATABASE_URL_SUFFIX))
+      await dropDatabase(await readFile(join(cacheDirectory, fileName), 'utf8'));
+  }
+  await rm(cacheDirectory, { recursive: true });
+}
+
+/** `mapName` is a file name in maps/ without its extension, such as `ua-kyiv`. */
+export function getReferenceMapFile(mapName: string): string {
+  return join(process.env.REFERENCE_DIRECTORY!, 'maps', `${mapName}.osm.pbf`);
+}
+
+/** `casesName` is a file name in cases/ without its extension, such as `routes`. */
+export function readReferenceCases<Case>(casesName: string): Case[] {
+  const text = readFileSync(
+    join(process.env.REFERENCE_DIRECTORY!, 'cases', `${casesName}.jsonl`),
+    'utf8',
+  );
+  return text
+    .split('\n')
+    .filter((line) => line.trim())
+    .map((line) => JSON.parse(line) as Case);
+}
+
+/**
+ * Starts a server on a map that the whole run shares, and imports it on first use. A test that
+ * leaves traffic, incidents or edits behind uses `startTemporaryServer` instead. For a generated
+ * map, `getMapFile` writes it into the directory that it is given.
+ */
+export async function startReferenceServer(
+  mapName: string,
+  variables: Record<string, string> = {},
+  getMapFile: (outputDirectory: string) => string | Promise<string> = () =>
+    getReferenceMapFile(mapName),
+): Promise<TemporaryServer> {
+  const cacheDirectory = process.env.MAP_CACHE_DIRECTORY!;
+  const MAP_DATA_DIRECTORY = resolve(cacheDirectory, mapName);
+  const databaseUrlFile = MAP_DATA_DIRECTORY + DATABASE_URL_SUFFIX;
+  if (!existsSync(databaseUrlFile)) {
+    const DATABASE_URL = await createTemporaryDatabase();
+    try {
+      await runServerCommand('import-map', [await getMapFile(cacheDirectory)], {
+        DATABASE_URL,
+        MAP_DATA_DIRECTORY,
+      });
+    } catch (error) {
+      await dropDatabase(DATABASE_URL);
+      throw error;
+    }
+    await writeFile(databaseUrlFile, DATABASE_URL);
+  }
+  const DATABASE_URL = await readFile(databaseUrlFile, 'utf8');
+  return startTemporaryServer({
+    variables: { IP_RATE_LIMIT_MULTIPLIER: '1000', DATABASE_URL, MAP_DATA_DIRECTORY, ...variables },
+  });
+}
