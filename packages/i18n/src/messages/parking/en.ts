@@ -1,1 +1,22 @@
-export const en = {};
+export const en = {
+  open: 'Parking',
+  title: 'Parking nearby',
+  unnamed: 'Parking',
+  kinds: {
+    surface: 'Open-air',
+    underground: 'Underground',
+    multi_storey: 'Multi-storey',
+    street: 'On the street',
+  },
+  paid: 'Paid',
+  free: 'Free',
+  capacity_one: '{{count}} space',
+  capacity_other: '{{count}} spaces',
+  selected: 'Your spot',
+  empty: 'No known parking near the destination',
+  tooTight: 'Spot too tight',
+  loopStarted: 'Looking for another spot on a {{distance}} loop',
+  noLoop: 'There is no short loop from here.',
+  noLoopWithNextSpot: 'There is no short loop from here. The next spot is {{name}}.',
+  driveToNextSpot: 'Drive to the next spot',
+};

@@ -1,1 +1,22 @@
-export const fr = {};
+export const fr = {
+  open: 'Se garer',
+  title: 'Stationnement à proximité',
+  unnamed: 'Parking',
+  kinds: {
+    surface: 'En plein air',
+    underground: 'Souterrain',
+    multi_storey: 'À étages',
+    street: 'Dans la rue',
+  },
+  paid: 'Payant',
+  free: 'Gratuit',
+  capacity_one: '{{count}} place',
+  capacity_other: '{{count}} places',
+  selected: 'Votre choix',
+  empty: 'Aucun stationnement connu près de la destination',
+  tooTight: 'Place trop étroite',
+  loopStarted: 'Boucle de {{distance}} pour trouver une autre place',
+  noLoop: 'Pas de boucle courte depuis ici.',
+  noLoopWithNextSpot: 'Pas de boucle courte depuis ici. Prochain stationnement : {{name}}.',
+  driveToNextSpot: 'Aller au suivant',
+};

@@ -1,1 +1,24 @@
-export const ru = {};
+export const ru = {
+  open: 'Парковка',
+  title: 'Парковки рядом',
+  unnamed: 'Парковка',
+  kinds: {
+    surface: 'Открытая',
+    underground: 'Подземная',
+    multi_storey: 'Многоуровневая',
+    street: 'Вдоль улицы',
+  },
+  paid: 'Платная',
+  free: 'Бесплатная',
+  capacity_one: '{{count}} место',
+  capacity_few: '{{count}} места',
+  capacity_many: '{{count}} мест',
+  capacity_other: '{{count}} места',
+  selected: 'Выбрана',
+  empty: 'Рядом с конечной точкой нет известных парковок',
+  tooTight: 'Здесь не встать',
+  loopStarted: 'Ищем другое место: круг {{distance}}',
+  noLoop: 'Короткого круга отсюда нет.',
+  noLoopWithNextSpot: 'Короткого круга отсюда нет. Следующее место: {{name}}.',
+  driveToNextSpot: 'Ехать к следующему месту',
+};

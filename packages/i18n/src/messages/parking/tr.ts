@@ -1,1 +1,22 @@
-export const tr = {};
+export const tr = {
+  open: 'Otopark',
+  title: 'Yakındaki park yerleri',
+  unnamed: 'Otopark',
+  kinds: {
+    surface: 'Açık otopark',
+    underground: 'Yer altı',
+    multi_storey: 'Katlı',
+    street: 'Yol kenarı',
+  },
+  paid: 'Ücretli',
+  free: 'Ücretsiz',
+  capacity_one: '{{count}} araçlık',
+  capacity_other: '{{count}} araçlık',
+  selected: 'Seçildi',
+  empty: 'Hedefin yakınında bilinen park yeri yok',
+  tooTight: 'Yer çok dar',
+  loopStarted: 'Başka bir yer için tur başladı: {{distance}}',
+  noLoop: 'Buradan kısa bir tur yok.',
+  noLoopWithNextSpot: 'Buradan kısa bir tur yok. Sonraki yer: {{name}}.',
+  driveToNextSpot: 'Sonraki yere git',
+};
