@@ -1,12 +1,87 @@
 import type { DataSource } from 'typeorm';
 
-export interface MapImportOptions {
+import { runWithDatabaseLock } from '../database/data-source.ts';
+import type { Dataset } from '../datasets/dataset.ts';
+import { DatasetCatalog } from '../datasets/dataset-catalog.ts';
+import { uploadDatasetFiles } from '../datasets/dataset-files.ts';
+import { ImportSession } from './import-session.ts';
+import { IMPORTER_FACTORIES } from './importer-registry.ts';
+import type { ImportCounts, MapImporter } from './map-importer.ts';
+import { type InputFile, inspectInputFile, sortInputFiles } from './osm/input-files.ts';
+import { streamFeatures } from './stream-features.ts';
+
+export interface MapStorage {
   dataSource: DataSource;
   mapDataDirectory: string;
+}
+
+export interface MapImportOptions extends MapStorage {
   files: string[];
   reportProgress?: (message: string) => void;
 }
 
-export function importMap(options: MapImportOptions): Promise<never> {
-  return Promise.reject(new Error(`No importer is registered for ${options.files.join(', ')}.`));
+export interface MapImportResult {
+  dataset: Dataset;
+  counts: ImportCounts;
+}
+
+/** Builds a dataset beside the live one, and activates it only when it is complete. */
+export async function importMap(options: MapImportOptions): Promise<MapImportResult> {
+  const { dataSource, files, reportProgress = () => {} } = options;
+  const inputs: InputFile[] = [];
+  for (const file of new Set(files)) inputs.push(await inspectInputFile(file));
+
+  return runWithImportLock(options, async (catalog) => {
+    const deleteUnusedDatasets = async () => {
+      await catalog.retireUnfinishedDatasets();
+      await catalog.deleteUnusedDatasets(new Date());
+    };
+    await deleteUnusedDatasets();
+    try {
+      const dataset = await catalog.createDataset(new Date());
+      const counts = await runImporters(
+        inputs,
+        new ImportSession(dataset, dataSource, reportProgress),
+      );
+      reportProgress('Storing the files for other instances');
+      await uploadDatasetFiles(dataSource, dataset);
+      await catalog.activateDataset(dataset);
+      return { dataset, counts };
+    } finally {
+      await deleteUnusedDatasets();
+    }
+  });
+}
+
+/** Activates the previous dataset. A second call undoes the first. */
+export function rollBackMap(storage: MapStorage): Promise<Dataset> {
+  return runWithImportLock(storage, (catalog) => catalog.activatePreviousDataset());
+}
+
+function runWithImportLock<Result>(
+  { dataSource, mapDataDirectory }: MapStorage,
+  task: (catalog: DatasetCatalog) => Promise<Result>,
+): Promise<Result> {
+  return runWithDatabaseLock(dataSource, 'map import', 0, () =>
+    task(new DatasetCatalog(dataSource, mapDataDirectory)),
+  );
+}
+
+async function runImporters(inputs: InputFile[], session: ImportSession): Promise<ImportCounts> {
+  try {
+    const files = await sortInputFiles(inputs, session.temporaryDirectory, session.reportProgress);
+    const importers: MapImporter[] = [];
+    for (const createImporter of IMPORTER_FACTORIES) importers.push(await createImporter(session));
+    await streamFeatures(files, importers, session);
+    await session.flushInserters();
+
+    const counts: ImportCounts = {};
+    for (const importer of importers) {
+      Object.assign(counts, await importer.finishImport());
+      await session.flushInserters();
+    }
+    return counts;
+  } finally {
+    await session.closeSession();
+  }
 }

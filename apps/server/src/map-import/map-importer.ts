@@ -22,7 +22,7 @@ export type MapNode = OsmNode;
 export interface MapWay extends OsmWay, WayGeometry {}
 
 export interface MapRelation extends OsmRelation {
-  /** The complete rings of a `multipolygon` or `boundary` relation. Empty for other types. */
+  /** The complete polygons of a `multipolygon` or `boundary` relation, largest first. */
   polygons: PolygonRings[];
 }
 
@@ -34,16 +34,16 @@ export interface ImportContext {
   dataSource: DataSource;
   /** Removed when the import ends. */
   temporaryDirectory: string;
-  reportProgress(message: string): void;
+  reportProgress: (message: string) => void;
   /** Creates the dataset's copy of a migrated template table, and returns the copy's name. */
-  createTable(templateName: string): Promise<string>;
+  createTable: (templateName: string) => Promise<string>;
   /** Creates a table that is dropped when the import ends, and returns its full name. */
-  createStagingTable(name: string, columnDefinitions: string): Promise<string>;
-  createInserter(tableName: string, columnNames: string[]): BatchInserter;
-  /** Reads from disk. Available once the first way has been passed to the importers. */
-  getNodeCoordinate(nodeId: number): Coordinate | undefined;
-  /** Reads from disk. Available once the last way has been passed to the importers. */
-  getWayGeometry(wayId: number): WayGeometry | undefined;
+  createStagingTable: (name: string, columnDefinitions: string) => Promise<string>;
+  createInserter: (tableName: string, columnNames: string[]) => BatchInserter;
+  /** Reads from disk. Undefined for a node that the extract lacks. */
+  getNodeCoordinate: (nodeId: number) => Coordinate | undefined;
+  /** Reads from disk. Undefined for a way that the extract lacks, or that is yet to be streamed. */
+  getWayGeometry: (wayId: number) => WayGeometry | undefined;
 }
 
 /** Labelled counts for the summary that the operator sees, such as `{ addresses: 1200 }`. */

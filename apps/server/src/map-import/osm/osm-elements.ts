@@ -44,3 +44,14 @@ export function compareElements(first: OsmElement, second: OsmElement): number {
     ? first.id - second.id
     : OSM_TYPES.indexOf(first.type) - OSM_TYPES.indexOf(second.type);
 }
+
+/** OpenStreetMap stores degrees with seven decimals, which fit in a signed 32-bit integer. */
+const FIXED_POINT_SCALE = 1e7;
+
+export function toFixedPoint(degrees: number): number {
+  return Math.round(degrees * FIXED_POINT_SCALE);
+}
+
+export function fromFixedPoint(value: number): number {
+  return value / FIXED_POINT_SCALE;
+}

@@ -1,0 +1,6 @@
+import { SEARCH_IMPORTERS } from '../places/search-importers.ts';
+import { ROUTING_IMPORTERS } from '../routing/routing-importers.ts';
+import type { MapImporterFactory } from './map-importer.ts';
+
+/** The road graph comes first, because it refuses a map without roads. */
+export const IMPORTER_FACTORIES: MapImporterFactory[] = [...ROUTING_IMPORTERS, ...SEARCH_IMPORTERS];
