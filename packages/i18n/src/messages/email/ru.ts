@@ -1,1 +1,5 @@
-export const ru = {};
+export const ru = {
+  signInSubject: 'Код для входа в Virage',
+  signInBody:
+    'Ваш код для входа в Virage: {{code}}\n\nКод одноразовый и действует {{minutes}} минут. Никому его не сообщайте.\n\nЕсли вы не запрашивали код, просто удалите это письмо.',
+};

@@ -1,0 +1,25 @@
+import { Injectable } from '@nestjs/common';
+import type { User } from '@virage/contracts';
+
+import { UserSocketsGateway } from '../auth/user-sockets.gateway.ts';
+import { UserService } from '../auth/user.service.ts';
+
+@Injectable()
+export class AccountService {
+  constructor(
+    private readonly users: UserService,
+    private readonly userSockets: UserSocketsGateway,
+  ) {}
+
+  async setNickname(user: User, nickname: string): Promise<User> {
+    await this.users.setNickname(user.id, nickname);
+    const renamedUser = { ...user, nickname, hasChosenNickname: true };
+    this.userSockets.publishUser(renamedUser);
+    return renamedUser;
+  }
+
+  async deleteAccount(userId: string): Promise<void> {
+    await this.users.deleteUser(userId);
+    this.userSockets.closeSockets(userId);
+  }
+}
