@@ -1,0 +1,119 @@
+import { closeSync, openSync, rmSync, writeSync } from 'node:fs';
+
+import { findShortcut, type Shortcut } from '../tiles/find-shortcut.ts';
+import { getAverageSpeedKmh, getTravelTimeS, type GraphEdge } from '../tiles/graph-edge.ts';
+import { getIndexInTile, getTileId } from '../tiles/graph-id.ts';
+import type { GraphReader } from '../tiles/graph-reader.ts';
+import { allocateArchive } from '../tiles/tile-archive.ts';
+
+export const CLOSED_SPEED_KMH = 0;
+/** Valhalla stores speeds in steps of this size, so it is also the lowest speed of an open road. */
+export const SPEED_STEP_KMH = 2;
+
+// The layout follows Valhalla's baldr/traffictile.h.
+const TILE_HEADER_BYTES = 32;
+const RECORD_BYTES = 8;
+const FORMAT_VERSION = 3;
+const WHOLE_EDGE_BREAKPOINT = 255;
+
+/**
+ * The live speeds of one graph. Valhalla maps this file into memory, so its next search sees each
+ * write. The constructor replaces the file with one that holds no speeds.
+ */
+export class LiveSpeedFile {
+  private readonly fileDescriptor: number;
+  private readonly offsetByTileId: Map<number, number>;
+  /** Mirrors the file, and holds only the edges and shortcuts that are slower than free flow. */
+  private readonly speedKmhByEdgeId = new Map<number, number>();
+
+  constructor(
+    path: string,
+    private readonly reader: GraphReader,
+  ) {
+    // Truncating a file that a process still maps would crash that process.
+    rmSync(path, { force: true });
+    this.fileDescriptor = openSync(path, 'wx');
+    const tiles = reader.getTileIds().map((tileId) => {
+      const { edgeCount } = reader.findTile(tileId)!;
+      return { tileId, edgeCount, byteCount: TILE_HEADER_BYTES + edgeCount * RECORD_BYTES };
+    });
+    this.offsetByTileId = allocateArchive(this.fileDescriptor, tiles);
+    for (const { tileId, edgeCount } of tiles) {
+      const header = Buffer.alloc(TILE_HEADER_BYTES);
+      header.writeUInt32LE(tileId, 0);
+      header.writeUInt32LE(edgeCount, 16);
+      header.writeUInt32LE(FORMAT_VERSION, 20);
+      writeSync(this.fileDescriptor, header, 0, header.length, this.offsetByTileId.get(tileId));
+    }
+  }
+
+  /** Returns the speed that Valhalla uses, or undefined for an edge in free flow. */
+  getSpeedKmh(edgeId: number): number | undefined {
+    return this.speedKmhByEdgeId.get(edgeId);
+  }
+
+  isClosed(edgeId: number): boolean {
+    return this.speedKmhByEdgeId.get(edgeId) === CLOSED_SPEED_KMH;
+  }
+
+  /** Returns the time lost on `drivenM` of `edge`. Like Valhalla, it counts none on a closed edge. */
+  getDelayS(edge: GraphEdge, drivenM = edge.lengthM): number {
+    const speedKmh = this.speedKmhByEdgeId.get(edge.id);
+    if (speedKmh === undefined || speedKmh === CLOSED_SPEED_KMH) return 0;
+    return getTravelTimeS(drivenM, speedKmh) - getTravelTimeS(drivenM, edge.speedKmh);
+  }
+
+  /**
+   * Sets each edge's speed: `CLOSED_SPEED_KMH` closes it, and undefined restores free flow. Long
+   * routes are searched over shortcuts, which have records of their own, so those are updated too.
+   */
+  writeEdgeSpeeds(speeds: Iterable<readonly [GraphEdge, number | undefined]>): void {
+    const changedEdgeById = new Map<number, GraphEdge>();
+    for (const [edge, speedKmh] of speeds) {
+      if (this.writeRecord(edge, speedKmh)) changedEdgeById.set(edge.id, edge);
+    }
+    for (const edge of changedEdgeById.values()) {
+      const shortcut = findShortcut(this.reader, edge);
+      if (!shortcut) continue;
+      this.writeRecord(shortcut.shortcutEdge, this.getShortcutSpeedKmh(shortcut));
+      for (const { id } of shortcut.edges) changedEdgeById.delete(id);
+    }
+  }
+
+  close(): void {
+    closeSync(this.fileDescriptor);
+  }
+
+  private getShortcutSpeedKmh({ shortcutEdge, edges }: Shortcut): number | undefined {
+    if (edges.some(({ id }) => this.isClosed(id))) return CLOSED_SPEED_KMH;
+    const delayS = edges.reduce((sumS, edge) => sumS + this.getDelayS(edge), 0);
+    if (delayS === 0) return undefined;
+    const { lengthM, speedKmh } = shortcutEdge;
+    return getAverageSpeedKmh(lengthM, getTravelTimeS(lengthM, speedKmh) + delayS);
+  }
+
+  /** Returns whether the record changed. */
+  private writeRecord(edge: GraphEdge, exactSpeedKmh: number | undefined): boolean {
+    const speedKmh = quantizeSpeedKmh(edge, exactSpeedKmh);
+    if (speedKmh === this.speedKmhByEdgeId.get(edge.id)) return false;
+    const record = Buffer.alloc(RECORD_BYTES);
+    if (speedKmh === undefined) {
+      this.speedKmhByEdgeId.delete(edge.id);
+    } else {
+      this.speedKmhByEdgeId.set(edge.id, speedKmh);
+      const code = speedKmh / SPEED_STEP_KMH;
+      record.writeUIntLE(code + code * 2 ** 7 + WHOLE_EDGE_BREAKPOINT * 2 ** 28, 0, 5);
+    }
+    const tileOffset = this.offsetByTileId.get(getTileId(edge.id))!;
+    const offset = tileOffset + TILE_HEADER_BYTES + getIndexInTile(edge.id) * RECORD_BYTES;
+    writeSync(this.fileDescriptor, record, 0, RECORD_BYTES, offset);
+    return true;
+  }
+}
+
+/** No live speed exceeds free flow, so a free-flow travel time is a lower bound for every route. */
+function quantizeSpeedKmh(edge: GraphEdge, speedKmh: number | undefined): number | undefined {
+  if (speedKmh === undefined || speedKmh === CLOSED_SPEED_KMH) return speedKmh;
+  const quantizedKmh = Math.max(1, Math.round(speedKmh / SPEED_STEP_KMH)) * SPEED_STEP_KMH;
+  return quantizedKmh < edge.speedKmh ? quantizedKmh : undefined;
+}

@@ -1,0 +1,98 @@
+import type { Polyline } from '@virage/contracts';
+import { LRUCache } from 'lru-cache';
+
+import type { GraphEdge } from './graph-edge.ts';
+import { getIndexInTile, getTileId } from './graph-id.ts';
+import { decodeShape, GraphTile } from './graph-tile.ts';
+import { PagedFile } from './paged-file.ts';
+import { readArchiveIndex } from './tile-archive.ts';
+
+const MAX_CACHED_TILE_COUNT = 10_000;
+const MAX_CACHED_EDGE_COUNT = 150_000;
+
+/** Reads the road graph from Valhalla's tile archive, with memory that does not grow with it. */
+export class GraphReader {
+  private readonly file: PagedFile;
+  private readonly offsetByTileId: Map<number, number>;
+  private readonly tileById = new LRUCache<number, GraphTile>({ max: MAX_CACHED_TILE_COUNT });
+  private readonly edgeById = new LRUCache<number, GraphEdge>({ max: MAX_CACHED_EDGE_COUNT });
+
+  constructor(archivePath: string) {
+    this.file = new PagedFile(archivePath);
+    this.offsetByTileId = readArchiveIndex(this.file);
+  }
+
+  getTileIds(): number[] {
+    return [...this.offsetByTileId.keys()];
+  }
+
+  findTile(tileId: number): GraphTile | undefined {
+    let tile = this.tileById.get(tileId);
+    if (!tile) {
+      const offset = this.offsetByTileId.get(tileId);
+      if (offset === undefined) return undefined;
+      tile = new GraphTile(this.file, tileId, offset);
+      this.tileById.set(tileId, tile);
+    }
+    return tile;
+  }
+
+  /** Accepts any integer, such as an id that a client sent. */
+  findEdge(edgeId: number): GraphEdge | undefined {
+    let edge = this.edgeById.get(edgeId);
+    if (!edge) {
+      const tile = this.findTile(getTileId(edgeId));
+      const index = getIndexInTile(edgeId);
+      if (!tile || index < 0 || index >= tile.edgeCount) return undefined;
+      edge = tile.readEdge(index);
+      this.edgeById.set(edgeId, edge);
+    }
+    return edge;
+  }
+
+  getEdge(edgeId: number): GraphEdge {
+    const edge = this.findEdge(edgeId);
+    if (!edge) throw new Error(`The graph has no edge with edgeId ${edgeId}.`);
+    return edge;
+  }
+
+  /** Returns the points in the direction of travel. */
+  getShape(edge: GraphEdge): Polyline {
+    const shape = decodeShape(this.file.readBytes(edge.shapeFileOffset, edge.shapeByteCount));
+    return edge.isForward ? shape : shape.reverse();
+  }
+
+  getOpposingEdge(edge: GraphEdge): GraphEdge {
+    return this.getEdge(this.getNodeEdgeIds(edge.endNodeId)[edge.opposingIndex]!);
+  }
+
+  /** Returns all edges that leave a node on its hierarchy level, with shortcuts and undrivable ones. */
+  getNodeEdges(nodeId: number): GraphEdge[] {
+    return this.getNodeEdgeIds(nodeId).map((edgeId) => this.getEdge(edgeId));
+  }
+
+  /** Returns the drivable edges that leave the end of `edge`, with the U-turn and forbidden turns. */
+  getConnectedEdges({ endNodeId }: GraphEdge): GraphEdge[] {
+    const tile = this.findTile(getTileId(endNodeId))!;
+    const edges = [];
+    for (const nodeId of [endNodeId, ...tile.readTransitionNodeIds(getIndexInTile(endNodeId))]) {
+      for (const edge of this.getNodeEdges(nodeId)) if (edge.isDrivable) edges.push(edge);
+    }
+    return edges;
+  }
+
+  /** Like `getConnectedEdges`, without the turns that a restriction at this one node forbids. */
+  getNextEdges(edge: GraphEdge): GraphEdge[] {
+    return this.getConnectedEdges(edge).filter(
+      ({ localIndex }) => localIndex > 7 || !(edge.restrictionMask & (1 << localIndex)),
+    );
+  }
+
+  close(): void {
+    this.file.close();
+  }
+
+  private getNodeEdgeIds(nodeId: number): number[] {
+    return this.findTile(getTileId(nodeId))!.readNodeEdgeIds(getIndexInTile(nodeId));
+  }
+}
