@@ -3,10 +3,11 @@ import { Registry } from 'prom-client';
 
 import { HealthController } from './health.controller.ts';
 import { HealthService } from './health.service.ts';
+import { MetricsController } from './metrics.controller.ts';
 
 @Global()
 @Module({
-  controllers: [HealthController],
+  controllers: [HealthController, MetricsController],
   providers: [HealthService, { provide: Registry, useFactory: () => new Registry() }],
   exports: [HealthService, Registry],
 })
