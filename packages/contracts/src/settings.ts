@@ -37,3 +37,14 @@ export const DEFAULT_SETTINGS: Settings = {
   avoidTolls: false,
   avoidUnpaved: false,
 };
+
+const partialSettingsSchema = settingsSchema.partial();
+
+/** Keeps the valid fields of stored settings, so that one damaged value does not reset the others. */
+export const storedSettingsSchema = z.record(z.string(), z.unknown()).transform((fields) => {
+  const settings: Partial<Settings> = {};
+  for (const [key, value] of Object.entries(fields)) {
+    Object.assign(settings, partialSettingsSchema.safeParse({ [key]: value }).data);
+  }
+  return settings;
+});

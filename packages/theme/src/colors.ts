@@ -32,6 +32,10 @@ const DAY_COLORS = {
   errorBackground: '#FCEAEA',
   errorForeground: '#8A211D',
   routeOutline: '#172033',
+  alternativeRouteOutline: '#8793A8',
+  alternativeTrafficFree: '#9BE0C6',
+  alternativeTrafficSlow: '#F8D8A4',
+  alternativeTrafficJam: '#E8A19E',
 };
 
 export type ThemeColors = typeof DAY_COLORS;
@@ -58,5 +62,33 @@ export const COLORS: Record<ThemeName, ThemeColors> = {
     errorBackground: '#4A1D1B',
     errorForeground: '#FFB4B0',
     routeOutline: '#060A12',
+    alternativeRouteOutline: '#66738C',
+    alternativeTrafficFree: '#14614D',
+    alternativeTrafficSlow: '#7D5E2E',
+    alternativeTrafficJam: '#75292C',
   },
 };
+
+export type ColorName = keyof ThemeColors;
+
+/** The tinted backgrounds of badges, icon tiles and notices, each with its text colour. */
+export const TONE_COLORS = {
+  neutral: { background: 'inputBackground', foreground: 'supportingText' },
+  accent: { background: 'selectionBackground', foreground: 'selectionForeground' },
+  success: { background: 'successBackground', foreground: 'successForeground' },
+  warning: { background: 'warningBackground', foreground: 'warningForeground' },
+  error: { background: 'errorBackground', foreground: 'errorForeground' },
+} as const;
+export type Tone = keyof typeof TONE_COLORS;
+
+export const TRAFFIC_COLORS = {
+  free: 'trafficFree',
+  slow: 'trafficSlow',
+  jam: 'trafficJam',
+} as const;
+
+export const ALTERNATIVE_TRAFFIC_COLORS = {
+  free: 'alternativeTrafficFree',
+  slow: 'alternativeTrafficSlow',
+  jam: 'alternativeTrafficJam',
+} as const;

@@ -14,3 +14,36 @@ export const TEXT_SIZES = {
 } as const;
 
 export const PRESS_FEEDBACK_MS = 150;
+
+export const SHEET_SPRING = {
+  damping: 32,
+  stiffness: 320,
+  mass: 1,
+  overshootClamping: true,
+} as const;
+
+export const FONT_FAMILIES = { regular: 'Inter_400Regular', medium: 'Inter_500Medium' } as const;
+
+export const BORDER_WIDTH = { hairline: 1, emphasis: 2 } as const;
+
+export const OPACITY = { pressed: 0.6, disabled: 0.4 } as const;
+
+export const ICON_SIZE = { small: 16, medium: 20, large: 24, huge: 32 } as const;
+
+export const PIN_SIZE = { small: 26, medium: 32, large: 44 } as const;
+
+export const ROUTE_LINE_WIDTH = {
+  selected: { fill: 7, outline: 11 },
+  alternative: { fill: 5, outline: 8 },
+} as const;
+
+export const ICON_TILE_SIZE = 36;
+export const FIELD_HEIGHT = 52;
+export const CHIP_MAX_WIDTH = 220;
+export const TAB_BAR_HEIGHT = 64;
+
+/** The width of sheets and panels in landscape. */
+export const SIDE_PANEL_WIDTH = 360;
+
+/** Clears the tab bar, and the bar at the bottom of Guidance. */
+export const TOAST_BOTTOM_OFFSET = 104;

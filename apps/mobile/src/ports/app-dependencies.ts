@@ -11,7 +11,7 @@ import type { LocationSource } from './location.ts';
 import type { MapComponents } from './map.ts';
 import type { SocketFactory } from './socket.ts';
 import type { FileStorage, KeyValueStorage, TokenStorage } from './storage.ts';
-import type { ObservableValue } from './subscription.ts';
+import type { ObservableValue, Unsubscribe } from './subscription.ts';
 
 /** All that the app needs from its platform. Each entry point passes these to `createAppRuntime`. */
 export interface AppDependencies {
@@ -31,6 +31,8 @@ export interface AppDependencies {
   tokenStorage: TokenStorage;
   /** BCP 47 tags of the phone's languages, the preferred one first. */
   getLanguageTags: () => string[];
+  /** Android's back button. Handlers run from the newest, until one returns true. */
+  subscribeToBackPress: (handler: () => boolean) => Unsubscribe;
   createUuid: () => string;
   createSocket: SocketFactory;
   createApiClients: (getToken: () => string | undefined) => ApiClients;

@@ -1,0 +1,59 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useBackHandler } from '../../hooks/app/useBackHandler.ts';
+import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
+import { createStylesHook } from '../../hooks/theme/useTheme.ts';
+import type { MapPadding } from '../../ports/map.ts';
+import { SheetPanel, type SheetProps } from './SheetPanel.tsx';
+
+/**
+ * Open while it is mounted. A modal sheet dims the whole app; any other fills its parent, leaves the
+ * map behind it usable, and pads that map.
+ */
+export function BottomSheet({ isModal, ...sheetProps }: SheetProps & { isModal?: boolean }) {
+  return isModal ? <ModalSheet {...sheetProps} /> : <MapSheet {...sheetProps} />;
+}
+
+function MapSheet(props: SheetProps) {
+  const [coveredArea, setCoveredArea] = useState<Partial<MapPadding>>({});
+  useMapPadding(coveredArea);
+  useBackHandler(props.onClose);
+  return <SheetPanel {...props} maxHeightFraction={0.62} onCoveredAreaChange={setCoveredArea} />;
+}
+
+function ModalSheet(props: SheetProps) {
+  const styles = useStyles();
+  // A modal would otherwise stay above a screen that is pushed from it.
+  const isFocused = useIsFocused();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isFocused}
+      aria-label={props.title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={props.onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <GestureHandlerRootView>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={styles.dismissArea}
+            onPress={props.onClose}
+          />
+          <SheetPanel {...props} maxHeightFraction={0.95} />
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.modalBackdrop },
+  dismissArea: { flex: 1 },
+}));

@@ -1,0 +1,86 @@
+import { SPACING, type Tone, TOUCH_TARGET } from '@virage/theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon.tsx';
+import { IconTile } from './IconTile.tsx';
+import { Touchable } from './Touchable.tsx';
+import { Typography } from './Typography.tsx';
+
+interface ListItemProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** Part of the row. A string is drawn as supporting text. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  /** A control of its own beside the row, since controls must not nest. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListItem({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  trailing,
+  hasChevron,
+  action,
+  onPress,
+}: ListItemProps) {
+  const trailingText = typeof trailing === 'string' ? trailing : undefined;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={iconTone} />}
+      <View style={styles.text}>
+        <Typography numberOfLines={3}>{title}</Typography>
+        {!!subtitle && (
+          <Typography variant="detail" color="supportingText">
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      {trailingText === undefined ? (
+        trailing
+      ) : (
+        <Typography variant="detail" color="supportingText" align="right" style={styles.value}>
+          {trailingText}
+        </Typography>
+      )}
+      {hasChevron && <Icon name="chevron-forward" color="supportingText" />}
+    </>
+  );
+
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Touchable
+          aria-label={[title, subtitle, trailingText].filter(Boolean).join(', ')}
+          onPress={onPress}
+          style={styles.row}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET.driving,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '40%' },
+});

@@ -1,0 +1,167 @@
+import Sheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { RADIUS, SHEET_SPRING, SIDE_PANEL_WIDTH, SPACING } from '@virage/theme';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '../../hooks/theme/useTheme.ts';
+import { IconButton } from './IconButton.tsx';
+import { Typography } from './Typography.tsx';
+
+const HANDLE_HEIGHT = SPACING.gutter;
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Leaves the title to screen readers, and omits the close button beside it. */
+  isTitleHidden?: boolean;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+interface SheetPanelProps extends SheetProps {
+  /** The most that the sheet covers of its parent's height, in portrait. */
+  maxHeightFraction: number;
+  onCoveredAreaChange?: (area: { bottom: number } | { left: number }) => void;
+}
+
+/** The panel of `BottomSheet`: as tall as its content, and at the left edge in landscape. */
+export function SheetPanel({
+  title,
+  subtitle,
+  isTitleHidden,
+  onClose,
+  footer,
+  children,
+  maxHeightFraction,
+  onCoveredAreaChange,
+}: SheetPanelProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const [parentHeight, setParentHeight] = useState(frame.height);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > viewportHeight + 1;
+  const isLandscape = frame.width > frame.height;
+  const width = isLandscape ? SIDE_PANEL_WIDTH + insets.left : '100%';
+  const maxHeight =
+    (parentHeight - insets.top - HANDLE_HEIGHT) * (isLandscape ? 1 : maxHeightFraction);
+
+  function reportCoveredArea({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height === 0) return;
+    onCoveredAreaChange?.(
+      isLandscape ? { left: layout.width } : { bottom: layout.height + HANDLE_HEIGHT },
+    );
+  }
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.container, { width }]}
+      onLayout={({ nativeEvent }) => setParentHeight(nativeEvent.layout.height || frame.height)}
+    >
+      <Sheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={SHEET_SPRING}
+        enablePanDownToClose
+        // Only the handle drags: a finger that slips on a button in a moving car must not close the sheet.
+        enableContentPanningGesture={false}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={onClose}
+      >
+        <BottomSheetView>
+          <View
+            role="region"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            onLayout={reportCoveredArea}
+            style={{
+              maxHeight,
+              paddingLeft: insets.left,
+              paddingBottom: insets.bottom + SPACING.md,
+            }}
+          >
+            {!isTitleHidden && (
+              <View style={styles.header}>
+                <View style={styles.titles}>
+                  <Typography role="heading" variant="title" numberOfLines={3}>
+                    {title}
+                  </Typography>
+                  {!!subtitle && (
+                    <Typography variant="detail" color="supportingText">
+                      {subtitle}
+                    </Typography>
+                  )}
+                </View>
+                <IconButton
+                  icon="close"
+                  color="supportingText"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </View>
+            )}
+            <ScrollView
+              tabIndex={isOverflowing ? 0 : undefined}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+            >
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </BottomSheetView>
+      </Sheet>
+    </View>
+  );
+}
+
+function SheetBackground() {
+  return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.cardBackground,
+    boxShadow: `0 -${SPACING.xxs}px ${SPACING.md}px ${colors.sheetShadow}`,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleIndicator: {
+    width: SPACING.xl,
+    height: SPACING.xxs,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.dividerLine,
+  },
+  header: {
+    flexDirection: 'row',
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.xs,
+    paddingBottom: SPACING.xxs,
+  },
+  titles: { flex: 1, justifyContent: 'center' },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  footer: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+}));

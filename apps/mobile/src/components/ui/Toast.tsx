@@ -1,0 +1,71 @@
+import { RADIUS, SIDE_PANEL_WIDTH, SPACING, TOAST_BOTTOM_OFFSET, type Tone } from '@virage/theme';
+import { useEffect } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useVisibleToast } from '../../hooks/app/useToast.ts';
+import { createStylesHook } from '../../hooks/theme/useTheme.ts';
+import { Icon, type IconName } from './Icon.tsx';
+import { Typography } from './Typography.tsx';
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle',
+  accent: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  error: 'alert-circle',
+};
+
+/** Shows the message of the last `showToast` call above the tab bar, without taking any touch. */
+export function Toast() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useVisibleToast();
+
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.container]}>
+      {toast && (
+        <Animated.View
+          role="status"
+          entering={FadeIn}
+          style={[styles.toast, { marginBottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}
+        >
+          <Icon name={TONE_ICONS[toast.tone ?? 'neutral']} color="screenBackground" />
+          <Typography
+            variant="detail"
+            weight="medium"
+            color="screenBackground"
+            style={styles.message}
+          >
+            {toast.message}
+          </Typography>
+        </Animated.View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.gutter,
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    width: '100%',
+    maxWidth: SIDE_PANEL_WIDTH,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.bodyText,
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,37 @@
+import { OPACITY, PRESS_FEEDBACK_MS } from '@virage/theme';
+import { type ReactNode, useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** The base of every control: a button that dims while it is pressed or disabled. */
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps) {
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const enabledOpacity = isPressed ? OPACITY.pressed : 1;
+
+  return (
+    <AnimatedPressable
+      role="button"
+      onPress={() => onPress()}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        style,
+        {
+          opacity: pressableProps.disabled ? OPACITY.disabled : enabledOpacity,
+          transitionProperty: 'opacity',
+          transitionDuration: isMotionReduced ? 0 : PRESS_FEEDBACK_MS,
+        },
+      ]}
+      {...pressableProps}
+    />
+  );
+}

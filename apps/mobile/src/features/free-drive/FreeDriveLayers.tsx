@@ -1,0 +1,3 @@
+export function FreeDriveLayers() {
+  return null;
+}

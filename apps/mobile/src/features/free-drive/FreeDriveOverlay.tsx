@@ -1,0 +1,3 @@
+export function FreeDriveOverlay() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GuidanceLayers() {
+  return null;
+}

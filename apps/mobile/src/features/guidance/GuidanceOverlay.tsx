@@ -1,0 +1,3 @@
+export function GuidanceOverlay() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GuidancePrompts() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function IncidentLayer() {
+  return null;
+}

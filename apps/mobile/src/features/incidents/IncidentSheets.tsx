@@ -1,0 +1,3 @@
+export function IncidentSheets() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrafficLayer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useIsFreeDriving(): boolean {
+  return false;
+}

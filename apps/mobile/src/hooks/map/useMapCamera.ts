@@ -1,0 +1,3 @@
+import { useServices } from '../app/useRuntime.ts';
+
+export const useMapCamera = () => useServices().mapCamera;

@@ -1,0 +1,1 @@
+export type AccountApiClients = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RoadApiClients = Record<never, never>;

@@ -1,0 +1,3 @@
+export function selectAuthToken(_state: object): string | undefined {
+  return undefined;
+}

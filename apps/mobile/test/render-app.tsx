@@ -1,0 +1,19 @@
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import { act, render, screen } from '@testing-library/react-native';
+
+import { App } from '../src/app/App.tsx';
+import { createAppRuntime } from '../src/app/create-app-runtime.ts';
+import { createFakeDependencies } from './fake-dependencies.ts';
+
+// Testing Library's `findBy` and `waitFor` advance these timers, so no test waits in real time.
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.clearAllTimers());
+
+/** Starts the whole app on a simulated phone, and resolves once the Map is shown. */
+export async function renderApp(device = createFakeDependencies()) {
+  const runtime = createAppRuntime(device.dependencies);
+  render(<App runtime={runtime} />);
+  await act(() => runtime.ready);
+  await screen.findByTestId('map');
+  return { ...device, runtime };
+}
