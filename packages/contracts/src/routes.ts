@@ -63,7 +63,10 @@ export const routeSchema = z.object({
   durationS: z.int(),
   /** Starts with `depart`, has one `waypoint` for each stop, and ends with `arrive`. */
   steps: z.array(stepSchema).min(2),
-  edges: routeEdgesSchema,
+  edges: routeEdgesSchema.extend({
+    /** With turn times and without live traffic. */
+    freeFlowDurationsS: z.array(z.number()),
+  }),
   /** Covers the whole polyline. Stretches without live data are `free`. */
   trafficSegments: z.array(trafficSegmentSchema),
   hasLiveTraffic: z.boolean(),

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { RoadGraphService } from './road-graph.service.ts';
+
+@Module({ providers: [RoadGraphService], exports: [RoadGraphService] })
 export class RoadGraphModule {}

@@ -1,3 +1,26 @@
-import type { MapImporterFactory } from '../map-import/map-importer.ts';
+import type { ImportContext, MapImporter, MapImporterFactory } from '../map-import/map-importer.ts';
+import { RoadExtractWriter } from '../map-import/road-extract-writer.ts';
+import { RoadGraphBuilder } from '../road-graph/build/road-graph-builder.ts';
 
-export const ROUTING_IMPORTERS: MapImporterFactory[] = [];
+function createRoadImporter(context: ImportContext): MapImporter {
+  const builder = new RoadGraphBuilder(context.dataset.directory, context.temporaryDirectory);
+  const extract = new RoadExtractWriter(context.temporaryDirectory);
+  let roadCount = 0;
+  return {
+    addNode: (node) => extract.addNode(node),
+    addWay(way) {
+      const tags = builder.addWay(way);
+      if (!tags) return;
+      extract.addWay(way, tags);
+      roadCount++;
+    },
+    addRelation: (relation) => extract.addRelation(relation),
+    async finishImport() {
+      context.reportProgress('Building the road graph');
+      await builder.buildGraph(await extract.writeFile());
+      return { roads: roadCount };
+    },
+  };
+}
+
+export const ROUTING_IMPORTERS: MapImporterFactory[] = [createRoadImporter];

@@ -1,0 +1,75 @@
+import type { AvoidOptions, Polyline } from '@virage/contracts';
+
+import type { EdgeProjection } from '../tiles/find-edges-near.ts';
+
+const HEADING_TOLERANCE_DEG = 85;
+/** How far Valhalla may move a position whose road is cut off from the network. Its default is 35 km. */
+const SEARCH_CUTOFF_M = 300;
+const NODE_SNAP_TOLERANCE_M = 3;
+/** The one type with which Valhalla both applies live speeds and returns alternatives. */
+const INVARIANT_DATE_TIME = { type: 3, value: 'current' };
+
+export interface PathLocation {
+  position: Pick<EdgeProjection, 'edge' | 'point' | 'bearingDeg'>;
+  /** The path passes in the direction of `position`, unless no such path exists. */
+  isDirected?: boolean;
+  /** The path passes without a stop, so no leg ends here. */
+  isPassThrough?: boolean;
+}
+
+export interface PathQuery extends AvoidOptions {
+  locations: PathLocation[];
+  maxPathCount: number;
+  ignoreTraffic?: boolean;
+  /** Lines that no path crosses. */
+  barriers?: Polyline[];
+}
+
+/** Of the options that `query` avoids, those in `exclusions` are forbidden outright. */
+export function createRouteQuery(query: PathQuery, exclusions: AvoidOptions): object {
+  return {
+    locations: query.locations.map(formatLocation),
+    costing: 'auto',
+    costing_options: {
+      auto: {
+        exclude_tolls: exclusions.avoidTolls,
+        exclude_unpaved: exclusions.avoidUnpaved,
+        ...(query.avoidTolls && { use_tolls: 0 }),
+        ...(query.ignoreTraffic && { speed_types: ['freeflow'] }),
+      },
+    },
+    // A line there and back is a polygon without area, which excludes only the edges that cross it.
+    exclude_polygons: query.barriers?.map((line) =>
+      [...line, ...line.toReversed().slice(1)].map(([lat, lng]) => [lng, lat]),
+    ),
+    alternates: query.locations.length === 2 ? query.maxPathCount - 1 : 0,
+    date_time: INVARIANT_DATE_TIME,
+    directions_type: 'maneuvers',
+    turn_lanes: true,
+  };
+}
+
+function formatLocation({ position, isDirected, isPassThrough }: PathLocation): object {
+  const { edge, point, bearingDeg } = position;
+  return {
+    lat: point.lat,
+    lon: point.lng,
+    // Neither type allows a U-turn. Valhalla treats the first and last location as `break`.
+    type: isPassThrough ? 'through' : 'break_through',
+    search_cutoff: SEARCH_CUTOFF_M,
+    // Snapping to a junction would lose the edge, and with it the direction and turn restrictions.
+    node_snap_tolerance: isDirected ? 0 : NODE_SNAP_TOLERANCE_M,
+    ...(isDirected && {
+      heading: Math.round(bearingDeg) % 360,
+      heading_tolerance: HEADING_TOLERANCE_DEG,
+    }),
+    search_filter: {
+      exclude_tunnel: !edge.isTunnel,
+      exclude_bridge: !edge.isBridge,
+      exclude_ferry: edge.use !== 'ferry',
+      max_road_class: edge.roadClass === 'motorway' ? 'motorway' : 'trunk',
+      // A car on a closed road needs a way out.
+      exclude_closures: false,
+    },
+  };
+}

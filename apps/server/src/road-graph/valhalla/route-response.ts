@@ -1,0 +1,136 @@
+import polylineCodec from '@googlemaps/polyline-codec';
+import type { Lane, LaneDirection, ManeuverType, Polyline, Step } from '@virage/contracts';
+import { getTurnAngleDeg } from '@virage/geo';
+
+type SignElements = { text: string }[];
+
+interface ValhallaManeuver {
+  type: number;
+  time: number;
+  begin_shape_index: number;
+  bearing_before?: number;
+  bearing_after?: number;
+  street_names?: string[];
+  begin_street_names?: string[];
+  roundabout_exit_count?: number;
+  sign?: { exit_number_elements?: SignElements; exit_toward_elements?: SignElements };
+  lanes?: { directions: number; active?: number; valid?: number }[];
+}
+
+interface ValhallaRoute {
+  trip: { legs: { shape: string; maneuvers: ValhallaManeuver[] }[] };
+  alternates?: ValhallaRoute[];
+}
+
+export interface PathManeuver extends Pick<
+  Step,
+  | 'polylineIndex'
+  | 'turnAngleDeg'
+  | 'lanes'
+  | 'roundaboutExitNumber'
+  | 'exitNumber'
+  | 'signDestinations'
+> {
+  /** Undefined where only the road's name changes. */
+  type?: ManeuverType;
+  /** Up to the next manoeuvre, with turn times and the live speeds that the search used. */
+  durationS: number;
+  /** The names and numbers of the road that follows the junction. */
+  streetNames: string[];
+}
+
+export interface PathLeg {
+  polyline: Polyline;
+  /** From `depart` to `arrive`. */
+  maneuvers: PathManeuver[];
+}
+
+const SHAPE_PRECISION = 6;
+
+/** The keys are those of `Maneuver.Type` in Valhalla's directions.proto. */
+const MANEUVER_TYPES_BY_CODE: Partial<Record<number, ManeuverType>> = {
+  1: 'depart',
+  2: 'depart',
+  3: 'depart',
+  4: 'arrive',
+  5: 'arrive',
+  6: 'arrive',
+  8: 'continue',
+  9: 'slight_right',
+  10: 'right',
+  11: 'sharp_right',
+  12: 'uturn',
+  13: 'uturn',
+  14: 'sharp_left',
+  15: 'left',
+  16: 'slight_left',
+  17: 'keep_straight',
+  18: 'ramp_right',
+  19: 'ramp_left',
+  20: 'exit_right',
+  21: 'exit_left',
+  22: 'keep_straight',
+  23: 'keep_right',
+  24: 'keep_left',
+  25: 'merge',
+  26: 'roundabout',
+  27: 'roundabout_exit',
+  28: 'ferry',
+  29: 'ferry_exit',
+  37: 'merge',
+  38: 'merge',
+};
+
+/** From left to right, with the bits of Valhalla's baldr/turnlanes.h. */
+const LANE_DIRECTION_MASKS: [LaneDirection, number][] = [
+  ['uturn', 256],
+  ['sharp_left', 4],
+  ['left', 8],
+  ['slight_left', 16],
+  ['merge_left', 512],
+  ['straight', 2],
+  ['merge_right', 1024],
+  ['slight_right', 32],
+  ['right', 64],
+  ['sharp_right', 128],
+];
+
+/** Returns the legs of each route. */
+export function parseRouteResponse(response: unknown): PathLeg[][] {
+  const mainRoute = response as ValhallaRoute;
+  return [mainRoute, ...(mainRoute.alternates ?? [])].map(({ trip }) =>
+    trip.legs.map(({ shape, maneuvers }) => ({
+      polyline: polylineCodec.decode(shape, SHAPE_PRECISION),
+      maneuvers: maneuvers.map(parseManeuver),
+    })),
+  );
+}
+
+function parseManeuver(maneuver: ValhallaManeuver): PathManeuver {
+  const { bearing_before: beforeDeg, bearing_after: afterDeg, sign } = maneuver;
+  return {
+    type: MANEUVER_TYPES_BY_CODE[maneuver.type],
+    polylineIndex: maneuver.begin_shape_index,
+    durationS: maneuver.time,
+    turnAngleDeg:
+      beforeDeg === undefined || afterDeg === undefined ? 0 : getTurnAngleDeg(beforeDeg, afterDeg),
+    streetNames: maneuver.begin_street_names ?? maneuver.street_names ?? [],
+    lanes: parseLanes(maneuver),
+    roundaboutExitNumber: maneuver.roundabout_exit_count,
+    exitNumber: sign?.exit_number_elements?.[0]?.text,
+    signDestinations: sign?.exit_toward_elements?.map(({ text }) => text),
+  };
+}
+
+/** Lanes of which none follows the route would mislead the driver, so they are left out. */
+function parseLanes(maneuver: ValhallaManeuver): Lane[] | undefined {
+  const lanes = maneuver.lanes?.map(({ directions, active, valid }) => ({
+    directions: parseLaneDirections(directions),
+    activeDirection: parseLaneDirections(active ?? valid ?? 0)[0],
+  }));
+  return lanes?.some((lane) => lane.activeDirection) ? lanes : undefined;
+}
+
+function parseLaneDirections(mask: number): LaneDirection[] {
+  return LANE_DIRECTION_MASKS.filter(([, bit]) => mask & bit).map(([direction]) => direction);
+}

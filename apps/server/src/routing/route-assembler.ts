@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+import { Injectable } from '@nestjs/common';
+import type { Language, RoadName, Route } from '@virage/contracts';
+
+import type { DrivingPath } from '../road-graph/find-paths.ts';
+import type { RoadGraph } from '../road-graph/road-graph.ts';
+import { getEdgeRanges, getSpeedLimitRanges } from '../road-graph/road-path.ts';
+import { CountryBorders } from './country-borders.ts';
+import { createSteps } from './route-steps.ts';
+import type { ResolvedTarget } from './target-resolver.ts';
+
+export interface RouteDescription {
+  kind: Route['kind'];
+  /** The stops, then the destination. */
+  targets: ResolvedTarget[];
+  mainRoad: RoadName;
+  language: Language;
+}
+
+/** Adds to a path all that the phone needs to guide along it. It uses no database. */
+@Injectable()
+export class RouteAssembler {
+  constructor(private readonly borders: CountryBorders) {}
+
+  assembleRoute(
+    { roadDetails }: RoadGraph,
+    path: DrivingPath,
+    { kind, targets, mainRoad, language }: RouteDescription,
+  ): Route {
+    const { line, edges } = path;
+    const targetPoints = targets.map(({ point }) => point);
+    const steps = createSteps(roadDetails, path, targetPoints, language);
+    const incidents: Route['incidents'] = [];
+    const destination = targets.at(-1)!;
+    return {
+      id: randomUUID(),
+      kind,
+      polyline: [...line.polyline],
+      distanceM: Math.round(line.lengthM),
+      durationS: path.durationS,
+      steps,
+      edges: {
+        datasetId: path.datasetId,
+        ids: edges.map(({ id }) => id),
+        endIndexes: edges.map(({ toIdx }) => toIdx),
+        durationsS: path.durationsS,
+        freeFlowDurationsS: path.freeFlowDurationsS,
+      },
+      trafficSegments: [{ fromIdx: 0, toIdx: line.polyline.length - 1, level: 'free' }],
+      hasLiveTraffic: false,
+      incidentIds: incidents.map(({ id }) => id),
+      incidents,
+      dangerZones: [],
+      speedLimits: getSpeedLimitRanges(roadDetails, path),
+      tunnels: getEdgeRanges(edges, ({ isTunnel }) => isTunnel),
+      ferries: getEdgeRanges(edges, ({ use }) => use === 'ferry'),
+      hasToll: edges.some(({ isToll }) => isToll),
+      hasUnpaved: edges.some(({ isUnpaved, use }) => isUnpaved && use !== 'ferry'),
+      borderCrossings: this.borders.findCrossings(line),
+      mainRoad,
+      destination: destination.point,
+      entrance: destination.entrance,
+      arrivalSide: steps.at(-1)!.arrivalSide!,
+    };
+  }
+}

@@ -1,0 +1,144 @@
+import { Injectable } from '@nestjs/common';
+import type { ParsedRouteRequest, Route } from '@virage/contracts';
+import { getBearingDeg, getTurnAngleDeg, normalizeBearingDeg } from '@virage/geo';
+
+import { ApiException } from '../common/api-exception.ts';
+import { type DrivingPath, findPaths } from '../road-graph/find-paths.ts';
+import type { RoadGraph } from '../road-graph/road-graph.ts';
+import { RoadGraphService } from '../road-graph/road-graph.service.ts';
+import type { PathLocation, PathQuery } from '../road-graph/valhalla/route-query.ts';
+import type { SearchPriority } from '../road-graph/valhalla/valhalla-client.ts';
+import { getArrivalSide } from './arrival-side.ts';
+import { CountryBorders } from './country-borders.ts';
+import { assertPointsCovered } from './coverage.ts';
+import { selectMainRoads } from './main-road.ts';
+import { getOriginPosition } from './road-position.ts';
+import { RouteAssembler, type RouteDescription } from './route-assembler.ts';
+import { type ResolvedTarget, TargetResolver } from './target-resolver.ts';
+
+/** The most time that a route spends on arriving with the entrance on the driver's right. */
+const MAX_RIGHT_SIDE_DETOUR_S = 120;
+
+export interface RouteSearchOptions {
+  /** Searches as if no road were slow or closed. */
+  ignoreTraffic?: boolean;
+  /** Defaults to the request's `purpose`. */
+  priority?: SearchPriority;
+}
+
+/** A route that is found, and not yet assembled. */
+export interface RoutePlan {
+  path: DrivingPath;
+  assembleRoute(): Route;
+}
+
+@Injectable()
+export class RoutingService {
+  private readonly routesListeners: ((routes: Route[]) => void)[] = [];
+
+  constructor(
+    private readonly roadGraph: RoadGraphService,
+    private readonly targetResolver: TargetResolver,
+    private readonly assembler: RouteAssembler,
+    private readonly borders: CountryBorders,
+  ) {}
+
+  /** `listener` receives each set of routes that a driver is offered. */
+  addRoutesListener(listener: (routes: Route[]) => void): void {
+    this.routesListeners.push(listener);
+  }
+
+  async findRoutes(request: ParsedRouteRequest): Promise<Route[]> {
+    return this.offerRoutes(await this.planRoutes(request));
+  }
+
+  /** Returns one plan or more, fastest first. */
+  async planRoutes(
+    request: ParsedRouteRequest,
+    { ignoreTraffic, priority = request.purpose }: RouteSearchOptions = {},
+  ): Promise<RoutePlan[]> {
+    const { origin, waypoints, destination, language } = request;
+    assertPointsCovered([origin, ...waypoints, destination]);
+    const graph = this.roadGraph.getGraph();
+    const originPosition = getOriginPosition(graph.reader, origin);
+    const targets = await Promise.all(
+      [...waypoints, destination].map((target) =>
+        this.targetResolver.resolveTarget(graph.reader, target),
+      ),
+    );
+    const query: PathQuery = {
+      locations: [
+        { position: originPosition, isDirected: origin.heading !== undefined },
+        ...targets.map(({ position }) => ({ position })),
+      ],
+      avoidTolls: request.avoidTolls,
+      avoidUnpaved: request.avoidUnpaved,
+      maxPathCount: request.maxRouteCount,
+      ignoreTraffic,
+    };
+    const paths = await this.findPathsToTarget(graph, query, priority, targets.at(-1)!);
+    return this.createPlans(graph, paths, { kind: 'trip', targets, language });
+  }
+
+  /** Returns the paths that cross no closed border. Excluding borders is slow, so it comes second. */
+  async findAllowedPaths(
+    graph: RoadGraph,
+    query: PathQuery,
+    priority: SearchPriority,
+  ): Promise<DrivingPath[]> {
+    const paths = await findPaths(graph, query, priority);
+    const allowedPaths = paths.filter(({ line }) => !this.borders.crossesClosedBorder(line));
+    if (allowedPaths[0] === paths[0] || query.barriers) return allowedPaths;
+    const barriers = this.borders.getClosedBorderLines();
+    return this.findAllowedPaths(graph, { ...query, barriers }, priority);
+  }
+
+  createPlans(
+    graph: RoadGraph,
+    paths: DrivingPath[],
+    description: Omit<RouteDescription, 'mainRoad'>,
+  ): RoutePlan[] {
+    const mainRoads = selectMainRoads(graph.roadDetails, paths);
+    return paths.map((path, index) => ({
+      path,
+      assembleRoute: () =>
+        this.assembler.assembleRoute(graph, path, { ...description, mainRoad: mainRoads[index]! }),
+    }));
+  }
+
+  /** Assembles the plans, and tells the listeners. */
+  offerRoutes(plans: RoutePlan[]): Route[] {
+    const routes = plans.map((plan) => plan.assembleRoute());
+    for (const listener of this.routesListeners) listener(routes);
+    return routes;
+  }
+
+  private async findPathsToTarget(
+    graph: RoadGraph,
+    query: PathQuery,
+    priority: SearchPriority,
+    target: ResolvedTarget,
+  ): Promise<DrivingPath[]> {
+    const paths = await this.findAllowedPaths(graph, query, priority);
+    const [fastestPath] = paths;
+    if (!fastestPath) {
+      throw new ApiException('ROUTE_NOT_FOUND', 'No open road connects the requested points.');
+    }
+    const getSide = ({ line }: DrivingPath) => getArrivalSide(line, target.point);
+    const isTwoWay = graph.reader.getOpposingEdge(target.position.edge).isDrivable;
+    if (!target.entrance || !isTwoWay || !paths.map(getSide).includes('left')) return paths;
+
+    const locations = query.locations.with(-1, getRightSideLocation(target));
+    const rightSidePaths = (
+      await this.findAllowedPaths(graph, { ...query, locations }, priority)
+    ).filter((path) => getSide(path) === 'right');
+    const detourS = (rightSidePaths[0]?.durationS ?? Infinity) - fastestPath.durationS;
+    return detourS <= MAX_RIGHT_SIDE_DETOUR_S ? rightSidePaths : paths;
+  }
+}
+
+function getRightSideLocation({ point, position }: ResolvedTarget): PathLocation {
+  const isOnRight = getTurnAngleDeg(position.bearingDeg, getBearingDeg(position.point, point)) > 0;
+  const bearingDeg = normalizeBearingDeg(position.bearingDeg + (isOnRight ? 0 : 180));
+  return { position: { ...position, bearingDeg }, isDirected: true };
+}
