@@ -10,6 +10,7 @@ import {
 import { INCIDENT_COMMENT_MAX_LENGTH } from './limits.ts';
 import { timestampSchema } from './locale.ts';
 import { liveViewportSchema } from './traffic.ts';
+import { createUserTextSchema } from './user-text.ts';
 
 /** A route subscription covers at most this much of its polyline, from the start. */
 export const ROUTE_SUBSCRIPTION_DISTANCE_M = 50_000;
@@ -51,7 +52,10 @@ export const incidentIdSchema = z.string().regex(/^[\w-]{1,64}$/, 'expected an i
 export const incidentReportSchema = pointSchema.extend({
   type: incidentTypeSchema,
   heading: headingSchema,
-  comment: z.string().max(INCIDENT_COMMENT_MAX_LENGTH).optional(),
+  comment: createUserTextSchema({
+    minLength: 0,
+    maxLength: INCIDENT_COMMENT_MAX_LENGTH,
+  }).optional(),
   /** Chosen by the client, so that a repeated request files the report once. */
   id: incidentIdSchema.optional(),
   /** When the driver made the report, if it was queued. */

@@ -115,5 +115,5 @@ export class LiveSpeedFile {
 function quantizeSpeedKmh(edge: GraphEdge, speedKmh: number | undefined): number | undefined {
   if (speedKmh === undefined || speedKmh === CLOSED_SPEED_KMH) return speedKmh;
   const quantizedKmh = Math.max(1, Math.round(speedKmh / SPEED_STEP_KMH)) * SPEED_STEP_KMH;
-  return quantizedKmh < edge.speedKmh ? quantizedKmh : undefined;
+  return Math.max(quantizedKmh, Math.round(speedKmh)) < edge.speedKmh ? quantizedKmh : undefined;
 }

@@ -70,3 +70,7 @@ export function getTravelTimeS(distanceM: number, speedKmh: number): number {
 export function getAverageSpeedKmh(distanceM: number, durationS: number): number {
   return (distanceM * 3.6) / durationS;
 }
+
+export function isUTurn(edge: GraphEdge, nextEdge: GraphEdge): boolean {
+  return nextEdge.wayId === edge.wayId && nextEdge.isForward !== edge.isForward;
+}

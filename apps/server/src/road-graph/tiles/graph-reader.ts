@@ -9,6 +9,7 @@ import { readArchiveIndex } from './tile-archive.ts';
 
 const MAX_CACHED_TILE_COUNT = 10_000;
 const MAX_CACHED_EDGE_COUNT = 150_000;
+const MAX_CACHED_NODE_COUNT = 50_000;
 
 /** Reads the road graph from Valhalla's tile archive, with memory that does not grow with it. */
 export class GraphReader {
@@ -16,6 +17,9 @@ export class GraphReader {
   private readonly offsetByTileId: Map<number, number>;
   private readonly tileById = new LRUCache<number, GraphTile>({ max: MAX_CACHED_TILE_COUNT });
   private readonly edgeById = new LRUCache<number, GraphEdge>({ max: MAX_CACHED_EDGE_COUNT });
+  private readonly drivableEdgesByNodeId = new LRUCache<number, GraphEdge[]>({
+    max: MAX_CACHED_NODE_COUNT,
+  });
 
   constructor(archivePath: string) {
     this.file = new PagedFile(archivePath);
@@ -72,11 +76,14 @@ export class GraphReader {
   }
 
   /** Returns the drivable edges that leave the end of `edge`, with the U-turn and forbidden turns. */
-  getConnectedEdges({ endNodeId }: GraphEdge): GraphEdge[] {
-    const tile = this.findTile(getTileId(endNodeId))!;
-    const edges = [];
-    for (const nodeId of [endNodeId, ...tile.readTransitionNodeIds(getIndexInTile(endNodeId))]) {
-      for (const edge of this.getNodeEdges(nodeId)) if (edge.isDrivable) edges.push(edge);
+  getConnectedEdges({ endNodeId }: GraphEdge): readonly GraphEdge[] {
+    let edges = this.drivableEdgesByNodeId.get(endNodeId);
+    if (!edges) {
+      const tile = this.findTile(getTileId(endNodeId))!;
+      edges = [endNodeId, ...tile.readTransitionNodeIds(getIndexInTile(endNodeId))]
+        .flatMap((nodeId) => this.getNodeEdges(nodeId))
+        .filter(({ isDrivable }) => isDrivable);
+      this.drivableEdgesByNodeId.set(endNodeId, edges);
     }
     return edges;
   }

@@ -1,0 +1,48 @@
+import type { Point } from '@virage/contracts';
+import { getTurnAngleDeg } from '@virage/geo';
+import { minBy } from 'es-toolkit';
+
+import { type EdgeProjection, findEdgesNear } from './find-edges-near.ts';
+import { getRoadClassRank } from './graph-edge.ts';
+import type { GraphReader } from './graph-reader.ts';
+
+export const MATCH_RADIUS_M = 40;
+const MAX_HEADING_ERROR_DEG = 60;
+const PENALTY_M_PER_DEG = 0.3;
+/** GPS error often puts a car on a main road nearer to the service road beside it. */
+const PENALTY_M_PER_CLASS_RANK = 0.7;
+/** At a junction, the edge that the car enters is preferred to the one that it leaves. */
+const EDGE_END_PENALTY_M = 2;
+
+export interface DirectedPosition extends Point {
+  heading: number;
+}
+
+function getHeadingErrorDeg({ heading }: DirectedPosition, { bearingDeg }: EdgeProjection): number {
+  return Math.abs(getTurnAngleDeg(heading, bearingDeg));
+}
+
+/** Returns the nearby edges that run roughly in the direction of `position.heading`. */
+export function findAlignedEdges(
+  reader: GraphReader,
+  position: DirectedPosition,
+): EdgeProjection[] {
+  return findEdgesNear(reader, position, MATCH_RADIUS_M).filter(
+    (projection) => getHeadingErrorDeg(position, projection) <= MAX_HEADING_ERROR_DEG,
+  );
+}
+
+/** Returns the directed edge that a car at `position` most likely drives on. */
+export function matchPosition(
+  reader: GraphReader,
+  position: DirectedPosition,
+): EdgeProjection | undefined {
+  return minBy(
+    findAlignedEdges(reader, position),
+    (projection) =>
+      projection.distanceM +
+      getHeadingErrorDeg(position, projection) * PENALTY_M_PER_DEG +
+      getRoadClassRank(projection.edge) * PENALTY_M_PER_CLASS_RANK +
+      (projection.edge.lengthM - projection.offsetM < 1 ? EDGE_END_PENALTY_M : 0),
+  );
+}

@@ -1,0 +1,177 @@
+import type { BoundingBox, Point } from '@virage/contracts';
+import { getBoundingBox } from '@virage/geo';
+import FlatQueue from 'flatqueue';
+
+import { CLOSED_SPEED_KMH, type LiveSpeedFile } from '../road-graph/live-speeds/live-speed-file.ts';
+import { getRoadClassRank, type GraphEdge, ROAD_CLASSES } from '../road-graph/tiles/graph-edge.ts';
+import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
+import { estimateTraffic, type TrafficEstimate } from './estimate-traffic.ts';
+import { Grid } from './grid.ts';
+import { GridIndex } from './grid-index.ts';
+import type { Observation } from './observation.ts';
+
+/** The delay that stands for a closed edge where routes are compared. It outweighs any detour. */
+export const CLOSURE_DELAY_S = 1e6;
+
+/** Beyond this many edges, probes on further ones are dropped, so that a flood cannot exhaust memory. */
+const MAX_PROBED_EDGE_COUNT = 400_000;
+const MAX_SOURCE_COUNT_BY_KIND = { probe: 5, feed: 64, incident: Infinity };
+const RECOVERY_CELL_SIZE_DEG = 0.1;
+
+export interface EdgeTraffic {
+  readonly edge: GraphEdge;
+  readonly box: BoundingBox;
+  /** Newest first. */
+  observations: Observation[];
+  estimate?: TrafficEstimate;
+  /** The time of this edge's earliest entry in the expiry queue. */
+  nextExpiryMs: number;
+}
+
+/** The live traffic on one graph. Every operation costs in proportion to the edges that it changes. */
+export class TrafficState {
+  private readonly trafficByEdgeId = new Map<number, EdgeTraffic>();
+  private readonly changedTraffic = new Set<EdgeTraffic>();
+  private readonly expiryQueue = new FlatQueue<number>();
+  /** The measured edges, by road class rank. */
+  private readonly congestedIndexes = ROAD_CLASSES.map(() => new GridIndex<EdgeTraffic>());
+  private readonly freeIndexes = ROAD_CLASSES.map(() => new GridIndex<EdgeTraffic>());
+  private readonly recoveredTimeGrid = new Grid<number>(RECOVERY_CELL_SIZE_DEG);
+
+  constructor(
+    private readonly reader: GraphReader,
+    private readonly liveSpeeds: LiveSpeedFile,
+    private readonly isTrafficDisabledAt: (point: Point) => boolean,
+  ) {}
+
+  getEstimate(edgeId: number): TrafficEstimate | undefined {
+    return this.trafficByEdgeId.get(edgeId)?.estimate;
+  }
+
+  getEdgeCount(): number {
+    return this.trafficByEdgeId.size;
+  }
+
+  /** Where more than `maxCount` match, congested edges take precedence, and then more important roads. */
+  findMeasuredEdges(box: BoundingBox, maxClassRank: number, maxCount: number): EdgeTraffic[] {
+    const matches: EdgeTraffic[] = [];
+    for (const indexes of [this.congestedIndexes, this.freeIndexes]) {
+      for (const index of indexes.slice(0, maxClassRank + 1)) {
+        matches.push(...index.findItems(box, maxCount - matches.length));
+      }
+    }
+    return matches;
+  }
+
+  /**
+   * Returns the running total of all reductions in delay within `box`. Between two calls, no route
+   * in `box` has become faster by more than the difference.
+   */
+  getRecoveredTimeS(box: BoundingBox): number {
+    let totalS = 0;
+    for (const timeS of this.recoveredTimeGrid.listCells(box)) totalS += timeS;
+    return totalS;
+  }
+
+  /** Returns whether the observation was accepted. It takes effect in `applyChanges`. */
+  addObservation(edge: GraphEdge, observation: Observation): boolean {
+    const { kind, sourceKey } = observation;
+    let traffic = this.trafficByEdgeId.get(edge.id);
+    if (!traffic) {
+      if (kind === 'probe' && this.trafficByEdgeId.size >= MAX_PROBED_EDGE_COUNT) return false;
+      const box = getBoundingBox(this.reader.getShape(edge));
+      traffic = { edge, box, observations: [], estimate: undefined, nextExpiryMs: Infinity };
+    }
+    // A closure is a matter of safety, and applies also in a country where traffic is turned off.
+    const isClosure = observation.speedKmh === CLOSED_SPEED_KMH;
+    if (!isClosure && this.isDisabled(traffic)) return false;
+
+    const sameKind = traffic.observations.filter((other) => other.kind === kind);
+    const replaced =
+      sameKind.find((other) => other.sourceKey === sourceKey) ??
+      sameKind[MAX_SOURCE_COUNT_BY_KIND[kind] - 1];
+    if (replaced && replaced.observedAtMs > observation.observedAtMs) return false;
+    // Within one feed request, the slower of two overlapping segments counts as the newer.
+    traffic.observations = [
+      observation,
+      ...traffic.observations.filter((other) => other !== replaced),
+    ].toSorted(
+      (first, second) =>
+        second.observedAtMs - first.observedAtMs || first.speedKmh - second.speedKmh,
+    );
+    this.trafficByEdgeId.set(edge.id, traffic);
+    this.changedTraffic.add(traffic);
+    return true;
+  }
+
+  /** Takes effect in `applyChanges`. */
+  removeObservation(edgeId: number, kind: Observation['kind'], sourceKey: string): void {
+    const traffic = this.trafficByEdgeId.get(edgeId);
+    if (!traffic) return;
+    traffic.observations = traffic.observations.filter(
+      (other) => other.kind !== kind || other.sourceKey !== sourceKey,
+    );
+    this.changedTraffic.add(traffic);
+  }
+
+  /** Drops expired observations, estimates the affected edges again, and writes their speeds. */
+  applyChanges(nowMs: number): void {
+    while ((this.expiryQueue.peekValue() ?? Infinity) <= nowMs) {
+      const traffic = this.trafficByEdgeId.get(this.expiryQueue.pop()!);
+      if (!traffic || traffic.nextExpiryMs > nowMs) continue;
+      traffic.nextExpiryMs = Infinity;
+      this.changedTraffic.add(traffic);
+    }
+    const changedTraffic = [...this.changedTraffic];
+    this.changedTraffic.clear();
+
+    const previousDelaysS = changedTraffic.map(({ edge }) => this.getDelayS(edge));
+    for (const traffic of changedTraffic) this.updateEstimate(traffic, nowMs);
+    this.liveSpeeds.writeEdgeSpeeds(
+      changedTraffic.map(({ edge, estimate }) => [edge, estimate?.speedKmh]),
+    );
+    changedTraffic.forEach(({ edge, box }, index) => {
+      const recoveredS = previousDelaysS[index]! - this.getDelayS(edge);
+      if (recoveredS > 0) this.addRecoveredTime(box, recoveredS);
+    });
+  }
+
+  private updateEstimate(traffic: EdgeTraffic, nowMs: number): void {
+    const previousIndex = this.selectIndex(traffic);
+    traffic.observations = traffic.observations.filter(({ expiresAtMs }) => expiresAtMs > nowMs);
+    traffic.estimate = estimateTraffic(traffic.edge, traffic.observations);
+    const index = this.selectIndex(traffic);
+    if (index !== previousIndex) {
+      previousIndex?.deleteItem(traffic);
+      if (!this.isDisabled(traffic)) index?.addItem(traffic);
+    }
+
+    if (traffic.observations.length === 0) this.trafficByEdgeId.delete(traffic.edge.id);
+    const nextExpiryMs = Math.min(...traffic.observations.map(({ expiresAtMs }) => expiresAtMs));
+    if (nextExpiryMs < traffic.nextExpiryMs) {
+      traffic.nextExpiryMs = nextExpiryMs;
+      this.expiryQueue.push(traffic.edge.id, nextExpiryMs);
+    }
+  }
+
+  private selectIndex({ edge, estimate }: EdgeTraffic): GridIndex<EdgeTraffic> | undefined {
+    if (!estimate?.isMeasured) return undefined;
+    const indexes = estimate.level === 'free' ? this.freeIndexes : this.congestedIndexes;
+    return indexes[getRoadClassRank(edge)];
+  }
+
+  private isDisabled({ box }: EdgeTraffic): boolean {
+    return this.isTrafficDisabledAt({ lat: box.south, lng: box.west });
+  }
+
+  private getDelayS(edge: GraphEdge): number {
+    return this.liveSpeeds.isClosed(edge.id) ? CLOSURE_DELAY_S : this.liveSpeeds.getDelayS(edge);
+  }
+
+  private addRecoveredTime(box: BoundingBox, timeS: number): void {
+    const { cellByKey } = this.recoveredTimeGrid;
+    for (const key of this.recoveredTimeGrid.listCellKeys(box)) {
+      cellByKey.set(key, (cellByKey.get(key) ?? 0) + timeS);
+    }
+  }
+}
