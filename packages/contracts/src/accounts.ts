@@ -59,3 +59,11 @@ export type AccountResponse = z.infer<typeof accountResponseSchema>;
 
 export const sessionResponseSchema = accountResponseSchema.extend({ token: z.string() });
 export type SessionResponse = z.infer<typeof sessionResponseSchema>;
+
+/** Sent to all the sockets of one user. */
+export interface AccountServerEvents {
+  /** The nickname or the ban has changed. */
+  'account:update': (user: User) => void;
+  /** The device has uploaded changes. */
+  'sync:changed': (source: { deviceId: string }) => void;
+}

@@ -1,1 +1,11 @@
-export const accountReducers = {};
+import { authSessionSlice } from './auth-session-slice.ts';
+import { favoritesSlice } from './favorites-slice.ts';
+import { historySlice } from './history-slice.ts';
+import { syncSlice } from './sync-slice.ts';
+
+export const accountReducers = {
+  authSession: authSessionSlice.reducer,
+  favorites: favoritesSlice.reducer,
+  history: historySlice.reducer,
+  sync: syncSlice.reducer,
+};

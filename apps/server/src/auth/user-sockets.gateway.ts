@@ -24,6 +24,10 @@ export class UserSocketsGateway implements OnGatewayConnection {
     this.realtime.server.to(getUserRoom(user.id)).emit('account:update', user);
   }
 
+  publishSyncChange(userId: string, deviceId: string): void {
+    this.realtime.server.to(getUserRoom(userId)).emit('sync:changed', { deviceId });
+  }
+
   closeSockets(userId: string): void {
     const sockets = this.realtime.server.in(getUserRoom(userId));
     // The Redis adapter sends even local disconnections through Redis, which may be down.

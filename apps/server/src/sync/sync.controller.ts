@@ -9,19 +9,25 @@ import {
 } from '@virage/contracts';
 
 import { CurrentUser } from '../auth/access.decorators.ts';
+import { UserSocketsGateway } from '../auth/user-sockets.gateway.ts';
 import { SyncService } from './sync.service.ts';
 
 @Controller('sync')
 export class SyncController {
-  constructor(private readonly sync: SyncService) {}
+  constructor(
+    private readonly sync: SyncService,
+    private readonly userSockets: UserSocketsGateway,
+  ) {}
 
   @Post()
   @HttpCode(200)
   @ApiOkResponse({ standardSchema: syncResponseSchema })
-  exchangeChanges(
+  async exchangeChanges(
     @CurrentUser() user: User,
     @Body({ schema: syncRequestSchema }) request: SyncRequest,
   ): Promise<SyncResponse> {
-    return this.sync.exchangeChanges(user.id, request);
+    const response = await this.sync.exchangeChanges(user.id, request);
+    if (request.changes.length > 0) this.userSockets.publishSyncChange(user.id, request.deviceId);
+    return response;
   }
 }

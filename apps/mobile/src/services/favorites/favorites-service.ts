@@ -1,0 +1,57 @@
+import {
+  type Favorite,
+  FAVORITE_ID_BY_KIND,
+  type FavoriteKind,
+  type NamedTarget,
+} from '@virage/contracts';
+
+import { isSameTarget } from '../../lib/is-same-target.ts';
+import { selectFavorites } from '../../store/favorites-slice.ts';
+import type { ServiceContext } from '../service-context.ts';
+import { commitEdits, toStoredTarget } from '../sync/records.ts';
+
+const FAVORITE_LIMIT = 500;
+
+export function createFavoritesService(context: ServiceContext) {
+  const { store, dependencies, i18n, showToast } = context;
+
+  function writeFavorite(id: string, kind: FavoriteKind, target: NamedTarget): void {
+    commitEdits(context, [
+      { collection: 'favorites', id, value: { ...toStoredTarget(target), kind } },
+    ]);
+  }
+
+  /** Returns undefined when there is no room for another favorite. */
+  function getCustomFavoriteId(target: NamedTarget): string | undefined {
+    const favorites = selectFavorites(store.getState());
+    const existing = favorites.find(
+      (favorite) => favorite.kind === 'custom' && isSameTarget(favorite, target),
+    );
+    return (
+      existing?.id ?? (favorites.length < FAVORITE_LIMIT ? dependencies.createUuid() : undefined)
+    );
+  }
+
+  return {
+    /** Replaces the previous Home or Work, or the custom favorite for the same place. */
+    saveFavorite: (kind: FavoriteKind, target: NamedTarget, customName = ''): void => {
+      const id = kind === 'custom' ? getCustomFavoriteId(target) : FAVORITE_ID_BY_KIND[kind];
+      if (!id)
+        return showToast(i18n.t('menu.favorites.limitReached', { limit: FAVORITE_LIMIT }), 'error');
+      // Home and Work have no name until they are renamed, so that their label follows the language.
+      const name = kind === 'custom' ? customName.trim() || target.name : '';
+      const address =
+        name === target.name
+          ? target.address
+          : [target.name, target.address].filter(Boolean).join(', ');
+      writeFavorite(id, kind, { ...target, name, address });
+      showToast(i18n.t(`menu.favorites.saved.${kind}`), 'success');
+    },
+
+    renameFavorite: (favorite: Favorite, name: string): void =>
+      writeFavorite(favorite.id, favorite.kind, { ...favorite, name }),
+
+    deleteFavorite: (id: string): void =>
+      commitEdits(context, [{ collection: 'favorites', id, value: null }]),
+  };
+}
