@@ -1,4 +1,5 @@
 export const en = {
+  nextManeuver: 'Next manoeuvre',
   then: 'Then',
   vehicle: 'Your car',
   lanes: 'Lanes to use, from the left: {{laneNumbers}} of {{laneCount}}',

@@ -1,4 +1,5 @@
 export const fr = {
+  nextManeuver: 'Prochaine manœuvre',
   then: 'Puis',
   vehicle: 'Votre voiture',
   lanes: 'Voies à suivre, depuis la gauche : {{laneNumbers}} sur {{laneCount}}',

@@ -1,4 +1,5 @@
 export const ru = {
+  nextManeuver: 'Следующий манёвр',
   then: 'Затем',
   vehicle: 'Ваш автомобиль',
   lanes: 'Нужные полосы, считая слева: {{laneNumbers}} из {{laneCount}}',

@@ -1,4 +1,5 @@
 export const tr = {
+  nextManeuver: 'Sonraki manevra',
   then: 'Ardından',
   vehicle: 'Aracınız',
   lanes: '{{laneCount}} şeritten kullanılacak olanlar, soldan: {{laneNumbers}}',

@@ -36,7 +36,7 @@ const EXIT: ArrowShape = {
 };
 
 export type SymbolManeuver = 'ferry' | 'waypoint' | 'arrive';
-type ArrowManeuver = Exclude<ManeuverType, SymbolManeuver | 'roundabout'>;
+type ArrowManeuver = Exclude<ManeuverType, SymbolManeuver | 'roundabout' | 'roundabout_exit'>;
 
 /** `turnAngleDeg` is the change of direction from the entry to the exit, positive to the right. */
 export function createRoundaboutShape(turnAngleDeg: number): ArrowShape {
@@ -71,7 +71,6 @@ export const MANEUVER_SHAPES: Record<ArrowManeuver, ArrowShape> = {
   exit_left: mirrorShape(EXIT),
   exit_right: EXIT,
   merge: { ...STRAIGHT, shaft: 'M36 44C36 32 24 34 24 22', branches: 'M12 44C12 32 24 34 24 22' },
-  roundabout_exit: createRoundaboutShape(45),
   ferry_exit: { ...STRAIGHT, shaft: 'M24 32', branches: 'M6 42q4.5 -4 9 0t9 0t9 0t9 0' },
 };
 
