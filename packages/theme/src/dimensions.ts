@@ -32,6 +32,8 @@ export const ICON_SIZE = { small: 16, medium: 20, large: 24, huge: 32 } as const
 
 export const PIN_SIZE = { small: 26, medium: 32, large: 44 } as const;
 
+export const PIN_CAPTION_SIZE = { width: 96, height: 32 } as const;
+
 export const ROUTE_LINE_WIDTH = {
   selected: { fill: 7, outline: 11 },
   alternative: { fill: 5, outline: 8 },

@@ -19,6 +19,18 @@ export class ApiError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** Returns false where the server has refused the request, and would refuse it again. */
+export function isRetryableError(error: unknown): boolean {
+  return (
+    !(error instanceof ApiError) ||
+    hasErrorCode(error, 'NO_CONNECTION', 'SERVICE_UNAVAILABLE', 'RATE_LIMITED', 'INTERNAL_ERROR')
+  );
+}
+
 /** Returns text for the user. The server's own `message` is never shown. */
 export function formatErrorMessage(error: unknown, { t, language }: i18n): string {
   if (!(error instanceof ApiError)) return t('common.errors.INTERNAL_ERROR');

@@ -1,15 +1,20 @@
-import type { BoundingBox } from '@virage/contracts';
+import type { BoundingBox, Point } from '@virage/contracts';
 import { RADIANS_PER_DEGREE } from '@virage/geo';
 
 import type { MapCamera, MapPadding } from '../ports/map.ts';
 
 const WORLD_SIZE_DP = 256;
-const MAX_FIT_ZOOM = 17;
+const MAX_FIT_ZOOM = 18;
 /** Keeps the pins at the edge of fitted bounds whole. */
 const FIT_MARGIN_DP = 32;
 
-export const DISTRICT_ZOOM = 15;
-export const STREET_ZOOM = 17;
+/** Shows the covered countries, until there is a position or a searched place. */
+export const OVERVIEW_CAMERA: MapCamera = {
+  center: { lat: 50, lng: 30 },
+  zoom: 2.5,
+  headingDeg: 0,
+  pitchDeg: 0,
+};
 
 export interface MapLayout {
   width: number;
@@ -24,6 +29,12 @@ function projectLatitude(lat: number): number {
 
 function unprojectLatitude(ordinate: number): number {
   return Math.atan(Math.sinh(ordinate * 2 * Math.PI)) / RADIANS_PER_DEGREE;
+}
+
+/** Returns the position in dp on a north-up map, from the point where the equator meets longitude 0. */
+export function projectPoint({ lat, lng }: Point, zoom: number): { x: number; y: number } {
+  const worldSizeDp = WORLD_SIZE_DP * 2 ** zoom;
+  return { x: (lng / 360) * worldSizeDp, y: -projectLatitude(lat) * worldSizeDp };
 }
 
 /** Returns the north-up camera that shows `bounds` inside the map's padding. */

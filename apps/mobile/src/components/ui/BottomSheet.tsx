@@ -21,7 +21,7 @@ function MapSheet(props: SheetProps) {
   const [coveredArea, setCoveredArea] = useState<Partial<MapPadding>>({});
   useMapPadding(coveredArea);
   useBackHandler(props.onClose);
-  return <SheetPanel {...props} maxHeightFraction={0.62} onCoveredAreaChange={setCoveredArea} />;
+  return <SheetPanel maxHeightFraction={0.66} {...props} onCoveredAreaChange={setCoveredArea} />;
 }
 
 function ModalSheet(props: SheetProps) {
@@ -46,7 +46,7 @@ function ModalSheet(props: SheetProps) {
             style={styles.dismissArea}
             onPress={props.onClose}
           />
-          <SheetPanel {...props} maxHeightFraction={0.95} />
+          <SheetPanel maxHeightFraction={0.95} {...props} />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>

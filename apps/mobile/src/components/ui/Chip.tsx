@@ -11,8 +11,9 @@ interface ChipProps {
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   icon?: IconName;
-  /** When defined, the chip has the role `checkbox`. */
   isSelected?: boolean;
+  /** Defaults to `checkbox` when `isSelected` is defined. */
+  role?: 'button' | 'checkbox' | 'radio';
   isDisabled?: boolean;
   /** `floating` is for chips over the map. */
   variant?: 'filled' | 'floating';
@@ -24,6 +25,7 @@ export function Chip({
   accessibilityLabel = label,
   icon,
   isSelected,
+  role = isSelected === undefined ? 'button' : 'checkbox',
   isDisabled,
   variant = 'filled',
 }: ChipProps) {
@@ -31,7 +33,7 @@ export function Chip({
   const shownIcon = isSelected ? 'checkmark' : icon;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={role}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       disabled={isDisabled}

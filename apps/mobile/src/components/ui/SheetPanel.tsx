@@ -20,11 +20,12 @@ export interface SheetProps {
   onClose: () => void;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
+  /** The most that the sheet covers of its parent's height, in portrait. */
+  maxHeightFraction?: number;
   children?: ReactNode;
 }
 
 interface SheetPanelProps extends SheetProps {
-  /** The most that the sheet covers of its parent's height, in portrait. */
   maxHeightFraction: number;
   onCoveredAreaChange?: (area: { bottom: number } | { left: number }) => void;
 }

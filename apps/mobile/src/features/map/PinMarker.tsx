@@ -1,5 +1,5 @@
 import type { Point } from '@virage/contracts';
-import { BORDER_WIDTH, PIN_SIZE, RADIUS } from '@virage/theme';
+import { BORDER_WIDTH, PIN_CAPTION_SIZE, PIN_SIZE, RADIUS } from '@virage/theme';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../../components/ui/Icon.tsx';
@@ -24,6 +24,8 @@ interface PinMarkerProps {
   icon?: IconName;
   /** A few characters, such as the number of a stop. */
   text?: string;
+  /** A name below the pin. */
+  caption?: string;
   variant?: keyof typeof VARIANT_COLORS;
   size?: keyof typeof PIN_SIZE;
   zIndex?: number;
@@ -33,6 +35,7 @@ interface PinMarkerProps {
 export function PinMarker({
   icon,
   text,
+  caption,
   variant = 'accent',
   size = 'medium',
   zIndex = MAP_Z_INDEX.pin,
@@ -44,20 +47,43 @@ export function PinMarker({
   const { background, foreground, border } = VARIANT_COLORS[variant];
 
   return (
-    <MapMarker key={[themeName, variant, size, icon, text].join()} zIndex={zIndex} {...markerProps}>
-      <View
-        style={[
-          styles.pin,
-          { minWidth: PIN_SIZE[size], height: PIN_SIZE[size] },
-          { backgroundColor: colors[background], borderColor: colors[border] },
-        ]}
-      >
-        {icon && (
-          <Icon name={icon} size={size === 'large' ? 'medium' : 'small'} color={foreground} />
-        )}
-        {text !== undefined && (
-          <Typography variant="detail" weight="medium" color={foreground} allowFontScaling={false}>
-            {text}
+    <MapMarker
+      key={[themeName, variant, size, icon, text, caption].join()}
+      zIndex={zIndex}
+      {...markerProps}
+    >
+      <View style={!!caption && styles.captionedPin}>
+        <View
+          style={[
+            styles.pin,
+            { minWidth: PIN_SIZE[size], height: PIN_SIZE[size] },
+            { backgroundColor: colors[background], borderColor: colors[border] },
+          ]}
+        >
+          {icon && (
+            <Icon name={icon} size={size === 'large' ? 'medium' : 'small'} color={foreground} />
+          )}
+          {text !== undefined && (
+            <Typography
+              variant="detail"
+              weight="medium"
+              color={foreground}
+              allowFontScaling={false}
+            >
+              {text}
+            </Typography>
+          )}
+        </View>
+        {!!caption && (
+          <Typography
+            variant="footnote"
+            weight="medium"
+            align="center"
+            numberOfLines={2}
+            allowFontScaling={false}
+            style={styles.caption}
+          >
+            {caption}
           </Typography>
         )}
       </View>
@@ -66,6 +92,9 @@ export function PinMarker({
 }
 
 const useStyles = createStylesHook(() => ({
+  // The padding balances the caption, so that the pin stays on its point.
+  captionedPin: { alignItems: 'center', paddingTop: PIN_CAPTION_SIZE.height },
+  caption: PIN_CAPTION_SIZE,
   pin: {
     alignItems: 'center',
     justifyContent: 'center',

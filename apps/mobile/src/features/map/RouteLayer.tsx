@@ -16,12 +16,14 @@ import {
 interface RouteLayerProps {
   route: DrawnRoute;
   isAlternative?: boolean;
+  zIndex?: number;
   onPress?: () => void;
 }
 
 export const RouteLayer = memo(function RouteLayer({
   route,
   isAlternative,
+  zIndex = isAlternative ? MAP_Z_INDEX.alternativeRoute : MAP_Z_INDEX.route,
   onPress,
 }: RouteLayerProps) {
   const { MapPolyline } = useDependencies().map;
@@ -34,7 +36,6 @@ export const RouteLayer = memo(function RouteLayer({
     () => getRouteLines({ polyline, trafficSegments }, shapeIndexes, focusIndex),
     [polyline, trafficSegments, shapeIndexes, focusIndex],
   );
-  const zIndex = isAlternative ? MAP_Z_INDEX.alternativeRoute : MAP_Z_INDEX.route;
   const widths = isAlternative ? ROUTE_LINE_WIDTH.alternative : ROUTE_LINE_WIDTH.selected;
   const levelColors = isAlternative ? ALTERNATIVE_TRAFFIC_COLORS : TRAFFIC_COLORS;
 

@@ -1,1 +1,29 @@
-export const en = {};
+export const en = {
+  label: 'Search',
+  placeholder: 'Name, address or category',
+  clear: 'Clear search',
+  recent: 'Recent',
+  emptyHistory: 'Search for a place, and it will be here next time',
+  deleteRecent: 'Remove {{query}} from history',
+  noResults: 'Nothing found. Check the spelling or add the town.',
+  noCategoryResults: 'Nothing in this category nearby',
+  searchThisArea: 'Search this area',
+  approximate: 'Approximate',
+  purposes: {
+    origin: 'Choose a starting point',
+    stop: 'Add a stop',
+    guidanceStop: 'Add a stop',
+    guidanceDestination: 'Choose a new destination',
+    home: 'Set your home address',
+    work: 'Set your work address',
+    custom: 'Choose a place to save',
+  },
+  categories: {
+    fuel: 'Fuel',
+    parking: 'Parking',
+    food: 'Food',
+    hotel: 'Hotels',
+    car_service: 'Car service',
+    pharmacy: 'Pharmacy',
+  },
+};

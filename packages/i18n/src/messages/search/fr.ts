@@ -1,1 +1,29 @@
-export const fr = {};
+export const fr = {
+  label: 'Rechercher',
+  placeholder: 'Nom, adresse ou catégorie',
+  clear: 'Effacer la recherche',
+  recent: 'Recherches récentes',
+  emptyHistory: 'Cherchez un lieu : vous le retrouverez ici',
+  deleteRecent: 'Retirer {{query}} de l’historique',
+  noResults: 'Aucun résultat. Vérifiez l’orthographe ou ajoutez la ville.',
+  noCategoryResults: 'Aucun lieu de cette catégorie à proximité',
+  searchThisArea: 'Chercher dans cette zone',
+  approximate: 'Approximatif',
+  purposes: {
+    origin: 'Choisissez un point de départ',
+    stop: 'Ajoutez une étape',
+    guidanceStop: 'Ajoutez une étape',
+    guidanceDestination: 'Choisissez une nouvelle destination',
+    home: 'Indiquez l’adresse de votre domicile',
+    work: 'Indiquez l’adresse de votre travail',
+    custom: 'Choisissez un lieu à enregistrer',
+  },
+  categories: {
+    fuel: 'Carburant',
+    parking: 'Parkings',
+    food: 'Restaurants',
+    hotel: 'Hôtels',
+    car_service: 'Garages',
+    pharmacy: 'Pharmacies',
+  },
+};

@@ -1,1 +1,29 @@
-export const ru = {};
+export const ru = {
+  label: 'Поиск',
+  placeholder: 'Название или адрес',
+  clear: 'Очистить поиск',
+  recent: 'Недавние',
+  emptyHistory: 'Найдите место, и в следующий раз оно будет здесь',
+  deleteRecent: 'Удалить «{{query}}» из истории',
+  noResults: 'Ничего не найдено. Проверьте написание или добавьте город.',
+  noCategoryResults: 'Поблизости таких мест нет',
+  searchThisArea: 'Искать здесь',
+  approximate: 'Примерно',
+  purposes: {
+    origin: 'Откуда едем?',
+    stop: 'Куда заехать?',
+    guidanceStop: 'Куда заехать?',
+    guidanceDestination: 'Куда едем теперь?',
+    home: 'Укажите адрес дома',
+    work: 'Укажите адрес работы',
+    custom: 'Выберите место для избранного',
+  },
+  categories: {
+    fuel: 'АЗС',
+    parking: 'Парковки',
+    food: 'Еда',
+    hotel: 'Отели',
+    car_service: 'Автосервис',
+    pharmacy: 'Аптеки',
+  },
+};

@@ -1,1 +1,29 @@
-export const tr = {};
+export const tr = {
+  label: 'Ara',
+  placeholder: 'Ad, adres veya kategori',
+  clear: 'Aramayı temizle',
+  recent: 'Son aramalar',
+  emptyHistory: 'Bir yer arayın, bir dahaki sefere burada görünsün',
+  deleteRecent: 'Geçmişten kaldır: {{query}}',
+  noResults: 'Sonuç bulunamadı. Yazımı kontrol edin veya şehri ekleyin.',
+  noCategoryResults: 'Yakında bu kategoride bir yer yok',
+  searchThisArea: 'Bu bölgede ara',
+  approximate: 'Yaklaşık',
+  purposes: {
+    origin: 'Başlangıç noktasını seçin',
+    stop: 'Durak ekleyin',
+    guidanceStop: 'Durak ekleyin',
+    guidanceDestination: 'Yeni varış noktasını seçin',
+    home: 'Ev adresinizi belirleyin',
+    work: 'İş adresinizi belirleyin',
+    custom: 'Kaydedilecek yeri seçin',
+  },
+  categories: {
+    fuel: 'Akaryakıt',
+    parking: 'Otopark',
+    food: 'Yemek',
+    hotel: 'Oteller',
+    car_service: 'Oto servis',
+    pharmacy: 'Eczane',
+  },
+};
