@@ -10,7 +10,7 @@ export const en = {
   },
   warning: '{{type}} in {{distance}}',
   stillThere: '{{type}}. Still there?',
-  reportedAt: 'Reported {{age}}',
+  reportedAt: 'Reported {{age}} ago',
   ownReport: 'Your report',
   confirmations_one: 'Confirmed by {{count}} driver',
   confirmations_other: 'Confirmed by {{count}} drivers',

@@ -10,7 +10,7 @@ export const fr = {
   },
   warning: '{{type}} dans {{distance}}',
   stillThere: '{{type}}. Toujours là ?',
-  reportedAt: 'Signalé {{age}}',
+  reportedAt: 'Signalé il y a {{age}}',
   ownReport: 'Votre signalement',
   confirmations_one: 'Confirmé par {{count}} conducteur',
   confirmations_other: 'Confirmé par {{count}} conducteurs',

@@ -10,7 +10,7 @@ export const ru = {
   },
   warning: '{{type}} через {{distance}}',
   stillThere: '{{type}}. Ещё актуально?',
-  reportedAt: 'Отмечено {{age}}',
+  reportedAt: 'Отмечено {{age}} назад',
   ownReport: 'Ваша отметка',
   confirmations_one: 'Подтвердил {{count}} водитель',
   confirmations_few: 'Подтвердили {{count}} водителя',

@@ -10,7 +10,7 @@ export const tr = {
   },
   warning: '{{type}}, {{distance}} sonra',
   stillThere: '{{type}}. Hâlâ sürüyor mu?',
-  reportedAt: '{{age}} bildirildi',
+  reportedAt: '{{age}} önce bildirildi',
   ownReport: 'Sizin bildiriminiz',
   confirmations_one: '{{count}} sürücü doğruladı',
   confirmations_other: '{{count}} sürücü doğruladı',

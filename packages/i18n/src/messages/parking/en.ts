@@ -15,7 +15,7 @@ export const en = {
   selected: 'Your spot',
   empty: 'No known parking near the destination',
   tooTight: 'Spot too tight',
-  loopStarted: 'Looking for another spot on a {{distance}} loop',
+  loopStarted: 'Looking for another spot nearby',
   noLoop: 'There is no short loop from here.',
   noLoopWithNextSpot: 'There is no short loop from here. The next spot is {{name}}.',
   driveToNextSpot: 'Drive to the next spot',

@@ -15,7 +15,7 @@ export const fr = {
   selected: 'Votre choix',
   empty: 'Aucun stationnement connu près de la destination',
   tooTight: 'Place trop étroite',
-  loopStarted: 'Boucle de {{distance}} pour trouver une autre place',
+  loopStarted: 'À la recherche d’une autre place',
   noLoop: 'Pas de boucle courte depuis ici.',
   noLoopWithNextSpot: 'Pas de boucle courte depuis ici. Prochain stationnement : {{name}}.',
   driveToNextSpot: 'Aller au suivant',

@@ -17,7 +17,7 @@ export const ru = {
   selected: 'Выбрана',
   empty: 'Рядом с конечной точкой нет известных парковок',
   tooTight: 'Здесь не встать',
-  loopStarted: 'Ищем другое место: круг {{distance}}',
+  loopStarted: 'Ищем другое место поблизости',
   noLoop: 'Короткого круга отсюда нет.',
   noLoopWithNextSpot: 'Короткого круга отсюда нет. Следующее место: {{name}}.',
   driveToNextSpot: 'Ехать к следующему месту',

@@ -15,7 +15,7 @@ export const tr = {
   selected: 'Seçildi',
   empty: 'Hedefin yakınında bilinen park yeri yok',
   tooTight: 'Yer çok dar',
-  loopStarted: 'Başka bir yer için tur başladı: {{distance}}',
+  loopStarted: 'Yakında başka bir yer aranıyor',
   noLoop: 'Buradan kısa bir tur yok.',
   noLoopWithNextSpot: 'Buradan kısa bir tur yok. Sonraki yer: {{name}}.',
   driveToNextSpot: 'Sonraki yere git',
