@@ -1,1 +1,7 @@
-export const guidanceReducers = {};
+import { guidanceSlice } from './guidance-slice.ts';
+import { locationSlice } from './location-slice.ts';
+
+export const guidanceReducers = {
+  guidance: guidanceSlice.reducer,
+  location: locationSlice.reducer,
+};

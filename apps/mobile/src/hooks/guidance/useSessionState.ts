@@ -1,0 +1,4 @@
+import { selectSessionState } from '../../store/guidance-slice.ts';
+import { useAppSelector } from '../app/useAppStore.ts';
+
+export const useSessionState = () => useAppSelector(selectSessionState);

@@ -1,0 +1,60 @@
+import { ARRIVAL_RADIUS_M } from '@virage/contracts';
+import { getDistanceM, toPoint } from '@virage/geo';
+
+import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
+import { type DriveState, isOnRoute, updateDrive } from '../guidance-state.ts';
+import { isVehicleMoving } from '../positioning/positioning.ts';
+import { findNextStepIndex } from '../route/measured-route.ts';
+import { summarizeTrip } from '../trip.ts';
+import { clearWarnings } from '../warnings/warnings.ts';
+import { getArrivalDetails } from './prompts.ts';
+
+/** With more route left, the car is on an overpass or a loop that only passes the destination. */
+const MAX_REMAINING_DISTANCE_M = 100;
+
+function hasArrived({ drive, positioning }: DriveState): boolean {
+  const { path, tracking, trip, prompts } = drive;
+  const { vehicle } = positioning;
+  const remainingDistanceM = path.line.lengthM - tracking.offsetM;
+  const isRerouting = drive.phase === 'rerouting';
+  if (!vehicle || trip.stops.length > 0) return false;
+  if (remainingDistanceM > MAX_REMAINING_DISTANCE_M && !isRerouting) return false;
+
+  const { polyline, steps } = path.route;
+  const endDistanceM = getDistanceM(vehicle, toPoint(polyline[polyline.length - 1]!));
+  const isNearEnd =
+    (endDistanceM <= ARRIVAL_RADIUS_M && !positioning.isSignalWeak) ||
+    (remainingDistanceM <= ARRIVAL_RADIUS_M && isOnRoute(tracking));
+  if (!isNearEnd) return false;
+  if (!isVehicleMoving(vehicle)) return true;
+  // Off the route, only stopping tells the destination from a road above it.
+  if (remainingDistanceM > MAX_REMAINING_DISTANCE_M) return false;
+
+  // Arrival ends the prompts, so the driver must first have been told every remaining turn.
+  const nextStepIndex = findNextStepIndex(path, tracking.offsetM);
+  return steps
+    .slice(nextStepIndex, -1)
+    .every(
+      ({ maneuver }, index) =>
+        maneuver === 'roundabout_exit' ||
+        (maneuver !== 'uturn' && nextStepIndex + index <= (prompts?.announcedStepIndex ?? 0)),
+    );
+}
+
+export function updateArrival(state: DriveState, effects: GuidanceEffect[]): DriveState {
+  if (!hasArrived(state)) return state;
+  const { drive, timeMs } = state;
+  const { steps } = drive.path.route;
+  const step = steps[steps.length - 1]!;
+  effects.push(createSpeakEffect({ kind: 'maneuver', step, ...getArrivalDetails(drive) }, timeMs));
+  return {
+    ...updateDrive(clearWarnings(state), {
+      phase: 'arrived',
+      tracking: { offsetM: drive.path.line.lengthM, status: 'unknown', updatedAtMs: timeMs },
+      hasRerouteFailed: false,
+      probes: undefined,
+    }),
+    routeRevision: state.routeRevision + 1,
+    tripSummary: summarizeTrip(drive, timeMs, true),
+  };
+}

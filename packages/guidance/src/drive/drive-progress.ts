@@ -1,0 +1,63 @@
+import type { GuidanceEffect } from '../guidance-events.ts';
+import { type DriveState, isOnRoute, updateDrive } from '../guidance-state.ts';
+import type { LocationFix } from '../location-fix.ts';
+import { updatePositioning } from '../positioning/positioning.ts';
+import { clearWarnings, updateWarnings } from '../warnings/warnings.ts';
+import { updateArrival } from './arrival.ts';
+import { updateProbes } from './probes.ts';
+import { updatePrompts } from './prompts.ts';
+import { requestRerouteIfDue, updatePhase } from './rerouting.ts';
+import { requestRefreshIfDue } from './route-refresh.ts';
+import { trackVehicle } from './route-tracking.ts';
+import { estimateTunnelProgress, expireTracking } from './signal-gaps.ts';
+import { updateStops } from './stops.ts';
+
+/** Moves the car along the route when there is no trusted fix. */
+export function trackWithoutFix(state: DriveState, effects: GuidanceEffect[]): DriveState {
+  const tracking =
+    estimateTunnelProgress(state) ?? expireTracking(state.drive.tracking, state.timeMs);
+  if (tracking === state.drive.tracking) return state;
+  return updateStops(updateDrive(state, { tracking }), effects);
+}
+
+/** Moves the car along the route. It runs for every fix of a batch. */
+export function trackFix(
+  state: DriveState,
+  fix: LocationFix,
+  effects: GuidanceEffect[],
+): DriveState {
+  const positioning = updatePositioning(state.positioning, fix, true);
+  if (positioning.jump) return trackWithoutFix({ ...state, positioning }, effects);
+  // In a tunnel a phone reports the position of a cell tower, which is worse than the estimate.
+  if (positioning.isSignalWeak && estimateTunnelProgress(state)) {
+    return trackWithoutFix(state, effects);
+  }
+
+  const { drive } = state;
+  const lastTracking = expireTracking(drive.tracking, state.timeMs);
+  let nextState = { ...state, positioning, drive: { ...drive, tracking: lastTracking } };
+  const tracking = trackVehicle(nextState, positioning.vehicle!);
+  nextState = updateDrive(nextState, {
+    tracking,
+    hasJoinedRoute: drive.hasJoinedRoute || tracking.status === 'matched',
+    drivenDistanceM: drive.drivenDistanceM + positioning.movedDistanceM,
+  });
+  nextState = updatePhase(nextState, effects);
+  nextState = updateStops(nextState, effects);
+  return updateProbes(nextState, lastTracking, effects);
+}
+
+/** Speaks and requests what is due now. It runs once for a batch, so no prompt is stale. */
+export function actOnProgress(state: DriveState, effects: GuidanceEffect[]): DriveState {
+  const { path, tracking } = state.drive;
+  let nextState = updateArrival(
+    isOnRoute(tracking) ? updatePrompts(state, effects) : state,
+    effects,
+  );
+  if (nextState.drive.phase === 'arrived') return nextState;
+
+  nextState = isOnRoute(tracking)
+    ? updateWarnings(nextState, path, tracking.offsetM, effects)
+    : clearWarnings(nextState);
+  return requestRefreshIfDue(requestRerouteIfDue(nextState, effects), effects);
+}

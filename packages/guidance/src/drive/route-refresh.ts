@@ -1,0 +1,116 @@
+import {
+  REROUTE_INTERVAL_S,
+  ROUTE_REFRESH_INTERVAL_S,
+  type Incident,
+  type Route,
+  type RouteIncident,
+  type RouteRefreshResponse,
+  type RouteReplacement,
+  type RouteTiming,
+} from '@virage/contracts';
+
+import type { GuidanceEffect } from '../guidance-events.ts';
+import { type DriveState, updateDrive } from '../guidance-state.ts';
+import { findEdgeIndex, getEdgeEndTimesS, getEdgeFraction } from '../route/measured-route.ts';
+import { locateIncidents, mergeIncidents } from '../route/route-incidents.ts';
+import { addAbandonedRoute, getRequiredSavingS } from './declined-routes.ts';
+import { replaceRoute } from './drive-lifecycle.ts';
+import { createTripRequest } from './route-requests.ts';
+
+const STATUS_BY_REPLACEMENT_REASON = {
+  faster: 'faster_route',
+  closure: 'closure_avoided',
+  map_update: undefined,
+} as const;
+
+export function requestRefreshIfDue(state: DriveState, effects: GuidanceEffect[]): DriveState {
+  const { drive, timeMs, routeRevision } = state;
+  const { path, tracking } = drive;
+  const intervalS = drive.isRefreshUrgent ? REROUTE_INTERVAL_S : ROUTE_REFRESH_INTERVAL_S;
+  if (timeMs - drive.refreshedAtMs < intervalS * 1000) return state;
+  // Any other route to a parking loop's end is faster, and defeats the loop's purpose.
+  if (path.route.kind === 'parking_loop') return state;
+  if (!state.conditions.isOnline || tracking.status !== 'matched') return state;
+
+  const edgeIndex = findEdgeIndex(path, tracking.offsetM);
+  const request = {
+    ...createTripRequest(state, drive.trip),
+    routeId: path.route.id,
+    edgeIndex,
+    edgeFraction: getEdgeFraction(path, edgeIndex, tracking.offsetM),
+    remainingDistanceM: Math.max(0, path.line.lengthM - tracking.offsetM),
+    edges: path.route.edges,
+  };
+  effects.push({ type: 'request_refresh', routeRevision, request });
+  return updateDrive(state, { refreshedAtMs: timeMs, isRefreshUrgent: false });
+}
+
+function replaceIncidents(route: Route, incidents: RouteIncident[]): Route {
+  return { ...route, incidents, incidentIds: incidents.map(({ id }) => id) };
+}
+
+function applyTiming(state: DriveState, timing: RouteTiming): DriveState {
+  const { path, tracking } = state.drive;
+  const { edges } = path.route;
+  const drivenEdgeCount = edges.ids.length - timing.durationsS.length;
+  const durationsS = edges.durationsS.slice(0, drivenEdgeCount).concat(timing.durationsS);
+  const route = {
+    ...replaceIncidents(path.route, locateIncidents(path, timing.incidents, tracking.offsetM)),
+    edges: { ...edges, durationsS },
+    trafficSegments: timing.trafficSegments,
+    hasLiveTraffic: timing.hasLiveTraffic,
+  };
+  return updateDrive(state, {
+    path: { ...path, route, edgeEndTimesS: getEdgeEndTimesS(durationsS) },
+  });
+}
+
+function applyReplacement(
+  state: DriveState,
+  { route, reason, savingS }: RouteReplacement,
+  effects: GuidanceEffect[],
+): DriveState {
+  const change = { route, status: STATUS_BY_REPLACEMENT_REASON[reason] };
+  if (reason !== 'faster') return replaceRoute(state, change, effects);
+
+  const { timeMs } = state;
+  const { declinedRoutes, path, tracking } = state.drive;
+  if (savingS < getRequiredSavingS(declinedRoutes, route, timeMs)) return state;
+
+  const replacementEffects: GuidanceEffect[] = [];
+  const nextState = replaceRoute(state, change, replacementEffects);
+  // While the request was in flight, the car may have passed the junction where the routes part.
+  if (nextState.drive.tracking.status !== 'matched') return state;
+  effects.push(...replacementEffects);
+  const remainingEdgeIds = path.route.edges.ids.slice(findEdgeIndex(path, tracking.offsetM));
+  return updateDrive(nextState, {
+    declinedRoutes: addAbandonedRoute(declinedRoutes, remainingEdgeIds, route, timeMs),
+  });
+}
+
+export function applyRefresh(
+  state: DriveState,
+  { current, replacement }: RouteRefreshResponse,
+  effects: GuidanceEffect[],
+): DriveState {
+  const retimedState = current ? applyTiming(state, current) : state;
+  return replacement ? applyReplacement(retimedState, replacement, effects) : retimedState;
+}
+
+/** A confirmed closure ahead brings the next refresh forward, which then finds a way around it. */
+export function applyIncidentUpdates(state: DriveState, updates: readonly Incident[]): DriveState {
+  const { path, tracking, isRefreshUrgent } = state.drive;
+  const incidents = mergeIncidents(path, updates, tracking.offsetM);
+  if (incidents === path.route.incidents) return state;
+
+  const countClosures = (routeIncidents: RouteIncident[]) =>
+    routeIncidents.filter(
+      ({ type, confirmations, offsetM }) =>
+        type === 'closed' && confirmations > 0 && offsetM > tracking.offsetM,
+    ).length;
+  return updateDrive(state, {
+    path: { ...path, route: replaceIncidents(path.route, incidents) },
+    isRefreshUrgent:
+      isRefreshUrgent || countClosures(incidents) > countClosures(path.route.incidents),
+  });
+}

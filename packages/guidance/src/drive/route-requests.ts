@@ -1,0 +1,49 @@
+import type { ParkingLoopRequest, RouteOrigin, RouteTarget } from '@virage/contracts';
+
+import type { GuidanceState } from '../guidance-state.ts';
+import type { Trip } from '../trip.ts';
+import { getDisplayedVehicle } from '../views/driving-status.ts';
+
+/** Leaves out the name and address, which the server has no need to know. */
+function toRouteTarget({ lat, lng, placeId, entranceId }: RouteTarget): RouteTarget {
+  return { lat, lng, placeId, entranceId };
+}
+
+/** On the route the matched position is used, since the raw one may be nearer to another road. */
+function getRouteOrigin(state: GuidanceState, trip: Trip): RouteOrigin {
+  const vehicle = getDisplayedVehicle(state);
+  return vehicle
+    ? { lat: vehicle.lat, lng: vehicle.lng, heading: vehicle.headingDeg }
+    : trip.origin;
+}
+
+function createCommonRequest(state: GuidanceState, trip: Trip) {
+  return {
+    origin: getRouteOrigin(state, trip),
+    avoidTolls: trip.avoidTolls,
+    avoidUnpaved: trip.avoidUnpaved,
+    language: state.conditions.language,
+  };
+}
+
+/** Describes the rest of `trip` from the car's position. */
+export function createTripRequest(state: GuidanceState, trip: Trip) {
+  return {
+    ...createCommonRequest(state, trip),
+    destination: toRouteTarget(trip.parkingTarget ?? trip.destination),
+    waypoints: trip.stops.map(toRouteTarget),
+  };
+}
+
+export function createRouteRequest(state: GuidanceState, trip: Trip) {
+  return { ...createTripRequest(state, trip), maxRouteCount: 1, purpose: 'reroute' as const };
+}
+
+export function createParkingLoopRequest(state: GuidanceState, trip: Trip): ParkingLoopRequest {
+  return {
+    ...createCommonRequest(state, trip),
+    destination: toRouteTarget(trip.destination),
+    excludedPlaceIds: trip.rejectedParkingIds,
+    visitedEdgeIds: trip.parkingLoopEdgeIds,
+  };
+}

@@ -1,0 +1,51 @@
+import { getBearingDeg, getDistanceM } from '@virage/geo';
+
+import type { LocationFix } from '../location-fix.ts';
+
+export const KMH_PER_MPS = 3.6;
+
+/** Under this speed, the change between two fixes is mostly noise. */
+export const STANDSTILL_SPEED_KMH = 3;
+
+const MIN_DISPLACEMENT_M = 12;
+
+/** Displacement over path length. A right-angle turn gives 0.71, and noise around a point less. */
+const MIN_STRAIGHTNESS = 0.7;
+
+/** Android reports an unknown speed as 0, so clear movement overrules a reported 0. */
+const MIN_SPEED_OVERRULING_ZERO_KMH = 20;
+
+function deriveSpeedKmh(fixes: readonly LocationFix[]): number {
+  const first = fixes[0]!;
+  const last = fixes[fixes.length - 1]!;
+  const displacementM = getDistanceM(first, last);
+  if (displacementM < Math.max(MIN_DISPLACEMENT_M, last.accuracyM ?? 0)) return 0;
+
+  let pathLengthM = 0;
+  for (let index = 1; index < fixes.length; index++) {
+    pathLengthM += getDistanceM(fixes[index - 1]!, fixes[index]!);
+  }
+  if (displacementM < MIN_STRAIGHTNESS * pathLengthM) return 0;
+  return (displacementM / ((last.timestampMs - first.timestampMs) / 1000)) * KMH_PER_MPS;
+}
+
+/** Returns the speed at the last of `fixes`: the reported one, or else one from the positions. */
+export function getSpeedKmh(fixes: readonly LocationFix[]): number {
+  const { speedKmh } = fixes[fixes.length - 1]!;
+  if (speedKmh !== undefined && speedKmh > 0) return speedKmh;
+  if (speedKmh !== 0) return deriveSpeedKmh(fixes);
+  if (fixes.some((fix) => fix.speedKmh)) return 0;
+  const derivedSpeedKmh = deriveSpeedKmh(fixes);
+  return derivedSpeedKmh >= MIN_SPEED_OVERRULING_ZERO_KMH ? derivedSpeedKmh : 0;
+}
+
+/** Returns the heading of a moving car at the last of `fixes`. A reported 0 may mean unknown. */
+export function getHeadingDeg(fixes: readonly LocationFix[]): number | undefined {
+  const last = fixes[fixes.length - 1]!;
+  if (last.headingDeg !== undefined && last.headingDeg > 0) return last.headingDeg;
+  for (let index = fixes.length - 2; index >= 0; index--) {
+    const fix = fixes[index]!;
+    if (getDistanceM(fix, last) >= MIN_DISPLACEMENT_M) return getBearingDeg(fix, last);
+  }
+  return last.headingDeg === 0 ? 0 : undefined;
+}

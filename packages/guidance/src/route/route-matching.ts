@@ -1,0 +1,110 @@
+import type { Point } from '@virage/contracts';
+import {
+  findSegmentIndex,
+  getDistanceM,
+  getPositionOnSegment,
+  getTurnAngleDeg,
+  type MeasuredPolyline,
+  projectOntoSegment,
+  toPoint,
+} from '@virage/geo';
+
+const SEARCH_WINDOW_M = 70;
+
+/** Costs, in metres of distance from the line, of a metre along it and of a degree of heading. */
+const OFFSET_ERROR_COST = 0.4;
+const HEADING_ERROR_COST = 0.2;
+
+/** In a search of the whole route, the offset only chooses between two passes over one road. */
+const DISTANT_OFFSET_ERROR_COST = 0.001;
+
+const MAX_ALIGNED_HEADING_ERROR_DEG = 50;
+
+export interface DirectedPoint extends Point {
+  headingDeg?: number;
+}
+
+export interface RouteMatch {
+  offsetM: number;
+  distanceM: number;
+  /** From 0 to 180, and 0 for a position without a heading. */
+  headingErrorDeg: number;
+}
+
+/** Returns the projection on every segment between two offsets that lies within `maxDistanceM`. */
+function findCandidates(
+  line: MeasuredPolyline,
+  position: DirectedPoint,
+  fromOffsetM: number,
+  toOffsetM: number,
+  maxDistanceM: number,
+): RouteMatch[] {
+  const { polyline, offsetsM } = line;
+  const candidates: RouteMatch[] = [];
+  let index = findSegmentIndex(line, fromOffsetM);
+  while (index < polyline.length - 1 && offsetsM[index]! <= toOffsetM) {
+    const end = polyline[index + 1]!;
+    const { fraction, distanceM } = projectOntoSegment(position, polyline[index]!, end);
+    if (distanceM <= maxDistanceM) {
+      const { offsetM, bearingDeg } = getPositionOnSegment(line, index, fraction);
+      const turnAngleDeg = getTurnAngleDeg(bearingDeg, position.headingDeg ?? bearingDeg);
+      candidates.push({ offsetM, distanceM, headingErrorDeg: Math.abs(turnAngleDeg) });
+    }
+    index++;
+    if (distanceM > maxDistanceM + SEARCH_WINDOW_M) {
+      // The line cannot come nearer faster than it advances, so a long route takes few iterations.
+      const clearanceM = getDistanceM(position, toPoint(end)) - maxDistanceM;
+      index = Math.max(index, findSegmentIndex(line, offsetsM[index]! + clearanceM));
+    }
+  }
+  return candidates;
+}
+
+function selectBestMatch(
+  candidates: RouteMatch[],
+  expectedOffsetM: number,
+  offsetErrorCost: number,
+): RouteMatch | undefined {
+  let bestMatch: RouteMatch | undefined;
+  let lowestCost = Infinity;
+  for (const candidate of candidates) {
+    const cost =
+      candidate.distanceM +
+      offsetErrorCost * Math.abs(candidate.offsetM - expectedOffsetM) +
+      HEADING_ERROR_COST * candidate.headingErrorDeg;
+    if (cost < lowestCost) {
+      bestMatch = candidate;
+      lowestCost = cost;
+    }
+  }
+  return bestMatch;
+}
+
+/**
+ * Matches a fix near the previous match. Continuity and heading outweigh distance, so a later leg
+ * that crosses or runs beside the current one does not capture the car.
+ */
+export function matchFixToRoute(
+  line: MeasuredPolyline,
+  position: DirectedPoint,
+  search: { lastOffsetM: number; movedDistanceM: number; maxDistanceM: number },
+): RouteMatch | undefined {
+  const { lastOffsetM, movedDistanceM, maxDistanceM } = search;
+  const fromOffsetM = lastOffsetM - SEARCH_WINDOW_M;
+  const toOffsetM = lastOffsetM + SEARCH_WINDOW_M + 2 * movedDistanceM;
+  const candidates = findCandidates(line, position, fromOffsetM, toOffsetM, maxDistanceM);
+  return selectBestMatch(candidates, lastOffsetM + movedDistanceM, OFFSET_ERROR_COST);
+}
+
+/** Searches a route up to `toOffsetM` for a stretch that passes `position` in its direction. */
+export function locateOnRoute(
+  line: MeasuredPolyline,
+  position: DirectedPoint,
+  search: { lastOffsetM: number; maxDistanceM: number; fromOffsetM?: number; toOffsetM?: number },
+): RouteMatch | undefined {
+  const { lastOffsetM, maxDistanceM, fromOffsetM = 0, toOffsetM = line.lengthM } = search;
+  const candidates = findCandidates(line, position, fromOffsetM, toOffsetM, maxDistanceM).filter(
+    ({ headingErrorDeg }) => headingErrorDeg <= MAX_ALIGNED_HEADING_ERROR_DEG,
+  );
+  return selectBestMatch(candidates, lastOffsetM, DISTANT_OFFSET_ERROR_COST);
+}

@@ -1,0 +1,120 @@
+import { updateArrival } from './drive/arrival.ts';
+import { endDrive, replaceRoute, resumeDrive, startDrive } from './drive/drive-lifecycle.ts';
+import { actOnProgress, trackFix, trackWithoutFix } from './drive/drive-progress.ts';
+import { recordRerouteFailure, requestRerouteIfDue } from './drive/rerouting.ts';
+import { applyIncidentUpdates, applyRefresh, requestRefreshIfDue } from './drive/route-refresh.ts';
+import {
+  applyRoadAhead,
+  applyRoadAheadIncidents,
+  expireFreeDrive,
+  updateFreeDrive,
+} from './free-drive.ts';
+import type { GuidanceEffect, GuidanceEvent } from './guidance-events.ts';
+import { type DriveState, type GuidanceState, isGuiding, updateDrive } from './guidance-state.ts';
+import type { LocationFix } from './location-fix.ts';
+import { isFixUsable, updatePositioning } from './positioning/positioning.ts';
+import { rejectParkingTarget, summarizeTrip } from './trip.ts';
+import { dismissPassedIncident } from './warnings/incident-warnings.ts';
+
+export interface GuidanceUpdate {
+  state: GuidanceState;
+  effects: GuidanceEffect[];
+}
+
+/** The guidance state machine. It reads no clock, does no I/O and does not modify its arguments. */
+export function updateGuidanceState(state: GuidanceState, event: GuidanceEvent): GuidanceUpdate {
+  const effects: GuidanceEffect[] = [];
+  return { state: applyEvent({ ...state, timeMs: event.timestampMs }, event, effects), effects };
+}
+
+function isResponseCurrent(
+  state: GuidanceState,
+  response: { routeRevision: number },
+): state is DriveState {
+  return isGuiding(state) && response.routeRevision === state.routeRevision;
+}
+
+function applyEvent(
+  state: GuidanceState,
+  event: GuidanceEvent,
+  effects: GuidanceEffect[],
+): GuidanceState {
+  switch (event.type) {
+    case 'fixes_received':
+      return applyFixes(state, event.fixes, effects);
+    case 'tick':
+      if (!isGuiding(state)) return expireFreeDrive(state);
+      return actOnProgress(trackWithoutFix(state, effects), effects);
+    case 'conditions_changed': {
+      const nextState = { ...state, conditions: { ...state.conditions, ...event.conditions } };
+      if (!isGuiding(nextState)) return expireFreeDrive(nextState);
+      return requestRerouteIfDue(nextState, effects);
+    }
+    case 'drive_started':
+      return startDrive(state, event, effects);
+    case 'drive_resumed':
+      return state.drive ? state : resumeDrive(state, event.snapshot, event.route);
+    case 'snapshot_discarded':
+      return {
+        ...state,
+        tripSummary: summarizeTrip(event.snapshot, event.snapshot.savedAtMs, false),
+      };
+    case 'trip_changed': {
+      const { drive } = state;
+      const { trip, route } = event;
+      if (drive?.trip.id !== trip.id) return state;
+      const status = route.kind === 'parking_loop' ? 'parking_loop' : undefined;
+      return replaceRoute({ ...state, drive }, { route, trip, status }, effects);
+    }
+    case 'parking_rejected': {
+      const { drive } = state;
+      return { ...state, drive: drive && { ...drive, trip: rejectParkingTarget(drive.trip) } };
+    }
+    case 'drive_ended':
+      return endDrive(state);
+    case 'reroute_succeeded':
+      return isResponseCurrent(state, event) ? replaceRoute(state, event, effects) : state;
+    case 'reroute_failed':
+      return isResponseCurrent(state, event)
+        ? recordRerouteFailure(state, event.retryAfterS)
+        : state;
+    case 'refresh_requested':
+      if (!isGuiding(state)) return state;
+      return requestRefreshIfDue(updateDrive(state, { isRefreshUrgent: true }), effects);
+    case 'refresh_succeeded':
+      return isResponseCurrent(state, event) ? applyRefresh(state, event.response, effects) : state;
+    case 'road_ahead_received':
+      return applyRoadAhead(state, event.roadAhead, effects);
+    case 'incidents_received':
+      if (!isGuiding(state)) return applyRoadAheadIncidents(state, event.incidents);
+      return actOnProgress(applyIncidentUpdates(state, event.incidents), effects);
+    case 'passed_incident_dismissed':
+      return { ...state, incidentWarnings: dismissPassedIncident(state.incidentWarnings) };
+  }
+}
+
+function applyFixes(
+  state: GuidanceState,
+  unorderedFixes: readonly LocationFix[],
+  effects: GuidanceEffect[],
+): GuidanceState {
+  const fixes = [...unorderedFixes].sort((first, second) => first.timestampMs - second.timestampMs);
+  const newestFix = fixes[fixes.length - 1];
+  let nextState = state;
+  for (const fix of fixes) {
+    if (!isFixUsable(nextState.positioning, fix)) continue;
+    const ageMs = newestFix!.timestampMs - fix.timestampMs;
+    nextState = { ...nextState, timeMs: state.timeMs - ageMs };
+    if (isGuiding(nextState)) {
+      const trackedState = trackFix(nextState, fix, effects);
+      // The car may pass the destination in the middle of a batch.
+      nextState = ageMs > 0 ? updateArrival(trackedState, effects) : trackedState;
+    } else {
+      nextState.positioning = updatePositioning(nextState.positioning, fix, false);
+    }
+  }
+  if (nextState === state) return state;
+  return isGuiding(nextState)
+    ? actOnProgress(nextState, effects)
+    : updateFreeDrive(nextState, effects);
+}

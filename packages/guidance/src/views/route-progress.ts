@@ -1,0 +1,87 @@
+import { type ArrivalDetails, PARKING_RADIUS_M, type Point, type Step } from '@virage/contracts';
+import { getBearingDeg, getDistanceM, projectOntoPolyline } from '@virage/geo';
+
+import { findChainedStepIndex, getArrivalDetails } from '../drive/prompts.ts';
+import type { Drive, DriveState } from '../guidance-state.ts';
+import {
+  findNextStepIndex,
+  getRemainingDurationS,
+  getStepOffsetM,
+} from '../route/measured-route.ts';
+
+/** The way back points at the route within this distance after the point where the car left it. */
+const REJOIN_LOOKAHEAD_M = 5000;
+
+/** With more route left than this, the car only passes the destination's neighbourhood. */
+const MAX_PARKING_ROUTE_DISTANCE_M = 2000;
+
+/** A straight line from the car. */
+export interface DirectPath {
+  distanceM: number;
+  bearingDeg: number;
+}
+
+export interface RouteProgress {
+  offsetM: number;
+  nextStep: Step;
+  distanceToStepM: number;
+  /** The manoeuvre after `nextStep`, when it is close. */
+  followingStep?: Step;
+  /** For the text of an `arrive` step. */
+  arrivalDetails: ArrivalDetails;
+  remainingDistanceM: number;
+  remainingDurationS: number;
+  arrivalTimeMs: number;
+  isParkingAvailable: boolean;
+  /** While the car is off the route. */
+  pathToRoute?: DirectPath;
+  /** After arrival: to the door, also from a car park. */
+  pathToDestination?: DirectPath;
+}
+
+function getDirectPath(from: Point, to: Point): DirectPath {
+  return { distanceM: getDistanceM(from, to), bearingDeg: getBearingDeg(from, to) };
+}
+
+function getPathToRoute({ path, tracking: { offsetM } }: Drive, vehicle: Point): DirectPath {
+  const { point } = projectOntoPolyline(path.line, vehicle, offsetM, offsetM + REJOIN_LOOKAHEAD_M);
+  return getDirectPath(vehicle, point);
+}
+
+function isParkingAvailable(drive: Drive, remainingDistanceM: number, vehicle?: Point): boolean {
+  const { trip, phase, path } = drive;
+  if (phase === 'arrived' || trip.parkingTarget || path.route.kind === 'parking_loop') return true;
+  if (remainingDistanceM <= PARKING_RADIUS_M) return true;
+  return (
+    vehicle !== undefined &&
+    trip.stops.length === 0 &&
+    (phase === 'rerouting' || remainingDistanceM <= MAX_PARKING_ROUTE_DISTANCE_M) &&
+    getDistanceM(vehicle, trip.destination) <= PARKING_RADIUS_M
+  );
+}
+
+export function getRouteProgress(state: DriveState): RouteProgress {
+  const { drive } = state;
+  const { path, phase, trip } = drive;
+  const { offsetM } = drive.tracking;
+  const { vehicle } = state.positioning;
+  const { steps } = path.route;
+  const stepIndex = findNextStepIndex(path, offsetM);
+  const chainedStepIndex = findChainedStepIndex(steps, stepIndex);
+  const remainingDistanceM = path.line.lengthM - offsetM;
+  const remainingDurationS = getRemainingDurationS(path, offsetM);
+  const door = trip.parkingTarget ? trip.destination : path.route.destination;
+  return {
+    offsetM,
+    nextStep: steps[stepIndex]!,
+    distanceToStepM: getStepOffsetM(path, stepIndex) - offsetM,
+    followingStep: chainedStepIndex === undefined ? undefined : steps[chainedStepIndex],
+    arrivalDetails: getArrivalDetails(drive),
+    remainingDistanceM,
+    remainingDurationS,
+    arrivalTimeMs: state.timeMs + remainingDurationS * 1000,
+    isParkingAvailable: isParkingAvailable(drive, remainingDistanceM, vehicle),
+    pathToRoute: vehicle && phase === 'rerouting' ? getPathToRoute(drive, vehicle) : undefined,
+    pathToDestination: vehicle && phase === 'arrived' ? getDirectPath(vehicle, door) : undefined,
+  };
+}
