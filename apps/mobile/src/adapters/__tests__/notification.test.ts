@@ -3,7 +3,18 @@ import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 
 import { createGuidanceNotification } from '../notification.ts';
 
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => ({
+  ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
+  __esModule: true,
+  default: {
+    registerForegroundService: jest.fn(),
+    onBackgroundEvent: jest.fn(),
+    createChannel: jest.fn(),
+    displayNotification: jest.fn(),
+    stopForegroundService: jest.fn(),
+    cancelNotification: jest.fn(),
+  },
+}));
 
 beforeEach(() => {
   jest.clearAllMocks();
