@@ -1,11 +1,10 @@
-import type { LocationFix } from '@virage/guidance';
+import { KMH_PER_MPS, type LocationFix } from '@virage/guidance';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
 import type { LocationAccuracy, LocationSource } from '../ports/location.ts';
 
 const BACKGROUND_TASK_NAME = 'virage-guidance-location';
-const KMH_PER_METER_PER_SECOND = 3.6;
 
 /** With a `distanceInterval` above 0, a car that stops gets no fix that says so. */
 const OPTIONS_BY_ACCURACY: Record<LocationAccuracy, Location.LocationOptions> = {
@@ -29,7 +28,7 @@ function toLocationFix({ coords, timestamp }: Location.LocationObject): Location
     lng: longitude,
     timestampMs: timestamp,
     accuracyM: accuracy !== null && accuracy > 0 ? accuracy : undefined,
-    speedKmh: speed !== null && speed >= 0 ? speed * KMH_PER_METER_PER_SECOND : undefined,
+    speedKmh: speed !== null && speed >= 0 ? speed * KMH_PER_MPS : undefined,
     headingDeg: heading !== null && heading > 0 ? heading : undefined,
   };
 }

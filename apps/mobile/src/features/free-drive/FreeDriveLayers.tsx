@@ -1,3 +1,5 @@
+import { VehicleMarker } from '../guidance/map/VehicleMarker.tsx';
+
 export function FreeDriveLayers() {
-  return null;
+  return <VehicleMarker />;
 }

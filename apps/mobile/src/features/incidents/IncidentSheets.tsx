@@ -1,3 +1,19 @@
+import { useReportSheet } from '../../hooks/incidents/useIncidentReport.ts';
+import { useMapIncidents } from '../../hooks/incidents/useMapIncidents.ts';
+import { IncidentDetailsSheet } from './IncidentDetailsSheet.tsx';
+import { ReportIncidentSheet } from './ReportIncidentSheet.tsx';
+
 export function IncidentSheets() {
-  return null;
+  const isReportOpen = useReportSheet().isOpen;
+  const { selectedIncident, closeDetails } = useMapIncidents();
+  if (isReportOpen) return <ReportIncidentSheet />;
+  return (
+    selectedIncident && (
+      <IncidentDetailsSheet
+        key={selectedIncident.id}
+        incident={selectedIncident}
+        onClose={closeDetails}
+      />
+    )
+  );
 }

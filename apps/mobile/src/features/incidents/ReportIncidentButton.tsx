@@ -1,3 +1,40 @@
-export function ReportIncidentButton() {
-  return null;
+import { SPACING } from '@virage/theme';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../components/ui/Badge.tsx';
+import { IconButton } from '../../components/ui/IconButton.tsx';
+import { useQueuedReportCount, useReportSheet } from '../../hooks/incidents/useIncidentReport.ts';
+
+export function ReportIncidentButton({ size }: { size?: 'standard' | 'driving' }) {
+  const { t } = useTranslation();
+  const { openSheet } = useReportSheet();
+  const queuedCount = useQueuedReportCount();
+
+  return (
+    <View>
+      <IconButton
+        icon="warning-outline"
+        color="warningForeground"
+        label={t('incidents.report.title')}
+        variant="floating"
+        size={size}
+        onPress={openSheet}
+      />
+      {queuedCount > 0 && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('incidents.report.queuedCount', { count: queuedCount })}
+          style={styles.badge}
+        >
+          <Badge label={String(queuedCount)} tone="warning" />
+        </View>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: -SPACING.xxs, right: -SPACING.xs, pointerEvents: 'none' },
+});

@@ -1,4 +1,5 @@
 export const en = {
+  notificationChannel: 'Navigation',
   nextManeuver: 'Next manoeuvre',
   then: 'Then',
   vehicle: 'Your car',

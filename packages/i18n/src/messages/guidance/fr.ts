@@ -1,4 +1,5 @@
 export const fr = {
+  notificationChannel: 'Navigation',
   nextManeuver: 'Prochaine manœuvre',
   then: 'Puis',
   vehicle: 'Votre voiture',

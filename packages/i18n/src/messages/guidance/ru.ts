@@ -1,4 +1,5 @@
 export const ru = {
+  notificationChannel: 'Навигация',
   nextManeuver: 'Следующий манёвр',
   then: 'Затем',
   vehicle: 'Ваш автомобиль',

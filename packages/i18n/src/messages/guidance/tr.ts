@@ -1,4 +1,5 @@
 export const tr = {
+  notificationChannel: 'Navigasyon',
   nextManeuver: 'Sonraki manevra',
   then: 'Ardından',
   vehicle: 'Aracınız',

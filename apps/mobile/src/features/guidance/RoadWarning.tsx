@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDrivingStatus } from '../../hooks/guidance/useDrivingStatus.ts';
+import { useCanVote } from '../../hooks/incidents/useIncidentVote.ts';
+import { useDistanceFormatter } from '../../hooks/settings/useDistanceFormatter.ts';
+import { INCIDENT_ICONS } from '../incidents/incident-icons.ts';
+import { IncidentVoteButtons } from '../incidents/IncidentVoteButtons.tsx';
+import { getDisplayedZoneKind, ZONE_ICONS } from './danger-zone-icons.ts';
+import { WarningBanner } from './WarningBanner.tsx';
+
+/** Shows the most urgent of the warnings about the road. */
+export function RoadWarning() {
+  const { t } = useTranslation();
+  const formatDistance = useDistanceFormatter();
+  const { incidentWarning, passedIncident, dangerZone, isSpeeding } = useDrivingStatus() ?? {};
+  const canVoteAhead = useCanVote(incidentWarning?.incident);
+  const canVoteBehind = useCanVote(passedIncident);
+  const isSpeedingInZone = dangerZone && isSpeeding;
+
+  if (incidentWarning && !isSpeedingInZone) {
+    const { incident, distanceM } = incidentWarning;
+    const message = t('incidents.warning', {
+      type: t(`incidents.types.${incident.type}`),
+      distance: formatDistance(distanceM),
+    });
+    return (
+      <WarningBanner key={incident.id} icon={INCIDENT_ICONS[incident.type]} message={message}>
+        {canVoteAhead && <IncidentVoteButtons incident={incident} isCompact />}
+      </WarningBanner>
+    );
+  }
+  if (passedIncident && canVoteBehind && !isSpeedingInZone) {
+    const message = t('incidents.stillThere', {
+      type: t(`incidents.types.${passedIncident.type}`),
+    });
+    return (
+      <WarningBanner
+        key={passedIncident.id}
+        icon={INCIDENT_ICONS[passedIncident.type]}
+        message={message}
+      >
+        <IncidentVoteButtons incident={passedIncident} isCompact />
+      </WarningBanner>
+    );
+  }
+  if (!dangerZone) return null;
+
+  const kind = getDisplayedZoneKind(dangerZone);
+  return (
+    <WarningBanner
+      key={kind}
+      icon={ZONE_ICONS[kind]}
+      message={t(`guidance.zones.${kind}`)}
+      tone={isSpeeding ? 'error' : 'warning'}
+    />
+  );
+}

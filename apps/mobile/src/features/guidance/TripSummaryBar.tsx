@@ -1,0 +1,63 @@
+import { SPACING, TOUCH_TARGET } from '@virage/theme';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/ui/Button.tsx';
+import { Icon } from '../../components/ui/Icon.tsx';
+import { Touchable } from '../../components/ui/Touchable.tsx';
+import { useRouteProgress } from '../../hooks/guidance/useRouteProgress.ts';
+import { useLanguage, useSetting } from '../../hooks/settings/useSettings.ts';
+import { BottomPanel } from './BottomPanel.tsx';
+import { getRemainingFigures } from './trip-figures.ts';
+import { TripFigure } from './TripFigure.tsx';
+
+interface TripSummaryBarProps {
+  onOpenMenu: () => void;
+  onEnd: () => void;
+}
+
+export function TripSummaryBar({ onOpenMenu, onEnd }: TripSummaryBarProps) {
+  const { t } = useTranslation();
+  const textFormat = { t, language: useLanguage(), units: useSetting('units') };
+  const progress = useRouteProgress();
+  const figures = progress ? getRemainingFigures(progress, textFormat) : [];
+  const figureTexts = figures.map(({ value, caption }) => `${value} ${caption}`);
+
+  return (
+    <BottomPanel>
+      <View style={styles.bar}>
+        <Touchable
+          aria-label={[t('guidance.menu.title'), ...figureTexts].join(', ')}
+          onPress={onOpenMenu}
+          style={styles.menuButton}
+        >
+          <View style={styles.figures}>
+            {figures.map((figure, index) => (
+              <TripFigure key={index} {...figure} />
+            ))}
+          </View>
+          <Icon name="chevron-up" size="large" color="supportingText" />
+        </Touchable>
+        <Button
+          label={t('guidance.end')}
+          variant="destructive"
+          size="driving"
+          onPress={onEnd}
+          style={styles.endButton}
+        />
+      </View>
+    </BottomPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  menuButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET.driving,
+  },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  endButton: { minWidth: TOUCH_TARGET.go },
+});

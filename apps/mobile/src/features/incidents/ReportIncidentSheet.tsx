@@ -1,0 +1,131 @@
+import {
+  countCharacters,
+  findTextViolation,
+  INCIDENT_COMMENT_MAX_LENGTH,
+  INCIDENT_TYPES,
+  type IncidentType,
+  normalizeUserText,
+} from '@virage/contracts';
+import { SPACING } from '@virage/theme';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/ui/Button.tsx';
+import { ConfirmationDialog } from '../../components/ui/ConfirmationDialog.tsx';
+import { Notice } from '../../components/ui/Notice.tsx';
+import { TextField } from '../../components/ui/TextField.tsx';
+import { TileGrid } from '../../components/ui/TileGrid.tsx';
+import { Typography } from '../../components/ui/Typography.tsx';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser.ts';
+import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
+import {
+  useQueuedReportCount,
+  useReportSheet,
+  useReportSubmission,
+} from '../../hooks/incidents/useIncidentReport.ts';
+import { DrivingSheet } from '../guidance/DrivingSheet.tsx';
+import { INCIDENT_ICONS, INCIDENT_TONES } from './incident-icons.ts';
+
+const COMMENT_LIMITS = { minLength: 0, maxLength: INCIDENT_COMMENT_MAX_LENGTH };
+
+export function ReportIncidentSheet() {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const user = useCurrentUser();
+  const { draft, closeSheet } = useReportSheet();
+  const submission = useReportSubmission();
+  const queuedCount = useQueuedReportCount();
+  // Undefined until the driver asks for the field.
+  const [comment, setComment] = useState<string>();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const commentViolation = findTextViolation(comment ?? '', COMMENT_LIMITS);
+
+  function submitReport(type: IncidentType) {
+    if (draft)
+      submission.mutate({ ...draft, type, comment: normalizeUserText(comment ?? '') || undefined });
+  }
+
+  if (!user || !draft) {
+    return (
+      <DrivingSheet title={t('incidents.report.title')} onClose={closeSheet}>
+        {user ? (
+          <Notice icon="locate-outline" message={t('incidents.report.noPosition')} />
+        ) : (
+          <Notice message={t('incidents.report.signInPrompt')} />
+        )}
+      </DrivingSheet>
+    );
+  }
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmationDialog
+        isDestructive
+        title={t('incidents.report.discardTitle')}
+        message={t('incidents.report.discardMessage')}
+        confirmLabel={t('incidents.report.discard')}
+        onConfirm={closeSheet}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+  return (
+    <DrivingSheet
+      title={t('incidents.report.title')}
+      subtitle={t('incidents.report.commentHint')}
+      // Only a modal sheet moves above the keyboard.
+      isModal={comment !== undefined}
+      onClose={comment?.trim() ? () => setIsConfirmingDiscard(true) : closeSheet}
+    >
+      {submission.isError && (
+        <Notice
+          icon="alert-circle-outline"
+          tone="error"
+          message={getErrorMessage(submission.error)}
+        />
+      )}
+      {queuedCount > 0 && (
+        <Notice
+          icon="cloud-upload-outline"
+          message={t('incidents.report.queuedCount', { count: queuedCount })}
+        />
+      )}
+      {comment !== undefined && (
+        <TextField
+          autoFocus
+          label={t('incidents.report.comment')}
+          value={comment}
+          returnKeyType="done"
+          errorText={commentViolation && t(`common.errors.${commentViolation}`)}
+          trailing={
+            <Typography variant="footnote" color="supportingText" style={styles.counter}>
+              {countCharacters(comment)}/{INCIDENT_COMMENT_MAX_LENGTH}
+            </Typography>
+          }
+          onChangeText={setComment}
+        />
+      )}
+      <TileGrid
+        tiles={INCIDENT_TYPES.map((type) => ({
+          value: type,
+          icon: INCIDENT_ICONS[type],
+          tone: INCIDENT_TONES[type],
+          // A label on one line would widen its tile.
+          label: t(`incidents.types.${type}`).replace(' ', '\n'),
+        }))}
+        isDisabled={submission.isPending || commentViolation !== undefined}
+        onSelect={submitReport}
+      />
+      {comment === undefined && (
+        <Button
+          label={t('incidents.report.addComment')}
+          icon="create-outline"
+          variant="text"
+          onPress={() => setComment('')}
+        />
+      )}
+    </DrivingSheet>
+  );
+}
+
+const styles = StyleSheet.create({ counter: { paddingRight: SPACING.sm } });
