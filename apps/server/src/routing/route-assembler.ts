@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
 import type { Language, RoadName, Route } from '@virage/contracts';
+import { toPoint } from '@virage/geo';
 
+import { ActiveIncidentService } from '../incidents/active-incident.service.ts';
 import type { DrivingPath } from '../road-graph/find-paths.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { getEdgeRanges, getSpeedLimitRanges } from '../road-graph/road-path.ts';
+import { TrafficService } from '../traffic/traffic.service.ts';
 import { CountryBorders } from './country-borders.ts';
 import { createSteps } from './route-steps.ts';
 import type { ResolvedTarget } from './target-resolver.ts';
@@ -21,18 +24,29 @@ export interface RouteDescription {
 /** Adds to a path all that the phone needs to guide along it. It uses no database. */
 @Injectable()
 export class RouteAssembler {
-  constructor(private readonly borders: CountryBorders) {}
+  constructor(
+    private readonly traffic: TrafficService,
+    private readonly incidents: ActiveIncidentService,
+    private readonly borders: CountryBorders,
+  ) {}
 
   assembleRoute(
-    { roadDetails }: RoadGraph,
+    graph: RoadGraph,
     path: DrivingPath,
     { kind, targets, mainRoad, language }: RouteDescription,
   ): Route {
     const { line, edges } = path;
-    const targetPoints = targets.map(({ point }) => point);
-    const steps = createSteps(roadDetails, path, targetPoints, language);
-    const incidents: Route['incidents'] = [];
     const destination = targets.at(-1)!;
+    const isLoop = kind === 'parking_loop';
+    // A loop passes the destination, and ends at a point of the road itself.
+    const targetPoints = isLoop
+      ? [toPoint(line.polyline.at(-1)!)]
+      : targets.map(({ point }) => point);
+    const steps = createSteps(graph.roadDetails, path, targetPoints, language, {
+      arrivalTarget: isLoop ? 'parking_loop_end' : undefined,
+      entranceLabel: destination.entrance?.label,
+    });
+    const incidents = this.incidents.findPathIncidents(graph, path);
     return {
       id: randomUUID(),
       kind,
@@ -47,12 +61,11 @@ export class RouteAssembler {
         durationsS: path.durationsS,
         freeFlowDurationsS: path.freeFlowDurationsS,
       },
-      trafficSegments: [{ fromIdx: 0, toIdx: line.polyline.length - 1, level: 'free' }],
-      hasLiveTraffic: false,
+      ...this.traffic.getPathTraffic(graph, edges),
       incidentIds: incidents.map(({ id }) => id),
       incidents,
       dangerZones: [],
-      speedLimits: getSpeedLimitRanges(roadDetails, path),
+      speedLimits: getSpeedLimitRanges(graph.roadDetails, path),
       tunnels: getEdgeRanges(edges, ({ isTunnel }) => isTunnel),
       ferries: getEdgeRanges(edges, ({ use }) => use === 'ferry'),
       hasToll: edges.some(({ isToll }) => isToll),

@@ -33,6 +33,7 @@ export function createSteps(
   path: DrivingPath,
   targets: Point[],
   language: Language,
+  arrivalDetails: Parameters<typeof formatInstruction>[2],
 ): Step[] {
   const { line } = path;
   const stretches = splitStretches(path);
@@ -64,7 +65,7 @@ export function createSteps(
     } else if (step.maneuver === 'waypoint' || step.maneuver === 'arrive') {
       step.arrivalSide = getArrivalSide(line, remainingTargets.shift()!, offsetM);
     }
-    step.instruction = formatInstruction(step, language);
+    step.instruction = formatInstruction(step, language, arrivalDetails);
     return step;
   });
 }

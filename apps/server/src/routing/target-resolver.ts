@@ -6,6 +6,7 @@ import { minBy, TimeoutError, withTimeout } from 'es-toolkit';
 import { isDatabaseUnavailableError } from '../database/database-errors.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
+import { BasemapService } from '../tiles/basemap.service.ts';
 import {
   canCarStop,
   findRoadPosition,
@@ -29,6 +30,8 @@ export interface ResolvedTarget {
 /** Chooses the entrance of a destination or stop, and the place on the road that serves it. */
 @Injectable()
 export class TargetResolver {
+  constructor(private readonly basemap: BasemapService) {}
+
   async resolveTarget(reader: GraphReader, target: RouteTarget): Promise<ResolvedTarget> {
     const entrances = await this.findEntrances(target);
     const candidates = (entrances.length > 0 ? entrances : [undefined]).map((entrance) => {
@@ -66,7 +69,7 @@ export class TargetResolver {
 
   private findWaterLines(points: Point[]): Promise<Coordinate[][]> {
     const box = expandBoundingBox(getBoundingBox(points.map(toCoordinate)), MAX_WALKING_DISTANCE_M);
-    return queryOptionalRows(() => Promise.resolve<Coordinate[][]>(box && []));
+    return queryOptionalRows(() => this.basemap.findWaterLines(box));
   }
 }
 
