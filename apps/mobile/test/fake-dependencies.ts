@@ -6,24 +6,8 @@ import { ApiError } from '../src/lib/api-error.ts';
 import { createFakeClock } from './fake-clock.ts';
 import { createFakeLocation } from './fake-location.ts';
 import { createFakeMap } from './fake-map.tsx';
-
-function addListener(listeners, listener) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
-function createObservableValue(value) {
-  const listeners = new Set();
-  return {
-    listeners,
-    getValue: () => value,
-    subscribe: (listener) => addListener(listeners, listener),
-    setValue(newValue) {
-      value = newValue;
-      for (const listener of [...listeners]) listener();
-    },
-  };
-}
+import { createFakeSocket } from './fake-socket.ts';
+import { addListener, createObservableValue } from './observable-value.ts';
 
 /** Every method that `clients` lacks rejects with `NO_CONNECTION`. */
 function createFakeApi(clients) {
@@ -60,13 +44,6 @@ function createStorages(entries) {
   };
 }
 
-function createUnconnectedSocket() {
-  const socket = { connected: false, io: { on() {}, off() {} } };
-  for (const name of ['on', 'off', 'emit', 'connect', 'disconnect', 'timeout'])
-    socket[name] = () => socket;
-  return socket;
-}
-
 /**
  * Returns a simulated phone: its `dependencies`, and the controls and records of each.
  * Pass an earlier phone's `storageEntries` to simulate a restart.
@@ -79,6 +56,7 @@ export function createFakeDependencies({
   ...overrides
 } = {}) {
   const map = createFakeMap();
+  const socket = createFakeSocket();
   const spokenTexts = [];
   const backHandlers = new Set();
   const linkListeners = new Set();
@@ -114,7 +92,7 @@ export function createFakeDependencies({
     getLanguageTags: () => ['en-GB'],
     subscribeToBackPress: (handler) => addListener(backHandlers, handler),
     createUuid: randomUUID,
-    createSocket: createUnconnectedSocket,
+    createSocket: socket.createSocket,
     createApiClients: () => createFakeApi(api),
     ...overrides,
   };
@@ -124,6 +102,7 @@ export function createFakeDependencies({
     dependencies,
     api,
     cameras: map.cameras,
+    socket,
     spokenTexts,
     storageEntries,
     wakeLocks,

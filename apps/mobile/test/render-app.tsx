@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import { act, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { App } from '../src/app/App.tsx';
 import { createAppRuntime } from '../src/app/create-app-runtime.ts';
@@ -11,9 +12,15 @@ afterEach(() => void jest.clearAllTimers());
 
 /** Starts the whole app on a simulated phone, and resolves once the Map is shown. */
 export async function renderApp(device = createFakeDependencies()) {
+  // React Navigation subscribes to the back button itself.
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_eventName, handler) => ({
+      remove: device.subscribeToBackPress(handler),
+    }));
   const runtime = createAppRuntime(device.dependencies);
   render(<App runtime={runtime} />);
   await act(() => runtime.ready);
-  await screen.findByTestId('map');
+  await screen.findByTestId('map', { includeHiddenElements: true });
   return { ...device, runtime };
 }

@@ -2,7 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 
-import { ApiError } from '../lib/api-error.ts';
+import { hasErrorCode } from '../lib/api-error.ts';
 import type { AppDependencies } from '../ports/app-dependencies.ts';
 import type { ObservableValue } from '../ports/subscription.ts';
 
@@ -32,7 +32,7 @@ export function createQueryClient({ isOnline, isInForeground }: AppDependencies)
         networkMode: 'always',
         refetchOnReconnect: true,
         retry: (failureCount, error) =>
-          failureCount === 0 && error instanceof ApiError && error.code === 'SERVICE_UNAVAILABLE',
+          failureCount === 0 && hasErrorCode(error, 'SERVICE_UNAVAILABLE'),
       },
       mutations: { networkMode: 'always' },
     },

@@ -1,3 +1,16 @@
-export function SearchScreen() {
-  return null;
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import { ScreenLayout } from '../components/ui/ScreenLayout.tsx';
+import { SearchForm } from '../features/search/SearchForm.tsx';
+import type { RootStackParamList } from '../navigation/param-lists.ts';
+
+export function SearchScreen({
+  route: { params },
+}: NativeStackScreenProps<RootStackParamList, 'Search'>) {
+  return (
+    <ScreenLayout>
+      {/* A link can bring a new query while Search is open. */}
+      <SearchForm key={params?.query} purpose={params?.purpose} initialQuery={params?.query} />
+    </ScreenLayout>
+  );
 }

@@ -1,11 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { type GridCategory, MAX_WAYPOINT_COUNT, type NamedTarget } from '@virage/contracts';
+import { MAX_WAYPOINT_COUNT, type NamedTarget } from '@virage/contracts';
 
-import type { PlaceSelection, TripPlan } from '../lib/trip-plan.ts';
+import type { CategorySearch, PlaceSelection, RouteChoice, TripPlan } from '../lib/trip-plan.ts';
 
 /** The Map shows the last of these that is set, and closing it uncovers the one before. */
 interface TripPlanningState {
-  category?: GridCategory;
+  categorySearch?: CategorySearch;
   selection?: PlaceSelection;
   plan?: TripPlan;
 }
@@ -16,9 +16,11 @@ export const tripPlanningSlice = createSlice({
   name: 'tripPlanning',
   initialState,
   reducers: {
-    openCategory: (_state, { payload }: PayloadAction<GridCategory>) => ({ category: payload }),
-    openPlace: ({ category }, { payload }: PayloadAction<PlaceSelection>) => ({
-      category,
+    openCategory: (_state, { payload }: PayloadAction<CategorySearch>) => ({
+      categorySearch: payload,
+    }),
+    openPlace: ({ categorySearch }, { payload }: PayloadAction<PlaceSelection>) => ({
+      categorySearch,
       selection: payload,
     }),
     closePlace(state) {
@@ -32,6 +34,9 @@ export const tripPlanningSlice = createSlice({
     },
     closePlan(state) {
       delete state.plan;
+    },
+    chooseRoute({ plan }, { payload }: PayloadAction<RouteChoice>) {
+      if (plan) plan.routeChoice = payload;
     },
     setPlanOrigin({ plan }, { payload }: PayloadAction<NamedTarget | undefined>) {
       if (plan) plan.origin = payload;

@@ -1,5 +1,5 @@
 import { BORDER_WIDTH, RADIUS, SPACING, type Tone } from '@virage/theme';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import type { IconName } from './Icon.tsx';
@@ -19,6 +19,8 @@ export function TileGrid<Value extends string>({
   isDisabled,
 }: TileGridProps<Value>) {
   const styles = useStyles();
+  // Three tiles fill a line, or two in large text.
+  const flexBasis = useWindowDimensions().fontScale > 1.15 ? '45%' : '30%';
   return (
     <View style={styles.grid}>
       {tiles.map(({ value, label, icon, tone }) => (
@@ -27,7 +29,7 @@ export function TileGrid<Value extends string>({
           aria-label={label}
           disabled={isDisabled}
           onPress={() => onSelect(value)}
-          style={styles.tile}
+          style={[styles.tile, { flexBasis }]}
         >
           <IconTile icon={icon} tone={tone} />
           <Typography variant="detail" align="center">
@@ -41,11 +43,9 @@ export function TileGrid<Value extends string>({
 
 const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  // Three tiles fill a line. One whose label is wider, in large text, grows and moves to the next.
   tile: {
     flexGrow: 1,
-    minWidth: '31%',
-    maxWidth: '100%',
+    minWidth: 'auto',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xxs,

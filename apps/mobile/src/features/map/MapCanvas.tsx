@@ -2,24 +2,19 @@ import type { Point } from '@virage/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDependencies } from '../../hooks/app/useRuntime.ts';
 import { useMapCamera } from '../../hooks/map/useMapCamera.ts';
 import { useMapEvents } from '../../hooks/map/useMapEvents.ts';
 import { useMapLayout } from '../../hooks/map/useMapLayout.ts';
 import { useMapMode } from '../../hooks/map/useMapMode.ts';
+import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
 import { useLanguage } from '../../hooks/settings/useSettings.ts';
 import { useTheme } from '../../hooks/theme/useTheme.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
-import type { MapCamera } from '../../ports/map.ts';
-
-/** Shows the covered countries, until there is a position or a searched place. */
-const OVERVIEW_CAMERA: MapCamera = {
-  center: { lat: 50, lng: 30 },
-  zoom: 3,
-  headingDeg: 0,
-  pitchDeg: 0,
-};
+import { OVERVIEW_CAMERA } from '../../lib/map-camera.ts';
+import { MapCredit } from './MapCredit.tsx';
 
 /** The app's one map. `children` are its layers. */
 export function MapCanvas({ children }: { children: ReactNode }) {
@@ -32,6 +27,8 @@ export function MapCanvas({ children }: { children: ReactNode }) {
   const mode = useMapMode();
   const theme = useTheme();
   const language = useLanguage();
+  const { top, right, left } = useSafeAreaInsets();
+  useMapPadding({ top, right, left });
 
   function handlePress() {
     if (mode === 'place') closePlace();
@@ -57,6 +54,7 @@ export function MapCanvas({ children }: { children: ReactNode }) {
       >
         {children}
       </MapView>
+      <MapCredit />
     </View>
   );
 }

@@ -7,5 +7,6 @@ export const MAP_Z_INDEX = {
   pin: 40,
   incident: 50,
   destination: 60,
+  entrance: 65,
   vehicle: 70,
 } as const;

@@ -1,11 +1,13 @@
+import { useIsGuidanceOpen } from '../guidance/useIsGuidanceOpen.ts';
 import { useTripPlanning } from '../trip/useTripPlanning.ts';
 
-export type MapMode = 'browse' | 'category' | 'place' | 'preview' | 'guidance';
+type MapMode = 'browse' | 'category' | 'place' | 'preview' | 'guidance';
 
 /** Returns what is drawn over the map. */
 export function useMapMode(): MapMode {
-  const { category, selection, plan } = useTripPlanning();
+  const { categorySearch, selection, plan } = useTripPlanning();
+  if (useIsGuidanceOpen()) return 'guidance';
   if (plan) return 'preview';
   if (selection) return 'place';
-  return category ? 'category' : 'browse';
+  return categorySearch ? 'category' : 'browse';
 }

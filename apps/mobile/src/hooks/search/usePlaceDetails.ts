@@ -1,0 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
+import type { NamedTarget, Place } from '@virage/contracts';
+import { useTranslation } from 'react-i18next';
+
+import { type PlaceSelection, toRouteTarget } from '../../lib/trip-plan.ts';
+import { useApi } from '../app/useRuntime.ts';
+import { useLanguage } from '../settings/useSettings.ts';
+
+/** Keeps "Open" and "Closed" true on a card that stays on screen. */
+const DETAILS_REFRESH_INTERVAL_MS = 60_000;
+
+interface PlaceDetails {
+  target: NamedTarget;
+  /** Absent for a pin, which is no place on the map. */
+  place?: Place;
+  isLoading: boolean;
+  error: Error | null;
+  retry: () => void;
+}
+
+export function usePlaceDetails(selection: PlaceSelection): PlaceDetails {
+  const { t } = useTranslation();
+  const { search } = useApi();
+  const language = useLanguage();
+  const { lat, lng, placeId } = selection;
+  const { data, isPending, error, refetch } = useQuery({
+    queryKey: ['places', 'details', placeId ?? { lat, lng }, language],
+    queryFn: ({ signal }) =>
+      placeId
+        ? search.getPlace({ providerId: placeId, language }, signal)
+        : search.reverseGeocode({ lat, lng, language }, signal),
+    refetchInterval: ({ state }) =>
+      state.data?.openingHours ? DETAILS_REFRESH_INTERVAL_MS : false,
+  });
+  // A pin keeps its own coordinates, and takes only the address of what is nearest.
+  const isNamedByData = placeId || data?.category === 'address' || data?.category === 'street';
+
+  return {
+    target: {
+      ...toRouteTarget(selection),
+      name: selection.name ?? (data && isNamedByData ? data.name : t('place.droppedPin')),
+      address: data?.address || selection.address,
+    },
+    place: placeId ? (data ?? selection.place) : undefined,
+    isLoading: isPending,
+    error,
+    retry: () => void refetch(),
+  };
+}
