@@ -1,5 +1,7 @@
 import { closeSync, openSync, readSync, writeFileSync } from 'node:fs';
 
+import { findLastIndexAtMost } from '../sorted-search.ts';
+
 /** A record is a 64-bit id and two 32-bit values, so a page is 4 KiB. */
 const RECORD_SIZE_BYTES = 16;
 const PAGE_RECORD_COUNT = 256;
@@ -69,15 +71,9 @@ export class IdIndexFile {
     const { firstIds, recentPageIndex } = this;
     if (firstIds[recentPageIndex]! <= id && id < firstIds[recentPageIndex + 1]!)
       return recentPageIndex;
-    let low = -1;
-    let high = firstIds.length - 1;
-    while (low < high) {
-      const middle = (low + high + 1) >> 1;
-      if (firstIds[middle]! <= id) low = middle;
-      else high = middle - 1;
-    }
-    this.recentPageIndex = Math.max(0, low);
-    return low;
+    const pageIndex = findLastIndexAtMost(firstIds, id);
+    this.recentPageIndex = Math.max(0, pageIndex);
+    return pageIndex;
   }
 
   /** Returns the cache slot that holds the page. */
