@@ -1,0 +1,191 @@
+import { Registry } from 'prom-client';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+
+import { SimulatedTrip } from '../../../../../dev/simulated-drivers/simulated-trip.ts';
+import { startTestServer } from '../../../test/test-server.ts';
+import {
+  createMapCollection,
+  fetchRoutes,
+  formatPath,
+} from '../../routing/__tests__/route-helpers.ts';
+import {
+  addBypassMap,
+  getPolyline,
+  listLevels,
+  refreshRoute,
+  sendFeed,
+  TRAFFIC_VARIABLES,
+} from '../../traffic/__tests__/traffic-helpers.ts';
+import { TrafficService } from '../../traffic/traffic.service.ts';
+
+const maps = createMapCollection();
+const town = addBypassMap(maps);
+const tolledTown = addBypassMap(maps, { bypassTags: { toll: 'yes' } });
+const distantTown = addBypassMap(maps, { origin: { lat: 48, lng: 2 } });
+const slowBypassTown = addBypassMap(maps, { bypassTags: { maxspeed: '20' } });
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer({ mapFiles: maps.builders, variables: TRAFFIC_VARIABLES });
+});
+afterAll(() => server?.stop());
+beforeEach(() => {
+  server.clock.advanceSeconds(3600);
+  server.application.get(TrafficService).expireSpeeds();
+  getSearchCounter().reset();
+});
+
+function getSearchCounter() {
+  return server.application.get(Registry).getSingleMetric('virage_refresh_searches_total');
+}
+
+async function countSearches() {
+  const { values } = await getSearchCounter().get();
+  return Object.fromEntries(values.map(({ labels, value }) => [labels.kind, value]));
+}
+
+async function fetchRoute({ points }, options) {
+  return (await fetchRoutes(server, points.A, points.F, options))[0];
+}
+
+function setSpeed(map, letters, speedKmh) {
+  return sendFeed(server, { polyline: getPolyline(map, letters), speedKmh });
+}
+
+function closeRoad(map, letters) {
+  return sendFeed(server, { polyline: getPolyline(map, letters), closed: true });
+}
+
+test('re-times the rest of the route without a search while traffic is unchanged', async () => {
+  const route = await fetchRoute(town);
+  const atStart = await refreshRoute(server, route, 0);
+  expect(atStart.current).toMatchObject({
+    remainingDurationS: route.durationS,
+    durationsS: route.edges.durationsS,
+    trafficSegments: route.trafficSegments,
+  });
+  const halfWay = await refreshRoute(server, route, 1500);
+  expect(halfWay.current.remainingDurationS / route.durationS).toBeCloseTo(0.5, 1);
+  expect(halfWay.current.durationsS).toEqual(route.edges.durationsS.slice(2));
+  expect(await countSearches()).toEqual({});
+});
+
+test('a saving under 3 minutes updates the colours and the duration, and keeps the route', async () => {
+  const route = await fetchRoute(town);
+  await setSpeed(town, 'CD', 10);
+  const { current, replacement } = await refreshRoute(server, route, 0);
+  const bypass = await fetchRoute(town);
+  expect(formatPath(town, bypass)).toBe('ABGHEF');
+  expect(current.remainingDurationS - bypass.durationS).toBeGreaterThan(30);
+  expect(listLevels(current.trafficSegments)).toEqual(['free', 'jam', 'free']);
+  expect(replacement).toBeUndefined();
+});
+
+test('offers a route that saves 3 minutes, again if the answer was lost, and does not flip back', async () => {
+  const route = await fetchRoute(town);
+  await setSpeed(town, 'CD', 4);
+  await refreshRoute(server, route, 100);
+  const { current, replacement } = await refreshRoute(server, route, 100);
+  expect(formatPath(town, replacement.route)).toBe('BGHEF');
+  expect(replacement).toMatchObject({
+    reason: 'faster',
+    savingS: current.remainingDurationS - replacement.route.durationS,
+  });
+  expect(replacement.savingS).toBeGreaterThanOrEqual(180);
+
+  for (const speedKmh of [70, 4, 70]) {
+    await setSpeed(town, 'CD', speedKmh);
+    expect((await refreshRoute(server, replacement.route, 100)).replacement).toBeUndefined();
+  }
+});
+
+test('returns to the main road when its jam clears, although the detour is not delayed', async () => {
+  await setSpeed(slowBypassTown, 'BCDE', 2);
+  const detour = await fetchRoute(slowBypassTown);
+  expect(formatPath(slowBypassTown, detour)).toBe('ABGHEF');
+  await setSpeed(slowBypassTown, 'BCDE', 70);
+  const { replacement } = await refreshRoute(server, detour, 100);
+  expect(formatPath(slowBypassTown, replacement.route)).toBe('BCDEF');
+});
+
+test('searches once for an unavoidable jam, whatever changes in another region', async () => {
+  const route = await fetchRoute(town);
+  await setSpeed(town, 'EF', 4);
+  for (const speedKmh of [2, 70, 2, 70]) {
+    await setSpeed(distantTown, 'BCDE', speedKmh);
+    expect((await refreshRoute(server, route, 100)).replacement).toBeUndefined();
+  }
+  expect(await countSearches()).toEqual({ live: 1 });
+});
+
+test('compares an undelayed route with free flow once, however traffic changes nearby', async () => {
+  await setSpeed(town, 'EF', 20);
+  const route = await fetchRoute(town);
+  for (const speedKmh of [2, 70, 2, 70]) {
+    await setSpeed(town, 'GH', speedKmh);
+    await refreshRoute(server, route, 0);
+  }
+  expect(await countSearches()).toEqual({ free_flow: 1 });
+});
+
+test('ignores a jam behind the car', async () => {
+  const route = await fetchRoute(town);
+  await setSpeed(town, 'AB', 2);
+  const { current } = await refreshRoute(server, route, 700);
+  expect(current).toMatchObject({ hasLiveTraffic: false, trafficSegments: route.trafficSegments });
+});
+
+test('keeps the avoid options', async () => {
+  const route = await fetchRoute(tolledTown);
+  const tollFreeRoute = await fetchRoute(tolledTown, { avoidTolls: true });
+  await setSpeed(tolledTown, 'CD', 2);
+  expect((await refreshRoute(server, route, 100)).replacement.route.hasToll).toBe(true);
+  expect(
+    (await refreshRoute(server, tollFreeRoute, 100, { avoidTolls: true })).replacement,
+  ).toBeUndefined();
+});
+
+test('keeps the stops', async () => {
+  const waypoints = [town.points.d];
+  const route = await fetchRoute(town, { waypoints });
+  await setSpeed(town, 'BC', 2);
+  const { replacement } = await refreshRoute(server, route, 100, { waypoints });
+  expect(formatPath(town, replacement.route)).toBe('BGHEDdDEF');
+});
+
+test('a closure ahead reroutes although the new route is slower', async () => {
+  const route = await fetchRoute(slowBypassTown);
+  await closeRoad(slowBypassTown, 'CD');
+  const { current, replacement } = await refreshRoute(server, route, 100);
+  expect(current.hasClosureAhead).toBe(true);
+  expect(replacement.reason).toBe('closure');
+  expect(formatPath(slowBypassTown, replacement.route)).toBe('BGHEF');
+});
+
+test('a closure with no way round keeps the route, and says so', async () => {
+  const route = await fetchRoute(town);
+  await closeRoad(town, 'CD');
+  await closeRoad(town, 'GH');
+  const { current, replacement } = await refreshRoute(server, route, 100);
+  expect([current.hasClosureAhead, replacement]).toEqual([true, undefined]);
+});
+
+test('asks for the edges of an unknown route, searches in full, and then knows it', async () => {
+  const route = { ...(await fetchRoute(town)), id: 'planned-on-another-instance' };
+  await expect(refreshRoute(server, route, 0)).rejects.toThrow('NOT_FOUND');
+  const { current } = await refreshRoute(server, route, 0, { edges: route.edges });
+  expect(current.remainingDurationS).toBe(route.durationS);
+  await refreshRoute(server, route, 100);
+  expect(await countSearches()).toEqual({ live: 1 });
+});
+
+test.each([
+  ['an edgeIndex beyond the route', () => ({ edgeIndex: 99 })],
+  ['arrays of unequal length', ({ edges }) => ({ edges: { ...edges, endIndexes: [1] } })],
+])('refuses %s', async (_name, getFields) => {
+  const route = await fetchRoute(town);
+  const { status, body } = await server.client.sendRequest('POST', '/routes/refresh', {
+    body: { ...new SimulatedTrip(route).createRefreshRequest(0), ...getFields(route) },
+  });
+  expect([status, body.code]).toEqual([400, 'VALIDATION_FAILED']);
+});

@@ -1,0 +1,30 @@
+import type { BoundingBox } from '@virage/contracts';
+
+/** The state of traffic at a search that found no better route. */
+export interface SearchSnapshot {
+  /** What the best route saved then. */
+  savingS: number;
+  /** The delay of each delayed edge of the route then, by edge index. */
+  delaySByEdgeIndex: Map<number, number>;
+  /** Contains every route that could compete. */
+  area: BoundingBox;
+  recoveredTimeS: number;
+}
+
+/** How a route compares with the fastest one on empty roads. Traffic does not change it. */
+export interface FreeFlowComparison {
+  detourS: number;
+  /** From this edge on, the two routes are the same. */
+  rejoinEdgeIndex: number;
+}
+
+/** What the server remembers of a route: no position, client or account. The arrays are parallel. */
+export interface KnownRoute {
+  edgeIds: Float64Array;
+  endIndexes: Uint32Array;
+  freeFlowDurationsS: Float32Array;
+  /** False for a parking loop, which is meant to be a detour. */
+  isReplaceable: boolean;
+  lastSearch?: SearchSnapshot;
+  freeFlowComparison?: FreeFlowComparison;
+}

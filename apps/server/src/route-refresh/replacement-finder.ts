@@ -1,0 +1,146 @@
+import { Injectable } from '@nestjs/common';
+import {
+  FASTER_ROUTE_MIN_SAVING_S,
+  MAX_ROUTE_COUNT,
+  type ParsedRouteRefreshRequest,
+  type RouteReplacement,
+} from '@virage/contracts';
+import { minBy } from 'es-toolkit';
+import { Counter, Registry } from 'prom-client';
+
+import { ApiException } from '../common/api-exception.ts';
+import type { RoadGraph } from '../road-graph/road-graph.ts';
+import { type RoutePlan, RoutingService } from '../routing/routing.service.ts';
+import { TrafficService } from '../traffic/traffic.service.ts';
+import type { KnownRoute } from './known-route.ts';
+import type { RemainingRoute } from './retime-route.ts';
+import {
+  compareWithFreeFlowPath,
+  createSearchSnapshot,
+  getMaxSavingOverFreeFlowS,
+  getMaxSavingSinceSearchS,
+} from './saving-bounds.ts';
+
+const SEARCH_OPTIONS_BY_KIND = {
+  live: { maxRouteCount: 1, ignoreTraffic: false },
+  free_flow: { maxRouteCount: MAX_ROUTE_COUNT, ignoreTraffic: true },
+  map_update: { maxRouteCount: MAX_ROUTE_COUNT, ignoreTraffic: false },
+};
+
+export interface Refresh {
+  graph: RoadGraph;
+  request: ParsedRouteRefreshRequest;
+  route: KnownRoute;
+  remaining: RemainingRoute;
+}
+
+/** Looks for a route that should replace the current one, and searches only when one can exist. */
+@Injectable()
+export class ReplacementFinder {
+  private readonly searchCounter: Counter<'kind'>;
+
+  constructor(
+    private readonly routing: RoutingService,
+    private readonly traffic: TrafficService,
+    registry: Registry,
+  ) {
+    this.searchCounter = new Counter({
+      name: 'virage_refresh_searches_total',
+      help: 'Route searches that refreshes could not skip.',
+      labelNames: ['kind'],
+      registers: [registry],
+    });
+  }
+
+  /** If the search is refused, as under overload, the route stays, and the next refresh tries again. */
+  async findReplacement(refresh: Refresh): Promise<RouteReplacement | undefined> {
+    try {
+      return (await this.isSavingPossible(refresh))
+        ? await this.searchReplacement(refresh)
+        : undefined;
+    } catch (error) {
+      if (error instanceof ApiException) return undefined;
+      throw error;
+    }
+  }
+
+  /** The route of the most similar length is the one that the driver chose on the old map. */
+  async findEquivalentRoute(request: ParsedRouteRefreshRequest): Promise<RouteReplacement> {
+    const plans = await this.planRoutes(request, 'map_update');
+    const plan = minBy(plans, ({ path }) =>
+      Math.abs(path.line.lengthM - request.remainingDistanceM),
+    );
+    return this.offerReplacement(plan!, 'map_update');
+  }
+
+  private async isSavingPossible({ graph, request, route, remaining }: Refresh): Promise<boolean> {
+    if (!route.isReplaceable) return false;
+    if (!route.lastSearch) return true;
+    const { state } = this.traffic.getReplica(graph);
+    const maxSavingS = Math.min(
+      remaining.closedEdgeCount > 0 ? Infinity : remaining.durationS,
+      getMaxSavingSinceSearchS(state, remaining, route.lastSearch),
+    );
+    if (maxSavingS < FASTER_ROUTE_MIN_SAVING_S) return false;
+
+    const isSlowEnough = () =>
+      getMaxSavingOverFreeFlowS(remaining, request, route.freeFlowComparison) >=
+      FASTER_ROUTE_MIN_SAVING_S;
+    if (!isSlowEnough() && !route.freeFlowComparison) {
+      const [fastestPlan] = await this.planRoutes(request, 'free_flow');
+      route.freeFlowComparison = compareWithFreeFlowPath(route, request, fastestPlan!.path);
+    }
+    return isSlowEnough();
+  }
+
+  private async searchReplacement({
+    graph,
+    request,
+    route,
+    remaining,
+  }: Refresh): Promise<RouteReplacement | undefined> {
+    const { origin, waypoints, destination, remainingDistanceM } = request;
+    // Taken before the search, so that a change during it counts toward the next one.
+    const snapshot = createSearchSnapshot(
+      this.traffic.getReplica(graph).state,
+      remaining,
+      { points: [origin, ...waypoints, destination], distanceM: remainingDistanceM },
+      0,
+    );
+    const plan = (await this.planRoutes(request, 'live'))[0]!;
+    const closedEdgeCount = plan.path.edges
+      .slice(1)
+      .filter(({ id }) => graph.liveSpeeds.isClosed(id)).length;
+    if (closedEdgeCount < remaining.closedEdgeCount) return this.offerReplacement(plan, 'closure');
+
+    const savingS = Math.round(remaining.durationS) - plan.path.durationS;
+    if (closedEdgeCount > remaining.closedEdgeCount) {
+      route.lastSearch = snapshot;
+    } else if (savingS < FASTER_ROUTE_MIN_SAVING_S) {
+      route.lastSearch = { ...snapshot, savingS: Math.max(0, savingS) };
+    } else {
+      return this.offerReplacement(plan, 'faster', savingS);
+    }
+    return undefined;
+  }
+
+  private planRoutes(
+    request: ParsedRouteRefreshRequest,
+    kind: keyof typeof SEARCH_OPTIONS_BY_KIND,
+  ): Promise<RoutePlan[]> {
+    this.searchCounter.inc({ kind });
+    const { maxRouteCount, ignoreTraffic } = SEARCH_OPTIONS_BY_KIND[kind];
+    return this.routing.planRoutes(
+      { ...request, maxRouteCount, purpose: 'reroute' },
+      { ignoreTraffic, priority: 'refresh' },
+    );
+  }
+
+  private offerReplacement(
+    plan: RoutePlan,
+    reason: RouteReplacement['reason'],
+    savingS = 0,
+  ): RouteReplacement {
+    return { route: this.routing.offerRoutes([plan])[0]!, reason, savingS };
+  }
+}

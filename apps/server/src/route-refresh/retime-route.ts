@@ -1,0 +1,52 @@
+import type { RoadGraph } from '../road-graph/road-graph.ts';
+import { getTravelTimeS } from '../road-graph/tiles/graph-edge.ts';
+import { CLOSURE_DELAY_S } from '../traffic/traffic-state.ts';
+import type { KnownRoute } from './known-route.ts';
+
+export interface RouteProgress {
+  edgeIndex: number;
+  edgeFraction: number;
+}
+
+export interface RemainingRoute {
+  durationS: number;
+  /** Of each whole edge from the car's edge on. */
+  durationsS: number[];
+  /** Of what is left of each delayed edge. A closed edge ahead counts as `CLOSURE_DELAY_S`. */
+  delaySByEdgeIndex: Map<number, number>;
+  /** Without the car's own edge, which no route can avoid. */
+  closedEdgeCount: number;
+}
+
+/** Adds the present delays to the free-flow durations of the edges that are left. */
+export function retimeRoute(
+  { reader, liveSpeeds }: RoadGraph,
+  { edgeIds, freeFlowDurationsS }: KnownRoute,
+  { edgeIndex, edgeFraction }: RouteProgress,
+): RemainingRoute {
+  const remaining: RemainingRoute = {
+    durationS: 0,
+    durationsS: [],
+    delaySByEdgeIndex: new Map(),
+    closedEdgeCount: 0,
+  };
+  for (let index = edgeIndex; index < edgeIds.length; index++) {
+    const edgeId = edgeIds[index]!;
+    const remainingFraction = index === edgeIndex ? 1 - edgeFraction : 1;
+    let durationS = freeFlowDurationsS[index]!;
+    if (liveSpeeds.isClosed(edgeId) && index > edgeIndex) {
+      remaining.closedEdgeCount++;
+      remaining.delaySByEdgeIndex.set(index, CLOSURE_DELAY_S);
+    } else if (liveSpeeds.getSpeedKmh(edgeId) !== undefined) {
+      const edge = reader.getEdge(edgeId);
+      // A leg covers only part of its first and last edge, which shows in their durations.
+      const drivenFraction = Math.min(1, durationS / getTravelTimeS(edge.lengthM, edge.speedKmh));
+      const delayS = liveSpeeds.getDelayS(edge) * drivenFraction;
+      durationS += delayS;
+      remaining.delaySByEdgeIndex.set(index, delayS * remainingFraction);
+    }
+    remaining.durationsS.push(Math.round(durationS * 100) / 100);
+    remaining.durationS += durationS * remainingFraction;
+  }
+  return remaining;
+}

@@ -1,0 +1,66 @@
+import type { Point } from '@virage/contracts';
+import { expandBoundingBox, getBoundingBox, toCoordinate } from '@virage/geo';
+import { sum } from 'es-toolkit';
+
+import type { DrivingPath } from '../road-graph/find-paths.ts';
+import type { TrafficState } from '../traffic/traffic-state.ts';
+import type { FreeFlowComparison, KnownRoute, SearchSnapshot } from './known-route.ts';
+import type { RemainingRoute, RouteProgress } from './retime-route.ts';
+
+/** Valhalla minimises a cost that is not time, so a route can beat the fastest one that it finds. */
+const FREE_FLOW_MARGIN_S = 60;
+/** A competing route stays within this distance, plus half of the trip's length, of the trip's points. */
+const MIN_AREA_MARGIN_M = 3000;
+
+export function createSearchSnapshot(
+  traffic: TrafficState,
+  { delaySByEdgeIndex }: RemainingRoute,
+  trip: { points: Point[]; distanceM: number },
+  savingS: number,
+): SearchSnapshot {
+  const area = expandBoundingBox(
+    getBoundingBox(trip.points.map(toCoordinate)),
+    MIN_AREA_MARGIN_M + trip.distanceM / 2,
+  );
+  return { savingS, delaySByEdgeIndex, area, recoveredTimeS: traffic.getRecoveredTimeS(area) };
+}
+
+/** Since a search, the saving has grown by at most what this route lost and all other roads regained. */
+export function getMaxSavingSinceSearchS(
+  traffic: TrafficState,
+  { delaySByEdgeIndex }: RemainingRoute,
+  snapshot: SearchSnapshot,
+): number {
+  let lostS = 0;
+  for (const [index, delayS] of delaySByEdgeIndex) {
+    lostS += Math.max(0, delayS - (snapshot.delaySByEdgeIndex.get(index) ?? 0));
+  }
+  const regainedS = traffic.getRecoveredTimeS(snapshot.area) - snapshot.recoveredTimeS;
+  return snapshot.savingS + lostS + regainedS;
+}
+
+export function compareWithFreeFlowPath(
+  { edgeIds, freeFlowDurationsS }: KnownRoute,
+  { edgeIndex, edgeFraction }: RouteProgress,
+  { edges, durationS }: DrivingPath,
+): FreeFlowComparison {
+  let remainingS = -edgeFraction * freeFlowDurationsS[edgeIndex]!;
+  for (const edgeDurationS of freeFlowDurationsS.subarray(edgeIndex)) remainingS += edgeDurationS;
+  const lastOwnEdgeIndex = edgeIds.findLastIndex(
+    (id, index) => id !== edges.at(index - edgeIds.length)?.id,
+  );
+  return { detourS: Math.max(0, remainingS - durationS), rejoinEdgeIndex: lastOwnEdgeIndex + 1 };
+}
+
+/**
+ * No live speed exceeds free flow, so another route saves at most this route's delays and its detour.
+ * The detour can only shrink as the car advances. Without `comparison`, it is assumed to be 0.
+ */
+export function getMaxSavingOverFreeFlowS(
+  { delaySByEdgeIndex }: RemainingRoute,
+  { edgeIndex }: RouteProgress,
+  comparison?: FreeFlowComparison,
+): number {
+  const detourS = comparison && edgeIndex < comparison.rejoinEdgeIndex ? comparison.detourS : 0;
+  return sum([...delaySByEdgeIndex.values()]) + detourS + FREE_FLOW_MARGIN_S;
+}
