@@ -63,6 +63,8 @@ export async function runWithDatabaseLock<Result>(
   const qualifiedName = "SHA2(CONCAT(DATABASE(), ':', ?), 256)";
   const queryRunner = dataSource.createQueryRunner();
   try {
+    // The connection is idle for as long as `task` runs, which may exceed the default of 8 hours.
+    await queryRunner.query('SET SESSION wait_timeout = 604800');
     const [lock] = await queryRunner.manager.query<[{ isAcquired: number }]>(
       `SELECT GET_LOCK(${qualifiedName}, ?) AS isAcquired`,
       [lockName, timeoutS],

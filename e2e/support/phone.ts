@@ -1,0 +1,87 @@
+import type { Point } from '@virage/contracts';
+import type { Locator, Page } from 'playwright-core';
+
+import type { SimulatorApi } from '../../dev/preview/simulator/simulator-api.ts';
+
+type RemoteSimulator = {
+  [Name in keyof SimulatorApi]: (
+    ...parameters: Parameters<SimulatorApi[Name]>
+  ) => Promise<Awaited<ReturnType<SimulatorApi[Name]>>>;
+};
+
+/** The browser's own reports of a refused request, or of a lost connection. */
+const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+/** One simulated phone: the preview's app in a browser context of its own. */
+export class Phone {
+  /** Uncaught exceptions, and errors that the app logged. */
+  readonly consoleErrors: string[] = [];
+
+  readonly simulator = new Proxy({} as RemoteSimulator, {
+    get:
+      (_target, name: keyof SimulatorApi) =>
+      (...parameters: unknown[]) =>
+        this.page.evaluate(
+          ([methodName, values]) =>
+            (window.simulator![methodName] as (...values: unknown[]) => unknown)(...values),
+          [name, parameters] as const,
+        ),
+  });
+
+  constructor(readonly page: Page) {
+    page.on('pageerror', (error) => this.consoleErrors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text()))
+        this.consoleErrors.push(message.text());
+    });
+  }
+
+  /** Matches a string `name` exactly. */
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** The first visible element with this text. Screens lower in the stack stay in the page, hidden. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  async getSpokenTexts(): Promise<string[]> {
+    return (await this.simulator.getDeviceOutput()).spokenPrompts.map(({ text }) => text);
+  }
+
+  async waitForApp(): Promise<void> {
+    await this.page
+      .locator('canvas')
+      .first()
+      .waitFor()
+      .catch((cause: unknown) => {
+        throw new Error(`The app did not start: ${this.consoleErrors.join('\n')}`, { cause });
+      });
+  }
+
+  /** Pans to `point` and long-presses it. */
+  async dropPin(point: Point): Promise<void> {
+    const { x, y } = await this.simulator.panMap(point, 15.9);
+    await this.page.mouse.click(x, y, { button: 'right' });
+  }
+
+  /** Kills the app and opens it again. Its storage and the car's position remain. */
+  async restartApp(): Promise<void> {
+    const { lat, lng } = await this.simulator.getPosition();
+    const url = new URL(this.page.url());
+    url.searchParams.set('position', `${lat},${lng}`);
+    url.searchParams.set('timeMs', String(await this.simulator.getTimeMs()));
+    await this.page.goto(url.href);
+    await this.waitForApp();
+  }
+
+  async takeScreenshot(filePath: string): Promise<void> {
+    await this.page.waitForFunction(() => window.simulator!.isMapIdle());
+    await this.page.screenshot({ path: filePath });
+  }
+
+  close(): Promise<void> {
+    return this.page.context().close();
+  }
+}
