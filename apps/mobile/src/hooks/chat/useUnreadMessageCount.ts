@@ -1,3 +1,6 @@
+import { useChatChannels } from './useChatChannels.ts';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  const { channels = [] } = useChatChannels();
+  return channels.reduce((sum, { unreadCount }) => sum + unreadCount, 0);
 }

@@ -1,5 +1,7 @@
+import { createChatService } from '../chat/chat-service.ts';
 import { createFavoritesService } from '../favorites/favorites-service.ts';
 import { createHistoryService } from '../history/history-service.ts';
+import { recordDrives } from '../history/record-drives.ts';
 import type { ServiceContext } from '../service-context.ts';
 import { createSocketService } from '../socket/socket-service.ts';
 import { createSyncService } from '../sync/sync-service.ts';
@@ -9,18 +11,21 @@ export function createAccountServices(context: ServiceContext) {
   const socket = createSocketService(context);
   const sync = createSyncService(context, socket);
   const auth = createAuthService(context, socket, sync);
+  const chat = createChatService(context, socket);
 
   return {
     services: {
       socket,
       sync,
       auth,
+      chat,
       favorites: createFavoritesService(context),
       history: createHistoryService(context),
     },
     start: async (): Promise<void> => {
-      await sync.start();
+      await Promise.all([sync.start(), chat.start()]);
       await auth.start();
+      recordDrives(context);
       // Last, so that the first handshake carries the stored token.
       socket.start();
     },

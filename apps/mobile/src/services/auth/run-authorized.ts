@@ -1,4 +1,4 @@
-import { ApiError } from '../../lib/api-error.ts';
+import { hasErrorCode } from '../../lib/api-error.ts';
 import { selectAuthToken, updateSession } from '../../store/auth-session-slice.ts';
 import type { ServiceContext } from '../service-context.ts';
 
@@ -11,7 +11,7 @@ export async function runAuthorized<Result>(
   try {
     return await sendRequest();
   } catch (error) {
-    const isRefused = error instanceof ApiError && error.code === 'UNAUTHORIZED';
+    const isRefused = hasErrorCode(error, 'UNAUTHORIZED');
     if (isRefused && token === selectAuthToken(store.getState()))
       store.dispatch(updateSession({ token: undefined }));
     throw error;

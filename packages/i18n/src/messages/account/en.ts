@@ -38,7 +38,6 @@ export const en = {
   },
   signOut: 'Sign out',
   signOutNote: 'Your places stay in your account and leave this phone',
-  signedOutToast: "You're signed out",
   unsyncedTitle: 'Sign out and lose changes?',
   unsyncedMessage:
     "Some changes haven't reached your account yet. If you sign out now, they are lost.",

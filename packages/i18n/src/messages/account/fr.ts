@@ -39,7 +39,6 @@ export const fr = {
   },
   signOut: 'Se déconnecter',
   signOutNote: 'Vos lieux restent dans votre compte et quittent ce téléphone',
-  signedOutToast: 'Vous êtes déconnecté',
   unsyncedTitle: 'Perdre vos modifications ?',
   unsyncedMessage:
     'Certaines modifications ne sont pas encore dans votre compte. Si vous vous déconnectez, elles seront perdues.',

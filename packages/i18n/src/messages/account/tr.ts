@@ -39,7 +39,6 @@ export const tr = {
   },
   signOut: 'Çıkış yap',
   signOutNote: 'Yerleriniz hesabınızda kalır, bu telefondan silinir',
-  signedOutToast: 'Çıkış yaptınız',
   unsyncedTitle: 'Değişiklikler kaybolsun mu?',
   unsyncedMessage: 'Bazı değişiklikler henüz hesabınıza ulaşmadı. Şimdi çıkarsanız kaybolurlar.',
   signOutAnyway: 'Yine de çıkış yap',

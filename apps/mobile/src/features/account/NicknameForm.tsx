@@ -1,0 +1,60 @@
+import { findTextViolation, NICKNAME_LIMITS } from '@virage/contracts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/ui/Button.tsx';
+import { TextField } from '../../components/ui/TextField.tsx';
+import { useNicknameUpdate } from '../../hooks/account/useAccountMutations.ts';
+import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
+
+interface NicknameFormProps {
+  initialNickname?: string;
+  onSaved?: () => void;
+}
+
+export function NicknameForm({ initialNickname = '', onSaved }: NicknameFormProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const update = useNicknameUpdate();
+  const [nickname, setNickname] = useState(initialNickname);
+  const [errorText, setErrorText] = useState<string>();
+  const lengthRule = t('account.nicknameLength', NICKNAME_LIMITS);
+
+  function saveNickname() {
+    const violation = findTextViolation(nickname, NICKNAME_LIMITS);
+    if (violation)
+      setErrorText(violation === 'LINK_BLOCKED' ? t('common.errors.LINK_BLOCKED') : lengthRule);
+    else
+      update.mutate(nickname, {
+        onSuccess: onSaved,
+        onError: (error) => setErrorText(getErrorMessage(error)),
+      });
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('account.nickname')}
+        icon="person-outline"
+        value={nickname}
+        errorText={errorText}
+        placeholder={lengthRule}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="done"
+        onChangeText={(text) => {
+          setNickname(text);
+          setErrorText(undefined);
+        }}
+        onSubmitEditing={saveNickname}
+      />
+      <Button
+        label={t('account.saveNickname')}
+        size="driving"
+        isLoading={update.isPending}
+        onPress={saveNickname}
+      />
+    </>
+  );
+}

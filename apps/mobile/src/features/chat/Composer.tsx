@@ -1,0 +1,118 @@
+import { CHAT_MESSAGE_MAX_LENGTH, countCharacters } from '@virage/contracts';
+import { BORDER_WIDTH, SPACING, TEXT_SIZES } from '@virage/theme';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type TextInput, View } from 'react-native';
+
+import { ConfirmationDialog } from '../../components/ui/ConfirmationDialog.tsx';
+import { IconButton } from '../../components/ui/IconButton.tsx';
+import { TextField } from '../../components/ui/TextField.tsx';
+import { Typography } from '../../components/ui/Typography.tsx';
+import { useBanEndMs } from '../../hooks/account/useBanEndMs.ts';
+import { useComposer } from '../../hooks/chat/useComposer.ts';
+import { useIsChatConnected } from '../../hooks/chat/useIsChatConnected.ts';
+import { usePassengerCheck } from '../../hooks/chat/usePassengerCheck.ts';
+import { createStylesHook } from '../../hooks/theme/useTheme.ts';
+import { BanNotice } from '../account/BanNotice.tsx';
+import { ChatConnectionNotice } from './ChatConnectionNotice.tsx';
+import { QuickPhrases } from './QuickPhrases.tsx';
+import { SendFailureNotice } from './SendFailureNotice.tsx';
+
+export function Composer({ channelId }: { channelId: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isConnected = useIsChatConnected();
+  const isBanned = useBanEndMs() !== undefined;
+  const { draft, changeDraft, sendText, isSending, error } = useComposer(channelId);
+  const { isCheckRequired, passCheck } = usePassengerCheck();
+  const [passengerStep, setPassengerStep] = useState<'asking' | 'confirmed'>();
+  const inputRef = useRef<TextInput>(null);
+  const characterCount = countCharacters(draft);
+
+  // The field can take the focus only once the dialog has closed.
+  useEffect(() => {
+    if (passengerStep === 'confirmed') inputRef.current?.focus();
+  }, [passengerStep]);
+
+  function checkPassenger() {
+    if (!isCheckRequired) return;
+    inputRef.current?.blur();
+    setPassengerStep('asking');
+  }
+
+  if (isBanned)
+    return (
+      <View style={styles.composer}>
+        <BanNotice />
+      </View>
+    );
+  return (
+    <View style={styles.composer}>
+      <ChatConnectionNotice />
+      {!!error && <SendFailureNotice error={error} />}
+      {isConnected && (!draft || isCheckRequired) && (
+        <QuickPhrases isDisabled={isSending} onSend={sendText} />
+      )}
+      {!!draft && (
+        <Typography
+          variant="footnote"
+          align="right"
+          color={characterCount > CHAT_MESSAGE_MAX_LENGTH ? 'errorForeground' : 'supportingText'}
+        >
+          {`${characterCount} / ${CHAT_MESSAGE_MAX_LENGTH}`}
+        </Typography>
+      )}
+      <View style={styles.inputRow}>
+        <View style={styles.field}>
+          <TextField
+            ref={inputRef}
+            label={t('chat.message')}
+            isLabelHidden
+            placeholder={t('chat.placeholder')}
+            value={draft}
+            readOnly={!isConnected}
+            multiline
+            style={styles.input}
+            onChangeText={changeDraft}
+            onFocus={checkPassenger}
+          />
+        </View>
+        <IconButton
+          icon="arrow-up"
+          variant="primary"
+          size="driving"
+          label={t('chat.send')}
+          isDisabled={!isConnected || isSending || characterCount === 0}
+          onPress={() => sendText(draft)}
+        />
+      </View>
+      {passengerStep === 'asking' && (
+        <ConfirmationDialog
+          title={t('chat.passenger.title')}
+          message={t('chat.passenger.message')}
+          confirmLabel={t('chat.passenger.confirm')}
+          cancelLabel={t('chat.passenger.cancel')}
+          onConfirm={() => {
+            passCheck();
+            setPassengerStep('confirmed');
+          }}
+          onCancel={() => setPassengerStep(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  composer: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: BORDER_WIDTH.hairline,
+    borderColor: colors.dividerLine,
+    backgroundColor: colors.cardBackground,
+  },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  field: { flex: 1 },
+  input: { maxHeight: 4 * TEXT_SIZES.paragraph.lineHeight + 2 * SPACING.sm },
+}));

@@ -1,0 +1,58 @@
+import { RADIUS, SPACING } from '@virage/theme';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '../../components/ui/Button.tsx';
+
+const PHRASES = [
+  'clear',
+  'slow',
+  'standstill',
+  'moving',
+  'laneClosed',
+  'slippery',
+  'fog',
+  'thanks',
+] as const;
+
+/** One tap sends a phrase. The buttons have the size for driving. */
+export function QuickPhrases({
+  isDisabled,
+  onSend,
+}: {
+  isDisabled: boolean;
+  onSend: (text: string) => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.phrases}
+    >
+      {PHRASES.map((key) => {
+        const phrase = t(`chat.phrases.${key}`);
+        return (
+          <Button
+            key={key}
+            variant="secondary"
+            size="driving"
+            label={phrase}
+            accessibilityLabel={t('chat.sendPhrase', { phrase })}
+            isDisabled={isDisabled}
+            style={styles.phrase}
+            onPress={() => onSend(phrase)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -SPACING.gutter },
+  phrases: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter },
+  phrase: { borderRadius: RADIUS.round, paddingHorizontal: SPACING.gutter },
+});

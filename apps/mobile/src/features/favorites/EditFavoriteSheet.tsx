@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { type Favorite, normalizeUserText, STORED_TEXT_MAX_LENGTH } from '@virage/contracts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '../../components/ui/BottomSheet.tsx';
+import { Button } from '../../components/ui/Button.tsx';
+import { ConfirmationDialog } from '../../components/ui/ConfirmationDialog.tsx';
+import { DividedRows } from '../../components/ui/DividedRows.tsx';
+import { ListItem } from '../../components/ui/ListItem.tsx';
+import { TextField } from '../../components/ui/TextField.tsx';
+import { useFavorites } from '../../hooks/favorites/useFavorites.ts';
+import { useTripActions } from '../../hooks/trip/useTripActions.ts';
+import { getFavoriteName, toFavoriteTarget } from './favorite-labels.ts';
+
+export function EditFavoriteSheet({
+  favorite,
+  onClose,
+}: {
+  favorite: Favorite;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { renameFavorite, deleteFavorite } = useFavorites();
+  const { previewRoute } = useTripActions();
+  const savedName = getFavoriteName(favorite, t);
+  const [step, setStep] = useState<'actions' | 'rename' | 'delete'>('actions');
+  const [name, setName] = useState(savedName);
+  const isNameBlank = !normalizeUserText(name);
+
+  const closeAndRun = (action: () => void) => () => {
+    onClose();
+    action();
+  };
+  const saveName = closeAndRun(() => renameFavorite(favorite, name));
+
+  if (step === 'delete') {
+    return (
+      <ConfirmationDialog
+        title={t('menu.favorites.deleteTitle', { name: savedName })}
+        message={favorite.address}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        onConfirm={closeAndRun(() => deleteFavorite(favorite.id))}
+        onCancel={onClose}
+      />
+    );
+  }
+  if (step === 'rename') {
+    return (
+      <BottomSheet
+        key={step}
+        isModal
+        title={t('menu.favorites.rename')}
+        onClose={onClose}
+        footer={<Button label={t('common.save')} isDisabled={isNameBlank} onPress={saveName} />}
+      >
+        <TextField
+          label={t('menu.favorites.name')}
+          value={name}
+          errorText={isNameBlank ? t('menu.favorites.nameRequired') : undefined}
+          maxLength={STORED_TEXT_MAX_LENGTH}
+          autoFocus
+          selectTextOnFocus
+          returnKeyType="done"
+          onChangeText={setName}
+          onSubmitEditing={isNameBlank ? undefined : saveName}
+        />
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet isModal title={savedName} subtitle={favorite.address} onClose={onClose}>
+      <DividedRows>
+        <ListItem
+          icon="navigate-outline"
+          title={t('menu.favorites.route')}
+          onPress={closeAndRun(() => previewRoute(toFavoriteTarget(favorite, t)))}
+        />
+        <ListItem
+          icon="create-outline"
+          title={t('menu.favorites.rename')}
+          onPress={() => setStep('rename')}
+        />
+        {favorite.kind !== 'custom' && (
+          <ListItem
+            icon="location-outline"
+            title={t('menu.favorites.changeAddress')}
+            onPress={closeAndRun(() => navigation.navigate('Search', { purpose: favorite.kind }))}
+          />
+        )}
+        <ListItem
+          icon="trash-outline"
+          iconTone="error"
+          title={t('common.delete')}
+          onPress={() => setStep('delete')}
+        />
+      </DividedRows>
+    </BottomSheet>
+  );
+}

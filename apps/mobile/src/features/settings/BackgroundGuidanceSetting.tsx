@@ -1,0 +1,39 @@
+import { SPACING } from '@virage/theme';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice } from '../../components/ui/Notice.tsx';
+import { SwitchRow } from '../../components/ui/SwitchRow.tsx';
+import { useBackgroundGuidance } from '../../hooks/guidance/useBackgroundGuidance.ts';
+import { useLocationAccess } from '../../hooks/location/useLocationAccess.ts';
+import { useSetting } from '../../hooks/settings/useSettings.ts';
+
+export function BackgroundGuidanceSetting() {
+  const { t } = useTranslation();
+  const isOn = useSetting('backgroundGuidance');
+  const { setEnabled } = useBackgroundGuidance();
+  const { isBackgroundGranted, openSettings } = useLocationAccess();
+
+  return (
+    <>
+      <SwitchRow
+        icon="battery-half-outline"
+        title={t('menu.settings.backgroundGuidance')}
+        subtitle={t('menu.settings.backgroundGuidanceNote')}
+        isOn={isOn}
+        onChange={(isEnabled) => void setEnabled(isEnabled)}
+      />
+      {isOn && !isBackgroundGranted && (
+        <View style={styles.notice}>
+          <Notice
+            message={t('menu.settings.backgroundDenied')}
+            actionLabel={t('common.openSettings')}
+            onAction={() => void openSettings()}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingBottom: SPACING.sm } });

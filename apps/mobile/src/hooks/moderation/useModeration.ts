@@ -1,0 +1,58 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ModerationAction, ModerationTarget } from '@virage/contracts';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../app/useErrorMessage.ts';
+import { useApi, useRuntime } from '../app/useRuntime.ts';
+
+const MODERATION_QUERY_KEY = ['moderation'];
+
+/** Not kept once the screen closes, so that the next account on this phone finds none of it. */
+function useModerationQuery<Data>(name: string, queryFn: () => Promise<Data>) {
+  return useQuery({
+    queryKey: [...MODERATION_QUERY_KEY, name],
+    queryFn,
+    gcTime: 0,
+    refetchInterval: 30_000,
+  });
+}
+
+export function useModerationQueue() {
+  const api = useApi();
+  return useModerationQuery('queue', () => api.moderation.getQueue());
+}
+
+export function useBans() {
+  const api = useApi();
+  return useModerationQuery('bans', () => api.moderation.listBans());
+}
+
+export function useModerationLog() {
+  const api = useApi();
+  return useModerationQuery('log', () => api.moderation.getLog());
+}
+
+/** Reports the result in a toast, also after the calling sheet has closed. */
+export function useModerationAction() {
+  const { t } = useTranslation();
+  const { api, queryClient, showToast } = useRuntime();
+  const getErrorMessage = useErrorMessage();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (action: ModerationAction) => api.moderation.performAction(action),
+    onSuccess: (_result, { type }) => showToast(t(`moderation.results.${type}`), 'success'),
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: MODERATION_QUERY_KEY }),
+  });
+  return { performAction: mutate, isPending };
+}
+
+export function useFlagging() {
+  const { t } = useTranslation();
+  const { api, showToast } = useRuntime();
+  const getErrorMessage = useErrorMessage();
+  return useMutation({
+    mutationFn: (target: ModerationTarget) => api.moderation.flagTarget(target),
+    onSuccess: () => showToast(t('moderation.flagged'), 'success'),
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
+  }).mutate;
+}

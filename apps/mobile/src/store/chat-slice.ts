@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ChatMessage } from '@virage/contracts';
+
+import { clearUserData } from './user-data-actions.ts';
+
+interface ChatState {
+  lastReadIdByChannel: Record<string, number>;
+  draftByChannel: Record<string, string>;
+  /** The trip during which a passenger confirmed that they type. Empty for a drive without a route. */
+  passengerTripId?: string;
+}
+
+/** A long drive passes through hundreds of channels, and only the latest ones are read again. */
+const REMEMBERED_CHANNEL_COUNT = 100;
+
+const initialState: ChatState = { lastReadIdByChannel: {}, draftByChannel: {} };
+
+export const chatSlice = createSlice({
+  name: 'chat',
+  initialState,
+  reducers: {
+    restoreReadMarkers(state, { payload }: PayloadAction<Record<string, number>>) {
+      state.lastReadIdByChannel = payload;
+    },
+    markMessageRead(state, { payload: { channelId, id } }: PayloadAction<ChatMessage>) {
+      const { [channelId]: lastReadId = 0, ...otherMarkers } = state.lastReadIdByChannel;
+      if (Number(id) <= lastReadId) return;
+      const markers = Object.entries({ ...otherMarkers, [channelId]: Number(id) });
+      state.lastReadIdByChannel = Object.fromEntries(markers.slice(-REMEMBERED_CHANNEL_COUNT));
+    },
+    saveDraft(state, { payload }: PayloadAction<{ channelId: string; text: string }>) {
+      state.draftByChannel[payload.channelId] = payload.text;
+    },
+    confirmPassenger(state, { payload }: PayloadAction<string>) {
+      state.passengerTripId = payload;
+    },
+  },
+  extraReducers: (builder) => builder.addCase(clearUserData, () => initialState),
+  selectors: {
+    selectReadMarkers: ({ lastReadIdByChannel }) => lastReadIdByChannel,
+    selectMessageDraft: ({ draftByChannel }, channelId: string) => draftByChannel[channelId] ?? '',
+    selectPassengerTripId: ({ passengerTripId }) => passengerTripId,
+  },
+});
+
+export const { restoreReadMarkers, markMessageRead, saveDraft, confirmPassenger } =
+  chatSlice.actions;
+export const { selectReadMarkers, selectMessageDraft, selectPassengerTripId } = chatSlice.selectors;
