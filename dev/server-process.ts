@@ -26,6 +26,14 @@ export async function buildServer(): Promise<void> {
   });
 }
 
+export async function buildEntranceEditor(): Promise<void> {
+  await execa('vite', ['build'], {
+    cwd: join(REPOSITORY_DIRECTORY, 'apps/entrance-editor'),
+    preferLocal: true,
+    env: { NODE_ENV: 'production' },
+  });
+}
+
 /** Runs a built script from apps/server/src/commands. If it fails, throws its error output. */
 export async function runServerCommand(
   commandName: string,

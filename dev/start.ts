@@ -5,7 +5,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { Point } from '@virage/contracts';
+import type { TileMetadata } from '@virage/contracts';
 import { lanNetwork } from 'lan-network';
 
 import { OperatorError } from '../apps/server/src/common/operator-error.ts';
@@ -20,7 +20,13 @@ import { startExpoServer } from './runner/expo-server.ts';
 import { getFreePort } from './runner/ports.ts';
 import { seedAccounts } from './runner/seed-accounts.ts';
 import { SAMPLE_LOCATIONS } from './sample-map/index.ts';
-import { buildServer, REPOSITORY_DIRECTORY, startServerProcess } from './server-process.ts';
+import {
+  buildEntranceEditor,
+  buildServer,
+  REPOSITORY_DIRECTORY,
+  startServerProcess,
+} from './server-process.ts';
+import { startSimulatedDrivers } from './simulated-drivers/index.ts';
 
 const DATA_DIRECTORY = join(REPOSITORY_DIRECTORY, '.data/dev');
 const LOOPBACK = '127.0.0.1';
@@ -55,8 +61,8 @@ await runCommand(async () => {
   await mkdir(DATA_DIRECTORY, { recursive: true });
   const mapFile = await resolveMapFile(map, DATA_DIRECTORY);
 
-  console.log('Building the server');
-  await Promise.all([buildServer(), copyMapLibreWorker()]);
+  console.log('Building the server and the entrance editor');
+  await Promise.all([buildServer(), buildEntranceEditor(), copyMapLibreWorker()]);
   await importMapOnce(mapFile, DATA_DIRECTORY, mapVariables);
 
   const previewUrl = `http://localhost:${previewPort}`;
@@ -79,8 +85,9 @@ await runCommand(async () => {
   });
   await seedAccounts(server.client, mailServer, mapVariables.DATABASE_URL);
   const origin = map
-    ? (await server.client.fetchBody<{ center: Point }>('GET', '/tiles/metadata')).center
+    ? (await server.client.fetchBody<TileMetadata>('GET', '/tiles/metadata')).center
     : SAMPLE_LOCATIONS.southApproach;
+  startSimulatedDrivers({ client: server.client, origin });
 
   const processes = [
     server,

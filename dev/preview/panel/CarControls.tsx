@@ -7,6 +7,7 @@ const TIME_SCALES = [1, 2, 5, 10];
 export function CarControls({ simulator }: { simulator: SimulatorApi }) {
   const [speedKmh, setSpeedKmh] = useState(50);
   const [isDriving, setIsDriving] = useState(false);
+  const [hasJamFailed, setHasJamFailed] = useState(false);
   useEffect(
     () => simulator.setCruiseSpeed(isDriving ? speedKmh : 0),
     [simulator, isDriving, speedKmh],
@@ -22,6 +23,12 @@ export function CarControls({ simulator }: { simulator: SimulatorApi }) {
         </button>
         <button onClick={() => void simulator.missNextTurn()}>Miss the next turn</button>
       </div>
+      <button
+        onClick={() => void simulator.jamRoadAhead().then((isJammed) => setHasJamFailed(!isJammed))}
+      >
+        Jam the road ahead
+      </button>
+      {hasJamFailed && <p>Start a drive that has another way to its destination first.</p>}
       <label>
         Speed: {speedKmh} km/h
         <input

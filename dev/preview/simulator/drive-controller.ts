@@ -1,8 +1,15 @@
-import type { Coordinate, Point, Route } from '@virage/contracts';
+import {
+  type Coordinate,
+  type Point,
+  type Route,
+  ROUTE_REFRESH_INTERVAL_S,
+} from '@virage/contracts';
 import { movePoint } from '@virage/geo';
 import type { LocationFix } from '@virage/guidance';
 import type { RoutingApi } from '@virage/mobile/src/ports/routing-api.ts';
 
+import type { ServerClient } from '../../server-client.ts';
+import { jamRouteAhead } from '../../simulated-drivers/traffic-jam.ts';
 import { planMissedTurn } from './missed-turn.ts';
 import type { SimulatedCar } from './simulated-car.ts';
 import type { SimulatedClock } from './simulated-clock.ts';
@@ -90,6 +97,18 @@ export class DriveController {
     const route = getActiveRoute();
     const path = route && (await planMissedTurn(route, car.offsetM, routingApi));
     if (path) car.followPath(path, MAX_JOIN_OFFSET_M);
+  }
+
+  async jamRoadAhead(client: ServerClient): Promise<boolean> {
+    const { car, getActiveRoute } = this.environment;
+    const cruiseSpeedKmh = this.speedKmh;
+    this.speedKmh = 0;
+    const route = getActiveRoute();
+    const jam = route && (await jamRouteAhead(client, route, car.offsetM));
+    if (jam)
+      await this.fastForward(ROUTE_REFRESH_INTERVAL_S, () => getActiveRoute()?.id !== route.id);
+    this.speedKmh = cruiseSpeedKmh;
+    return jam !== undefined;
   }
 
   private joinActiveRoute(): void {

@@ -8,6 +8,7 @@ import {
 
 import { version } from '../../../package.json';
 import { SAMPLE_LOCATIONS } from '../../sample-map/town-plan.ts';
+import { ServerClient } from '../../server-client.ts';
 import { fileStorage, keyValueStorage, tokenStorage } from '../browser-storage.ts';
 import { fakeRoutingApi } from '../fakes/fake-routing-api.ts';
 import { fakeSearchApi } from '../fakes/fake-search-api.ts';
@@ -99,6 +100,7 @@ export function createSimulatedPhone({
     drivePolyline: (polyline, options) => drive.drivePolyline(polyline, options),
     setCruiseSpeed: (speedKmh) => void (drive.speedKmh = speedKmh),
     missNextTurn: () => drive.missNextTurn(runtime.api.routing),
+    jamRoadAhead: () => drive.jamRoadAhead(new ServerClient(server)),
     advanceSeconds: (durationS) => drive.fastForward(durationS),
     setTimeScale: (timeScale) => void (drive.timeScale = timeScale),
     getTimeMs: clock.getTimeMs,

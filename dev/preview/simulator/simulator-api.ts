@@ -62,6 +62,11 @@ export interface SimulatorApi {
   setCruiseSpeed(speedKmh: number): void;
   /** Makes the car take another road at the route's next turn. */
   missNextTurn(): Promise<void>;
+  /**
+   * Has simulated drivers jam the route, and waits in place for the app's next refresh.
+   * Resolves to false if the rest of the route has no way round.
+   */
+  jamRoadAhead(): Promise<boolean>;
   /** Passes time, with one fix a second. */
   advanceSeconds(durationS: number): Promise<void>;
   /** Simulated seconds for each real second. */
