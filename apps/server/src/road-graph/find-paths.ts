@@ -6,10 +6,17 @@ import type { RoadGraph } from './road-graph.ts';
 import { getRangeLengthM, type PathEdge, type RoadPath } from './road-path.ts';
 import { getTravelTimeS } from './tiles/graph-edge.ts';
 import { tracePolyline } from './tiles/trace-polyline.ts';
-import type { PathQuery } from './valhalla/route-query.ts';
-import type { PathLeg, PathManeuver } from './valhalla/route-response.ts';
-import { searchLegs } from './valhalla/search-legs.ts';
+import {
+  createRouteQuery,
+  MINOR_STREET_RANGE_M,
+  type PathQuery,
+  type SearchAttempt,
+} from './valhalla/route-query.ts';
+import { parseRouteResponse, type PathLeg, type PathManeuver } from './valhalla/route-response.ts';
 import type { SearchPriority } from './valhalla/valhalla-client.ts';
+import { ValhallaError } from './valhalla/valhalla-process.ts';
+
+const MIN_AVOIDABLE_DELAY_S = 90;
 
 interface ManeuverPath extends RoadPath {
   /** Starts with `depart`, has a `waypoint` between legs, and ends with `arrive`. */
@@ -29,11 +36,52 @@ export async function findPaths(
   query: PathQuery,
   priority: SearchPriority,
 ): Promise<DrivingPath[]> {
-  const legLists = await searchLegs(graph.valhalla, query, priority);
-  // Valhalla orders by a cost that is not time, so one of its alternatives may be the fastest.
-  return legLists
-    .map((legs) => addDurations(graph, joinLegs(graph, legs), query))
-    .sort((first, second) => first.durationS - second.durationS);
+  for (const attempt of listAttempts(query)) {
+    const paths = await searchPaths(graph, query, attempt, priority);
+    if (paths[0] && !(attempt.isNarrow && hasDelayNearEnds(paths[0]))) return paths;
+  }
+  return [];
+}
+
+/** From the quickest and strictest on: a route with a toll or gravel is better than no route. */
+function listAttempts({ avoidTolls, avoidUnpaved }: PathQuery): SearchAttempt[] {
+  const listValues = (isAvoided: boolean) => (isAvoided ? [true, false] : [false]);
+  const attempts = listValues(avoidUnpaved).flatMap((excludeUnpaved) =>
+    listValues(avoidTolls).map((excludeTolls) => ({
+      excludeTolls,
+      excludeUnpaved,
+      isNarrow: false,
+    })),
+  );
+  return [{ ...attempts[0]!, isNarrow: true }, ...attempts];
+}
+
+/** Returns whether a search of more side streets could find a way round a jam. */
+function hasDelayNearEnds({ line, edges, durationsS, freeFlowDurationsS }: DrivingPath): boolean {
+  const delaysS = edges.map(({ fromIdx }, index) => {
+    const offsetM = line.offsetsM[fromIdx]!;
+    const isNearEnd = Math.min(offsetM, line.lengthM - offsetM) <= MINOR_STREET_RANGE_M;
+    return isNearEnd ? durationsS[index]! - freeFlowDurationsS[index]! : 0;
+  });
+  return sum(delaysS) >= MIN_AVOIDABLE_DELAY_S;
+}
+
+async function searchPaths(
+  graph: RoadGraph,
+  query: PathQuery,
+  attempt: SearchAttempt,
+  priority: SearchPriority,
+): Promise<DrivingPath[]> {
+  try {
+    const response = await graph.valhalla.requestRoute(createRouteQuery(query, attempt), priority);
+    // Valhalla orders by a cost that is not time, so one of its alternatives may be the fastest.
+    return parseRouteResponse(response)
+      .map((legs) => addDurations(graph, joinLegs(graph, legs), query))
+      .sort((first, second) => first.durationS - second.durationS);
+  } catch (error) {
+    if (error instanceof ValhallaError && error.isPathMissing) return [];
+    throw error;
+  }
 }
 
 function joinLegs({ reader, datasetId }: RoadGraph, legs: PathLeg[]): ManeuverPath {

@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import type { Language, RoadName, Route } from '@virage/contracts';
 import { toPoint } from '@virage/geo';
 
+import { DangerZoneService } from '../danger-zones/danger-zone.service.ts';
 import { ActiveIncidentService } from '../incidents/active-incident.service.ts';
 import type { DrivingPath } from '../road-graph/find-paths.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
@@ -27,6 +28,7 @@ export class RouteAssembler {
   constructor(
     private readonly traffic: TrafficService,
     private readonly incidents: ActiveIncidentService,
+    private readonly dangerZones: DangerZoneService,
     private readonly borders: CountryBorders,
   ) {}
 
@@ -64,7 +66,7 @@ export class RouteAssembler {
       ...this.traffic.getPathTraffic(graph, edges),
       incidentIds: incidents.map(({ id }) => id),
       incidents,
-      dangerZones: [],
+      dangerZones: this.dangerZones.findPathZones(path),
       speedLimits: getSpeedLimitRanges(graph.roadDetails, path),
       tunnels: getEdgeRanges(edges, ({ isTunnel }) => isTunnel),
       ferries: getEdgeRanges(edges, ({ use }) => use === 'ferry'),

@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { Coordinate, Entrance, Point, RouteTarget } from '@virage/contracts';
 import { expandBoundingBox, getBoundingBox, toCoordinate } from '@virage/geo';
-import { minBy, TimeoutError, withTimeout } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 
-import { isDatabaseUnavailableError } from '../database/database-errors.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
 import { BasemapService } from '../tiles/basemap.service.ts';
+import { queryOptionalRows } from './optional-rows.ts';
 import {
   canCarStop,
   findRoadPosition,
@@ -17,7 +17,6 @@ import { findIntersectionFraction, type Segment } from './segment-intersection.t
 
 /** A pin this near a road's centre line is on that road, and no water fits between the two. */
 const ON_ROAD_DISTANCE_M = 10;
-const DATABASE_TIMEOUT_MS = 2000;
 
 export interface ResolvedTarget {
   /** The door or the pin. */
@@ -70,16 +69,6 @@ export class TargetResolver {
   private findWaterLines(points: Point[]): Promise<Coordinate[][]> {
     const box = expandBoundingBox(getBoundingBox(points.map(toCoordinate)), MAX_WALKING_DISTANCE_M);
     return queryOptionalRows(() => this.basemap.findWaterLines(box));
-  }
-}
-
-/** Returns no rows while MySQL is down: a route to the place itself is better than an error. */
-async function queryOptionalRows<Row>(queryRows: () => Promise<Row[]>): Promise<Row[]> {
-  try {
-    return await withTimeout(queryRows, DATABASE_TIMEOUT_MS);
-  } catch (error) {
-    if (error instanceof TimeoutError || isDatabaseUnavailableError(error)) return [];
-    throw error;
   }
 }
 

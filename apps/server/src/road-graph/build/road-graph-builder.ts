@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { OperatorError } from '../../common/operator-error.ts';
 import type { MapWay, OsmTags } from '../../map-import/map-importer.ts';
-import { RoadDetailsWriter } from '../details/road-details-writer.ts';
+import { RoadDetailsWriter } from '../details/road-details.ts';
 import { writeTileArchive } from '../tiles/tile-archive.ts';
 import { createBuildConfig, getTileArchivePath } from '../valhalla/valhalla-config.ts';
 import { buildTiles } from '../valhalla/valhalla-tools.ts';

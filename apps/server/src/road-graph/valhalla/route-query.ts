@@ -2,6 +2,9 @@ import type { AvoidOptions, Polyline } from '@virage/contracts';
 
 import type { EdgeProjection } from '../tiles/find-edges-near.ts';
 
+/** By default, Valhalla uses minor streets up to this far from either end of a trip. */
+export const MINOR_STREET_RANGE_M = 5000;
+const NARROW_HIERARCHY_LIMITS = { 2: { max_up_transitions: 40, expand_within_distance: 500 } };
 const HEADING_TOLERANCE_DEG = 85;
 /** How far Valhalla may move a position whose road is cut off from the network. Its default is 35 km. */
 const SEARCH_CUTOFF_M = 300;
@@ -13,7 +16,7 @@ export interface PathLocation {
   position: Pick<EdgeProjection, 'edge' | 'point' | 'bearingDeg'>;
   /** The path passes in the direction of `position`, unless no such path exists. */
   isDirected?: boolean;
-  /** The path passes without a stop, so no leg ends here. */
+  /** The path passes without a stop, so no leg ends here. The position is known to be reachable. */
   isPassThrough?: boolean;
 }
 
@@ -25,15 +28,23 @@ export interface PathQuery extends AvoidOptions {
   barriers?: Polyline[];
 }
 
-/** Of the options that `query` avoids, those in `exclusions` are forbidden outright. */
-export function createRouteQuery(query: PathQuery, exclusions: AvoidOptions): object {
+/** How strictly, and how thoroughly, one search answers a query. */
+export interface SearchAttempt {
+  excludeTolls: boolean;
+  excludeUnpaved: boolean;
+  /** Uses minor streets only near the ends of the trip, instead of within `MINOR_STREET_RANGE_M`. */
+  isNarrow: boolean;
+}
+
+export function createRouteQuery(query: PathQuery, attempt: SearchAttempt): object {
   return {
     locations: query.locations.map(formatLocation),
     costing: 'auto',
     costing_options: {
       auto: {
-        exclude_tolls: exclusions.avoidTolls,
-        exclude_unpaved: exclusions.avoidUnpaved,
+        exclude_tolls: attempt.excludeTolls,
+        exclude_unpaved: attempt.excludeUnpaved,
+        ...(attempt.isNarrow && { hierarchy_limits: NARROW_HIERARCHY_LIMITS }),
         ...(query.avoidTolls && { use_tolls: 0 }),
         ...(query.ignoreTraffic && { speed_types: ['freeflow'] }),
       },
@@ -56,6 +67,7 @@ function formatLocation({ position, isDirected, isPassThrough }: PathLocation): 
     lon: point.lng,
     // Neither type allows a U-turn. Valhalla treats the first and last location as `break`.
     type: isPassThrough ? 'through' : 'break_through',
+    ...(isPassThrough && { minimum_reachability: 0 }),
     search_cutoff: SEARCH_CUTOFF_M,
     // Snapping to a junction would lose the edge, and with it the direction and turn restrictions.
     node_snap_tolerance: isDirected ? 0 : NODE_SNAP_TOLERANCE_M,

@@ -6,16 +6,11 @@ import { readDefaultConfig, type ValhallaConfig } from './valhalla-tools.ts';
 
 /** Limits the sum of a trip's straight-line legs. The default of 5,000 km does not span Russia. */
 const MAX_TRIP_DISTANCE_M = 20_000_000;
+/** A parking loop has a via point on most of its edges. */
+const MAX_LOCATION_COUNT = 200;
 
-/**
- * Minor streets are searched only near the ends of a trip, and the search for alternatives stops
- * early. The routes benchmark compares the result with that of Valhalla's defaults.
- */
-const SEARCH_TUNING = {
-  threshold_delta: 120,
-  alternative_iterations_delta: 4000,
-  hierarchy_limits: { expand_within_distance: { 2: 1000 } },
-};
+/** Ends the search for alternatives early. The routes benchmark measures what that loses. */
+const SEARCH_TUNING = { threshold_delta: 120, alternative_iterations_delta: 4000 };
 
 export function getTileArchivePath(datasetDirectory: string): string {
   return join(datasetDirectory, 'graph-tiles.tar');
@@ -51,7 +46,8 @@ export async function createServiceConfig(
     mjolnir: { tile_dir: '', tile_extract: tileArchivePath, traffic_extract: liveSpeedsPath },
     thor: { bidirectional_astar: SEARCH_TUNING },
     service_limits: {
-      auto: { max_distance: MAX_TRIP_DISTANCE_M, max_locations: 200 },
+      auto: { max_distance: MAX_TRIP_DISTANCE_M, max_locations: MAX_LOCATION_COUNT },
+      hierarchy_limits: { allow_modification: true },
       allow_hard_exclusions: true,
       // Closed borders are passed as polygons.
       max_exclude_polygons_length: 100_000_000,

@@ -11,12 +11,19 @@ const MODULE_EXTENSION = extname(import.meta.url);
 const WORKER_URL = new URL(`valhalla-worker${MODULE_EXTENSION}`, import.meta.url);
 const NODE_ARGUMENTS = MODULE_EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
 
+/** The trip is too long, its regions are unconnected, a location has no edge, or no path exists. */
+const NO_PATH_ERROR_CODES = [154, 170, 171, 442];
+
 export class ValhallaError extends Error {
   constructor(
     message: string,
     readonly code?: number,
   ) {
     super(message);
+  }
+
+  get isPathMissing(): boolean {
+    return NO_PATH_ERROR_CODES.some((code) => code === this.code);
   }
 }
 

@@ -1,0 +1,106 @@
+import { getDistanceM, toPoint } from '@virage/geo';
+
+import { searchEdges } from '../road-graph/search-edges.ts';
+import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
+import type { GraphEdge } from '../road-graph/tiles/graph-edge.ts';
+import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
+
+/** A goal on the starting edge is ahead only beyond this distance, which absorbs rounding. */
+const MIN_ADVANCE_M = 0.5;
+
+export interface LoopCosting {
+  /** The cost of a metre: 1 or more, and Infinity on an edge that a loop never enters. */
+  getCostFactor(edge: GraphEdge): number;
+  uTurnCost: number;
+}
+
+/** A drive from a loop's start. Its first and last edges are driven only in part. */
+export interface LoopPath {
+  edges: GraphEdge[];
+  end: EdgeProjection;
+  distanceM: number;
+  cost: number;
+  hasUTurn: boolean;
+}
+
+/** The values hold at the start of `edge`. `cost` adds a lower bound of the rest, as in A*. */
+interface Label {
+  edge: GraphEdge;
+  previous?: Label;
+  distanceM: number;
+  drivenCost: number;
+  cost: number;
+  hasUTurn: boolean;
+}
+
+/** Extends `path` by the cheapest leg to one of `goals`, which lie close together. */
+export function extendLoopPath(
+  reader: GraphReader,
+  path: LoopPath,
+  goals: EdgeProjection[],
+  costing: LoopCosting,
+  maxDistanceM: number,
+): LoopPath | undefined {
+  const goalPoint = goals[0]!.point;
+  const goalRadiusM = Math.max(...goals.map(({ point }) => getDistanceM(point, goalPoint)));
+  const { edge: startEdge, offsetM: startOffsetM } = path.end;
+  // The car is already on its edge, whatever the costing says about entering it.
+  const getCostFactor = (edge: GraphEdge) =>
+    edge.id === startEdge.id ? 1 : costing.getCostFactor(edge);
+
+  function expandLabel(label: Label): Label[] {
+    const { edge } = label;
+    const distanceM = label.distanceM + edge.lengthM;
+    const endPoint = toPoint(reader.getShape(edge).at(-1)!);
+    const remainingM = Math.max(0, getDistanceM(endPoint, goalPoint) - goalRadiusM);
+    if (distanceM + remainingM > maxDistanceM) return [];
+    const opposingEdgeId = reader.getOpposingEdge(edge).id;
+    const nextEdges = reader.getNextEdges(edge);
+    // As in Valhalla, a car turns round only at a dead end.
+    const isUTurn = nextEdges.every(({ id }) => id === opposingEdgeId);
+    const drivenCost =
+      label.drivenCost + edge.lengthM * getCostFactor(edge) + (isUTurn ? costing.uTurnCost : 0);
+    return nextEdges
+      .filter((next) => (isUTurn || next.id !== opposingEdgeId) && getCostFactor(next) < Infinity)
+      .map((next) => ({
+        edge: next,
+        previous: label,
+        distanceM,
+        drivenCost,
+        cost: drivenCost + remainingM,
+        hasUTurn: label.hasUTurn || isUTurn,
+      }));
+  }
+
+  function completePath(label: Label, minOffsetM: number): LoopPath | undefined {
+    const end = goals.find(
+      ({ edge, offsetM }) => edge.id === label.edge.id && offsetM >= minOffsetM,
+    );
+    if (!end || label.distanceM + end.offsetM > maxDistanceM) return undefined;
+    const legEdges = [];
+    for (let step = label; step.previous; step = step.previous) legEdges.unshift(step.edge);
+    return {
+      edges: [...path.edges, ...legEdges],
+      end,
+      distanceM: label.distanceM + end.offsetM,
+      cost: label.drivenCost + end.offsetM * getCostFactor(end.edge),
+      hasUTurn: label.hasUTurn,
+    };
+  }
+
+  const startLabel: Label = {
+    edge: startEdge,
+    distanceM: path.distanceM - startOffsetM,
+    drivenCost: path.cost - startOffsetM,
+    cost: 0,
+    hasUTurn: path.hasUTurn,
+  };
+  const sameEdgePath = completePath(startLabel, startOffsetM + MIN_ADVANCE_M);
+  if (sameEdgePath) return sameEdgePath;
+  // The starting edge is no seed, so that the search can come back to it.
+  for (const label of searchEdges(expandLabel(startLabel), expandLabel)) {
+    const completedPath = completePath(label, 0);
+    if (completedPath) return completedPath;
+  }
+  return undefined;
+}

@@ -1,0 +1,104 @@
+import { Injectable } from '@nestjs/common';
+import {
+  PARKING_LOOP_MAX_DISTANCE_M,
+  PARKING_RADIUS_M,
+  type ParsedParkingLoopRequest,
+  type Route,
+} from '@virage/contracts';
+import {
+  getDistanceM,
+  getPositionAtOffset,
+  measurePolyline,
+  projectOntoPolyline,
+  toPoint,
+} from '@virage/geo';
+
+import { ApiException } from '../common/api-exception.ts';
+import { RoadGraphService } from '../road-graph/road-graph.service.ts';
+import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
+import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
+import type { PathLocation } from '../road-graph/valhalla/route-query.ts';
+import { assertPointsCovered } from '../routing/coverage.ts';
+import { queryOptionalRows } from '../routing/optional-rows.ts';
+import { getOriginPosition } from '../routing/road-position.ts';
+import { RoutingService } from '../routing/routing.service.ts';
+import { TargetResolver } from '../routing/target-resolver.ts';
+import { createLoopCostings } from './loop-costing.ts';
+import type { LoopPath } from './loop-leg-search.ts';
+import { LoopPlanner, PASS_RADIUS_M } from './loop-planner.ts';
+
+const MAX_VERIFIED_PLAN_COUNT = 6;
+/** A shorter edge lies inside a junction, and needs no via point of its own. */
+const MIN_VIA_EDGE_LENGTH_M = 12;
+
+/**
+ * Plans a loop on the graph, then has Valhalla drive it. Valhalla adds the manoeuvres, and applies
+ * what the plan ignores: barriers, and restrictions that span several ways or depend on the time.
+ */
+@Injectable()
+export class ParkingLoopService {
+  constructor(
+    private readonly roadGraph: RoadGraphService,
+    private readonly routing: RoutingService,
+    private readonly targetResolver: TargetResolver,
+  ) {}
+
+  async findLoop(request: ParsedParkingLoopRequest): Promise<Route> {
+    const { origin, destination, avoidTolls, avoidUnpaved, language } = request;
+    assertPointsCovered([origin, destination]);
+    const graph = this.roadGraph.getGraph();
+    const { reader } = graph;
+    const start = getOriginPosition(reader, origin);
+    const [target, nearbySpots] = await Promise.all([
+      this.targetResolver.resolveTarget(reader, destination),
+      queryOptionalRows(() =>
+        Promise.resolve<{ lat: number; lng: number; placeId: string; wayIds: number[] }[]>([]),
+      ),
+    ]);
+    const spots = nearbySpots.filter(({ placeId }) => !request.excludedPlaceIds.includes(placeId));
+    const costings = createLoopCostings(
+      graph,
+      request,
+      new Set(spots.flatMap(({ wayIds }) => wayIds)),
+    );
+    const planner = new LoopPlanner(reader, costings, start, target.position, spots);
+
+    const verifiedPlanKeys = new Set<string>();
+    for (const plan of planner.planLoops()) {
+      const planKey = plan.edges.map(({ id }) => id).join();
+      if (verifiedPlanKeys.has(planKey)) continue;
+      const locations = listLocations(reader, start, plan);
+      const query = { locations, avoidTolls, avoidUnpaved, maxPathCount: 1 };
+      const [path] = await this.routing.findAllowedPaths(graph, query, 'reroute');
+      const isValid =
+        path !== undefined &&
+        path.line.lengthM <= PARKING_LOOP_MAX_DISTANCE_M &&
+        projectOntoPolyline(path.line, target.position.point).distanceM <= PASS_RADIUS_M + 1 &&
+        getDistanceM(toPoint(path.line.polyline.at(-1)!), plan.end.point) <= 1;
+      if (isValid) {
+        const description = { kind: 'parking_loop' as const, targets: [target], language };
+        return this.routing.offerRoutes(this.routing.createPlans(graph, [path], description))[0]!;
+      }
+      if (verifiedPlanKeys.add(planKey).size === MAX_VERIFIED_PLAN_COUNT) break;
+    }
+    throw new ApiException(
+      'ROUTE_NOT_FOUND',
+      `No loop of at most ${PARKING_LOOP_MAX_DISTANCE_M} m passes the destination.`,
+    );
+  }
+}
+
+function listLocations(reader: GraphReader, start: EdgeProjection, plan: LoopPath): PathLocation[] {
+  const viaPositions = plan.edges
+    .slice(1, -1)
+    .filter(({ lengthM }) => lengthM >= MIN_VIA_EDGE_LENGTH_M)
+    .map((edge) => {
+      const line = measurePolyline(reader.getShape(edge));
+      return { edge, ...getPositionAtOffset(line, line.lengthM / 2) };
+    });
+  return [start, ...viaPositions, plan.end].map((position) => ({
+    position,
+    isDirected: true,
+    isPassThrough: true,
+  }));
+}
