@@ -8,6 +8,8 @@ import path from 'node:path';
 import { COLORS } from '@virage/theme';
 import { chromium } from 'playwright-core';
 
+import { findChromium } from '../prerequisites.ts';
+
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../apps/mobile/assets');
 
 /** `logoScale` keeps the logo inside the area that each platform's mask leaves visible. */
@@ -53,7 +55,7 @@ function createSilentWave(): Buffer {
 
 await writeFile(path.join(OUTPUT_DIRECTORY, 'silence.wav'), createSilentWave());
 
-const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+const browser = await chromium.launch({ executablePath: findChromium() });
 try {
   for (const { fileName, sizePx, logoScale, background } of IMAGES) {
     const page = await browser.newPage({ viewport: { width: sizePx, height: sizePx } });

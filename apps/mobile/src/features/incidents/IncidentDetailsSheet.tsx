@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Incident } from '@virage/contracts';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/ui/Button.tsx';
 import { ListItem } from '../../components/ui/ListItem.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser.ts';
@@ -8,6 +10,7 @@ import { useCurrentTimeMs } from '../../hooks/app/useCurrentTimeMs.ts';
 import { useCanVote } from '../../hooks/incidents/useIncidentVote.ts';
 import { formatDuration } from '../../lib/format-time.ts';
 import { DrivingSheet } from '../guidance/DrivingSheet.tsx';
+import { IncidentModerationActions } from '../moderation/IncidentModerationActions.tsx';
 import { INCIDENT_ICONS, INCIDENT_TONES } from './incident-icons.ts';
 import { IncidentVoteButtons } from './IncidentVoteButtons.tsx';
 
@@ -21,6 +24,7 @@ export function IncidentDetailsSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useCurrentUser();
   const canVote = useCanVote(incident);
   const { type, comment, authorId, confirmations, createdAt } = incident;
@@ -44,6 +48,15 @@ export function IncidentDetailsSheet({
         }
       />
       {canVote && <IncidentVoteButtons incident={incident} />}
+      {!user && (
+        <Button
+          label={t('incidents.votes.signIn')}
+          variant="secondary"
+          size="driving"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
+      <IncidentModerationActions incident={incident} onDone={onClose} />
     </DrivingSheet>
   );
 }

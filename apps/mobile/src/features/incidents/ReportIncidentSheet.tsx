@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   countCharacters,
   findTextViolation,
@@ -13,6 +14,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
 import { ConfirmationDialog } from '../../components/ui/ConfirmationDialog.tsx';
+import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
 import { TileGrid } from '../../components/ui/TileGrid.tsx';
@@ -31,6 +33,7 @@ const COMMENT_LIMITS = { minLength: 0, maxLength: INCIDENT_COMMENT_MAX_LENGTH };
 
 export function ReportIncidentSheet() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const user = useCurrentUser();
   const { draft, closeSheet } = useReportSheet();
@@ -52,7 +55,12 @@ export function ReportIncidentSheet() {
         {user ? (
           <Notice icon="locate-outline" message={t('incidents.report.noPosition')} />
         ) : (
-          <Notice message={t('incidents.report.signInPrompt')} />
+          <EmptyListPlaceholder
+            icon="person-outline"
+            message={t('incidents.report.signInPrompt')}
+            actionLabel={t('account.signIn')}
+            onAction={() => navigation.navigate('SignIn')}
+          />
         )}
       </DrivingSheet>
     );

@@ -21,9 +21,9 @@ export const en = {
   summary: { arrival: 'arrival', minutes: 'min', hours: 'h' },
   zones: {
     school: 'School zone',
-    crossing: 'Crossing',
+    crossing: 'Pedestrian crossing',
     camera: 'Speed camera',
-    curve: 'Sharp bend',
+    curve: 'Sharp curve',
     concealed: 'Danger zone',
   },
   status: {

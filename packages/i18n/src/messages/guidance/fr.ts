@@ -21,7 +21,7 @@ export const fr = {
   summary: { arrival: 'arrivée', minutes: 'min', hours: 'h' },
   zones: {
     school: 'Zone scolaire',
-    crossing: 'Passage piéton ou à niveau',
+    crossing: 'Passage piéton',
     camera: 'Radar',
     curve: 'Virage serré',
     concealed: 'Zone de danger',

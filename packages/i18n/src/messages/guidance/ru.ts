@@ -21,7 +21,7 @@ export const ru = {
   summary: { arrival: 'прибытие', minutes: 'мин', hours: 'ч' },
   zones: {
     school: 'Рядом школа',
-    crossing: 'Переход или переезд',
+    crossing: 'Пешеходный переход',
     camera: 'Камера контроля скорости',
     curve: 'Крутой поворот',
     concealed: 'Опасный участок',

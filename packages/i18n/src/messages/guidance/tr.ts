@@ -21,7 +21,7 @@ export const tr = {
   summary: { arrival: 'varış', minutes: 'dk', hours: 'sa' },
   zones: {
     school: 'Okul bölgesi',
-    crossing: 'Geçit',
+    crossing: 'Yaya geçidi',
     camera: 'Hız kamerası',
     curve: 'Keskin viraj',
     concealed: 'Tehlikeli bölge',

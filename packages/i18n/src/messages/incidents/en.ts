@@ -27,7 +27,6 @@ export const en = {
     addComment: 'Add a comment',
     commentHint: 'Pick a type to send the report',
     signInPrompt: 'Sign in to warn other drivers',
-    signIn: 'Sign in',
     noPosition: 'A report needs your position. Check that location is on.',
     sent: 'Report sent. Thank you',
     queued: 'No connection. Your report will be sent when you’re back online.',

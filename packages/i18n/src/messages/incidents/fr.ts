@@ -27,7 +27,6 @@ export const fr = {
     addComment: 'Ajouter un commentaire',
     commentHint: 'Choisissez un type pour envoyer',
     signInPrompt: 'Connectez-vous pour prévenir les autres conducteurs',
-    signIn: 'Se connecter',
     noPosition:
       'Un signalement nécessite votre position. Vérifiez que la localisation est activée.',
     sent: 'Signalement envoyé. Merci',

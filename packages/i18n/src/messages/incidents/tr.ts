@@ -27,7 +27,6 @@ export const tr = {
     addComment: 'Yorum ekle',
     commentHint: 'Göndermek için bir tür seçin',
     signInPrompt: 'Diğer sürücüleri uyarmak için giriş yapın',
-    signIn: 'Giriş yap',
     noPosition: 'Bildirim için konumunuz gerekli. Konumun açık olduğundan emin olun.',
     sent: 'Bildirim gönderildi. Teşekkürler',
     queued: 'Bağlantı yok. Bildiriminiz bağlantı gelince gönderilecek.',

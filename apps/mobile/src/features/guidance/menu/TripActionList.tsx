@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '../../../components/ui/Badge.tsx';
 import { DividedRows } from '../../../components/ui/DividedRows.tsx';
 import { ListItem } from '../../../components/ui/ListItem.tsx';
+import { useCorridorChannel } from '../../../hooks/chat/useCorridorChannel.ts';
 import { useShareEta } from '../../../hooks/driving/useShareEta.ts';
 
 interface TripActionListProps {
@@ -15,6 +17,7 @@ export function TripActionList({ canAddStop, onAction }: TripActionListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shareEta = useShareEta();
+  const channel = useCorridorChannel();
 
   const createPressHandler = (action: () => void) => () => {
     onAction();
@@ -23,6 +26,16 @@ export function TripActionList({ canAddStop, onAction }: TripActionListProps) {
 
   return (
     <DividedRows>
+      <ListItem
+        hasChevron
+        icon="chatbubbles-outline"
+        title={t('guidance.menu.chat')}
+        subtitle={channel.name}
+        trailing={
+          channel.unreadCount > 0 && <Badge label={String(channel.unreadCount)} tone="accent" />
+        }
+        onPress={createPressHandler(channel.openChannel)}
+      />
       <ListItem
         icon="share-outline"
         title={t('guidance.menu.shareEta')}
