@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { pointSchema, polylineSchema } from './geometry.ts';
 import { timestampSchema } from './locale.ts';
 import { createViewportParameterSchema, entranceSchema } from './places.ts';
+import { createUserTextSchema } from './user-text.ts';
 
 /** The website loads buildings from this zoom level on. */
 export const BUILDINGS_MIN_ZOOM = 17;
@@ -33,11 +34,11 @@ export type BuildingsQuery = z.output<typeof buildingsQuerySchema>;
 export const buildingsResponseSchema = z.object({ buildings: z.array(buildingSchema) });
 export type BuildingsResponse = z.infer<typeof buildingsResponseSchema>;
 
-/** Control and invisible characters are removed. An empty label means none. */
-export const entranceLabelSchema = z
-  .string()
-  .max(ENTRANCE_LABEL_MAX_LENGTH, 'TEXT_TOO_LONG')
-  .overwrite((text) => text.replace(/\s+/g, ' ').replace(/\p{C}/gu, '').trim());
+/** An empty label means none. */
+export const entranceLabelSchema = createUserTextSchema({
+  minLength: 0,
+  maxLength: ENTRANCE_LABEL_MAX_LENGTH,
+});
 
 /** `PUT /entrances/:id` replaces the position and the label. */
 export const entranceUpdateRequestSchema = pointSchema.extend({

@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { ParkingController } from './parking.controller.ts';
+import { ParkingService } from './parking.service.ts';
+
+@Module({
+  controllers: [ParkingController],
+  providers: [ParkingService],
+  exports: [ParkingService],
+})
 export class ParkingModule {}

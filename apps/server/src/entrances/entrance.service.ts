@@ -1,0 +1,119 @@
+import { Injectable } from '@nestjs/common';
+import type { BoundingBox, Building, Entrance } from '@virage/contracts';
+import { compact, groupBy } from 'es-toolkit';
+import { DataSource, type EntityManager, In, IsNull } from 'typeorm';
+
+import type { Dataset } from '../datasets/dataset.ts';
+import { DatasetService } from '../datasets/dataset.service.ts';
+import { PlaceRepository } from '../places/place.repository.ts';
+import type { StoredPlace } from '../places/stored-place.ts';
+import { BuildingRepository, type StoredBuilding } from './building.repository.ts';
+import { EntranceEditEntity } from './entrance-edit.entity.ts';
+import { isUserEntranceId, replayEdits } from './replay-edits.ts';
+
+/** A row without a position assigns the edits of a vanished building's entrance to its site. */
+interface EntranceRow {
+  id: string;
+  siteId: string;
+  lat: number | null;
+  lng: number | null;
+  label: string | null;
+}
+
+/** Reads entrances without a cache, so that an edit takes effect at once on every instance. */
+@Injectable()
+export class EntranceService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly datasets: DatasetService,
+    private readonly places: PlaceRepository,
+    private readonly buildings: BuildingRepository,
+  ) {}
+
+  /** Returns the doors of a place, or the vehicle entrances of a car park. An unknown id has none. */
+  async findPlaceEntrances(placeId: string): Promise<Entrance[]> {
+    const dataset = this.datasets.getActiveDataset();
+    const place = await this.places.findByProviderId(dataset, placeId);
+    return place ? (await this.listEntrances(dataset, [place]))[0]! : [];
+  }
+
+  /** Returns the entrances of each place. One that a user added serves every place in its building. */
+  async listEntrances(dataset: Dataset, places: StoredPlace[]): Promise<Entrance[][]> {
+    const siteIds = compact(places.map(({ siteId }) => siteId));
+    const entrancesBySiteId = await this.findSiteEntrances(dataset, siteIds);
+    return places.map(({ siteId = '', details: { entranceIds } }) =>
+      (entrancesBySiteId.get(siteId) ?? []).filter(
+        ({ id }) => !entranceIds || entranceIds.includes(id) || isUserEntranceId(id),
+      ),
+    );
+  }
+
+  async findBuildings(box: BoundingBox): Promise<Building[]> {
+    const dataset = this.datasets.getActiveDataset();
+    return this.describeBuildings(dataset, await this.buildings.findInBox(dataset, box));
+  }
+
+  async describeBuildings(
+    dataset: Dataset,
+    buildings: StoredBuilding[],
+    manager?: EntityManager,
+  ): Promise<Building[]> {
+    const siteIds = buildings.map(({ id }) => id);
+    const entrancesBySiteId = await this.findSiteEntrances(dataset, siteIds, manager);
+    return buildings.map(({ id, lines }) => ({
+      id,
+      outline: lines,
+      entrances: entrancesBySiteId.get(id)!,
+    }));
+  }
+
+  /** Returns the id of the site that an existing or removed entrance belongs to. */
+  async findSiteId(dataset: Dataset, entranceId: string): Promise<string | undefined> {
+    const [row] = await this.dataSource.query<EntranceRow[]>(
+      `SELECT site_id AS siteId FROM ${dataset.getTableName('entrances')} WHERE id = ?`,
+      [entranceId],
+    );
+    if (row) return row.siteId;
+    const lastEdit = await this.dataSource.manager.findOne(EntranceEditEntity, {
+      where: { entranceId },
+      order: { id: 'DESC' },
+    });
+    return lastEdit?.buildingId;
+  }
+
+  private async findSiteEntrances(
+    dataset: Dataset,
+    siteIds: string[],
+    manager = this.dataSource.manager,
+  ): Promise<Map<string, Entrance[]>> {
+    if (siteIds.length === 0) return new Map();
+    const rows = await manager.query<EntranceRow[]>(
+      `SELECT id, site_id AS siteId, lat, lng, label FROM ${dataset.getTableName('entrances')}
+      WHERE site_id IN (?)`,
+      [siteIds],
+    );
+    const siteIdByEntranceId = new Map(rows.map(({ id, siteId }) => [id, siteId]));
+    const edits = await manager.find(EntranceEditEntity, {
+      where: [
+        { revertedAt: IsNull(), buildingId: In(siteIds) },
+        { revertedAt: IsNull(), entranceId: In([...siteIdByEntranceId.keys()]) },
+      ],
+      order: { id: 'ASC' },
+    });
+    const rowsBySiteId = groupBy(rows, ({ siteId }) => siteId);
+    const editsBySiteId = groupBy(
+      edits,
+      ({ entranceId, buildingId }) => siteIdByEntranceId.get(entranceId) ?? buildingId,
+    );
+    return new Map(
+      siteIds.map((siteId) => [
+        siteId,
+        replayEdits(rowsBySiteId[siteId]?.flatMap(toEntrances) ?? [], editsBySiteId[siteId] ?? []),
+      ]),
+    );
+  }
+}
+
+function toEntrances({ id, lat, lng, label }: EntranceRow): Entrance[] {
+  return lat === null || lng === null ? [] : [{ id, lat, lng, label: label ?? undefined }];
+}

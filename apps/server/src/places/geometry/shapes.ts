@@ -1,0 +1,74 @@
+import polylineCodec from '@googlemaps/polyline-codec';
+import type { BoundingBox, Coordinate, Point, Polyline } from '@virage/contracts';
+import { getBoundingBox, interpolatePoint, projectOntoSegment, toPoint } from '@virage/geo';
+import { maxBy } from 'es-toolkit';
+
+import { isInsideRing } from '../../map-import/geometry/rings.ts';
+
+const ENCODING_PRECISION = 6;
+
+/** Encodes lines or rings as text, to about 10 cm. */
+export function encodeLines(lines: Polyline[]): string {
+  return lines.map((line) => polylineCodec.encode(line, ENCODING_PRECISION)).join(' ');
+}
+
+export function decodeLines(text: string): Polyline[] {
+  return text.split(' ').map((line) => polylineCodec.decode(line, ENCODING_PRECISION));
+}
+
+/** Rounds to the precision of OpenStreetMap, about 1 cm. */
+export function roundPoint({ lat, lng }: Point): Point {
+  return { lat: Math.round(lat * 1e7) / 1e7, lng: Math.round(lng * 1e7) / 1e7 };
+}
+
+/** Returns the nearest point on any of `lines`. */
+export function projectOntoLines(
+  point: Point,
+  lines: Polyline[],
+): { point: Point; distanceM: number } {
+  let nearest = { point, distanceM: Infinity };
+  for (const line of lines) {
+    for (let index = 1; index < line.length; index++) {
+      const start = line[index - 1]!;
+      const end = line[index]!;
+      const { fraction, distanceM } = projectOntoSegment(point, start, end);
+      if (distanceM >= nearest.distanceM) continue;
+      nearest = { point: interpolatePoint(toPoint(start), toPoint(end), fraction), distanceM };
+    }
+  }
+  return nearest;
+}
+
+/** Applies the even-odd rule to a ray toward the north. Parts that the ray misses may be left out. */
+export function isPointInRings({ lat, lng }: Point, rings: Polyline[]): boolean {
+  return rings.filter((ring) => isInsideRing([lat, lng], ring)).length % 2 === 1;
+}
+
+/** Returns 0 inside the area. */
+export function getDistanceToAreaM(shape: DecodedShape, point: Point): number {
+  return isPointInRings(point, shape.lines) ? 0 : getDistanceToLinesM(shape, point);
+}
+
+/** Returns the mean of the longest ring's corners, moved onto the outline if it falls outside. */
+export function getInteriorPoint(rings: Polyline[]): Point {
+  const corners = maxBy(rings, (ring) => ring.length)!.slice(1);
+  const getMean = (axis: 0 | 1) =>
+    corners.reduce((sum, corner: Coordinate) => sum + corner[axis], 0) / corners.length;
+  const center = { lat: getMean(0), lng: getMean(1) };
+  return roundPoint(isPointInRings(center, rings) ? center : projectOntoLines(center, rings).point);
+}
+
+/** A record's `shape`, decoded. */
+export interface DecodedShape {
+  lines: Polyline[];
+  box: BoundingBox;
+}
+
+export function decodeShape<Item extends { shape: string }>(item: Item): Item & DecodedShape {
+  const lines = decodeLines(item.shape);
+  return { ...item, lines, box: getBoundingBox(lines.length > 1 ? lines.flat() : lines[0]!) };
+}
+
+export function getDistanceToLinesM({ lines }: DecodedShape, point: Point): number {
+  return projectOntoLines(point, lines).distanceM;
+}

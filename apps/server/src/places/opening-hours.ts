@@ -1,0 +1,81 @@
+import { TZDate } from '@date-fns/tz';
+import type { OpeningHours, Point } from '@virage/contracts';
+import { getCountryCode } from '@virage/geo';
+import { addDays, differenceInCalendarDays, getISODay, startOfDay, transpose } from 'date-fns';
+import { find as findTimeZones } from 'geo-tz';
+import OpeningHoursRules, { type nominatim_object as RuleLocation } from 'opening_hours';
+
+const DAYS_PER_WEEK = 7;
+const MINUTES_PER_DAY = 1440;
+const HOLIDAY_SELECTOR = /\b[PS]H, ?|, ?[PS]H\b/g;
+const HOLIDAY_RULE = /(?:^|;) ?[PS]H\b[^;]*/g;
+
+/** Returns undefined for `hours` that are malformed or only a comment, which the app shows as written. */
+export function evaluateOpeningHours(
+  hours: string,
+  point: Point,
+  now: Date,
+): OpeningHours | undefined {
+  const [timeZone] = findTimeZones(point.lat, point.lng);
+  // The library works in the process's time zone, so it gets dates that show the place's wall clock.
+  const wallClockNow = transpose(new TZDate(now, timeZone), Date);
+  const today = startOfDay(wallClockNow);
+  // It throws on a holiday rule for a country whose holidays it does not know.
+  const hoursWithoutHolidays = hours.replace(HOLIDAY_SELECTOR, '').replace(HOLIDAY_RULE, '');
+  const intervals =
+    listOpenIntervals(hours, point, today) ?? listOpenIntervals(hoursWithoutHolidays, point, today);
+  if (!intervals) return undefined;
+
+  const getMinute = (date: Date) =>
+    differenceInCalendarDays(date, today) * MINUTES_PER_DAY +
+    date.getHours() * 60 +
+    date.getMinutes();
+  const todayIndex = getISODay(today) - 1;
+  const week = Array.from({ length: DAYS_PER_WEEK }, (_, weekdayIndex) => {
+    const dayStart =
+      ((weekdayIndex - todayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK) * MINUTES_PER_DAY;
+    return intervals.flatMap(([from, to]) =>
+      clipToDay(getMinute(from) - dayStart, getMinute(to) - dayStart),
+    );
+  });
+
+  const [from, to] = intervals.find(([, end]) => end > wallClockNow) ?? [];
+  const isOpen = from !== undefined && from <= wallClockNow;
+  const change = isOpen ? to : from;
+  const nextChange =
+    change && change <= addDays(wallClockNow, DAYS_PER_WEEK)
+      ? {
+          at: transpose(change, TZDate.tz(timeZone!)).toISOString(),
+          weekdayIndex: getISODay(change) - 1,
+          minute: getMinute(change) % MINUTES_PER_DAY,
+        }
+      : undefined;
+  return { isOpen, todayIndex, nextChange, week };
+}
+
+function listOpenIntervals(hours: string, point: Point, today: Date): [Date, Date][] | undefined {
+  const location: RuleLocation = {
+    lat: point.lat,
+    lon: point.lng,
+    address: { country_code: getCountryCode(point)?.toLowerCase() ?? '', state: '' },
+  };
+  try {
+    const intervals = new OpeningHoursRules(hours, location).getOpenIntervals(
+      addDays(today, -1),
+      addDays(today, DAYS_PER_WEEK + 2),
+    );
+    const certainIntervals = intervals.filter(([, , isUnknown]) => !isUnknown);
+    if (certainIntervals.length === 0 && intervals.length > 0) return undefined;
+    return certainIntervals.map(([from, to]) => [from, to]);
+  } catch {
+    return undefined;
+  }
+}
+
+/** An interval shorter than a day belongs whole to the day on which it starts. A longer one is cut. */
+function clipToDay(fromMinute: number, toMinute: number): OpeningHours['week'][number] {
+  if (toMinute <= 0 || fromMinute >= MINUTES_PER_DAY) return [];
+  if (toMinute - fromMinute < MINUTES_PER_DAY)
+    return fromMinute < 0 ? [] : [{ fromMinute, toMinute }];
+  return [{ fromMinute: Math.max(0, fromMinute), toMinute: Math.min(MINUTES_PER_DAY, toMinute) }];
+}

@@ -1,0 +1,85 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+
+import type { Clause } from '../index/index-reader.ts';
+import { getNamePrefixLookup, getTypeTerm, PREFIX_WILDCARD, TERM_KIND } from '../index/terms.ts';
+import { findKeywordTypeIds } from '../text/category-keywords.ts';
+import { getWholeNameKey, splitWords, type Word } from '../text/words.ts';
+
+/** No name and address together have more words. */
+export const MAX_QUERY_WORD_COUNT = 16;
+
+/** The ways in which a search loosens its match when a stricter one finds nothing. */
+export interface Relaxation {
+  /** Leaves out street types and initials, which people often get wrong. */
+  ignoresMinorWords?: boolean;
+  /** The last word may also be the start of a town, a street or a number. */
+  completesLastWord?: boolean;
+  correctionKeysByKey?: Map<string, string[]>;
+}
+
+export interface IndexQuery {
+  /** Each word is in the name or the location, and a significant one is in the name. */
+  clauses: Clause[];
+  /** Each word is in the name. A keyword of the place's category counts as part of it. */
+  nameClauses: Clause[];
+  /** The words are the whole name. */
+  wholeNameClauses: Clause[];
+  hasCategoryKeyword: boolean;
+  isCategoryOnly: boolean;
+}
+
+function selectWords(allWords: Word[], { ignoresMinorWords }: Relaxation): Word[] {
+  const words = allWords.filter(({ role }) => role !== 'stop');
+  if (!ignoresMinorWords) return words.length > 0 ? words : allWords;
+  const majorWords = words.filter(
+    ({ role, text }) => role === 'number' || (role === 'name' && text.length > 1),
+  );
+  const isUseful = majorWords.length < words.length && words.some(({ role }) => role === 'name');
+  return isUseful ? majorWords : [];
+}
+
+/** Returns undefined if the text has no usable words, or the relaxation has none to leave out. */
+export function createIndexQuery(text: string, relaxation: Relaxation): IndexQuery | undefined {
+  const words = selectWords(splitWords(text), relaxation);
+  if (words.length === 0 || words.length > MAX_QUERY_WORD_COUNT) return undefined;
+  const correctionKeys = words.map(({ key }) => relaxation.correctionKeysByKey?.get(key) ?? []);
+  const typeIds = findKeywordTypeIds(words, correctionKeys);
+
+  const lookups = words.map(({ key, classKeys, role }, index) => {
+    const isIncomplete = relaxation.completesLastWord && index === words.length - 1;
+    const ownKey = isIncomplete ? key + PREFIX_WILDCARD : key;
+    const otherKeys = [...classKeys, ...correctionKeys[index]!];
+    return {
+      key,
+      role,
+      name: [
+        role === 'number' ? TERM_KIND.name + ownKey : getNamePrefixLookup(key),
+        ...otherKeys.map((otherKey) => TERM_KIND.name + otherKey),
+        ...typeIds[index]!.map(getTypeTerm),
+      ],
+      location: [ownKey, ...otherKeys].map((locationKey) => TERM_KIND.location + locationKey),
+    };
+  });
+  // A long word is the best guess at a rare one, which rules out most segments.
+  const orderedLookups = sortBy(
+    uniqBy(lookups.toReversed(), ({ key }) => key),
+    [({ role }) => role !== 'name', ({ key }) => -key.length],
+  );
+  const nameWordLookups = orderedLookups.filter(({ role }) => role === 'name');
+  const anchors = nameWordLookups.length > 0 ? nameWordLookups : orderedLookups;
+  const nameClauses = orderedLookups.map(({ name }) => name);
+  return {
+    clauses: [
+      ...orderedLookups.map((lookup) =>
+        anchors.length === 1 && anchors[0] === lookup
+          ? lookup.name
+          : [...lookup.name, ...lookup.location],
+      ),
+      anchors.flatMap(({ name }) => name),
+    ],
+    nameClauses,
+    wholeNameClauses: [[TERM_KIND.wholeName + getWholeNameKey(words)], ...nameClauses],
+    hasCategoryKeyword: typeIds.some((ids) => ids.length > 0),
+    isCategoryOnly: typeIds.every((ids) => ids.length > 0),
+  };
+}

@@ -1,0 +1,74 @@
+const createLabelPattern = (labels: string, value: string) =>
+  new RegExp(String.raw`(?<!\p{L})(?:${labels})[ .:]*(?:no ?)?(${value})(?![\p{L}\d])`, 'gu');
+
+const NUMBER_OR_LETTER = String.raw`\d+\p{L}?|(?<!\p{L})\p{L}\d*`;
+const ENTRANCE_WORDS =
+  "подъезд|подьезд|під'їзд|пад'езд|кіреберіс|парадная|pod[y']?ezd|entrance|entr[ée]e|escalier|giri[şs]";
+const FLOOR_WORDS = 'этаж|эт|поверх|[ée]tage|floor|kat';
+
+const ENTRANCE = createLabelPattern(`${ENTRANCE_WORDS}|под|п|esc`, NUMBER_OR_LETTER);
+const ENTRANCE_AFTER_ORDINAL = new RegExp(
+  String.raw`(?<=[ ,])(\d+)(?:-?[ыио]?й)? (?:${ENTRANCE_WORDS})(?![ .:]*\d|\p{L})`,
+  'gu',
+);
+const INTERIOR = createLabelPattern(
+  `${FLOOR_WORDS}|квартира|кв|пәтер|офис|офіс|оф|помещение|пом|комната|каб|домофон|код|kv|apartment|appartement|appt|apt|flat|b[âa]timent|b[âa]t|porte|digicode|code|bp|cs|daire|iç kapı|[dk](?=:)`,
+  String.raw`\d[\d#*\p{L}]*|(?<!\p{L})\p{L}\d*`,
+);
+const FLOOR_AFTER_ORDINAL = new RegExp(
+  String.raw`(?<=[ ,])\d+(?:-?[ыио]?й|er|[èe]me|e|\.)? (?:${FLOOR_WORDS})(?![ .:]*\d|\p{L})`,
+  'gu',
+);
+
+const COUNTRY_NAMES =
+  'россия|рф|российская федерация|russia|(?:республика )?(?:беларусь|казахстан)|belarus|қазақстан|kazakhstan|україна|украина|ukraine|türkiye|turkiye|turkey|france';
+/** Only as a part of its own or after a postcode, since "France" also ends street names. */
+const COUNTRY = new RegExp(
+  String.raw`(?<=^|, ?)(?:${COUNTRY_NAMES}) ?,|(?<=, ?|\d{5}.* )(?:${COUNTRY_NAMES})$`,
+  'gu',
+);
+const PROXIMITY_PHRASE =
+  /^(?:ближайш\p{L}+|найближч\p{L}+|nearest|en yak[ıi]n) | (?:рядом(?: со мной)?|поблизости|поруч|near me|nearby|[àa] proximit[ée])$/gu;
+const REGION_WORD =
+  /(?<!\p{L})(?:область|обл|вобласць|облысы|край|республика|респ|район|р-н|ауданы|округ|oblast|mahallesi|mah|mh)(?!\p{L})/u;
+const LEADING_NEIGHBOURHOOD = /^.* (?:mahallesi|mah|mh)(?!\p{L})/u;
+const POSTCODE = /(?<!\d)\d{5,6}(?!\d)/g;
+
+/** Removes what no map holds from normalised text: the flat, the floor, the door code. */
+export function removeAddressExtras(text: string): { text: string; entranceLabel?: string } {
+  const trimmedText = text.trim().replace(COUNTRY, '').replace(PROXIMITY_PHRASE, '');
+  let entranceLabel: string | undefined;
+  const takeEntranceLabel = (_: string, label: string) => {
+    entranceLabel = label;
+    return ',';
+  };
+  const addressText = trimmedText
+    .replace(ENTRANCE, takeEntranceLabel)
+    .replace(ENTRANCE_AFTER_ORDINAL, takeEntranceLabel)
+    .replace(INTERIOR, ',')
+    .replace(FLOOR_AFTER_ORDINAL, ',');
+  // Without a house number, the words were part of a name, such as the café "Квартира 44".
+  return /\d/.test(addressText) ? { text: addressText, entranceLabel } : { text: trimmedText };
+}
+
+/** Removes the postcode, the region and the district, which the map may lack for a street. */
+export function removePostalAreas(text: string): string {
+  return text
+    .replace(POSTCODE, ' ')
+    .replace(LEADING_NEIGHBOURHOOD, '')
+    .split(',')
+    .filter((part) => /\d/.test(part) || !REGION_WORD.test(part))
+    .join(',');
+}
+
+/** Keeps only the comma-separated parts that hold the first house number and its street. */
+export function extractStreetAndNumber(text: string): string {
+  const parts = text.split(/[,(]/).filter((part) => part.trim() !== '');
+  const hasName = (part: string) => /(?<!\p{L})(?!дом|буд|корп|стр|bis|ter)\p{L}{3}/u.test(part);
+  const numberIndex = parts.findIndex((part) => /\d/.test(part));
+  if (numberIndex < 0) return text;
+  const fromIndex = hasName(parts[numberIndex]!) ? numberIndex : Math.max(0, numberIndex - 1);
+  const streetIndex = hasName(parts[fromIndex]!) ? fromIndex : fromIndex + 1;
+  const toIndex = parts.findIndex((part, index) => index > streetIndex && hasName(part));
+  return parts.slice(fromIndex, toIndex < 0 ? undefined : toIndex).join(',');
+}

@@ -1,0 +1,86 @@
+import { splitWords, type Word } from './words.ts';
+
+/** A shorter start of a keyword is more often the start of a name. */
+const MIN_KEYWORD_PREFIX_LENGTH = 5;
+
+/** What drivers type for a category or a type of place, by its id. */
+const KEYWORDS = {
+  fuel: 'fuel, gas, gas station, petrol, petrol station, diesel, заправка, заправки, автозаправка, азс, бензин, топливо, пальне, жанармай, essence, station-service, station essence, carburant, gazole, benzinlik, benzinci, benzin istasyonu, akaryakıt, akaryakıt istasyonu, yakıt',
+  charging_station:
+    'charging station, charger, ev charging, зарядка, зарядная станция, электрозаправка, borne de recharge, recharge, şarj, şarj istasyonu',
+  pharmacy:
+    'pharmacy, pharmacies, drugstore, chemist, аптека, аптеки, дәріхана, pharmacie, eczane, eczaneler',
+  parking:
+    'parking, parkings, car park, парковка, парковки, паркинг, стоянка, автостоянка, паркування, паркоўка, автотұрақ, stationnement, otopark, park yeri',
+  rest_area: 'rest area, площадка отдыха, aire de repos, dinlenme tesisi',
+  hotel:
+    'hotel, hotels, motel, гостиница, гостиницы, отель, отели, готель, гатэль, гасцініца, қонақ үй, қонақүй, hébergement, oteller, konaklama',
+  camp_site: 'camping, campsite, кемпинг, kamp alanı',
+  food: 'food, еда, поесть, їжа, ежа, тамақ, manger, restauration, nourriture, yemek, yeme içme',
+  restaurant: 'restaurant, restaurants, resto, ресторан, рестораны, рэстаран, мейрамхана, lokanta',
+  cafe: 'cafe, coffee, coffee shop, кафе, кофе, кофейня, кав’ярня, кавярня, дәмхана, kahve',
+  fast_food: 'fast food, fastfood, фастфуд, столовая, їдальня, restauration rapide',
+  bar: 'bar, pub, паб',
+  car_service:
+    'car service, car repair, auto repair, mechanic, garage, garagiste, service auto, entretien auto, réparation auto, автосервис, авторемонт, сто, oto servis, oto servisi, oto tamir, tamirci',
+  tyres: 'tyres, tires, шиномонтаж, шины, pneu, pneus, lastik, lastikçi',
+  car_wash: 'car wash, автомойка, мойка, автомийка, lavage, lavage auto, oto yıkama',
+  airport: 'airport, аэропорт, аэрапорт, әуежай, aéroport, havalimanı, havaalanı',
+  station: 'station, train station, railway station, вокзал, станция, gare, gar, istasyon',
+  subway: 'subway, метро, станция метро',
+  supermarket:
+    'supermarket, grocery, groceries, продукты, продуктовый, азық-түлік, supermarché, épicerie, market, bakkal',
+  bank_branch: 'bank, banque, banka',
+  atm: 'atm, банкомат, distributeur, bankamatik',
+  hospital: 'hospital, больница, лікарня, бальніца, аурухана, hôpital, urgences, hastane',
+  clinic: 'clinic, поликлиника, клиника, врач, емхана, clinique, médecin, klinik',
+  dentist: 'dentist, стоматология, стоматолог, dentiste, dişçi, diş hekimi',
+  school: 'school, школа, мектеп, école, okul',
+  university: 'university, университет, université',
+  police: 'police, полиция, милиция, gendarmerie, commissariat, polis, karakol',
+  post_office: 'post office, почта, пошта, poste, bureau de poste, postane',
+  toilets: 'toilet, toilets, restroom, wc, туалет, дәретхана, toilettes, tuvalet',
+  bakery: 'bakery, пекарня, булочная, boulangerie, fırın',
+  mall: 'mall, shopping centre, shopping center, торговый центр, тц, трц, centre commercial, avm',
+  shop: 'shop, store, магазин, крама, дүкен, magasin, mağaza',
+  park: 'park, parc, саябақ',
+  museum: 'museum, музей, мұражай, musée, müze',
+  cinema: 'cinema, кино, кинотеатр, sinema',
+  theatre: 'theatre, theater, театр, tiyatro',
+};
+
+const PHRASES = Object.entries(KEYWORDS).flatMap(([typeId, keywords]) =>
+  keywords.split(', ').map((keyword) => ({
+    typeId,
+    keys: splitWords(keyword)
+      .filter(({ role }) => role !== 'stop')
+      .map(({ key }) => key),
+  })),
+);
+
+export const KEYWORD_KEYS = new Set(PHRASES.flatMap(({ keys }) => keys));
+
+/**
+ * Returns, for each word, the ids of the types that it names, alone or with its neighbours.
+ * `correctionKeys` holds other readings of each word.
+ */
+export function findKeywordTypeIds(words: Word[], correctionKeys: string[][]): string[][] {
+  const typeIds = words.map((): string[] => []);
+  const matchesKey = (index: number, key: string) => {
+    const word = words[index];
+    if (!word) return false;
+    const isIncomplete =
+      index === words.length - 1 && word.text.length >= MIN_KEYWORD_PREFIX_LENGTH;
+    return (
+      (isIncomplete ? key.startsWith(word.key) : key === word.key) ||
+      correctionKeys[index]?.includes(key)
+    );
+  };
+  for (const { typeId, keys } of PHRASES) {
+    for (const startIndex of words.keys()) {
+      if (!keys.every((key, offset) => matchesKey(startIndex + offset, key))) continue;
+      for (const offset of keys.keys()) typeIds[startIndex + offset]!.push(typeId);
+    }
+  }
+  return typeIds;
+}
