@@ -19,12 +19,7 @@ export class KnownRouteCache {
     return this.routesByGraph.get(graph)?.get(routeId);
   }
 
-  addRoute(
-    graph: RoadGraph,
-    routeId: string,
-    edges: RefreshEdges,
-    isReplaceable = true,
-  ): KnownRoute {
+  addRoute(graph: RoadGraph, routeId: string, edges: RefreshEdges): KnownRoute {
     let routes = this.routesByGraph.get(graph);
     if (!routes) {
       routes = new LRUCache({
@@ -37,7 +32,6 @@ export class KnownRouteCache {
       edgeIds: new Float64Array(edges.ids),
       endIndexes: new Uint32Array(edges.endIndexes),
       freeFlowDurationsS: new Float32Array(edges.freeFlowDurationsS),
-      isReplaceable,
     };
     routes.set(routeId, route);
     return route;

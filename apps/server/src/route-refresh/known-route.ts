@@ -23,8 +23,6 @@ export interface KnownRoute {
   edgeIds: Float64Array;
   endIndexes: Uint32Array;
   freeFlowDurationsS: Float32Array;
-  /** False for a parking loop, which is meant to be a detour. */
-  isReplaceable: boolean;
   lastSearch?: SearchSnapshot;
   freeFlowComparison?: FreeFlowComparison;
 }

@@ -74,7 +74,6 @@ export class ReplacementFinder {
   }
 
   private async isSavingPossible({ graph, request, route, remaining }: Refresh): Promise<boolean> {
-    if (!route.isReplaceable) return false;
     if (!route.lastSearch) return true;
     const { state } = this.traffic.getReplica(graph);
     const maxSavingS = Math.min(

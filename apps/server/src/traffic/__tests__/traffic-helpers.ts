@@ -16,7 +16,7 @@ export const TRAFFIC_VARIABLES = {
 };
 
 /** A 3 km main road from A to F, and a bypass of B to E that is about a minute slower. */
-export function addBypassMap(maps, { bypassTags = {}, ...options } = {}) {
+export function addBypassMap(maps, { bypassTags = {}, sideRoadTags = {}, ...options } = {}) {
   const tags = { highway: 'primary', maxspeed: '70' };
   return maps.addMap(
     `
@@ -28,7 +28,7 @@ export function addBypassMap(maps, { bypassTags = {}, ...options } = {}) {
     `,
     {
       cellSizeM: 100,
-      ways: { ABCDEF: tags, BGHE: { ...tags, ...bypassTags }, Cc: {}, Dd: {} },
+      ways: { ABCDEF: tags, BGHE: { ...tags, ...bypassTags }, Cc: sideRoadTags, Dd: sideRoadTags },
       ...options,
     },
   );
