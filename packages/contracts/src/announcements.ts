@@ -31,11 +31,12 @@ export interface ManeuverAnnouncement extends ArrivalDetails {
 export type AnnouncedZoneKind = DangerZoneKind | 'concealed';
 
 export type AnnouncedStatus =
-  'rerouting' | 'off_route' | 'faster_route' | 'closure_avoided' | 'weak_gps' | 'parking_loop';
+  'rerouting' | 'off_route' | 'faster_route' | 'closure_avoided' | 'parking_loop';
 
 /** What the guidance engine says, independent of language and units. */
 export type Announcement =
   | ManeuverAnnouncement
+  /** `road` is the one under the car, whose name may change within `distanceM`. */
   | { kind: 'follow_road'; road: RoadName; distanceM: number }
   | { kind: 'incident'; incidentType: IncidentType; distanceM: number }
   | { kind: 'danger_zone'; zoneKind: AnnouncedZoneKind; speedLimitKmh?: number }

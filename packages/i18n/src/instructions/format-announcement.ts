@@ -2,7 +2,7 @@ import type { Announcement, Language, ManeuverAnnouncement, Units } from '@virag
 
 import { GRAMMARS } from './grammars.ts';
 import { getRoadLabel } from './road-name.ts';
-import { formatStepClause, getArrival, toSpokenRoad } from './step-clause.ts';
+import { formatStepClause, getArrival } from './step-clause.ts';
 import { capitalizeText } from './text.ts';
 import { convertSpeed, roundSpokenDistance } from './units.ts';
 
@@ -31,9 +31,12 @@ function formatSentences(
     case 'maneuver':
       return formatManeuverSentences(announcement, units, language);
     case 'follow_road': {
-      const road = getRoadLabel(announcement.road, language);
+      const step = { maneuver: 'depart', road: announcement.road } as const;
       const distance = formatSpokenDistance(announcement.distanceM, units, language);
-      return [grammar.formatFollowRoad(distance, road && toSpokenRoad(road, grammar))];
+      return [
+        getRoadLabel(step.road, language) && formatStepClause(step, language, { isSpoken: true }),
+        grammar.formatStretchLength(distance),
+      ];
     }
     case 'incident': {
       const distance = formatSpokenDistance(announcement.distanceM, units, language);
@@ -68,7 +71,8 @@ function formatManeuverSentences(
   } else if (step.maneuver === 'arrive' || step.maneuver === 'waypoint') {
     const { target, side, entranceLabel } = getArrival(step, announcement);
     const isSideUseful = target !== 'parking_loop_end' && (side !== 'ahead' || entranceLabel);
-    return [grammar.arrivals[target], isSideUseful ? clause : undefined];
+    if (!isSideUseful) return [grammar.arrivals[target]];
+    return target === 'destination' ? [grammar.arrivals[target], clause] : [clause];
   }
 
   if (!followingStep) return [clause];

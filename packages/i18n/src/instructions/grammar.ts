@@ -46,7 +46,7 @@ export interface Grammar {
   addSignDestinations(clause: string, destinations: string[]): string;
   addDistance(clause: string, distance: string): string;
   joinClauses(first: string, second: string): string;
-  formatFollowRoad(distance: string, road?: RoadLabel): string;
+  formatStretchLength(distance: string): string;
   /** "Entrance 2 is on your right". */
   formatArrivalSide(arrival: Arrival): string;
   formatIncident(incident: string, distance: string): string;

@@ -1,6 +1,6 @@
 import type { ArrivalDetails, InstructionStep, Language } from '@virage/contracts';
 
-import type { Arrival, DrivingManeuver, Grammar, RoadLabel } from './grammar.ts';
+import type { Arrival, DrivingManeuver, Grammar } from './grammar.ts';
 import { GRAMMARS } from './grammars.ts';
 import { getRoadLabel } from './road-name.ts';
 
@@ -31,10 +31,6 @@ export function getSignDestinations(step: InstructionStep, language: Language): 
   return isSignPreferred ? (step.signDestinations?.slice(0, MAX_SIGN_DESTINATION_COUNT) ?? []) : [];
 }
 
-export function toSpokenRoad(road: RoadLabel, grammar: Grammar): RoadLabel {
-  return { ...road, text: grammar.formatSpokenName(road.text) };
-}
-
 function formatAction(step: InstructionStep, maneuver: DrivingManeuver, grammar: Grammar): string {
   if (maneuver === 'roundabout' && step.roundaboutExitNumber) {
     return grammar.formatRoundabout(step.roundaboutExitNumber);
@@ -60,11 +56,10 @@ export function formatStepClause(
   if (options.isBrief) return action;
 
   const road = getRoadLabel(step.road, language);
-  const destinations = getSignDestinations(step, language).map((destination) =>
-    options.isSpoken ? grammar.formatSpokenName(destination) : destination,
-  );
+  const formatName = (name: string) => (options.isSpoken ? grammar.formatSpokenName(name) : name);
+  const destinations = getSignDestinations(step, language).map(formatName);
   if (destinations.length > 0) return grammar.addSignDestinations(action, destinations);
   // A U-turn stays on the street that the driver is already on.
   if (!road || maneuver === 'uturn' || maneuver === 'ferry') return action;
-  return grammar.addRoad(action, options.isSpoken ? toSpokenRoad(road, grammar) : road, maneuver);
+  return grammar.addRoad(action, { ...road, text: formatName(road.text) }, maneuver);
 }

@@ -1,6 +1,5 @@
 import { getRouteProgress, type GuidanceState, isGuiding } from '@virage/guidance';
 import { formatAnnouncement, formatDistance, formatInstruction } from '@virage/i18n';
-import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
 import type { NotificationContent } from '../../ports/device.ts';
@@ -31,13 +30,13 @@ function roundNotificationDistanceM(distanceM: number): number {
 }
 
 function getNotificationContent(
-  { store }: ServiceContext,
+  { store, i18n }: ServiceContext,
   state: GuidanceState,
 ): NotificationContent | undefined {
   if (!isGuiding(state) || !selectCanGuideInBackground(store.getState())) return undefined;
   const { units } = selectSettings(store.getState());
   const language = selectLanguage(store.getState());
-  const channelName = 'Virage';
+  const channelName = i18n.t('guidance.notificationChannel');
   if (state.drive.phase === 'rerouting') {
     const status = state.drive.hasRerouteFailed ? 'off_route' : 'rerouting';
     const title = formatAnnouncement({ kind: 'status', status }, units, language);
@@ -81,7 +80,7 @@ export function createBackgroundGuidance(
         shouldStart && location.startBackgroundUpdates(),
       ]);
     },
-    shallowEqual,
+    (first, second) => first?.title === second?.title && first?.body === second?.body,
   );
 
   const updateNotification = () =>

@@ -1,4 +1,3 @@
-import type { Incident } from '@virage/contracts';
 import type { LocationFix } from '@virage/guidance';
 
 import {
@@ -6,10 +5,12 @@ import {
   removeGuidanceNotice,
   setPreviewing,
 } from '../../store/guidance-slice.ts';
+import { receiveIncidents } from '../../store/incidents-slice.ts';
 import { observeState } from '../../store/observe-state.ts';
 import { selectLanguage, selectSettings } from '../../store/settings-slice.ts';
 import { createLocationService } from '../location/location-service.ts';
 import type { ServiceContext } from '../service-context.ts';
+import type { SocketService } from '../socket/socket-service.ts';
 import { createBackgroundGuidance } from './background-guidance.ts';
 import { createDrivePersistence } from './drive-persistence.ts';
 import { manageDrivingResources } from './driving-resources.ts';
@@ -20,7 +21,10 @@ import { publishGuidanceState } from './state-publisher.ts';
 import { createTripActions } from './trip-actions.ts';
 
 /** Connects the guidance engine to the device, the server and the store. It needs no React tree. */
-export function createGuidanceServices(context: ServiceContext, _earlierServices: object) {
+export function createGuidanceServices(
+  context: ServiceContext,
+  { socket }: { socket: SocketService },
+) {
   const { store } = context;
   const { clock, isOnline, isInForeground } = context.dependencies;
   const engine = createGuidanceEngine(clock);
@@ -58,9 +62,6 @@ export function createGuidanceServices(context: ServiceContext, _earlierServices
     setPreviewing: (isPreviewing: boolean) => void store.dispatch(setPreviewing(isPreviewing)),
     dismissNotice: (notice: GuidanceNotice) => void store.dispatch(removeGuidanceNotice(notice)),
     dismissPassedIncident: () => engine.sendEvent({ type: 'passed_incident_dismissed' }),
-    receiveIncidents: (incidents: readonly Incident[]) =>
-      engine.sendEvent({ type: 'incidents_received', incidents }),
-    refreshRoute: () => engine.sendEvent({ type: 'refresh_requested' }),
     setMapVisible: (isVisible: boolean) => {
       isMapVisible = isVisible;
       updateConditions();
@@ -76,6 +77,13 @@ export function createGuidanceServices(context: ServiceContext, _earlierServices
       observeState(store, selectLanguage, updateConditions);
       isOnline.subscribe(updateConditions);
       isInForeground.subscribe(updateConditions);
+      context.startListening({
+        actionCreator: receiveIncidents,
+        effect: ({ payload }) =>
+          engine.sendEvent({ type: 'incidents_received', incidents: payload }),
+      });
+      // Incidents may have ended, and traffic changed, while the socket was disconnected.
+      socket.subscribeToConnect(() => engine.sendEvent({ type: 'refresh_requested' }));
       await Promise.all([location.start(), background.start(), persistence.start()]);
     },
   };

@@ -39,6 +39,8 @@ export function runRequestEffects({ api }: ServiceContext, engine: GuidanceEngin
         if (roadAhead) engine.sendEvent({ type: 'road_ahead_received', roadAhead });
         return;
       }
+      case 'send_probes':
+        return api.traffic.sendProbes(effect.batch);
     }
   }
 

@@ -65,7 +65,7 @@ export function createSpeechQueue({ speak, stop, getTimeMs }: SpeechQueueOptions
         current.interrupt();
       }
       for (const item of items) {
-        if (item.announcement.kind === 'maneuver') {
+        if (isRoutePrompt(item.announcement)) {
           queue = queue.filter(({ announcement }) => !isRoutePrompt(announcement));
         }
         if (current && isImminentManeuver(item.announcement) && getPriority(current.item) > 0) {

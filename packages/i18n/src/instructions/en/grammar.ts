@@ -86,7 +86,6 @@ export const englishGrammar: Grammar = {
     off_route: 'you have left the route',
     faster_route: 'faster route found',
     closure_avoided: 'the road ahead is closed. Taking another route',
-    weak_gps: 'weak GPS signal',
     parking_loop: 'looking for another spot nearby',
   },
   arrivals: {
@@ -115,11 +114,11 @@ export const englishGrammar: Grammar = {
   formatExitLabel: (exitNumber) => `Exit ${exitNumber}`,
   formatNumberedExit: (exitNumber, side) => `take exit ${exitNumber} on the ${side}`,
   addRoad: (clause, road, maneuver) =>
-    `${clause} ${maneuver === 'depart' ? 'on' : 'onto'} ${road.text}`,
+    maneuver === 'depart' ? `follow ${road.text}` : `${clause} onto ${road.text}`,
   addSignDestinations: (clause, destinations) => `${clause} toward ${destinations.join(' and ')}`,
   addDistance: (clause, distance) => `in ${distance}, ${clause}`,
   joinClauses: (first, second) => `${first}, then ${second}`,
-  formatFollowRoad: (distance, road) => `continue${road ? ` on ${road.text}` : ''} for ${distance}`,
+  formatStretchLength: (distance) => `continue for ${distance}`,
 
   formatArrivalSide({ target, side, entranceLabel }) {
     if (target === 'parking_loop_end') return 'the parking loop ends';

@@ -61,7 +61,6 @@ export const frenchGrammar: Grammar = {
     off_route: "vous avez quitté l'itinéraire",
     faster_route: 'itinéraire plus rapide trouvé',
     closure_avoided: "la route est fermée plus loin. Changement d'itinéraire",
-    weak_gps: 'signal GPS faible',
     parking_loop: 'cherchons une autre place à proximité',
   },
   arrivals: {
@@ -96,8 +95,7 @@ export const frenchGrammar: Grammar = {
     `${clause} en direction ${destinations.map(addPrepositionDe).join(' et ')}`,
   addDistance: (clause, distance) => `dans ${distance}, ${clause}`,
   joinClauses: (first, second) => `${first}, puis ${second}`,
-  formatFollowRoad: (distance, road) =>
-    road ? `suivez ${addArticle(road)} sur ${distance}` : `continuez sur ${distance}`,
+  formatStretchLength: (distance) => `continuez sur ${distance}`,
 
   formatArrivalSide({ target, side, entranceLabel }) {
     if (target === 'parking_loop_end') return 'la boucle se termine';

@@ -20,7 +20,7 @@ const MILE_FRACTIONS: Record<number, string> = {
 /** One drives «по» a street after these manoeuvres, and turns «на» it after the others. */
 const STRAIGHT_MANEUVERS: DrivingManeuver[] = ['depart', 'continue', 'keep_straight'];
 
-const TARGETS = { destination: 'пункт назначения', stop: 'остановка', parking: 'парковка' };
+const TARGETS = { destination: 'пункт назначения', stop: 'ваша остановка', parking: 'парковка' };
 const SIDES = { left: 'слева', right: 'справа', ahead: 'впереди' };
 
 export const russianGrammar: Grammar = {
@@ -69,12 +69,11 @@ export const russianGrammar: Grammar = {
     off_route: 'вы ушли с маршрута',
     faster_route: 'найден более быстрый маршрут',
     closure_avoided: 'дорога впереди перекрыта. Маршрут изменён',
-    weak_gps: 'слабый сигнал GPS',
     parking_loop: 'поищем другое место поблизости',
   },
   arrivals: {
     destination: 'вы приехали',
-    stop: 'вы в промежуточной точке',
+    stop: 'вы доехали до своей остановки',
     parking: 'вы приехали к парковке',
     parking_loop_end: 'круг поиска парковки завершён',
   },
@@ -95,7 +94,7 @@ export const russianGrammar: Grammar = {
 
   addRoad(clause, { text }, maneuver) {
     if (STRAIGHT_MANEUVERS.includes(maneuver)) {
-      return `${clause} по ${declineStreetName(text, 'dative')}`;
+      return `${maneuver === 'depart' ? 'двигайтесь' : clause} по ${declineStreetName(text, 'dative')}`;
     }
     const target = `на ${declineStreetName(text, 'accusative')}`;
     if (maneuver === 'merge') return `выезжайте ${target}`;
@@ -108,8 +107,7 @@ export const russianGrammar: Grammar = {
     `${clause} по указателю «${destinations.join(', ')}»`,
   addDistance: (clause, distance) => `через ${distance} ${clause}`,
   joinClauses: (first, second) => `${first}, затем ${second}`,
-  formatFollowRoad: (distance, road) =>
-    `двигайтесь ${road ? `по ${declineStreetName(road.text, 'dative')}` : 'прямо'} ${distance}`,
+  formatStretchLength: (distance) => `прямо ${distance}`,
 
   formatArrivalSide({ target, side, entranceLabel }) {
     if (target === 'parking_loop_end') return 'конец круга';

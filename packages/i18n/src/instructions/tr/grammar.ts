@@ -70,12 +70,11 @@ export const turkishGrammar: Grammar = {
     off_route: 'rotadan çıktınız',
     faster_route: 'daha hızlı bir rota bulundu',
     closure_avoided: 'ileride yol kapalı. Rota değiştirildi',
-    weak_gps: 'GPS sinyali zayıf',
     parking_loop: 'yakında başka bir park yeri arıyoruz',
   },
   arrivals: {
     destination: 'hedefinize ulaştınız',
-    stop: 'ara noktaya ulaştınız',
+    stop: 'durağınıza ulaştınız',
     parking: 'otoparka ulaştınız',
     parking_loop_end: 'park turunu tamamladınız',
   },
@@ -103,8 +102,7 @@ export const turkishGrammar: Grammar = {
   addSignDestinations: (clause, destinations) => `${destinations.join(' ve ')} yönünde ${clause}`,
   addDistance: (clause, distance) => `${distance} sonra ${clause}`,
   joinClauses: (first, second) => `${first}, ardından ${second}`,
-  formatFollowRoad: (distance, road) =>
-    road ? `${road.text} üzerinde ${distance} devam edin` : `${distance} boyunca devam edin`,
+  formatStretchLength: (distance) => `${distance} boyunca devam edin`,
 
   formatArrivalSide({ target, side, entranceLabel }) {
     if (target === 'parking_loop_end') return 'park turu bitiyor';

@@ -1,0 +1,118 @@
+import { expect, test } from '@jest/globals';
+
+import { selectGuidanceNotices, selectSessionState } from '../../../store/guidance-slice.ts';
+import { selectSettings } from '../../../store/settings-slice.ts';
+import {
+  ARRIVAL_TEXT,
+  createSyntheticRoute,
+  flushPromises,
+  startHeadlessPhone,
+} from './headless-phone.ts';
+
+const BACKGROUND_ALLOWED = {
+  settings: { backgroundGuidance: true },
+  locationAccess: { isBackgroundGranted: true },
+};
+
+test('the background task guides a whole drive, with a reroute, while timers are frozen', async () => {
+  let newRoute;
+  const findRoutes = async ({ origin }) => {
+    const legs = [
+      { distanceM: 300 },
+      { maneuver: 'right', road: { name: 'New Street' }, distanceM: 600 },
+    ];
+    newRoute = createSyntheticRoute(legs, { origin, firstEdgeId: 100 });
+    return [newRoute];
+  };
+  const phone = await startHeadlessPhone({
+    ...BACKGROUND_ALLOWED,
+    api: { routing: { findRoutes } },
+  });
+  await phone.startGuidance();
+  phone.isInForeground.setValue(false);
+
+  await phone.driveRoute({}, createSyntheticRoute([{ distanceM: 1125 }]));
+  expect(phone.getWatchedAccuracies()).toEqual([]);
+  expect(phone.notification.showNotification).toHaveBeenLastCalledWith({
+    channelName: 'Navigation',
+    title: '300 m',
+    body: 'Turn right onto New Street',
+  });
+  await phone.driveRoute({}, newRoute);
+
+  expect(phone.spokenTexts).toEqual([
+    'Follow First Street. Continue for 1 kilometer',
+    'In 300 meters, turn right onto Second Street',
+    'Turn right',
+    'Rerouting',
+    'In 300 meters, turn right onto New Street',
+    'Turn right',
+    'In 300 meters, your destination is on your right',
+    ARRIVAL_TEXT,
+  ]);
+  expect(phone.selectState(selectSessionState)).toBe('arrived');
+  expect(phone.selectState(selectGuidanceNotices)).toEqual([]);
+});
+
+test.each([
+  ['End', (phone) => phone.guidance.endGuidance()],
+  ['arrival', (phone) => phone.driveRoute({ speedKmh: 110 })],
+])('%s releases all that the drive held', async (_name, finishDrive) => {
+  const phone = await startHeadlessPhone(BACKGROUND_ALLOWED);
+  const getResources = () => ({
+    accuracies: phone.getWatchedAccuracies(),
+    isUpdatingInBackground: phone.location.isUpdatingInBackground,
+    wakeLockCount: phone.wakeLocks.size,
+    timerCount: phone.clock.getTimerCount(),
+  });
+  const idleResources = getResources();
+  expect(idleResources).toMatchObject({ accuracies: ['balanced'], wakeLockCount: 0 });
+
+  await phone.startGuidance();
+  expect(getResources()).toMatchObject({
+    accuracies: ['navigation'],
+    isUpdatingInBackground: true,
+    wakeLockCount: 1,
+  });
+
+  phone.notification.hideNotification.mockClear();
+  await finishDrive(phone);
+  // The new history entry starts a short timeout for its sync.
+  phone.clock.advanceTime(10_000);
+  await flushPromises();
+  expect(getResources()).toEqual(idleResources);
+  expect(phone.notification.hideNotification).toHaveBeenCalledTimes(1);
+  expect([...phone.storageEntries.keys()].join()).not.toMatch(/active-route|drive-snapshot/);
+});
+
+test.each([
+  ['the setting is off', { locationAccess: BACKGROUND_ALLOWED.locationAccess }],
+  ['the permission is missing', { settings: BACKGROUND_ALLOWED.settings }],
+])('when %s, voice stops in the background and a notice says so', async (_name, options) => {
+  const phone = await startHeadlessPhone(options);
+  await phone.startGuidance();
+  phone.spokenTexts.length = 0;
+  phone.isInForeground.setValue(false);
+  await phone.driveRoute({ toOffsetM: 1500 });
+  expect(phone.spokenTexts).toEqual([]);
+  expect(phone.notification.showNotification).not.toHaveBeenCalled();
+
+  phone.isInForeground.setValue(true);
+  await phone.driveRoute({ fromOffsetM: 1500, toOffsetM: 1800 });
+  expect(phone.selectState(selectGuidanceNotices)).toEqual(['background_paused']);
+  expect(phone.spokenTexts).toEqual(['In 300 meters, turn left onto Third Street']);
+});
+
+test.each([true, false])(
+  'turning it on mid-drive follows a permission answer of %s',
+  async (isGranted) => {
+    const phone = await startHeadlessPhone();
+    phone.location.requestBackgroundPermission = async () =>
+      phone.location.setAccess({ isBackgroundGranted: isGranted });
+    await phone.startGuidance();
+    expect(await phone.guidance.setBackgroundGuidance(true)).toBe(isGranted);
+    await flushPromises();
+    expect(phone.selectState(selectSettings).backgroundGuidance).toBe(isGranted);
+    expect(phone.location.isUpdatingInBackground).toBe(isGranted);
+  },
+);

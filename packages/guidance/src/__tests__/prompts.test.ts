@@ -1,0 +1,128 @@
+import { expect, test } from 'vitest';
+
+import { ARRIVAL_TEXT, createSyntheticRoute, getAnnouncements, startDrive } from './fixtures.ts';
+
+function getLeadTimesS(replay, step, stepOffsetM, speedKmh) {
+  return getAnnouncements(replay, 'maneuver')
+    .filter(({ announcement }) => announcement.step === step)
+    .map(({ offsetM }) => (stepOffsetM - offsetM) / (speedKmh / 3.6));
+}
+
+test('a town drive has an advance and a final prompt for each turn', () => {
+  expect(startDrive().driveRoute({ speedKmh: 45 }).getTranscript()).toEqual([
+    'Follow First Street. Continue for 1 kilometer',
+    'In 300 meters, turn right onto Second Street',
+    'Turn right',
+    'In 300 meters, turn left onto Third Street',
+    'Turn left',
+    'In 300 meters, your destination is on your right',
+    ARRIVAL_TEXT,
+  ]);
+});
+
+test.each([30, 50, 80])('at %i km/h, prompts come 25 s and 7 s before a turn', (speedKmh) => {
+  const route = createSyntheticRoute([{ distanceM: 2000 }, { maneuver: 'left', distanceM: 1000 }]);
+  const replay = startDrive(route).driveRoute({ speedKmh });
+  expect(getLeadTimesS(replay, route.steps[1], 2000, speedKmh).map(Math.round)).toEqual([25, 7]);
+});
+
+test('a motorway exit has an early prompt too, with its number and destinations', () => {
+  const route = createSyntheticRoute(
+    [
+      { road: { numbers: ['A 81'] }, isMotorway: true, distanceM: 12_000 },
+      {
+        maneuver: 'exit_right',
+        exitNumber: '7a',
+        signDestinations: ['Laval', 'Tours'],
+        distanceM: 2000,
+      },
+    ],
+    { speedKmh: 110 },
+  );
+  expect(
+    startDrive(route).driveRoute({ toOffsetM: 12_000, speedKmh: 110 }).getTranscript(),
+  ).toEqual([
+    'Follow A 81. Continue for 12 kilometers',
+    'In 2 kilometers, take exit 7a on the right toward Laval and Tours',
+    'In 800 meters, take exit 7a on the right toward Laval and Tours',
+    'Take exit 7a on the right',
+  ]);
+});
+
+test('close manoeuvres are chained in one prompt, and shown together', () => {
+  const route = createSyntheticRoute([
+    { distanceM: 1000 },
+    { maneuver: 'right', road: { name: 'Short Lane' }, distanceM: 60 },
+    { maneuver: 'left', road: { name: 'Long Road' }, distanceM: 1000 },
+  ]);
+  const replay = startDrive(route).driveRoute({ toOffsetM: 990, speedKmh: 30 });
+  expect(replay.view.progress.followingStep).toBe(route.steps[2]);
+  replay.driveRoute({ toOffsetM: 1050, speedKmh: 30 });
+  expect(replay.view.progress.followingStep).toBeUndefined();
+  expect(replay.getTranscript().slice(1)).toEqual([
+    'In 200 meters, turn right onto Short Lane, then turn left',
+    'Turn right, then turn left',
+    'Turn left onto Long Road',
+  ]);
+});
+
+test.each([
+  [40, []],
+  [150, ['Exit the roundabout']],
+])('on a roundabout of %i m, the prompts for the exit are %j', (lengthM, expectedPrompts) => {
+  const road = { name: 'Ring Road' };
+  const route = createSyntheticRoute([
+    { distanceM: 1000 },
+    { maneuver: 'roundabout', roundaboutExitNumber: 2, road, distanceM: lengthM },
+    { maneuver: 'roundabout_exit', road, distanceM: 600 },
+  ]);
+  expect(
+    startDrive(route).driveRoute({ toOffsetM: 1200, speedKmh: 30 }).getTranscript().slice(1),
+  ).toEqual([
+    'In 200 meters, at the roundabout, take the second exit onto Ring Road',
+    'At the roundabout, take the second exit',
+    ...expectedPrompts,
+  ]);
+});
+
+test('a turn just after the start is announced before the car moves', () => {
+  const route = createSyntheticRoute([
+    { distanceM: 20 },
+    { maneuver: 'left', road: { name: 'Main Street' }, distanceM: 500 },
+  ]);
+  expect(startDrive(route).getTranscript()).toEqual(['Turn left onto Main Street']);
+});
+
+test('the opening prompt is the advance prompt when that would follow within seconds', () => {
+  const route = createSyntheticRoute([{ distanceM: 400 }, { maneuver: 'left', distanceM: 500 }]);
+  const replay = startDrive(route).driveRoute({ toOffsetM: 400, speedKmh: 50 });
+  expect(replay.getTranscript()).toEqual(['In 400 meters, turn left', 'Turn left']);
+});
+
+test('a street is not named again at a fork on it, nor after the turn onto it', () => {
+  const road = { name: 'Main Street' };
+  const route = createSyntheticRoute([
+    { distanceM: 20 },
+    { maneuver: 'left', road, distanceM: 3000 },
+    { maneuver: 'keep_right', road, distanceM: 500 },
+  ]);
+  expect(startDrive(route).driveRoute({ toOffsetM: 2800, speedKmh: 45 }).getTranscript()).toEqual([
+    'Turn left onto Main Street',
+    'Continue for 3 kilometers',
+    'In 300 meters, keep right',
+  ]);
+});
+
+test('a final prompt expires when the car reaches its turn', () => {
+  const replay = startDrive().driveRoute({ toOffsetM: 950, speedKmh: 50 });
+  const { expiresAtMs, timeMs } = replay.getEffects('speak').at(-1);
+  expect((expiresAtMs - timeMs) / 1000).toBeCloseTo(7, 0);
+});
+
+test('the remaining time and distance follow the car', () => {
+  const replay = startDrive().driveRoute({ toOffsetM: 1350, speedKmh: 50 });
+  const { distanceToStepM, remainingDistanceM, arrivalTimeMs } = replay.view.progress;
+  expect(distanceToStepM).toBeCloseTo(650, 0);
+  expect(remainingDistanceM).toBeCloseTo(1250, 0);
+  expect((arrivalTimeMs - replay.timeMs) / 1000).toBeCloseTo(90, 0);
+});

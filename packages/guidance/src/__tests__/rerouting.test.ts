@@ -1,0 +1,182 @@
+import { describe, expect, test } from 'vitest';
+
+import {
+  ARRIVAL_TEXT,
+  createRouteFromVehicle,
+  displaceFixes,
+  driveStraight,
+  getPoint,
+  missFirstTurn,
+  startDrive,
+  TOWN_ROUTE,
+} from './fixtures.ts';
+
+function driveBesideRoute({ distanceM = 60, durationS = 30, speedKmh = 30, accuracyM = 5 }) {
+  const replay = startDrive().driveRoute({ toOffsetM: 200, speedKmh: 30 });
+  // The first displaced fix is at time 0, and the last one at `durationS`.
+  const toOffsetM = 200 + ((durationS + 0.5) * speedKmh) / 3.6;
+  return replay.driveRoute({ toOffsetM, speedKmh }, displaceFixes(0, distanceM, { accuracyM }));
+}
+
+function getRequestTimesS(replay) {
+  const requests = replay.getEffects('request_route');
+  return requests.map(({ timeMs }) => (timeMs - requests[0].timeMs) / 1000);
+}
+
+describe('off-route detection', () => {
+  test.each([
+    ['60 m for 6 s at 30 km/h', { durationS: 6 }, 'rerouting'],
+    ['60 m for 5 s', { durationS: 5 }, 'guiding'],
+    ['41 m', { distanceM: 41 }, 'rerouting'],
+    ['39 m', { distanceM: 39 }, 'guiding'],
+    ['60 m at 11 km/h', { speedKmh: 11 }, 'rerouting'],
+    ['60 m at 9 km/h', { speedKmh: 9 }, 'guiding'],
+    ['100 m with an accuracy of 50 m', { distanceM: 100, accuracyM: 50 }, 'rerouting'],
+    ['100 m with an accuracy of 51 m', { distanceM: 100, accuracyM: 51 }, 'guiding'],
+  ])('%s', (_name, deviation, expectedPhase) => {
+    expect(driveBesideRoute(deviation).view.phase).toBe(expectedPhase);
+  });
+
+  test('an accuracy above 50 m is a weak signal, and prompts continue', () => {
+    const replay = startDrive();
+    replay.driveRoute({ toOffsetM: 950, speedKmh: 50 }, displaceFixes(0, 60, { accuracyM: 80 }));
+    expect(replay.view.status.signal).toBe('weak');
+    expect(replay.getTranscript().at(-1)).toBe('Turn right');
+  });
+
+  test('driving backwards along the route reroutes', () => {
+    const replay = startDrive().driveRoute({ toOffsetM: 600, speedKmh: 50 });
+    driveStraight(replay, { headingDeg: 270, durationS: 10, speedKmh: 30 });
+    expect(replay.getEffects('request_route')[0].request.origin.heading).toBe(270);
+  });
+
+  test('a shortcut that soon rejoins the route needs no request', () => {
+    const replay = startDrive().driveRoute({ toOffsetM: 900, speedKmh: 50 });
+    driveStraight(replay, { headingDeg: 135, durationS: 10 });
+    replay.driveRoute({ fromOffsetM: 1100, toOffsetM: 1200, speedKmh: 50 });
+    expect(replay.view.progress.offsetM).toBeCloseTo(1200, -1);
+    expect(replay.getEffects('request_route')).toEqual([]);
+  });
+});
+
+describe('after a missed turn', () => {
+  test('the request has the heading, the avoid options and the entrance', () => {
+    const target = { ...TOWN_ROUTE.destination, placeId: 'w1', entranceId: 'n2' };
+    const trip = { avoidTolls: true, destination: { ...target, name: 'Home' } };
+    const replay = missFirstTurn(startDrive(TOWN_ROUTE, { trip }));
+    const [{ request }] = replay.getEffects('request_route');
+    expect(request).toMatchObject({
+      origin: { heading: 90 },
+      avoidTolls: true,
+      purpose: 'reroute',
+    });
+    expect(request.destination).toEqual(target);
+    expect(replay.getTranscript().slice(-2)).toEqual(['Turn right', 'Rerouting']);
+  });
+
+  test('the new route guides from where the car is when it arrives', () => {
+    const replay = missFirstTurn(startDrive());
+    const [{ routeRevision }] = replay.getEffects('request_route');
+    const route = createRouteFromVehicle(replay);
+    driveStraight(replay, { headingDeg: 90, durationS: 9 });
+    replay.sendEvent({ type: 'reroute_succeeded', routeRevision, route });
+    expect(replay.view).toMatchObject({ phase: 'guiding', route });
+    expect(replay.view.progress.offsetM).toBeCloseTo(125, 0);
+    replay.driveRoute({ fromOffsetM: 125, speedKmh: 50 });
+    expect(replay.getTranscript().at(-1)).toBe(ARRIVAL_TEXT);
+  });
+
+  test('a response after End is ignored, also by the next drive', () => {
+    const replay = missFirstTurn(startDrive());
+    const [{ routeRevision }] = replay.getEffects('request_route');
+    const response = {
+      type: 'reroute_succeeded',
+      routeRevision,
+      route: createRouteFromVehicle(replay),
+    };
+    replay.sendEvent({ type: 'drive_ended' });
+    replay.sendEvent(response);
+    expect(replay.view.route).toBeUndefined();
+    replay.startDrive(TOWN_ROUTE).sendEvent(response);
+    expect(replay.view.route).toBe(TOWN_ROUTE);
+  });
+
+  test('a response after a newer one is ignored', () => {
+    const replay = missFirstTurn(startDrive());
+    const olderRoute = createRouteFromVehicle(replay, { id: 'older' });
+    driveStraight(replay, { headingDeg: 90, durationS: 10 });
+    const newerRoute = createRouteFromVehicle(replay, { id: 'newer' });
+    const [older, newer] = replay.getEffects('request_route');
+    replay.sendEvent({
+      type: 'reroute_succeeded',
+      routeRevision: newer.routeRevision,
+      route: newerRoute,
+    });
+    replay.sendEvent({
+      type: 'reroute_succeeded',
+      routeRevision: older.routeRevision,
+      route: olderRoute,
+    });
+    expect(replay.view.route.id).toBe('newer');
+  });
+
+  test('an unanswered request is repeated every 10 s, and counts as failed', () => {
+    const replay = missFirstTurn(startDrive());
+    expect(replay.state.drive.hasRerouteFailed).toBe(false);
+    driveStraight(replay, { headingDeg: 90, durationS: 25 });
+    expect(getRequestTimesS(replay)).toEqual([0, 10, 20]);
+    expect(replay.state.drive.hasRerouteFailed).toBe(true);
+    expect(replay.view.route).toBe(TOWN_ROUTE);
+  });
+
+  test("a refusal's retry time is respected", () => {
+    const replay = missFirstTurn(startDrive());
+    const [{ routeRevision }] = replay.getEffects('request_route');
+    replay.sendEvent({ type: 'reroute_failed', routeRevision, retryAfterS: 18 });
+    driveStraight(replay, { headingDeg: 90, durationS: 25 });
+    expect(getRequestTimesS(replay)).toEqual([0, 18]);
+  });
+});
+
+describe('offline', () => {
+  const startOfflineDrive = () => startDrive(TOWN_ROUTE, { conditions: { isOnline: false } });
+
+  test('the stored route guides to arrival with no request', () => {
+    const replay = startOfflineDrive().driveRoute({ speedKmh: 50 });
+    expect(replay.getTranscript()).toEqual(
+      startDrive().driveRoute({ speedKmh: 50 }).getTranscript(),
+    );
+    expect(replay.effects.filter(({ type }) => type !== 'speak')).toEqual([]);
+  });
+
+  test('the way back is shown, and reconnection reroutes', () => {
+    const replay = missFirstTurn(startOfflineDrive());
+    expect(replay.getTranscript().at(-1)).toBe('You have left the route');
+    expect(replay.view.progress.pathToRoute.distanceM).toBeCloseTo(125, 0);
+    expect(replay.view.progress.pathToRoute.bearingDeg).toBeCloseTo(270, 0);
+    expect(replay.getEffects('request_route')).toEqual([]);
+
+    replay.sendEvent({ type: 'conditions_changed', conditions: { isOnline: true } });
+    expect(replay.getEffects('request_route')).toHaveLength(1);
+  });
+
+  test.each([
+    ['further on', 1700, /turn left/],
+    ['before the missed turn', 700, /turn right/],
+  ])('guidance resumes where the driver rejoins %s', (_name, offsetM, expectedPrompt) => {
+    const replay = missFirstTurn(startOfflineDrive());
+    replay.timeMs += 60_000;
+    replay.driveRoute({ fromOffsetM: offsetM, toOffsetM: offsetM + 50, speedKmh: 50 });
+    expect(replay.view.phase).toBe('guiding');
+    expect(replay.view.progress.pathToRoute).toBeUndefined();
+    expect(replay.getTranscript().at(-1)).toMatch(expectedPrompt);
+  });
+
+  test('crossing the route is not rejoining it', () => {
+    const replay = missFirstTurn(startOfflineDrive());
+    replay.timeMs += 60_000;
+    const from = displaceFixes(90, 100)(getPoint(TOWN_ROUTE, 1500));
+    driveStraight(replay, { from, headingDeg: 270, durationS: 40, speedKmh: 20 });
+    expect(replay.view.progress.offsetM).toBeCloseTo(1000, -1);
+  });
+});

@@ -1,0 +1,112 @@
+import { routeRefreshRequestSchema } from '@virage/contracts';
+import { expect, test } from 'vitest';
+
+import {
+  createIncident,
+  createRouteFromVehicle,
+  createSyntheticRoute,
+  startDrive,
+} from './fixtures.ts';
+
+const ROUTE = createSyntheticRoute([{ distanceM: 30_000 }], { speedKmh: 72 });
+
+function driveFor(replay, durationS) {
+  const fromOffsetM = replay.view.progress.offsetM;
+  return replay.driveRoute({
+    fromOffsetM,
+    toOffsetM: fromOffsetM + 20 * durationS - 1,
+    speedKmh: 72,
+  });
+}
+
+function answerRefresh(replay, response) {
+  const { routeRevision } = replay.getEffects('request_refresh').at(-1);
+  replay.sendEvent({ type: 'refresh_succeeded', routeRevision, response });
+}
+
+/** Drives until the next refresh, offers a route on edges from `firstEdgeId`, and returns if it is taken. */
+function offerRoute(replay, firstEdgeId, savingS, reason = 'faster') {
+  const origin = driveFor(replay, 120).view.status.vehicle;
+  const route = createSyntheticRoute([{ distanceM: 30_000 }], { origin, firstEdgeId });
+  answerRefresh(replay, { replacement: { route, reason, savingS } });
+  return replay.view.route === route;
+}
+
+test('a refresh is requested every 2 minutes, with the avoid options', () => {
+  const replay = startDrive(ROUTE, { trip: { avoidTolls: true, avoidUnpaved: true } });
+  const startTimeMs = replay.timeMs;
+  const requests = driveFor(replay, 370).getEffects('request_refresh');
+  expect(requests.map(({ timeMs }) => (timeMs - startTimeMs) / 1000)).toEqual([120, 240, 360]);
+  expect(routeRefreshRequestSchema.parse(requests[0].request)).toMatchObject({
+    routeId: ROUTE.id,
+    avoidTolls: true,
+    avoidUnpaved: true,
+    remainingDistanceM: expect.closeTo(27_600, 0),
+  });
+});
+
+test('new timing changes the remaining time and the colours, and keeps the polyline', () => {
+  const replay = driveFor(startDrive(ROUTE), 120);
+  const { remainingDurationS } = replay.view.progress;
+  const { edgeIndex } = replay.getEffects('request_refresh')[0].request;
+  const trafficSegments = [{ fromIdx: 0, toIdx: 1200, level: 'slow' }];
+  const durationsS = ROUTE.edges.durationsS.slice(edgeIndex).map((durationS) => 2 * durationS);
+  answerRefresh(replay, {
+    current: { durationsS, trafficSegments, hasLiveTraffic: true, incidents: [] },
+  });
+  expect(replay.view.progress.remainingDurationS).toBeCloseTo(2 * remainingDurationS);
+  expect(replay.view.route.trafficSegments).toBe(trafficSegments);
+  expect(replay.view.route.polyline).toBe(ROUTE.polyline);
+});
+
+test.each([
+  ['faster', 180, true, ['Faster route found']],
+  ['faster', 179, false, []],
+  ['closure', 0, true, ['The road ahead is closed. Taking another route']],
+  ['map_update', 0, true, []],
+])('a replacement for reason %s that saves %i s', (reason, savingS, isTaken, expectedStatuses) => {
+  const replay = startDrive(ROUTE);
+  expect(offerRoute(replay, 1000, savingS, reason)).toBe(isTaken);
+  expect(replay.getTranscript().filter((text) => !text.startsWith('Continue'))).toEqual(
+    expectedStatuses,
+  );
+});
+
+test('a declined alternative is taken only once its saving has grown by 3 minutes', () => {
+  const alternative = createSyntheticRoute([{ distanceM: 30_000 }], {
+    firstEdgeId: 1000,
+    durationS: ROUTE.durationS - 240,
+  });
+  const replay = startDrive(ROUTE, { alternatives: [alternative] });
+  expect(offerRoute(replay, 1000, 419)).toBe(false);
+  expect(offerRoute(replay, 1000, 420)).toBe(true);
+  expect(offerRoute(startDrive(ROUTE, { alternatives: [alternative] }), 2000, 180)).toBe(true);
+});
+
+test('guidance does not return to the route that it has just left', () => {
+  const replay = startDrive(ROUTE);
+  expect(offerRoute(replay, 1000, 200)).toBe(true);
+  expect(offerRoute(replay, 1, 200)).toBe(false);
+  expect(offerRoute(driveFor(replay, 480), 1, 200)).toBe(true);
+});
+
+test('a faster route is dropped when the car has already passed its turn', () => {
+  const replay = driveFor(startDrive(ROUTE), 120);
+  const route = createRouteFromVehicle(replay);
+  answerRefresh(driveFor(replay, 30), { replacement: { route, reason: 'faster', savingS: 600 } });
+  expect(replay.view.route).toBe(ROUTE);
+  expect(replay.getTranscript()).not.toContain('Faster route found');
+});
+
+test.each([
+  [1, 1],
+  [0, 0],
+])(
+  'a closure ahead with %i confirmations causes %i early refreshes',
+  (confirmations, expectedCount) => {
+    const replay = driveFor(startDrive(ROUTE), 30);
+    const incident = createIncident(ROUTE, 9000, { type: 'closed', confirmations });
+    replay.sendEvent({ type: 'incidents_received', incidents: [incident] });
+    expect(driveFor(replay, 60).getEffects('request_refresh')).toHaveLength(expectedCount);
+  },
+);

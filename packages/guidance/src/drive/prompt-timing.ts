@@ -1,0 +1,85 @@
+import type { Step } from '@virage/contracts';
+
+import { KMH_PER_MPS, STANDSTILL_SPEED_KMH } from '../positioning/velocity.ts';
+
+/** The prompts of one manoeuvre, in the order in which they become due. */
+export const PROMPT_STAGES = ['follow_road', 'early', 'advance', 'final'] as const;
+export type PromptStage = (typeof PROMPT_STAGES)[number];
+
+/**
+ * A prompt is due at `leadTimeS` before its manoeuvre, but no later than at `minDistanceM`. It is
+ * left out when the next prompt for that manoeuvre would follow within `minIntervalS`.
+ */
+const PROMPT_TIMINGS = {
+  follow_road: { leadTimeS: Infinity, minDistanceM: Infinity, minIntervalS: 20 },
+  early: { leadTimeS: 65, minDistanceM: 1000, minIntervalS: 15 },
+  advance: { leadTimeS: 25, minDistanceM: 150, minIntervalS: 7 },
+  final: { leadTimeS: 7, minDistanceM: 50, minIntervalS: 0 },
+};
+
+const MOTORWAY_SPEED_KMH = 85;
+const MIN_FOLLOW_ROAD_DISTANCE_M = 1000;
+
+/** The car must be this far past a manoeuvre to have made it, and not merely to have reached it. */
+const MANEUVER_COMPLETION_M = 15;
+
+/** Within this distance after a manoeuvre, the car is still gathering speed. */
+const ACCELERATION_DISTANCE_M = 150;
+
+/** On a smaller roundabout, a prompt for the exit would come too late to help. */
+const MIN_PROMPTED_ROUNDABOUT_LENGTH_M = 80;
+
+/** Any earlier, "exit the roundabout" would point at the exit before the right one. */
+const ROUNDABOUT_EXIT_PROMPT_DISTANCE_M = 40;
+
+/** The car on the stretch from `previousStep` to `step`. */
+export interface Approach {
+  previousStep: Step;
+  step: Step;
+  distanceM: number;
+  speedKmh: number;
+}
+
+export function isArrivalStep({ maneuver }: Step): boolean {
+  return maneuver === 'arrive' || maneuver === 'waypoint';
+}
+
+export function getExpectedSpeedMps({ previousStep, distanceM, speedKmh }: Approach): number {
+  const speedMps = Math.max(speedKmh, STANDSTILL_SPEED_KMH) / KMH_PER_MPS;
+  if (previousStep.distanceM - distanceM > ACCELERATION_DISTANCE_M) return speedMps;
+  return Math.max(speedMps, previousStep.distanceM / Math.max(1, previousStep.durationS));
+}
+
+function getPromptDistanceM(stage: PromptStage, speedMps: number): number {
+  const { leadTimeS, minDistanceM } = PROMPT_TIMINGS[stage];
+  // Half of the interval between fixes centres the prompt on its lead time.
+  return Math.max(minDistanceM, (leadTimeS + 0.5) * speedMps);
+}
+
+/** A route's first prompt is never left out; the next one is brought forward instead. */
+export function selectDueStage(
+  approach: Approach,
+  isFirstPrompt: boolean,
+): PromptStage | undefined {
+  const { step, previousStep, distanceM } = approach;
+  if (step.maneuver === 'roundabout_exit' && previousStep.maneuver === 'roundabout') {
+    const isLarge = previousStep.distanceM >= MIN_PROMPTED_ROUNDABOUT_LENGTH_M;
+    return isLarge && distanceM <= ROUNDABOUT_EXIT_PROMPT_DISTANCE_M ? 'final' : undefined;
+  }
+
+  const speedMps = getExpectedSpeedMps(approach);
+  const isMotorway = previousStep.isMotorway || speedMps * KMH_PER_MPS >= MOTORWAY_SPEED_KMH;
+  const stages = PROMPT_STAGES.filter((stage) => isMotorway || stage !== 'early');
+  const dueCount = stages.filter(
+    (stage) => distanceM <= getPromptDistanceM(stage, speedMps),
+  ).length;
+  const stage = stages[dueCount - 1]!;
+  const nextStage = stages[dueCount];
+  if (!nextStage) return stage;
+
+  const intervalS = (distanceM - getPromptDistanceM(nextStage, speedMps)) / speedMps;
+  if (intervalS < PROMPT_TIMINGS[stage].minIntervalS) return isFirstPrompt ? nextStage : undefined;
+  if (isFirstPrompt) return stage;
+  if (previousStep.distanceM - distanceM < MANEUVER_COMPLETION_M) return undefined;
+  return stage === 'follow_road' && distanceM < MIN_FOLLOW_ROAD_DISTANCE_M ? undefined : stage;
+}
