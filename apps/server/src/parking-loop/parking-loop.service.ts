@@ -14,6 +14,7 @@ import {
 } from '@virage/geo';
 
 import { ApiException } from '../common/api-exception.ts';
+import { ParkingService } from '../parking/parking.service.ts';
 import { RoadGraphService } from '../road-graph/road-graph.service.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
@@ -41,6 +42,7 @@ export class ParkingLoopService {
     private readonly roadGraph: RoadGraphService,
     private readonly routing: RoutingService,
     private readonly targetResolver: TargetResolver,
+    private readonly parking: ParkingService,
   ) {}
 
   async findLoop(request: ParsedParkingLoopRequest): Promise<Route> {
@@ -51,9 +53,7 @@ export class ParkingLoopService {
     const start = getOriginPosition(reader, origin);
     const [target, nearbySpots] = await Promise.all([
       this.targetResolver.resolveTarget(reader, destination),
-      queryOptionalRows(() =>
-        Promise.resolve<{ lat: number; lng: number; placeId: string; wayIds: number[] }[]>([]),
-      ),
+      queryOptionalRows(() => this.parking.findParkingNear(destination, PARKING_RADIUS_M)),
     ]);
     const spots = nearbySpots.filter(({ placeId }) => !request.excludedPlaceIds.includes(placeId));
     const costings = createLoopCostings(

@@ -38,7 +38,10 @@ export function findRoadPosition(
 }
 
 export function getNearestRoadPosition(reader: GraphReader, point: Point): EdgeProjection {
-  const position = findRoadPosition(reader, point, MAX_ROAD_DISTANCE_M, () => true);
+  // A ferry's line may pass nearer to a point on the quay than the street does.
+  const position =
+    findRoadPosition(reader, point, MAX_WALKING_DISTANCE_M, ({ edge }) => edge.use !== 'ferry') ??
+    findRoadPosition(reader, point, MAX_ROAD_DISTANCE_M, () => true);
   if (position) return position;
   throw new ApiException(
     'MAP_DATA_MISSING',

@@ -3,6 +3,7 @@ import type { Coordinate, Entrance, Point, RouteTarget } from '@virage/contracts
 import { expandBoundingBox, getBoundingBox, toCoordinate } from '@virage/geo';
 import { minBy } from 'es-toolkit';
 
+import { EntranceService } from '../entrances/entrance.service.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
 import { BasemapService } from '../tiles/basemap.service.ts';
@@ -29,7 +30,10 @@ export interface ResolvedTarget {
 /** Chooses the entrance of a destination or stop, and the place on the road that serves it. */
 @Injectable()
 export class TargetResolver {
-  constructor(private readonly basemap: BasemapService) {}
+  constructor(
+    private readonly entrances: EntranceService,
+    private readonly basemap: BasemapService,
+  ) {}
 
   async resolveTarget(reader: GraphReader, target: RouteTarget): Promise<ResolvedTarget> {
     const entrances = await this.findEntrances(target);
@@ -61,7 +65,7 @@ export class TargetResolver {
   /** An `entranceId` that the place no longer has counts as none. */
   private async findEntrances({ placeId, entranceId }: RouteTarget): Promise<Entrance[]> {
     if (placeId === undefined) return [];
-    const entrances = await queryOptionalRows(() => Promise.resolve<Entrance[]>([]));
+    const entrances = await queryOptionalRows(() => this.entrances.findPlaceEntrances(placeId));
     const chosenEntrance = entrances.find(({ id }) => id === entranceId);
     return chosenEntrance ? [chosenEntrance] : entrances;
   }

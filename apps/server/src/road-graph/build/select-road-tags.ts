@@ -38,16 +38,27 @@ const MAX_URBAN_LIMIT_KMH = 70;
  */
 export function selectRoadTags(tags: OsmTags): OsmTags | undefined {
   const profile = SPEED_PROFILES_BY_HIGHWAY.get(tags.highway);
-  if (!profile) {
-    const isWay = tags.highway || tags.route === 'ferry' || tags.route === 'shuttle_train';
-    const carAccess = tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? '';
-    return isWay && CAR_ACCESS_VALUES.has(carAccess) ? tags : undefined;
-  }
+  if (!profile) return admitsCars(tags) ? tags : undefined;
   if (tags.area === 'yes' || isAlwaysClosed(tags)) return undefined;
   // In Valhalla, a limit for one direction would override the practical speed.
   const { 'maxspeed:forward': _forward, 'maxspeed:backward': _backward, ...roadTags } = tags;
   const speedKmh = getFreeFlowSpeedKmh(tags, profile);
-  return speedKmh ? { 'maxspeed:practical': String(speedKmh), ...roadTags } : roadTags;
+  return {
+    ...(speedKmh && { 'maxspeed:practical': String(speedKmh) }),
+    // In OpenStreetMap a motorway is one-way unless tagged otherwise. Valhalla assumes the opposite.
+    ...(tags.highway === 'motorway' && { oneway: 'yes' }),
+    ...roadTags,
+  };
+}
+
+/** Decides on the ways that are not car roads by their class: ferries and pedestrian streets. */
+function admitsCars(tags: OsmTags): boolean {
+  const isFerry = tags.route === 'ferry' || tags.route === 'shuttle_train';
+  if (!isFerry && tags.highway !== 'pedestrian') return false;
+  const carAccess = tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle;
+  if (carAccess) return CAR_ACCESS_VALUES.has(carAccess);
+  // A ferry that is tagged for pedestrians and not for cars carries only passengers.
+  return isFerry && (SPEED_PROFILES_BY_HIGHWAY.has(tags.ferry) || tags.foot === undefined);
 }
 
 function isAlwaysClosed(tags: OsmTags): boolean {
