@@ -1,13 +1,14 @@
-import { SPACING } from '@virage/theme';
+import { BORDER_WIDTH, RADIUS, SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Button } from '../../components/ui/Button.tsx';
 import { IconButton } from '../../components/ui/IconButton.tsx';
 import { useIsParkingAvailable } from '../../hooks/guidance/useIsParkingAvailable.ts';
 import { useChangeSettings, useSetting } from '../../hooks/settings/useSettings.ts';
+import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { ReportIncidentButton } from '../incidents/ReportIncidentButton.tsx';
 import type { CameraMode } from './camera/useCameraMode.ts';
-import { FloatingButton } from './FloatingButton.tsx';
 import { Speedometer } from './Speedometer.tsx';
 
 interface GuidanceControlsProps {
@@ -24,6 +25,7 @@ export function GuidanceControls({
   onOpenParking,
 }: GuidanceControlsProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const voiceOn = useSetting('voiceOn');
   const voiceIcon = useSetting('alertsOnly') ? 'notifications-outline' : 'volume-high-outline';
   const changeSettings = useChangeSettings();
@@ -33,18 +35,27 @@ export function GuidanceControls({
   return (
     <View style={styles.controls}>
       <View style={[styles.column, styles.leftColumn]}>
-        {cameraMode !== 'following' && (
-          <FloatingButton label={t('guidance.recenter')} icon="navigate" onPress={onRecenter} />
-        )}
         {isParkingAvailable && (
-          <FloatingButton
-            label={t('parking.open')}
+          <IconButton
             icon="parking"
-            isPrimary
+            label={t('parking.open')}
+            variant="primary"
+            size="driving"
             onPress={onOpenParking}
           />
         )}
-        <Speedometer />
+        <View style={styles.bottomRow}>
+          <Speedometer />
+          {cameraMode !== 'following' && (
+            <Button
+              label={t('guidance.recenter')}
+              variant="text"
+              size="driving"
+              onPress={onRecenter}
+              style={styles.recenterButton}
+            />
+          )}
+        </View>
       </View>
       <View style={styles.column}>
         <IconButton
@@ -68,7 +79,7 @@ export function GuidanceControls({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   controls: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -77,5 +88,20 @@ const styles = StyleSheet.create({
   },
   column: { alignItems: 'flex-start', gap: SPACING.sm, pointerEvents: 'box-none' },
   // The map draws its provider's logo in this corner, and it must stay visible.
-  leftColumn: { flexShrink: 1, paddingBottom: SPACING.md },
-});
+  leftColumn: { flex: 1, paddingBottom: SPACING.md },
+  bottomRow: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+  recenterButton: {
+    paddingHorizontal: SPACING.gutter,
+    borderRadius: RADIUS.round,
+    borderWidth: BORDER_WIDTH.hairline,
+    borderColor: colors.dividerLine,
+    backgroundColor: colors.cardBackground,
+  },
+}));

@@ -17,10 +17,10 @@ import type { MapCamera } from '../../../ports/map.ts';
 export const FIX_INTERVAL_MS = 1000;
 
 const PITCH_DEG = 40;
-const SLOW = { speedKmh: 20, zoom: 17.4 };
-const FAST = { speedKmh: 110, zoom: 15.4 };
+const SLOW = { speedKmh: 30, zoom: 17.8 };
+const FAST = { speedKmh: 110, zoom: 15.6 };
 /** Within this time of a manoeuvre, the map is at least this large. */
-const MANEUVER_APPROACH = { durationS: 15, minZoom: 16.6 };
+const MANEUVER_APPROACH = { durationS: 15, minZoom: 16.8 };
 /** Keeps the map from pulsing with every change of speed. */
 const MAX_ZOOM_STEP = 0.25;
 /** A car further than this from its position on the route is drawn where it is. */
