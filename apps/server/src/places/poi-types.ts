@@ -86,7 +86,7 @@ const SELECTORS: [PoiCategory, Record<string, string>][] = [
       leisure: 'leisure=* amenity=nightclub|arts_centre|community_centre natural=beach',
     },
   ],
-  ['office', { office: 'office=* craft=* amenity=townhall|courthouse' }],
+  ['office', { town_hall: 'amenity=townhall', office: 'office=* craft=* amenity=courthouse' }],
   [
     'other',
     {

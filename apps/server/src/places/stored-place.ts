@@ -15,8 +15,8 @@ export interface PlaceDetails {
   entranceIds?: string[];
   /** Of a street: how far it reaches from its point. */
   radiusM?: number;
-  /** Of a street: it stands for the `addr:place` of its houses, which is a place of its own. */
-  isAddressPlace?: boolean;
+  /** Of a street with no way: it only holds house numbers, and is no search result by itself. */
+  isUnlisted?: boolean;
 }
 
 export interface NewPlace extends Point {

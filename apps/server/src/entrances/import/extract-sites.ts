@@ -58,7 +58,7 @@ export function extractEntrance(feature: Feature, sink: RecordSink<SiteRecords>)
   const label = tags.ref ?? tags['entrance:ref'] ?? tags['addr:unit'] ?? tags.name;
   sink.addRecord(
     'entrance',
-    { ...point, id, kind, label: label?.slice(0, 255), name: tags.name },
+    { id, kind, label: label?.slice(0, 255), name: tags.name, ...point },
     getBoundingBoxAround(point, ENTRANCE_MARGIN_M),
   );
 }

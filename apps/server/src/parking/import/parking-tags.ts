@@ -43,6 +43,7 @@ export function getCarParkAttributes(tags: OsmTags): ParkingAttributes {
 
 /** Reads both the current `parking:<side>` tags of a road and the older `parking:lane` ones. */
 export function getStreetParkingAttributes(tags: OsmTags): ParkingAttributes | undefined {
+  if (!Object.keys(tags).some((key) => key.startsWith('parking:'))) return undefined;
   const sides = ['left', 'right']
     .map((side) => {
       const getValue = (prefix: string, suffix = '') =>

@@ -66,7 +66,7 @@ export interface DecodedShape {
 
 export function decodeShape<Item extends { shape: string }>(item: Item): Item & DecodedShape {
   const lines = decodeLines(item.shape);
-  return { ...item, lines, box: getBoundingBox(lines.length > 1 ? lines.flat() : lines[0]!) };
+  return { lines, box: getBoundingBox(lines.length > 1 ? lines.flat() : lines[0]!), ...item };
 }
 
 export function getDistanceToLinesM({ lines }: DecodedShape, point: Point): number {

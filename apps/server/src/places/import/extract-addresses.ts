@@ -65,7 +65,8 @@ export function extractAddresses({ id, tags, point }: Feature, sink: RecordSink<
     if (!houseNumber || !/\d/.test(houseNumber)) continue;
     const pointRank = tags.name ? SOURCE_RANK.business : SOURCE_RANK.addressPoint;
     const address: AddressRecord = {
-      ...point,
+      lat: point.lat,
+      lng: point.lng,
       providerId: idPrefix + id,
       featureId: id,
       houseNumber,
@@ -92,7 +93,7 @@ export function extractStreet({ id, tags, line }: Feature, sink: RecordSink<Addr
     const shape = encodeLines([piece.line]);
     sink.addRecord(
       'streetPiece',
-      { ...getMidpoint(piece.line), id: piece.id, names, aliases, isDrivable, shape },
+      { id: piece.id, names, aliases, isDrivable, shape, ...getMidpoint(piece.line) },
       expandBoundingBox(getBoundingBox(piece.line), STREET_MARGIN_M),
     );
   }

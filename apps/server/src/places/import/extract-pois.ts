@@ -58,7 +58,8 @@ export function extractPoi({ id, tags, point }: Feature, sink: RecordSink<PoiRec
     isDrawn && MARKER_TERMS.local,
   ]);
   const poi: PoiRecord = {
-    ...point,
+    lat: point.lat,
+    lng: point.lng,
     id,
     category,
     typeTerms: [...new Set(typeTerms)],

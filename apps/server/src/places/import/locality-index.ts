@@ -73,11 +73,13 @@ export class LocalityIndex {
       getDistanceM(node, point) / node.radiusM;
     const nodes = this.nodes.filter((node) => getRelativeDistance(node) <= 1);
     const townNodes = nodes.filter(({ isTown }) => isTown);
+    const taggedTown = cityName ? (this.findLocality(cityName) ?? createTown(cityName)) : undefined;
     const town =
       areas.find(({ isTown }) => isTown) ??
-      (cityName ? (this.findLocality(cityName) ?? createTown(cityName)) : undefined) ??
+      (taggedTown?.isTown ? taggedTown : undefined) ??
       townNodes.find(({ names }) => areas.some((area) => area.names.local === names.local)) ??
-      minBy(townNodes, getRelativeDistance);
+      minBy(townNodes, getRelativeDistance) ??
+      taggedTown;
     const district = minBy(
       nodes.filter(({ isTown }) => !isTown),
       getRelativeDistance,
@@ -86,7 +88,7 @@ export class LocalityIndex {
     const townNode = this.nodes.find(({ names }) => names.local === town?.names.local);
     this.country ??= { code: getCountryCode(point) };
     return {
-      town: town && { ...townNode?.names, ...town.names },
+      town: town && Object.assign({}, townNode?.names, town.names),
       region: areas.findLast(({ isRegion }) => isRegion)?.names,
       countryCode: this.country.code,
       locationNames: [...new Set([...areas, town, townNode, district])].flatMap(

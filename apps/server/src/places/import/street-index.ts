@@ -22,7 +22,8 @@ export interface Street {
   box: BoundingBox;
   pieces: StreetPiece[];
   addresses: AddressRecord[];
-  isAddressPlace?: boolean;
+  /** Its houses are numbered within a village or an estate, which is a place of its own. */
+  isLocality?: boolean;
 }
 
 /** Joins the ways of one partition into streets, and finds the street of an address. */
@@ -88,7 +89,7 @@ export class StreetIndex {
       box: getPointBox(address),
       pieces: [],
       addresses: [],
-      isAddressPlace: locality && true,
+      isLocality: locality !== undefined,
     });
   }
 

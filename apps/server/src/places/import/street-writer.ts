@@ -4,7 +4,7 @@ import { compact, minBy } from 'es-toolkit';
 
 import { BoxIndex, getPointBox } from '../geometry/box-index.ts';
 import { getBoxCenter, getShapeColumnValues } from '../geometry/spatial-key.ts';
-import type { AddressRecord } from './extract-addresses.ts';
+import { type AddressRecord, SOURCE_RANK } from './extract-addresses.ts';
 import type { LocalityIndex } from './locality-index.ts';
 import type { Partition } from './partition-sorter.ts';
 import type { PlaceWriter } from './place-writer.ts';
@@ -33,7 +33,7 @@ export function writeStreets(
   const writtenStreets = new Map<Street, WrittenStreet>();
 
   for (const street of streets) {
-    const { names, aliases, box, isAddressPlace } = street;
+    const { names, aliases, box } = street;
     const pieces = street.pieces.filter((piece) => partition.containsPoint(piece));
     const center = getBoxCenter(box);
     const getCenterDistanceM = (point: Point) => getDistanceM(point, center);
@@ -60,7 +60,7 @@ export function writeStreets(
         category: 'street',
         lat: point.lat,
         lng: point.lng,
-        details: { names, town, countryCode, radiusM, isAddressPlace },
+        details: { names, town, countryCode, radiusM, isUnlisted: isUnlisted(street) || undefined },
       },
       { aliases, locationNames: [...locationNames, ...postalNames] },
     );
@@ -75,6 +75,12 @@ export function writeStreets(
     });
   }
   return writtenStreets;
+}
+
+/** A street that only the addresses of businesses name is usually a misspelling. */
+function isUnlisted({ isLocality, pieces, addresses }: Street): boolean {
+  const isBusiness = ({ sourceRank }: AddressRecord) => sourceRank === SOURCE_RANK.business;
+  return isLocality || (pieces.length === 0 && addresses.every(isBusiness));
 }
 
 function createTagLookup(addresses: AddressRecord[], tag: 'postcode' | 'city') {

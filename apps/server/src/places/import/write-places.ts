@@ -1,5 +1,5 @@
 import { getDistanceM } from '@virage/geo';
-import { compact, groupBy, sortBy, uniqWith } from 'es-toolkit';
+import { compact, groupBy, minBy, sortBy, uniqWith } from 'es-toolkit';
 
 import type { SiteIndex } from '../../entrances/import/site-index.ts';
 import { getCarParkSiteId } from '../../parking/import/write-parking.ts';
@@ -53,7 +53,7 @@ export function writePlaces(
       if (!numberKeys) continue;
       const details = { houseNumber, postcode, entranceIds };
       const place = { providerId, lat, lng, streetId, siteId, details };
-      const placeId = writer.addPlace({ ...place, category: 'address' });
+      const placeId = writer.addPlace({ category: 'address', ...place });
       for (const key of numberKeys) writer.tables.addRow('house_numbers', [streetId, key, placeId]);
     }
   }
@@ -69,7 +69,7 @@ export function writePlaces(
     }
     const link = sites.linkBusiness(id, poi, names?.local);
     const houses = housesByFeatureId.get(id) ?? housesByFeatureId.get(link.siteId ?? '') ?? [];
-    const house = sortBy(houses, [({ address }) => getDistanceM(address, poi)])[0];
+    const house = minBy(houses, ({ address }) => getDistanceM(address, poi));
     const street =
       house?.street ??
       (poi.street ? streetIndex.findStreetByName(poi.street, poi) : undefined) ??
@@ -85,7 +85,7 @@ export function writePlaces(
       category === 'parking' ? { siteId: getCarParkSiteId(id) } : link;
     const details = { names, houseNumber, postcode, town, countryCode, hours, entranceIds };
     writer.addPlace(
-      { ...place, streetId: writtenStreet?.id, siteId, details },
+      { streetId: writtenStreet?.id, siteId, details, ...place },
       { aliases, locationNames, typeTerms },
     );
   }

@@ -39,7 +39,7 @@ export function getNamePrefixLookup(key: string): string {
     : TERM_KIND.name + key + PREFIX_WILDCARD;
 }
 
-export function getNameTerms(name: string): string[] {
+function listNameTerms(name: string): string[] {
   const words = splitWords(name);
   const wholeNameKey = getWholeNameKey(words);
   const terms = wholeNameKey ? [TERM_KIND.wholeName + wholeNameKey] : [];
@@ -53,16 +53,18 @@ export function getNameTerms(name: string): string[] {
   return terms;
 }
 
-/** Thousands of consecutive places share each location name. */
-const locationTermsByName = new LRUCache<string, string[]>({
-  max: 5000,
-  memoMethod: (name) =>
-    splitWords(name)
-      .filter(({ role }) => role !== 'stop')
-      .flatMap(({ key, classKeys }) => [key, ...classKeys])
-      .map((key) => TERM_KIND.location + key),
-});
-
-export function getLocationTerms(name: string): string[] {
-  return locationTermsByName.memo(name);
+function listLocationTerms(name: string): string[] {
+  return splitWords(name)
+    .filter(({ role }) => role !== 'stop')
+    .flatMap(({ key, classKeys }) => [key, ...classKeys])
+    .map((key) => TERM_KIND.location + key);
 }
+
+/** Towns, streets and chains repeat their names for thousands of places. */
+function memoizeTerms(listTerms: (name: string) => string[]): (name: string) => string[] {
+  const cache = new LRUCache<string, string[]>({ max: 20_000, memoMethod: listTerms });
+  return (name) => cache.memo(name);
+}
+
+export const getNameTerms = memoizeTerms(listNameTerms);
+export const getLocationTerms = memoizeTerms(listLocationTerms);

@@ -3,6 +3,7 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { Clause } from '../index/index-reader.ts';
 import { getNamePrefixLookup, getTypeTerm, PREFIX_WILDCARD, TERM_KIND } from '../index/terms.ts';
 import { findKeywordTypeIds } from '../text/category-keywords.ts';
+import { ORDINAL_WORDS } from '../text/word-classes.ts';
 import { getWholeNameKey, splitWords, type Word } from '../text/words.ts';
 
 /** No name and address together have more words. */
@@ -24,8 +25,11 @@ export interface IndexQuery {
   nameClauses: Clause[];
   /** The words are the whole name. */
   wholeNameClauses: Clause[];
-  hasCategoryKeyword: boolean;
-  isCategoryOnly: boolean;
+  /** The types of place that the words name. Empty if none is a category keyword. */
+  typeClause: Clause;
+  textWithoutKeywords: string;
+  /** It has a street type or a postcode. */
+  isLikeAddress: boolean;
 }
 
 function selectWords(allWords: Word[], { ignoresMinorWords }: Relaxation): Word[] {
@@ -45,10 +49,11 @@ export function createIndexQuery(text: string, relaxation: Relaxation): IndexQue
   const correctionKeys = words.map(({ key }) => relaxation.correctionKeysByKey?.get(key) ?? []);
   const typeIds = findKeywordTypeIds(words, correctionKeys);
 
-  const lookups = words.map(({ key, classKeys, role }, index) => {
+  const lookups = words.map(({ text: wordText, key, classKeys, role }, index) => {
     const isIncomplete = relaxation.completesLastWord && index === words.length - 1;
     const ownKey = isIncomplete ? key + PREFIX_WILDCARD : key;
-    const otherKeys = [...classKeys, ...correctionKeys[index]!];
+    const ordinal = ORDINAL_WORDS.findIndex((pattern) => pattern.test(wordText)) + 1;
+    const otherKeys = [...classKeys, ...correctionKeys[index]!, ...(ordinal ? [ordinal] : [])];
     return {
       key,
       role,
@@ -79,7 +84,11 @@ export function createIndexQuery(text: string, relaxation: Relaxation): IndexQue
     ],
     nameClauses,
     wholeNameClauses: [[TERM_KIND.wholeName + getWholeNameKey(words)], ...nameClauses],
-    hasCategoryKeyword: typeIds.some((ids) => ids.length > 0),
-    isCategoryOnly: typeIds.every((ids) => ids.length > 0),
+    typeClause: typeIds.flat().map(getTypeTerm),
+    textWithoutKeywords: words
+      .filter((_, index) => typeIds[index]!.length === 0)
+      .map((word) => word.text)
+      .join(' '),
+    isLikeAddress: words.some(({ role, key }) => role === 'streetType' || /^\d{5}/.test(key)),
   };
 }

@@ -2,7 +2,7 @@ import type { Point } from '@virage/contracts';
 import { getDistanceM } from '@virage/geo';
 import { differenceBy, uniqBy } from 'es-toolkit';
 
-import type { Clause, IndexReader } from '../index/index-reader.ts';
+import type { Clause, IndexEntry, IndexReader } from '../index/index-reader.ts';
 import { getTypeTerm, MARKER_TERMS, TERM_KIND } from '../index/terms.ts';
 import { findHouseNumberCandidates, type HouseNumberCandidate } from '../text/house-number.ts';
 import { createIndexQuery, type IndexQuery, type Relaxation } from './index-query.ts';
@@ -38,6 +38,10 @@ export interface SearchScope {
   filterClauses: Clause[];
 }
 
+export function toMatch(entry: IndexEntry, origin: Point): Match {
+  return { id: entry.id, distanceM: getDistanceM(origin, entry) };
+}
+
 export function isLocal({ distanceM }: Match): boolean {
   return distanceM <= LOCAL_RADIUS_M;
 }
@@ -58,12 +62,15 @@ export class PlaceMatcher {
     const addresses: Match[] = [];
     const candidates = findHouseNumberCandidates(text).slice(0, MAX_HOUSE_NUMBER_CANDIDATE_COUNT);
     for (const candidate of candidates) addresses.push(...(await this.findAddresses(candidate)));
-    const isNumberInName = places.some((place) => place.isNameMatch && isLocal(place));
-    return [
-      ...featuredPlaces,
-      ...addresses.filter(({ isApproximate }) => !(isApproximate && isNumberInName)),
-      ...places,
-    ];
+    if (addresses.length === 0 && !featuredPlaces.some(isLocal)) {
+      return [...featuredPlaces, ...places];
+    }
+
+    const namedPlaces = places.filter(({ isNameMatch }) => isNameMatch);
+    // "School 57" is a name, and not a missing house on every street whose name starts like it.
+    const isPlausible = ({ isApproximate, isWholeName }: Match) =>
+      !isApproximate || isWholeName || !namedPlaces.some(isLocal);
+    return [...featuredPlaces, ...addresses.filter(isPlausible), ...namedPlaces];
   }
 
   private async findNearest(
@@ -74,16 +81,17 @@ export class PlaceMatcher {
     const { origin, radiusM, filterClauses } = this.scope;
     const allClauses = [...clauses, ...filterClauses];
     const entries = await this.index.findNearest(allClauses, origin, count, radiusM);
-    return entries.map((entry) => ({
-      id: entry.id,
-      distanceM: getDistanceM(origin, entry),
-      ...flags,
-    }));
+    return entries.map((entry) => Object.assign(toMatch(entry, origin), flags));
   }
 
   private async findPlaces(query: IndexQuery, filter: Clause[], count: number): Promise<Match[]> {
-    const matches = await this.findNearest([...query.clauses, ...filter], count);
-    if (matches.length === 0 || query.isCategoryOnly) return matches;
+    let matches = await this.findNearest([...query.clauses, ...filter], count);
+    if (matches.length === 0 || query.textWithoutKeywords === '') return matches;
+    if (query.isLikeAddress && filter.length === 0) {
+      // "Rue de Paris, Rennes" is the street, and not a shop on it that is named after Paris.
+      const streets = await this.findNearest([...query.clauses, STREET_CLAUSE], count);
+      if (streets.length > 0) matches = streets;
+    }
     const nameMatches = await this.findNearest([...query.nameClauses, ...filter], count, {
       isNameMatch: true,
     });
@@ -99,7 +107,7 @@ export class PlaceMatcher {
         .map((match) => ({ ...match, isReserved: true })),
     );
     // Where a place nearby has exactly this name, none of the words was meant as a location.
-    const isName = wholeNameMatches.some(isLocal) && !query.hasCategoryKeyword;
+    const isName = wholeNameMatches.some(isLocal) && query.typeClause.length === 0;
     return uniqBy(
       [...reservedMatches, ...wholeNameMatches, ...nameMatches, ...(isName ? [] : matches)],
       ({ id }) => id,

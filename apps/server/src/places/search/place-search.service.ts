@@ -11,7 +11,7 @@ import { PlaceService } from '../place.service.ts';
 import type { StoredPlace } from '../stored-place.ts';
 import { parseCoordinates } from '../text/coordinates.ts';
 import { normalizeHouseNumber } from '../text/house-number.ts';
-import type { Match } from './place-matcher.ts';
+import { type Match, toMatch } from './place-matcher.ts';
 import { searchText } from './search-text.ts';
 
 /** Makes up for the parts of streets that are merged into one result. */
@@ -42,7 +42,7 @@ export class PlaceSearchService {
     let entranceLabel: string | undefined;
     if (category && query.trim() === '') {
       const entries = await index.findNearest(filterClauses, origin, limit);
-      matches = entries.map((entry) => ({ id: entry.id, distanceM: measureDistanceM(entry) }));
+      matches = entries.map((entry) => toMatch(entry, origin));
     } else {
       const count = Math.ceil(limit * MATCH_COUNT_FACTOR);
       ({ matches, entranceLabel } = await searchText(
@@ -56,7 +56,7 @@ export class PlaceSearchService {
     const matchById = new Map(matches.map((match) => [match.id, match]));
     const storedPlaces = mergeStreetParts(
       (await this.repository.findByIds(index.dataset, [...matchById.keys()])).filter(
-        ({ id, details }) => !details.isAddressPlace || matchById.get(id)!.isApproximate,
+        ({ id, details }) => !details.isUnlisted || matchById.get(id)!.isApproximate,
       ),
     ).slice(0, limit);
     const places = await this.places.describePlaces(index.dataset, storedPlaces, language);

@@ -7,16 +7,24 @@ import {
 import { KEYWORD_KEYS } from '../text/category-keywords.ts';
 import { getCorrectionKeys, switchKeyboardLayout } from '../text/misspellings.ts';
 import { normalizeText, splitWords } from '../text/words.ts';
-import { createIndexQuery, MAX_QUERY_WORD_COUNT, type Relaxation } from './index-query.ts';
+import {
+  createIndexQuery,
+  type IndexQuery,
+  MAX_QUERY_WORD_COUNT,
+  type Relaxation,
+} from './index-query.ts';
 import {
   isLocal,
   LOCAL_RADIUS_M,
   type Match,
   PlaceMatcher,
   type SearchScope,
+  toMatch,
 } from './place-matcher.ts';
 
-const SPLIT_WORD = /^(\p{L}+) (\p{L}+)$/u;
+const SPLIT_WORD = /^\p{L}+ \p{L}+$/u;
+const LANDMARK_RADIUS_M = 1500;
+const MAX_LANDMARK_MATCH_COUNT = 5;
 
 /** Tries the readings of a query from the strictest to the loosest, until one finds places. */
 export async function searchText(
@@ -26,7 +34,9 @@ export async function searchText(
 ): Promise<{ matches: Match[]; entranceLabel?: string }> {
   const { text, entranceLabel } = removeAddressExtras(normalizeText(query));
   const matches: Match[] = [];
-  if (splitWords(text).length === 0) return { matches };
+  const textWithoutAreas = removePostalAreas(text);
+  const indexQuery = createIndexQuery(text, {}) ?? createIndexQuery(textWithoutAreas, {});
+  if (!indexQuery) return { matches };
   const isAnswered = () => matches.some((match) => isLocal(match) || match.isFeatured);
 
   /** Once there are distant matches, a looser reading may add only local ones. */
@@ -46,8 +56,8 @@ export async function searchText(
     if (matches.length === 0 && reading !== text) await addMatches(reading, relaxation);
   }
 
-  const textWithoutAreas = removePostalAreas(text);
   await addMatches(text);
+  if (SPLIT_WORD.test(text)) await addMatches(text.replace(' ', ''));
   if (matches.length === 0) await addMatches(text, { completesLastWord: true });
   await addFallbackMatches(textWithoutAreas);
   await addFallbackMatches(removeAddressExtras(normalizeText(switchKeyboardLayout(query))).text);
@@ -56,7 +66,7 @@ export async function searchText(
   const isSpelledRight =
     isAnswered() ||
     matches.some(({ isWholeName }) => isWholeName) ||
-    createIndexQuery(text, {})?.isCategoryOnly;
+    indexQuery.textWithoutKeywords === '';
   if (!isSpelledRight) {
     const correctionKeysByKey = await findCorrections(index, text);
     if (correctionKeysByKey.size > 0) {
@@ -64,9 +74,28 @@ export async function searchText(
       await addFallbackMatches(textWithoutAreas, { correctionKeysByKey });
     }
   }
-  await addFallbackMatches(text.replace(SPLIT_WORD, '$1$2'));
   await addFallbackMatches(extractStreetAndNumber(textWithoutAreas));
+  if (matches.length === 0) return { matches: await findNearLandmark(index, scope, indexQuery) };
   return { matches, entranceLabel };
+}
+
+/** Reads a query such as "parking République" as a category around a named place. */
+async function findNearLandmark(
+  index: IndexReader,
+  { origin, filterClauses }: Omit<SearchScope, 'radiusM'>,
+  { typeClause, textWithoutKeywords }: IndexQuery,
+): Promise<Match[]> {
+  const landmarkQuery = createIndexQuery(textWithoutKeywords, {});
+  if (typeClause.length === 0 || !landmarkQuery) return [];
+  const [landmark] = await index.findNearest(landmarkQuery.wholeNameClauses, origin, 1);
+  if (!landmark) return [];
+  const entries = await index.findNearest(
+    [typeClause, ...filterClauses],
+    landmark,
+    MAX_LANDMARK_MATCH_COUNT,
+    LANDMARK_RADIUS_M,
+  );
+  return entries.map((entry) => toMatch(entry, origin));
 }
 
 /** Returns, for the words of `text` that have any, the keys of known words that are one typo away. */

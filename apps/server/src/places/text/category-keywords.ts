@@ -38,6 +38,7 @@ const KEYWORDS = {
   school: 'school, школа, мектеп, école, okul',
   university: 'university, университет, université',
   police: 'police, полиция, милиция, gendarmerie, commissariat, polis, karakol',
+  town_hall: 'town hall, city hall, мэрия, mairie, hôtel de ville, belediye',
   post_office: 'post office, почта, пошта, poste, bureau de poste, postane',
   toilets: 'toilet, toilets, restroom, wc, туалет, дәретхана, toilettes, tuvalet',
   bakery: 'bakery, пекарня, булочная, boulangerie, fırın',

@@ -53,6 +53,7 @@ export function normalizeHouseNumber(text: string): string {
 
 /** Returns the keys of an `addr:housenumber` value, which may list several numbers. */
 export function getHouseNumberKeys(tagValue: string): string[] {
+  if (/^\d{1,4}$/.test(tagValue)) return [tagValue];
   return [...new Set(tagValue.split(/[;,] ?(?=\d)/).map(normalizeHouseNumber))].filter(Boolean);
 }
 

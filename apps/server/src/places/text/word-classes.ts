@@ -27,6 +27,12 @@ export const TITLE_WORDS = {
   suburb: 'faubourg fbg fg',
 };
 
+/** Dictation spells out the ordinal in a name such as "2-я Тверская-Ямская". Index 0 is "first". */
+export const ORDINAL_WORDS =
+  'пер[вш] (?:втор|друг) треть? четв[её]рт пят ш[ео]ст седьм восьм девят десят'
+    .split(' ')
+    .map((stem) => new RegExp(`^${stem}(?:[ыио]й|а?я|а)$`));
+
 /** Articles and other words that people add to a name or leave out of it. */
 export const STOP_WORDS = new Set(
   'de du des la le les l d et au aux à en cedex the of and in ve и в на им имени ім імені г город місто пос посёлок поселок село дер деревня'.split(

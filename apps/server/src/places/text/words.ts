@@ -5,16 +5,18 @@ import { FACILITY_WORDS, STOP_WORDS, STREET_TYPE_WORDS, TITLE_WORDS } from './wo
 export const MAX_KEY_LENGTH = 48;
 
 /** The letters that drivers romanise, or retype in Russian, differently from any-ascii. */
-const LATIN_BY_LETTER: Record<string, string> = {
-  є: 'e',
-  ї: 'i',
-  ў: 'u',
-  ә: 'a',
-  ғ: 'g',
-  қ: 'k',
-  ң: 'n',
-  һ: 'kh',
-};
+const LATIN_BY_LETTER = new Map(
+  Object.entries({
+    є: 'e',
+    ї: 'i',
+    ў: 'u',
+    ә: 'a',
+    ғ: 'g',
+    қ: 'k',
+    ң: 'n',
+    һ: 'kh',
+  }),
+);
 
 const APOSTROPHES = /[’ʼ`‘´ʹ]/g;
 const FRENCH_ELISION = /(?<!\p{L})([ld])'/gu;
@@ -46,9 +48,9 @@ export function normalizeText(text: string): string {
 
 /** Maps each letter by itself, so that the result for a prefix is a prefix of the result. */
 export function transliterateText(text: string): string {
-  return text
-    .replace(/[^a-z\d]/gu, (letter) => LATIN_BY_LETTER[letter] ?? anyAscii(letter).toLowerCase())
-    .replace(/[^a-z\d]/g, '');
+  let latin = '';
+  for (const letter of text) latin += LATIN_BY_LETTER.get(letter) ?? anyAscii(letter);
+  return latin.toLowerCase().replace(/[^a-z\d]/g, '');
 }
 
 /** Merges `i`, `y` and their runs, which romanisations use interchangeably: Kurskaya, Kurskaia. */
@@ -98,6 +100,7 @@ function createWord(text: string, isLast: boolean): Word {
 
 /** Returns the keys of a name written with other word breaks: "Coca-Cola" joined, "Croq'sous" split. */
 export function getCompoundKeys(name: string): string[] {
+  if (!/[^\p{L}\s]/u.test(name)) return [];
   return normalizeText(name)
     .split(' ')
     .flatMap((chunk) => {
