@@ -3,12 +3,16 @@ import type { User } from '@virage/contracts';
 
 import { UserSocketsGateway } from '../auth/user-sockets.gateway.ts';
 import { UserService } from '../auth/user.service.ts';
+import { MessageService } from '../chat/message.service.ts';
+import { IncidentService } from '../incidents/incident.service.ts';
 
 @Injectable()
 export class AccountService {
   constructor(
     private readonly users: UserService,
     private readonly userSockets: UserSocketsGateway,
+    private readonly messages: MessageService,
+    private readonly incidents: IncidentService,
   ) {}
 
   async setNickname(user: User, nickname: string): Promise<User> {
@@ -19,7 +23,8 @@ export class AccountService {
   }
 
   async deleteAccount(userId: string): Promise<void> {
-    await this.users.deleteUser(userId);
+    await this.incidents.detachAuthor(userId);
+    await this.messages.removeAuthorMessages(userId, () => this.users.deleteUser(userId));
     this.userSockets.closeSockets(userId);
   }
 }

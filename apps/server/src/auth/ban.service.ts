@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { Repository } from 'typeorm';
+import type { BansResponse } from '@virage/contracts';
+import { In, MoreThan, Repository } from 'typeorm';
 
 import { ApiException } from '../common/api-exception.ts';
+import { Clock } from '../common/clock.ts';
 import { RetentionService } from '../retention/retention.service.ts';
 import { BanEntity } from './ban.entity.ts';
 import { UserSocketsGateway } from './user-sockets.gateway.ts';
@@ -16,9 +18,27 @@ export class BanService {
     @InjectRepository(UserEntity) private readonly users: Repository<UserEntity>,
     private readonly userService: UserService,
     private readonly userSockets: UserSocketsGateway,
+    private readonly clock: Clock,
     retention: RetentionService,
   ) {
     retention.addRule({ table: 'bans', column: 'banned_until', retentionS: 0 });
+  }
+
+  /** Returns the bans in force, the one that ends soonest first. */
+  async findActiveBans(): Promise<BansResponse['bans']> {
+    const bans = await this.bans.find({
+      where: { bannedUntil: MoreThan(this.clock.getDate()) },
+      order: { bannedUntil: 'ASC' },
+    });
+    const users = await this.users.findBy({
+      emailHash: In(bans.map(({ emailHash }) => emailHash)),
+    });
+    const nicknameByEmailHash = new Map(users.map((user) => [user.emailHash, user.nickname]));
+    return bans.map(({ userId, emailHash, bannedUntil }) => ({
+      userId,
+      nickname: nicknameByEmailHash.get(emailHash),
+      bannedUntil: bannedUntil.toISOString(),
+    }));
   }
 
   /** Replaces the user's current ban, if there is one. */
