@@ -12,6 +12,7 @@ import { ApiException } from '../common/api-exception.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { type RoutePlan, RoutingService } from '../routing/routing.service.ts';
 import { TrafficService } from '../traffic/traffic.service.ts';
+import { CLOSURE_DELAY_S } from '../traffic/traffic-state.ts';
 import type { KnownRoute } from './known-route.ts';
 import type { RemainingRoute } from './retime-route.ts';
 import {
@@ -23,9 +24,14 @@ import {
 
 const SEARCH_OPTIONS_BY_KIND = {
   live: { maxRouteCount: 1, ignoreTraffic: false },
+  live_alternatives: { maxRouteCount: MAX_ROUTE_COUNT, ignoreTraffic: false },
   free_flow: { maxRouteCount: MAX_ROUTE_COUNT, ignoreTraffic: true },
   map_update: { maxRouteCount: MAX_ROUTE_COUNT, ignoreTraffic: false },
 };
+type SearchKind = keyof typeof SEARCH_OPTIONS_BY_KIND;
+
+/** Where Valhalla's first choice saves this much, one of its alternatives may reach the threshold. */
+const MIN_PROMISING_SAVING_S = 90;
 
 export interface Refresh {
   graph: RoadGraph;
@@ -92,41 +98,37 @@ export class ReplacementFinder {
     return isSlowEnough();
   }
 
-  private async searchReplacement({
-    graph,
-    request,
-    route,
-    remaining,
-  }: Refresh): Promise<RouteReplacement | undefined> {
+  private async searchReplacement(refresh: Refresh): Promise<RouteReplacement | undefined> {
+    const { graph, request, route, remaining } = refresh;
     const { origin, waypoints, destination, remainingDistanceM } = request;
     // Taken before the search, so that a change during it counts toward the next one.
-    const snapshot = createSearchSnapshot(
-      this.traffic.getReplica(graph).state,
-      remaining,
-      { points: [origin, ...waypoints, destination], distanceM: remainingDistanceM },
-      0,
-    );
-    const plan = (await this.planRoutes(request, 'live'))[0]!;
-    const closedEdgeCount = plan.path.edges
-      .slice(1)
-      .filter(({ id }) => graph.liveSpeeds.isClosed(id)).length;
-    if (closedEdgeCount < remaining.closedEdgeCount) return this.offerReplacement(plan, 'closure');
+    const snapshot = createSearchSnapshot(this.traffic.getReplica(graph).state, remaining, {
+      points: [origin, ...waypoints, destination],
+      distanceM: remainingDistanceM,
+    });
 
-    const savingS = Math.round(remaining.durationS) - plan.path.durationS;
-    if (closedEdgeCount > remaining.closedEdgeCount) {
-      route.lastSearch = snapshot;
-    } else if (savingS < FASTER_ROUTE_MIN_SAVING_S) {
-      route.lastSearch = { ...snapshot, savingS: Math.max(0, savingS) };
-    } else {
-      return this.offerReplacement(plan, 'faster', savingS);
+    let best = await this.findBestPlan(refresh, 'live');
+    if (best.savingS >= MIN_PROMISING_SAVING_S && best.savingS < FASTER_ROUTE_MIN_SAVING_S) {
+      best = await this.findBestPlan(refresh, 'live_alternatives');
     }
+    const { plan, savingS, avoidsClosure } = best;
+    if (avoidsClosure) return this.offerReplacement(plan, 'closure');
+    if (savingS >= FASTER_ROUTE_MIN_SAVING_S) return this.offerReplacement(plan, 'faster', savingS);
+    route.lastSearch = { ...snapshot, savingS: Math.max(0, savingS) };
     return undefined;
   }
 
-  private planRoutes(
-    request: ParsedRouteRefreshRequest,
-    kind: keyof typeof SEARCH_OPTIONS_BY_KIND,
-  ): Promise<RoutePlan[]> {
+  /** A trip that starts or ends inside a closure cannot avoid all of it, so closed edges are counted. */
+  private async findBestPlan({ graph, request, remaining }: Refresh, kind: SearchKind) {
+    const plan = (await this.planRoutes(request, kind))[0]!;
+    const closedEdges = plan.path.edges.slice(1).filter(({ id }) => graph.liveSpeeds.isClosed(id));
+    const avoidedEdgeCount = remaining.closedEdgeCount - closedEdges.length;
+    const savingS =
+      Math.round(remaining.durationS) - plan.path.durationS + avoidedEdgeCount * CLOSURE_DELAY_S;
+    return { plan, savingS, avoidsClosure: avoidedEdgeCount > 0 };
+  }
+
+  private planRoutes(request: ParsedRouteRefreshRequest, kind: SearchKind): Promise<RoutePlan[]> {
     this.searchCounter.inc({ kind });
     const { maxRouteCount, ignoreTraffic } = SEARCH_OPTIONS_BY_KIND[kind];
     return this.routing.planRoutes(

@@ -95,12 +95,10 @@ export class RouteRefreshService {
       const remaining = retimeRoute(graph, route, { edgeIndex: 0, edgeFraction: 0 });
       // A driver who picks a slower route has declined the faster one, until traffic changes.
       const savingS = Math.min(durationS - fastestS, FASTER_ROUTE_MIN_SAVING_S - 1);
-      route.lastSearch = createSearchSnapshot(
-        state,
-        remaining,
-        { points: steps, distanceM },
+      route.lastSearch = {
+        ...createSearchSnapshot(state, remaining, { points: steps, distanceM }),
         savingS,
-      );
+      };
     }
   }
 }

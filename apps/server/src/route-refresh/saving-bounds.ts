@@ -16,13 +16,12 @@ export function createSearchSnapshot(
   traffic: TrafficState,
   { delaySByEdgeIndex }: RemainingRoute,
   trip: { points: Point[]; distanceM: number },
-  savingS: number,
-): SearchSnapshot {
+): Omit<SearchSnapshot, 'savingS'> {
   const area = expandBoundingBox(
     getBoundingBox(trip.points.map(toCoordinate)),
     MIN_AREA_MARGIN_M + trip.distanceM / 2,
   );
-  return { savingS, delaySByEdgeIndex, area, recoveredTimeS: traffic.getRecoveredTimeS(area) };
+  return { delaySByEdgeIndex, area, recoveredTimeS: traffic.getRecoveredTimeS(area) };
 }
 
 /** Since a search, the saving has grown by at most what this route lost and all other roads regained. */

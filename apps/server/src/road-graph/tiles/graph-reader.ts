@@ -88,8 +88,11 @@ export class GraphReader {
     return edges;
   }
 
-  /** Like `getConnectedEdges`, without the turns that a restriction at this one node forbids. */
+  /** Like `getConnectedEdges`, without what a barrier or a restriction at this one node forbids. */
   getNextEdges(edge: GraphEdge): GraphEdge[] {
+    if (!this.findTile(getTileId(edge.endNodeId))!.isNodePassable(getIndexInTile(edge.endNodeId))) {
+      return [this.getOpposingEdge(edge)].filter(({ isDrivable }) => isDrivable);
+    }
     return this.getConnectedEdges(edge).filter(
       ({ localIndex }) => localIndex > 7 || !(edge.restrictionMask & (1 << localIndex)),
     );

@@ -132,6 +132,11 @@ export class GraphTile {
     return edgeIds;
   }
 
+  /** False at a barrier such as a bollard. */
+  isNodePassable(nodeIndex: number): boolean {
+    return readBits(this.readNodeRecord(nodeIndex), 0, 52, 1) === 1;
+  }
+
   /** Returns the ids that a node has on the other hierarchy levels. */
   readTransitionNodeIds(nodeIndex: number): number[] {
     const record = this.readNodeRecord(nodeIndex);
