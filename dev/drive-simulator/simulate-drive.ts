@@ -10,6 +10,8 @@ export interface DriveOptions {
   toOffsetM?: number;
   /** A constant speed. Without it the car starts from rest, cruises, and brakes for turns. */
   speedKmh?: number;
+  /** How long the car then stands at `toOffsetM`. */
+  standstillDurationS?: number;
   noiseSigmaM?: number;
   seed?: number;
 }
@@ -34,6 +36,8 @@ export function* simulateDrive(route: Route, options: DriveOptions = {}): Genera
   } = options;
   const random = createRandom(seed);
   const addNoise = createPositionNoise(random, noiseSigmaM);
+  // Phones report the radius that holds 68% of the fixes.
+  const accuracyM = Math.max(5, 1.5 * noiseSigmaM);
   let speedMps = 0;
   for (let offsetM = fromOffsetM; offsetM < toOffsetM;) {
     speedMps = speedKmh ? speedKmh / KMH_PER_MPS : getNextSpeedMps(route, line, offsetM, speedMps);
@@ -41,10 +45,15 @@ export function* simulateDrive(route: Route, options: DriveOptions = {}): Genera
     const { point, bearingDeg } = getPositionAtOffset(line, offsetM);
     const fix = {
       ...addNoise(point),
-      accuracyM: Math.max(5, 1.5 * noiseSigmaM),
+      accuracyM,
       speedKmh: Math.max(0, speedMps * KMH_PER_MPS + 0.1 * noiseSigmaM * sampleNormal(random)),
       headingDeg: normalizeBearingDeg(bearingDeg + 0.5 * noiseSigmaM * sampleNormal(random)),
     };
     yield { fix, offsetM };
+  }
+
+  const endPoint = getPositionAtOffset(line, toOffsetM).point;
+  for (let second = 0; second < (options.standstillDurationS ?? 0); second++) {
+    yield { fix: { ...addNoise(endPoint), accuracyM, speedKmh: 0 }, offsetM: toOffsetM };
   }
 }

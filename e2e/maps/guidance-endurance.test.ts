@@ -84,7 +84,12 @@ async function driveTrip({ runtime, clock, location }, { origin, destination }, 
     avoidUnpaved: false,
   });
   const speedKmh = (3.6 * route.distanceM) / TRIP_DURATION_S;
-  for (const { fix } of simulateDrive(route, { speedKmh, seed, noiseSigmaM: 10 })) {
+  for (const { fix } of simulateDrive(route, {
+    speedKmh,
+    seed,
+    noiseSigmaM: 10,
+    standstillDurationS: 20,
+  })) {
     await flushPromises();
     clock.advanceTime(1000);
     location.emitFix(fix);

@@ -9,7 +9,9 @@ const MAP_NAMES = [...new Set(ROUTE_CASES.map(({ map }) => map))];
 
 /** Returns a description of each fault in a noisy drive along `route`. */
 function findDriveFaults(route, seed) {
-  const replay = new GuidanceReplay().startDrive(route).driveRoute({ seed, noiseSigmaM: 10 });
+  const replay = new GuidanceReplay()
+    .startDrive(route)
+    .driveRoute({ seed, noiseSigmaM: 10, standstillDurationS: 20 });
   const prompts = replay.getEffects('speak');
   const offsetsM = getCumulativeDistancesM(route.polyline);
   const faults = replay.getEffects('request_route').map(({ offsetM }) => `reroute at ${offsetM} m`);

@@ -24,6 +24,8 @@ export interface ManeuverAnnouncement extends ArrivalDetails {
   distanceM?: number;
   /** Leaves out the road and the signs, which an earlier prompt has named. */
   isBrief?: boolean;
+  /** The last prompt before the manoeuvre, which cannot wait for a warning to end. */
+  isUrgent?: boolean;
   /** A manoeuvre that comes too soon after `step` for an advance prompt of its own. */
   followingStep?: InstructionStep;
 }

@@ -102,7 +102,7 @@ describe('stops', () => {
     expect(replay.getTranscript().filter((text) => /stop|arrived/i.test(text))).toEqual([
       'In 600 meters, your stop is on your right',
       'Your stop is on your right',
-      'In 300 meters, your stop is ahead',
+      'In 300 meters, you will reach your stop',
       'You have reached your stop',
       ARRIVAL_TEXT,
     ]);

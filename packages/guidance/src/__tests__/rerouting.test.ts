@@ -28,6 +28,11 @@ describe('off-route detection', () => {
     ['60 m for 6 s at 30 km/h', { durationS: 6 }, 'rerouting'],
     ['60 m for 5 s', { durationS: 5 }, 'guiding'],
     ['41 m', { distanceM: 41 }, 'rerouting'],
+    [
+      '41 m for 6 s with an accuracy of 20 m',
+      { distanceM: 41, durationS: 6, accuracyM: 20 },
+      'rerouting',
+    ],
     ['39 m', { distanceM: 39 }, 'guiding'],
     ['60 m at 11 km/h', { speedKmh: 11 }, 'rerouting'],
     ['60 m at 9 km/h', { speedKmh: 9 }, 'guiding'],
@@ -42,6 +47,14 @@ describe('off-route detection', () => {
     replay.driveRoute({ toOffsetM: 950, speedKmh: 50 }, displaceFixes(0, 60, { accuracyM: 80 }));
     expect(replay.view.status.signal).toBe('weak');
     expect(replay.getTranscript().at(-1)).toBe('Turn right');
+  });
+
+  test('a position that drifts 46 m aside and back, against the heading, does not count', () => {
+    const replay = startDrive();
+    replay.driveRoute({ toOffsetM: 300, speedKmh: 36 }, (fix) =>
+      displaceFixes(0, 46 * Math.sin((Math.PI * replay.offsetM) / 300), { accuracyM: 15 })(fix),
+    );
+    expect(replay.getEffects('request_route')).toEqual([]);
   });
 
   test('driving backwards along the route reroutes', () => {

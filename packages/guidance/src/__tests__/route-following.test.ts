@@ -268,7 +268,7 @@ describe('imperfect fixes', () => {
   test('never reroutes and arrives once, for any noise seed and speed', () => {
     fc.assert(
       fc.property(fc.nat(), fc.integer({ min: 15, max: 110 }), (seed, speedKmh) => {
-        const replay = startDrive().driveRoute({ seed, speedKmh, noiseSigmaM: 8 });
+        const replay = startDrive().driveRoute({ seed, speedKmh, noiseSigmaM: 10 });
         expect(replay.getEffects('request_route')).toEqual([]);
         expect(countArrivals(replay)).toBe(1);
       }),

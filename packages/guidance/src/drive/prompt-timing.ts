@@ -50,10 +50,19 @@ export function getExpectedSpeedMps({ previousStep, distanceM, speedKmh }: Appro
   return Math.max(speedMps, previousStep.distanceM / Math.max(1, previousStep.durationS));
 }
 
-function getPromptDistanceM(stage: PromptStage, speedMps: number): number {
+function getPromptDistanceM(stage: PromptStage, approach: Approach): number {
   const { leadTimeS, minDistanceM } = PROMPT_TIMINGS[stage];
+  // "Turn right" means the next street, so it never anticipates a speed that the car does not have.
+  const speedMps =
+    stage === 'final' ? approach.speedKmh / KMH_PER_MPS : getExpectedSpeedMps(approach);
   // Half of the interval between fixes centres the prompt on its lead time.
   return Math.max(minDistanceM, (leadTimeS + 0.5) * speedMps);
+}
+
+/** An early prompt leaves time to change lanes at speed, which going straight does not need. */
+function needsEarlyPrompt({ previousStep, step, speedKmh }: Approach): boolean {
+  if (['continue', 'keep_straight', 'merge'].includes(step.maneuver)) return false;
+  return previousStep.isMotorway || speedKmh >= MOTORWAY_SPEED_KMH;
 }
 
 /** A route's first prompt is never left out; the next one is brought forward instead. */
@@ -67,17 +76,16 @@ export function selectDueStage(
     return isLarge && distanceM <= ROUNDABOUT_EXIT_PROMPT_DISTANCE_M ? 'final' : undefined;
   }
 
-  const speedMps = getExpectedSpeedMps(approach);
-  const isMotorway = previousStep.isMotorway || speedMps * KMH_PER_MPS >= MOTORWAY_SPEED_KMH;
-  const stages = PROMPT_STAGES.filter((stage) => isMotorway || stage !== 'early');
+  const stages = PROMPT_STAGES.filter((stage) => stage !== 'early' || needsEarlyPrompt(approach));
   const dueCount = stages.filter(
-    (stage) => distanceM <= getPromptDistanceM(stage, speedMps),
+    (stage) => distanceM <= getPromptDistanceM(stage, approach),
   ).length;
   const stage = stages[dueCount - 1]!;
   const nextStage = stages[dueCount];
   if (!nextStage) return stage;
 
-  const intervalS = (distanceM - getPromptDistanceM(nextStage, speedMps)) / speedMps;
+  const intervalS =
+    (distanceM - getPromptDistanceM(nextStage, approach)) / getExpectedSpeedMps(approach);
   if (intervalS < PROMPT_TIMINGS[stage].minIntervalS) return isFirstPrompt ? nextStage : undefined;
   if (isFirstPrompt) return stage;
   if (previousStep.distanceM - distanceM < MANEUVER_COMPLETION_M) return undefined;

@@ -16,13 +16,20 @@ import {
 const CHAIN_DURATION_S = 10;
 const MIN_CHAIN_DISTANCE_M = 80;
 
+/** Beyond this distance, a manoeuvre's only prompt says how far it is. */
+const MAX_IMMEDIATE_DISTANCE_M = 80;
+
+/** After "Continue for 2 kilometers", an early prompt within this time would repeat it. */
+const MIN_EARLY_PROMPT_DELAY_MS = 30_000;
+
 /** A spoken distance is wrong by a quarter after this time. */
 const DISTANCE_PROMPT_LIFETIME_S = 6;
 
 export interface PromptHistory {
-  /** The step of the last prompt, and that prompt's stage. */
+  /** The step of the last prompt, and that prompt's stage and time. */
   stepIndex: number;
   stage: PromptStage;
+  timeMs: number;
   /** The furthest step that a prompt has named. */
   announcedStepIndex: number;
 }
@@ -71,23 +78,32 @@ export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): Dri
     return state;
   }
 
+  if (stage === 'early' && lastStage && timeMs - prompts!.timeMs < MIN_EARLY_PROMPT_DELAY_MS) {
+    return state;
+  }
+
+  const history = { stepIndex, stage, timeMs, announcedStepIndex: stepIndex - 1 };
   if (stage === 'follow_road') {
     // After a manoeuvre, its prompt has just named the road.
     const announcement = { kind: stage, road: prompts ? {} : previousStep.road, distanceM };
     if (previousStep.maneuver !== 'ferry') effects.push(createSpeakEffect(announcement, timeMs));
-    return updateDrive(state, { prompts: { stepIndex, stage, announcedStepIndex: stepIndex - 1 } });
+    return updateDrive(state, { prompts: history });
   }
 
   const isFinal = stage === 'final';
+  const hadAdvancePrompt = lastStage === 'advance';
+  const isImmediate = isFinal && (hadAdvancePrompt || distanceM <= MAX_IMMEDIATE_DISTANCE_M);
   // The announcement of an arrival or a stop is its final prompt.
-  if (isFinal && isArrivalStep(step)) return state;
+  if (isImmediate && isArrivalStep(step)) return state;
+
   const chainedStepIndex = stage === 'early' ? undefined : findChainedStepIndex(steps, stepIndex);
   const chainedStep = chainedStepIndex === undefined ? undefined : steps[chainedStepIndex];
   const announcement: Announcement = {
     kind: 'maneuver',
     step,
-    distanceM: isFinal ? undefined : distanceM,
-    isBrief: (isFinal && lastStage === 'advance') || isSameRoad(approach),
+    distanceM: isImmediate ? undefined : distanceM,
+    isBrief: hadAdvancePrompt || isSameRoad(approach),
+    isUrgent: isFinal,
     // In advance, a chained manoeuvre helps to choose a lane, and a chained arrival does not.
     followingStep:
       chainedStep && (isFinal || !isArrivalStep(chainedStep)) ? chainedStep : undefined,
@@ -98,6 +114,6 @@ export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): Dri
     : DISTANCE_PROMPT_LIFETIME_S;
   effects.push(createSpeakEffect(announcement, timeMs, lifetimeS));
   return updateDrive(state, {
-    prompts: { stepIndex, stage, announcedStepIndex: chainedStepIndex ?? stepIndex },
+    prompts: { ...history, announcedStepIndex: chainedStepIndex ?? stepIndex },
   });
 }

@@ -2,6 +2,7 @@ import { type Point, WEAK_GPS_ACCURACY_M } from '@virage/contracts';
 import { getDistanceM } from '@virage/geo';
 
 import type { LocationFix } from '../location-fix.ts';
+import { filterDrift } from './drift-filter.ts';
 import { isFixReachable, type PositionJump, updatePositionJump } from './position-jump.ts';
 import { getHeadingDeg, getSpeedKmh, KMH_PER_MPS, STANDSTILL_SPEED_KMH } from './velocity.ts';
 
@@ -77,8 +78,9 @@ export function updatePositioning(
   const speedKmh = getSpeedKmh(recentFixes);
   const lastHeadingDeg = isReachable ? positioning.vehicle?.headingDeg : undefined;
   const headingDeg = speedKmh >= STANDSTILL_SPEED_KMH ? getHeadingDeg(recentFixes) : undefined;
+  const { lat, lng } = isReachable ? filterDrift(positioning.vehicle!, lastFix, fix) : fix;
   return {
-    vehicle: { lat: fix.lat, lng: fix.lng, speedKmh, headingDeg: headingDeg ?? lastHeadingDeg },
+    vehicle: { lat, lng, speedKmh, headingDeg: headingDeg ?? lastHeadingDeg },
     movedDistanceM: isReachable ? getMovedDistanceM(lastFix, fix, speedKmh) : 0,
     recentFixes,
     isSignalWeak: (fix.accuracyM ?? 0) > WEAK_GPS_ACCURACY_M,

@@ -77,5 +77,5 @@ function formatManeuverSentences(
 
   if (!followingStep) return [clause];
   const followingClause = formatStepClause(followingStep, language, { ...options, isBrief: true });
-  return [grammar.joinClauses(clause, followingClause)];
+  return [grammar.joinClauses(clause, followingClause, followingStep.maneuver === step.maneuver)];
 }

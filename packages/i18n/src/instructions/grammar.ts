@@ -35,6 +35,8 @@ export interface Grammar {
   zones: Record<AnnouncedZoneKind, string>;
   statuses: Record<AnnouncedStatus, string>;
   arrivals: Record<Arrival['target'], string>;
+  /** For a target straight ahead that is not yet reached. */
+  upcomingArrivals: Record<Arrival['target'], string>;
   slowDown: string;
   /** Rewrites a name from the map so that this language's voice reads it correctly. */
   formatSpokenName(name: string): string;
@@ -45,10 +47,11 @@ export interface Grammar {
   addRoad(clause: string, road: RoadLabel, maneuver: DrivingManeuver): string;
   addSignDestinations(clause: string, destinations: string[]): string;
   addDistance(clause: string, distance: string): string;
-  joinClauses(first: string, second: string): string;
+  /** `isRepeated` says that both clauses describe the same manoeuvre. */
+  joinClauses(first: string, second: string, isRepeated: boolean): string;
   formatStretchLength(distance: string): string;
   /** "Entrance 2 is on your right". */
-  formatArrivalSide(arrival: Arrival): string;
+  formatArrivalSide(arrival: Arrival & { target: 'destination' | 'stop' | 'parking' }): string;
   formatIncident(incident: string, distance: string): string;
   formatSpeedLimit(speedLimit: number): string;
 }

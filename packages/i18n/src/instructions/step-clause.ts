@@ -49,7 +49,11 @@ export function formatStepClause(
   const grammar = GRAMMARS[language];
   const { maneuver } = step;
   if (maneuver === 'arrive' || maneuver === 'waypoint') {
-    return grammar.formatArrivalSide(getArrival(step, options));
+    const { target, side, entranceLabel } = getArrival(step, options);
+    const isSideUnknown = side === 'ahead' && !entranceLabel;
+    return target === 'parking_loop_end' || (isSideUnknown && options.isSpoken)
+      ? grammar.upcomingArrivals[target]
+      : grammar.formatArrivalSide({ target, side, entranceLabel });
   }
 
   const action = formatAction(step, maneuver, grammar);

@@ -14,15 +14,13 @@ export function isWarning({ kind }: Announcement): boolean {
   return kind === 'incident' || kind === 'danger_zone' || kind === 'speed_alert';
 }
 
-/** "Turn right", with no distance, cannot wait. Arrival can: the last turn may still be spoken. */
-function isImminentManeuver(announcement: Announcement): boolean {
-  if (announcement.kind !== 'maneuver' || announcement.distanceM !== undefined) return false;
-  return announcement.step.maneuver !== 'arrive' && announcement.step.maneuver !== 'waypoint';
+function isUrgent(announcement: Announcement): boolean {
+  return announcement.kind === 'maneuver' && announcement.isUrgent === true;
 }
 
-/** A prompt about the road ahead, which any later prompt replaces. */
+/** A prompt about the road ahead, which any later one replaces. An arrival is not one. */
 function isRoutePrompt(announcement: Announcement): boolean {
-  if (announcement.kind === 'follow_road' || isImminentManeuver(announcement)) return true;
+  if (announcement.kind === 'follow_road' || isUrgent(announcement)) return true;
   return announcement.kind === 'maneuver' && announcement.distanceM !== undefined;
 }
 
@@ -68,7 +66,7 @@ export function createSpeechQueue({ speak, stop, getTimeMs }: SpeechQueueOptions
         if (isRoutePrompt(item.announcement)) {
           queue = queue.filter(({ announcement }) => !isRoutePrompt(announcement));
         }
-        if (current && isImminentManeuver(item.announcement) && getPriority(current.item) > 0) {
+        if (current && isUrgent(item.announcement) && getPriority(current.item) > 0) {
           if (isWarning(current.item.announcement)) queue.unshift(current.item);
           current.interrupt();
         }

@@ -44,7 +44,9 @@ describe('Russian', () => {
     ['Вірменська вулиця', 'Вірменську вулицю', 'Вірменській вулиці'],
     ['Ержанов көшесі', 'улицу Ержанов', 'улице Ержанов'],
   ])('declines %s', (name, accusative, dative) => {
-    expect(speakTurn('ru', name)).toBe(`Поверните направо на ${accusative}`);
+    expect(speakTurn('ru', name)).toBe(
+      `Поверните направо ${name.includes('пер') ? 'в' : 'на'} ${accusative}`,
+    );
     expect(speakStep('ru', { maneuver: 'continue', road: { name } })).toBe(
       `Двигайтесь прямо по ${dative}`,
     );
@@ -103,6 +105,17 @@ test.each([
   ['ru', 'km', 'Через восемьсот метров сверните направо на съезд 7 по указателю «Le Mans, Angers»'],
 ])('an exit is spoken in %s and %s with its number and destinations', (language, units, text) => {
   expect(speakStep(language, EXIT, { distanceM: 790 }, units)).toBe(text);
+});
+
+test.each([
+  ['en', 'Turn left, then turn left again', 'In 300 meters, you will arrive'],
+  ['ru', 'Поверните налево, затем снова поверните налево', 'Через триста метров пункт назначения'],
+  ['tr', 'Sola dönün, ardından tekrar sola dönün', '300 metre sonra hedefinize ulaşacaksınız'],
+  ['fr', 'Tournez à gauche, puis tournez encore à gauche', 'Dans 300 mètres, vous serez arrivé'],
+])('%s has phrases for a repeated turn and a destination ahead', (language, turns, arrival) => {
+  const step = { maneuver: 'left', road: {} };
+  expect(speakStep(language, step, { followingStep: step })).toBe(turns);
+  expect(speakStep(language, { maneuver: 'arrive' }, { distanceM: 300 })).toBe(arrival);
 });
 
 test("a street's name in the app's language is preferred", () => {

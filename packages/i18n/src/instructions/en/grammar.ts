@@ -94,6 +94,12 @@ export const englishGrammar: Grammar = {
     parking: 'you have reached the parking',
     parking_loop_end: 'you have completed the parking loop',
   },
+  upcomingArrivals: {
+    destination: 'you will arrive',
+    stop: 'you will reach your stop',
+    parking: 'you will reach the parking',
+    parking_loop_end: 'the parking loop ends',
+  },
   slowDown: 'slow down',
 
   // "St" is "Saint" before a name, and "Street" after one.
@@ -117,11 +123,11 @@ export const englishGrammar: Grammar = {
     maneuver === 'depart' ? `follow ${road.text}` : `${clause} onto ${road.text}`,
   addSignDestinations: (clause, destinations) => `${clause} toward ${destinations.join(' and ')}`,
   addDistance: (clause, distance) => `in ${distance}, ${clause}`,
-  joinClauses: (first, second) => `${first}, then ${second}`,
+  joinClauses: (first, second, isRepeated) =>
+    `${first}, then ${second}${isRepeated ? ' again' : ''}`,
   formatStretchLength: (distance) => `continue for ${distance}`,
 
   formatArrivalSide({ target, side, entranceLabel }) {
-    if (target === 'parking_loop_end') return 'the parking loop ends';
     return `${entranceLabel ? `entrance ${entranceLabel}` : TARGETS[target]} is ${SIDES[side]}`;
   },
 

@@ -69,6 +69,12 @@ export const frenchGrammar: Grammar = {
     parking: 'vous êtes arrivé au parking',
     parking_loop_end: 'vous avez terminé la boucle',
   },
+  upcomingArrivals: {
+    destination: 'vous serez arrivé',
+    stop: 'vous atteindrez votre étape',
+    parking: 'vous arriverez au parking',
+    parking_loop_end: 'la boucle se termine',
+  },
   slowDown: 'ralentissez',
 
   formatSpokenName,
@@ -94,11 +100,11 @@ export const frenchGrammar: Grammar = {
   addSignDestinations: (clause, destinations) =>
     `${clause} en direction ${destinations.map(addPrepositionDe).join(' et ')}`,
   addDistance: (clause, distance) => `dans ${distance}, ${clause}`,
-  joinClauses: (first, second) => `${first}, puis ${second}`,
+  joinClauses: (first, second, isRepeated) =>
+    `${first}, puis ${isRepeated ? second.replace(/ez(-vous)? /, '$&encore ') : second}`,
   formatStretchLength: (distance) => `continuez sur ${distance}`,
 
   formatArrivalSide({ target, side, entranceLabel }) {
-    if (target === 'parking_loop_end') return 'la boucle se termine';
     const subject = entranceLabel ? `l'entrée ${entranceLabel}` : TARGETS[target];
     return `${subject} se trouve ${SIDES[side]}`;
   },

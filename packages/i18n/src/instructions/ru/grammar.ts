@@ -20,6 +20,9 @@ const MILE_FRACTIONS: Record<number, string> = {
 /** One drives «по» a street after these manoeuvres, and turns «на» it after the others. */
 const STRAIGHT_MANEUVERS: DrivingManeuver[] = ['depart', 'continue', 'keep_straight'];
 
+/** One turns «в переулок», but «на улицу». */
+const ENCLOSED_STREET_PATTERN = /(^| )(переулок|провулок|тупик|т[оу]ннель)( |$)/;
+
 const TARGETS = { destination: 'пункт назначения', stop: 'ваша остановка', parking: 'парковка' };
 const SIDES = { left: 'слева', right: 'справа', ahead: 'впереди' };
 
@@ -77,6 +80,12 @@ export const russianGrammar: Grammar = {
     parking: 'вы приехали к парковке',
     parking_loop_end: 'круг поиска парковки завершён',
   },
+  upcomingArrivals: {
+    destination: 'пункт назначения',
+    stop: 'ваша остановка',
+    parking: 'парковка',
+    parking_loop_end: 'конец круга',
+  },
   slowDown: 'снизьте скорость',
 
   formatSpokenName,
@@ -96,7 +105,8 @@ export const russianGrammar: Grammar = {
     if (STRAIGHT_MANEUVERS.includes(maneuver)) {
       return `${maneuver === 'depart' ? 'двигайтесь' : clause} по ${declineStreetName(text, 'dative')}`;
     }
-    const target = `на ${declineStreetName(text, 'accusative')}`;
+    const preposition = ENCLOSED_STREET_PATTERN.test(text) ? 'в' : 'на';
+    const target = `${preposition} ${declineStreetName(text, 'accusative')}`;
     if (maneuver === 'merge') return `выезжайте ${target}`;
     const needsComma = maneuver.startsWith('keep_') || clause.includes(' на ');
     return `${clause}${needsComma ? ',' : ''} ${target}`;
@@ -106,11 +116,11 @@ export const russianGrammar: Grammar = {
   addSignDestinations: (clause, destinations) =>
     `${clause} по указателю «${destinations.join(', ')}»`,
   addDistance: (clause, distance) => `через ${distance} ${clause}`,
-  joinClauses: (first, second) => `${first}, затем ${second}`,
+  joinClauses: (first, second, isRepeated) =>
+    `${first}, затем ${isRepeated ? 'снова ' : ''}${second}`,
   formatStretchLength: (distance) => `прямо ${distance}`,
 
   formatArrivalSide({ target, side, entranceLabel }) {
-    if (target === 'parking_loop_end') return 'конец круга';
     if (!entranceLabel) return `${TARGETS[target]} ${SIDES[side]}`;
     return `${/^\d/.test(entranceLabel) ? 'подъезд' : 'вход'} ${entranceLabel} ${SIDES[side]}`;
   },

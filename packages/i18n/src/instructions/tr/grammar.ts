@@ -75,8 +75,14 @@ export const turkishGrammar: Grammar = {
   arrivals: {
     destination: 'hedefinize ulaştınız',
     stop: 'durağınıza ulaştınız',
-    parking: 'otoparka ulaştınız',
+    parking: 'park yerine ulaştınız',
     parking_loop_end: 'park turunu tamamladınız',
+  },
+  upcomingArrivals: {
+    destination: 'hedefinize ulaşacaksınız',
+    stop: 'durağınıza ulaşacaksınız',
+    parking: 'park yerine ulaşacaksınız',
+    parking_loop_end: 'park turu bitiyor',
   },
   slowDown: 'yavaşlayın',
 
@@ -92,6 +98,8 @@ export const turkishGrammar: Grammar = {
     if (maneuver === 'depart') return `${road.text} boyunca ilerleyin`;
     if (maneuver === 'merge') return `${addDativeSuffix(road)} katılın`;
     if (STRAIGHT_MANEUVERS.includes(maneuver)) return `${road.text} üzerinden ${clause}`;
+    // The interchange's name adds nothing to its exit number.
+    if (clause.includes('numaralı') && road.text.endsWith('Kavşağı')) return clause;
     const verbIndex = clause.lastIndexOf(' ') + 1;
     const converb = CONVERBS[clause.slice(verbIndex)];
     return converb
@@ -101,11 +109,11 @@ export const turkishGrammar: Grammar = {
 
   addSignDestinations: (clause, destinations) => `${destinations.join(' ve ')} yönünde ${clause}`,
   addDistance: (clause, distance) => `${distance} sonra ${clause}`,
-  joinClauses: (first, second) => `${first}, ardından ${second}`,
-  formatStretchLength: (distance) => `${distance} boyunca devam edin`,
+  joinClauses: (first, second, isRepeated) =>
+    `${first}, ardından ${isRepeated ? 'tekrar ' : ''}${second}`,
+  formatStretchLength: (distance) => `${distance} düz devam edin`,
 
   formatArrivalSide({ target, side, entranceLabel }) {
-    if (target === 'parking_loop_end') return 'park turu bitiyor';
     return `${entranceLabel ? formatEntrance(entranceLabel) : TARGETS[target]} ${SIDES[side]}`;
   },
 

@@ -33,6 +33,8 @@ export function formatSpokenName(name: string): string {
   return (
     expandAbbreviations(transliterateCyrillic(name, TURKISH_TRANSLITERATION))
       .replace(/ ?\(.*\)/, '')
+      // Without its dot, "Has" is a word.
+      .replace(/ Has\./, ' Hastanesi')
       // The map has names such as "Bağdat Caddesi Cd.".
       .replace(/(Cadde|Soka|Bulvar)(\S*) \1\S*$/i, '$1$2')
       // A numbered street is not a compound noun, so it has no possessive suffix.

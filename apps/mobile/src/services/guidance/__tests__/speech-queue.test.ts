@@ -3,7 +3,7 @@ import { expect, test } from '@jest/globals';
 import { createSpeechQueue } from '../speech-queue.ts';
 
 const ADVANCE_PROMPT = { kind: 'maneuver', step: { maneuver: 'left' }, distanceM: 300 };
-const FINAL_PROMPT = { kind: 'maneuver', step: { maneuver: 'left' } };
+const FINAL_PROMPT = { kind: 'maneuver', step: { maneuver: 'left' }, isUrgent: true };
 const ARRIVAL = { kind: 'maneuver', step: { maneuver: 'arrive' } };
 const WARNING = { kind: 'incident', incidentType: 'accident', distanceM: 800 };
 const STATUS = { kind: 'status', status: 'faster_route' };
