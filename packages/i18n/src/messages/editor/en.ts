@@ -1,1 +1,61 @@
-export const en = {};
+export const en = {
+  title: 'Building entrances',
+  tagline: 'Mark the doors, and drivers arrive on the correct side of the building.',
+  language: 'Language',
+  languageName: 'English',
+  desktopOnly: {
+    title: 'Use a desktop computer',
+    message:
+      'Marking entrances takes a mouse and a large screen. Open this address on a desktop computer or a laptop.',
+  },
+  crash: {
+    title: "The map couldn't start",
+    message:
+      'Reload the page. If that does not help, turn on graphics acceleration in your browser or try another one.',
+  },
+  intro: {
+    title: 'Choose a building',
+    message: 'Search for an address, or zoom in and click a building to see its entrances.',
+  },
+  search: {
+    label: 'Address or place',
+    searching: 'Searching…',
+    noResults: 'Nothing found. Check the spelling or add the town.',
+  },
+  map: {
+    label: 'Map. Arrow keys move it, and Enter clicks its centre.',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    tooFar: 'Entrances appear when you zoom in',
+    showEntrances: 'Show entrances',
+  },
+  building: 'Building',
+  entrances: 'Entrances',
+  entranceCount_one: '{{count}} entrance',
+  entranceCount_other: '{{count}} entrances',
+  noEntrances: 'Nobody has marked a door here yet, so routes end at the nearest road.',
+  noLabel: 'No label',
+  signInToEdit: 'Sign in to edit',
+  signInNote: "Use the same email as in the Virage app. If you're new, this creates your account.",
+  addEntrance: 'Add entrance',
+  placementHint: 'Click the wall where the door is',
+  moveHint: 'Drag a marker to move it along the wall. Changes apply to routes at once.',
+  labelPlaceholder: 'Number or name',
+  labelField: 'Label of entrance {{ordinal}}',
+  showEntrance: 'Show entrance {{ordinal}} in the list',
+  moveEntrance: 'Move entrance {{ordinal}} with the arrow keys',
+  removeEntrance: 'Remove entrance {{ordinal}}',
+  undo: 'Undo',
+  status: {
+    saving: 'Saving…',
+    add: 'Entrance added',
+    move: 'Entrance moved',
+    label: 'Label saved',
+    remove: 'Entrance removed',
+    undo: 'Change undone',
+  },
+  errors: {
+    banned: "You can't edit entrances until {{date}}",
+    limitReached: "You've reached the limit for now. Try again after {{time}}.",
+  },
+};

@@ -1,1 +1,61 @@
-export const tr = {};
+export const tr = {
+  title: 'Bina girişleri',
+  tagline: 'Kapıları işaretleyin, sürücüler binaya doğru taraftan ulaşsın.',
+  language: 'Dil',
+  languageName: 'Türkçe',
+  desktopOnly: {
+    title: 'Bilgisayardan açın',
+    message:
+      'Giriş işaretlemek için fare ve büyük bir ekran gerekir. Bu adresi masaüstü veya dizüstü bilgisayarda açın.',
+  },
+  crash: {
+    title: 'Harita açılamadı',
+    message:
+      'Sayfayı yenileyin. Sorun sürerse tarayıcınızda grafik hızlandırmayı açın veya başka bir tarayıcı deneyin.',
+  },
+  intro: {
+    title: 'Bir bina seçin',
+    message: 'Girişleri görmek için adres arayın veya haritayı yakınlaştırıp bir binaya tıklayın.',
+  },
+  search: {
+    label: 'Adres veya yer',
+    searching: 'Aranıyor…',
+    noResults: 'Sonuç bulunamadı. Yazımı kontrol edin veya şehri ekleyin.',
+  },
+  map: {
+    label: 'Harita. Ok tuşları kaydırır, Enter ortadaki noktayı seçer.',
+    zoomIn: 'Yakınlaştır',
+    zoomOut: 'Uzaklaştır',
+    tooFar: 'Girişler yakınlaştırınca görünür',
+    showEntrances: 'Girişleri göster',
+  },
+  building: 'Bina',
+  entrances: 'Girişler',
+  entranceCount_one: '{{count}} giriş',
+  entranceCount_other: '{{count}} giriş',
+  noEntrances: 'Burada henüz kapı işaretlenmediği için rotalar en yakın yolda bitiyor.',
+  noLabel: 'Etiketsiz',
+  signInToEdit: 'Düzenlemek için oturum aç',
+  signInNote: 'Virage uygulamasındaki e-posta adresinizi kullanın. Hesabınız yoksa oluşturulur.',
+  addEntrance: 'Giriş ekle',
+  placementHint: 'Duvarda kapının olduğu yere tıklayın',
+  moveHint: 'İşareti duvar boyunca sürükleyebilirsiniz. Değişiklikler rotalara hemen yansır.',
+  labelPlaceholder: 'Numara veya ad',
+  labelField: '{{ordinal}}. girişin etiketi',
+  showEntrance: '{{ordinal}}. girişi listede göster',
+  moveEntrance: '{{ordinal}}. girişi ok tuşlarıyla taşı',
+  removeEntrance: '{{ordinal}}. girişi kaldır',
+  undo: 'Geri al',
+  status: {
+    saving: 'Kaydediliyor…',
+    add: 'Giriş eklendi',
+    move: 'Giriş taşındı',
+    label: 'Etiket kaydedildi',
+    remove: 'Giriş kaldırıldı',
+    undo: 'Değişiklik geri alındı',
+  },
+  errors: {
+    banned: '{{date}} tarihine kadar girişleri düzenleyemezsiniz',
+    limitReached: 'Şimdilik sınıra ulaştınız. Saat {{time}} sonrasında tekrar deneyin.',
+  },
+};
