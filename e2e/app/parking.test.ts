@@ -2,14 +2,14 @@ import { PARKING_LOOP_MAX_DISTANCE_M } from '@virage/contracts';
 import { measurePolyline, projectOntoPolyline, toPoint } from '@virage/geo';
 import { expect, test } from 'vitest';
 
-import { SAMPLE_LOCATIONS } from '../../dev/sample-map/town-plan.ts';
+import { getPlanPoint, SAMPLE_LOCATIONS } from '../../dev/sample-map/town-plan.ts';
 import { setUpAppSuite } from '../support/app-suite.ts';
 import { getManeuverPanel, isActiveRouteDrawn, startDriveToPin } from '../support/driving.ts';
 
 const app = setUpAppSuite();
 
 async function openParkingSheet(remainingDistanceM) {
-  const phone = await app.openPhone();
+  const phone = await app.openPhone({ position: getPlanPoint([0, -120]) });
   await startDriveToPin(phone, SAMPLE_LOCATIONS.pharmacy);
   expect(await phone.getButton('Parking').count()).toBe(0);
   await phone.simulator.driveRoute({ remainingDistanceM });

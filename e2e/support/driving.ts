@@ -29,8 +29,8 @@ export async function openTripMenu(phone: Phone, t = ENGLISH): Promise<void> {
   await phone.getButton(new RegExp(`^${t('guidance.menu.title')}`)).click();
 }
 
-/** Returns whether the map shows every point of the active route from its next manoeuvre on. */
-export async function isActiveRouteDrawn({ simulator }: Phone): Promise<boolean> {
+/** Returns whether the map shows every point of the active route from step `stepIndex` on. */
+export async function isActiveRouteDrawn({ simulator }: Phone, stepIndex = 1): Promise<boolean> {
   const route = await simulator.getActiveRoute();
   const { trafficFree, trafficSlow, trafficJam } = COLORS.day;
   const drawnPoints = new Set(
@@ -39,6 +39,6 @@ export async function isActiveRouteDrawn({ simulator }: Phone): Promise<boolean>
       .flatMap(({ polyline }) => polyline.map(String)),
   );
   return !!route?.polyline
-    .slice(route.steps[1]!.polylineIndex)
+    .slice(route.steps.at(stepIndex)!.polylineIndex)
     .every((point) => drawnPoints.has(String(point)));
 }
