@@ -20,7 +20,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'e2e',
-          include: ['e2e/app/*.test.ts'],
+          include: ['e2e/{app,server}/*.test.ts'],
           globalSetup: 'e2e/support/global-setup.ts',
           testTimeout: 180_000,
           expect: { poll: { timeout: 20_000 } },
@@ -43,7 +43,7 @@ export default defineConfig({
         test: {
           name: 'cluster',
           include: ['e2e/cluster/*.test.ts'],
-          globalSetup: 'e2e/cluster/global-setup.ts',
+
           expect: { poll: { timeout: 20_000 } },
         },
       },

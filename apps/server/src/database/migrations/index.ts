@@ -3,7 +3,6 @@ import { CreateAccounts1799300000002 } from './1799300000002-create-accounts.ts'
 import { CreateSyncRecords1799300000003 } from './1799300000003-create-sync-records.ts';
 import { CreateDatasets1799300000004 } from './1799300000004-create-datasets.ts';
 import { CreateBasemap1799300000005 } from './1799300000005-create-basemap.ts';
-import { CreateRoadDetails1799300000006 } from './1799300000006-create-road-details.ts';
 import { CreatePlaces1799300000008 } from './1799300000008-create-places.ts';
 import { CreateParking1799300000009 } from './1799300000009-create-parking.ts';
 import { CreateEntrances1799300000010 } from './1799300000010-create-entrances.ts';
@@ -18,7 +17,6 @@ export const migrations = [
   CreateSyncRecords1799300000003,
   CreateDatasets1799300000004,
   CreateBasemap1799300000005,
-  CreateRoadDetails1799300000006,
   CreatePlaces1799300000008,
   CreateParking1799300000009,
   CreateEntrances1799300000010,

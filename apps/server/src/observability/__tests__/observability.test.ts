@@ -38,7 +38,7 @@ test('logs requests and failures as JSON, without personal data', async () => {
     token,
     query: { lat: 47.123456, lng: 1.654321, query: 'clinic' },
   });
-  await server.dataSource.query('ALTER TABLE users MODIFY nickname INT NULL');
+  await server.dataSource.query("ALTER TABLE users ADD CHECK (nickname <> 'private_nickname')");
   const failure = await server.client.sendRequest('PATCH', '/account', {
     token,
     body: { nickname: 'private_nickname' },
