@@ -41,6 +41,18 @@ const motorway = maps.addMap(
     },
   },
 );
+const blockedStreets = maps.addMap(
+  `
+    A---B---C---D---E
+            |
+            F
+  `,
+  {
+    ways: { ABC: {}, CDE: {}, CF: {} },
+    nodes: { D: { barrier: 'bollard' } },
+    restrictions: [{ from: 'CF', via: 'C', to: 'CDE', restriction: 'no_right_turn' }],
+  },
+);
 
 let server;
 beforeAll(async () => {
@@ -79,6 +91,12 @@ test('stays on a motorway past its exits, for about 3 km', async () => {
   const roadAhead = await fetchRoadAhead(motorway.points.A, 90);
   expect(formatPath(motorway, roadAhead)).toBe('ABCD');
   expect(measurePolyline(roadAhead.polyline).lengthM).toBeGreaterThan(3000);
+});
+
+test('ends at a bollard, and takes no forbidden turn', async () => {
+  const { A, F } = blockedStreets.points;
+  expect(formatPath(blockedStreets, await fetchRoadAhead(A, 90))).toBe('ABCD');
+  expect(formatPath(blockedStreets, await fetchRoadAhead(F, 0))).toBe('FCBA');
 });
 
 test('finds nothing off the road, or against a one-way road', async () => {

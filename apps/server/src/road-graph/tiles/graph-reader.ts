@@ -79,10 +79,7 @@ export class GraphReader {
   getConnectedEdges({ endNodeId }: GraphEdge): readonly GraphEdge[] {
     let edges = this.drivableEdgesByNodeId.get(endNodeId);
     if (!edges) {
-      const tile = this.findTile(getTileId(endNodeId))!;
-      edges = [endNodeId, ...tile.readTransitionNodeIds(getIndexInTile(endNodeId))]
-        .flatMap((nodeId) => this.getNodeEdges(nodeId))
-        .filter(({ isDrivable }) => isDrivable);
+      edges = this.getAllLevelEdges(endNodeId).filter(({ isDrivable }) => isDrivable);
       this.drivableEdgesByNodeId.set(endNodeId, edges);
     }
     return edges;
@@ -90,19 +87,44 @@ export class GraphReader {
 
   /** Like `getConnectedEdges`, without what a barrier or a restriction at this one node forbids. */
   getNextEdges(edge: GraphEdge): GraphEdge[] {
-    if (!this.findTile(getTileId(edge.endNodeId))!.isNodePassable(getIndexInTile(edge.endNodeId))) {
-      return [this.getOpposingEdge(edge)].filter(({ isDrivable }) => isDrivable);
-    }
-    return this.getConnectedEdges(edge).filter(
-      ({ localIndex }) => localIndex > 7 || !(edge.restrictionMask & (1 << localIndex)),
-    );
+    if (!this.isNodePassable(edge.endNodeId)) return this.getUTurnEdges(edge);
+    return this.getConnectedEdges(edge).filter((nextEdge) => isTurnAllowed(edge, nextEdge));
+  }
+
+  /** Returns the drivable edges from which a car may turn onto `edge`. */
+  getPreviousEdges(edge: GraphEdge): GraphEdge[] {
+    const startNodeId = this.getOpposingEdge(edge).endNodeId;
+    if (!this.isNodePassable(startNodeId)) return this.getUTurnEdges(edge);
+    return this.getAllLevelEdges(startNodeId)
+      .filter(({ isShortcut }) => !isShortcut)
+      .map((outgoingEdge) => this.getOpposingEdge(outgoingEdge))
+      .filter((previousEdge) => previousEdge.isDrivable && isTurnAllowed(previousEdge, edge));
   }
 
   close(): void {
     this.file.close();
   }
 
+  private getUTurnEdges(edge: GraphEdge): GraphEdge[] {
+    return [this.getOpposingEdge(edge)].filter(({ isDrivable }) => isDrivable);
+  }
+
+  private isNodePassable(nodeId: number): boolean {
+    return this.findTile(getTileId(nodeId))!.isNodePassable(getIndexInTile(nodeId));
+  }
+
+  private getAllLevelEdges(nodeId: number): GraphEdge[] {
+    const otherNodeIds = this.findTile(getTileId(nodeId))!.readTransitionNodeIds(
+      getIndexInTile(nodeId),
+    );
+    return [nodeId, ...otherNodeIds].flatMap((id) => this.getNodeEdges(id));
+  }
+
   private getNodeEdgeIds(nodeId: number): number[] {
     return this.findTile(getTileId(nodeId))!.readNodeEdgeIds(getIndexInTile(nodeId));
   }
+}
+
+function isTurnAllowed({ restrictionMask }: GraphEdge, { localIndex }: GraphEdge): boolean {
+  return localIndex > 7 || !(restrictionMask & (1 << localIndex));
 }

@@ -144,6 +144,17 @@ test('the spatial index finds what a scan of all edges finds', () => {
   }
 });
 
+test('previous edges are the inverse of next edges', () => {
+  const edges = allEdges.filter(({ isDrivable }) => isDrivable);
+  const forwardTurns = edges.flatMap((edge) =>
+    reader.getNextEdges(edge).map(({ id }) => `${edge.id}>${id}`),
+  );
+  const backwardTurns = edges.flatMap((edge) =>
+    reader.getPreviousEdges(edge).map(({ id }) => `${id}>${edge.id}`),
+  );
+  expect(backwardTurns.sort()).toEqual(forwardTurns.sort());
+});
+
 test('every shortcut is found from each edge that it covers', () => {
   const shortcutIds = new Set();
   for (const edge of allEdges.filter(({ isShortcut }) => !isShortcut)) {
