@@ -33,6 +33,13 @@ function restrictImports(files, directories = []) {
   };
 }
 
+const APIS_MISSING_IN_HERMES = [
+  ...['toSorted', 'groupBy', 'throwIfAborted'].map((property) => ({ property })),
+  ...['Segmenter', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+];
+
 const MOBILE_UI = ['adapters', 'app', 'navigation', 'screens', 'features', 'components'];
 const SERVER_DOMAINS = [
   'routing',
@@ -92,6 +99,16 @@ export default defineConfig(
     rules: {
       eqeqeq: ['error', 'smart'],
       'no-duplicate-imports': ['error', { allowSeparateTypeImports: true }],
+    },
+  },
+  {
+    files: ['apps/mobile/src/**', 'packages/{contracts,geo,guidance,i18n,theme}/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...APIS_MISSING_IN_HERMES.map((api) => ({ ...api, message: 'Hermes lacks it.' })),
+      ],
     },
   },
 

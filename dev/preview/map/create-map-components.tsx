@@ -1,5 +1,5 @@
 import type { MapComponents, MapViewProps } from '@virage/mobile/src/ports/map.ts';
-import { FONT_FAMILIES, MAP_COLORS } from '@virage/theme';
+import { FONT_FAMILIES } from '@virage/theme';
 import { createMapStyle, updateMapStyle } from '@virage/web-map';
 import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import {
@@ -60,14 +60,12 @@ export function createMapComponents(
       ref,
       () => ({
         moveCamera: (camera, durationMs) =>
-          void mountedMap
-            .getValue()
-            ?.map.easeTo({
-              ...toCameraOptions(camera),
-              padding,
-              duration: durationMs,
-              easing: (progress) => progress,
-            }),
+          void mountedMap.getValue()?.map.easeTo({
+            ...toCameraOptions(camera),
+            padding,
+            duration: durationMs,
+            easing: (progress) => progress,
+          }),
       }),
       [padding],
     );
@@ -95,17 +93,6 @@ export function createMapComponents(
     return (
       <div style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}>
         <div ref={containerRef} style={{ height: '100%' }} />
-        <div
-          className="map-credit"
-          style={{
-            left: padding.left,
-            bottom: padding.bottom,
-            color: MAP_COLORS[theme].label,
-            background: MAP_COLORS[theme].land,
-          }}
-        >
-          © OpenStreetMap
-        </div>
         {mounted && <MountedMapContext value={mounted}>{children}</MountedMapContext>}
       </div>
     );

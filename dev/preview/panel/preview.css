@@ -9,15 +9,6 @@ button.map-marker:focus-visible {
   outline: auto;
 }
 
-.map-credit {
-  position: absolute;
-  padding: 0 4px;
-  font:
-    10px/16px system-ui,
-    sans-serif;
-  pointer-events: none;
-}
-
 .preview {
   display: flex;
   flex: 1;
