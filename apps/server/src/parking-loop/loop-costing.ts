@@ -9,7 +9,6 @@ import type { LoopCosting } from './loop-leg-search.ts';
 const STREET_COST_FACTOR = 2;
 const UNPARKABLE_COST_FACTOR = 3;
 const PRIVATE_COST_FACTOR = 12;
-/** Multiplies the cost of a street that an earlier loop used, in either direction. */
 const VISITED_COST_MULTIPLIER = 4;
 const U_TURN_COST = 5000;
 
@@ -18,6 +17,8 @@ export interface LoopCostings {
   preferred: LoopCosting;
   /** For where the preferred loop is too long. */
   shortest: LoopCosting;
+  /** Returns whether an earlier loop used the edge's street, in either direction. */
+  isVisited(edge: GraphEdge): boolean;
 }
 
 export function createLoopCostings(
@@ -54,5 +55,6 @@ export function createLoopCostings(
       uTurnCost: U_TURN_COST,
     },
     shortest: { getCostFactor: (edge) => (isForbidden(edge) ? Infinity : 1), uTurnCost: 0 },
+    isVisited,
   };
 }

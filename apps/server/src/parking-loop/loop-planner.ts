@@ -118,7 +118,7 @@ export class LoopPlanner {
     ]);
   }
 
-  /** Takes one spot from each street, and none from the streets that every loop uses anyway. */
+  /** Takes one spot from each untried street, except the streets that every loop uses anyway. */
   private selectParkingGoals(parkingSpots: Point[]): EdgeProjection[][] {
     const usedEdgeIds = new Set([this.start.edge.id, this.destination.edge.id]);
     const goalLists: EdgeProjection[][] = [];
@@ -126,8 +126,9 @@ export class LoopPlanner {
       const street = findEdgesNear(this.reader, spot, PARKING_STREET_RADIUS_M).find(
         ({ edge }) => canCarStop(edge) && edge.roadClass !== 'service',
       );
-      const goals = street && this.listDirections(street);
-      if (!goals || goals.some(({ edge }) => usedEdgeIds.has(edge.id))) continue;
+      if (!street || this.costings.isVisited(street.edge)) continue;
+      const goals = this.listDirections(street);
+      if (goals.some(({ edge }) => usedEdgeIds.has(edge.id))) continue;
       usedEdgeIds.add(street.edge.id);
       if (goalLists.push(goals) === MAX_PARKING_DETOUR_COUNT) break;
     }

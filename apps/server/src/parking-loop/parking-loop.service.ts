@@ -6,8 +6,9 @@ import {
   type Route,
 } from '@virage/contracts';
 import {
+  findSegmentIndex,
   getDistanceM,
-  getPositionAtOffset,
+  getPositionOnSegment,
   measurePolyline,
   projectOntoPolyline,
   toPoint,
@@ -94,7 +95,7 @@ function listLocations(reader: GraphReader, start: EdgeProjection, plan: LoopPat
     .filter(({ lengthM }) => lengthM >= MIN_VIA_EDGE_LENGTH_M)
     .map((edge) => {
       const line = measurePolyline(reader.getShape(edge));
-      return { edge, ...getPositionAtOffset(line, line.lengthM / 2) };
+      return { edge, ...getPositionOnSegment(line, findSegmentIndex(line, line.lengthM / 2), 0.5) };
     });
   return [start, ...viaPositions, plan.end].map((position) => ({
     position,

@@ -75,7 +75,7 @@ async function searchPaths(
   try {
     const response = await graph.valhalla.requestRoute(createRouteQuery(query, attempt), priority);
     // Valhalla orders by a cost that is not time, so one of its alternatives may be the fastest.
-    return parseRouteResponse(response)
+    return parseRouteResponse(response, query)
       .map((legs) => addDurations(graph, joinLegs(graph, legs), query))
       .sort((first, second) => first.durationS - second.durationS);
   } catch (error) {

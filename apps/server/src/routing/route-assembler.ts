@@ -44,7 +44,7 @@ export class RouteAssembler {
     const targetPoints = isLoop
       ? [toPoint(line.polyline.at(-1)!)]
       : targets.map(({ point }) => point);
-    const steps = createSteps(graph.roadDetails, path, targetPoints, language, {
+    const steps = createSteps(graph, path, targetPoints, language, {
       arrivalTarget: isLoop ? 'parking_loop_end' : undefined,
       entranceLabel: destination.entrance?.label,
     });

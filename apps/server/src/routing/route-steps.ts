@@ -11,9 +11,11 @@ import { sum, sumBy } from 'es-toolkit';
 
 import type { RoadDetails } from '../road-graph/details/road-details.ts';
 import type { DrivingPath } from '../road-graph/find-paths.ts';
+import type { RoadGraph } from '../road-graph/road-graph.ts';
 import type { PathEdge } from '../road-graph/road-path.ts';
 import type { PathManeuver } from '../road-graph/valhalla/route-response.ts';
 import { getArrivalSide } from './arrival-side.ts';
+import { isSlipRoad, selectManeuvers } from './select-maneuvers.ts';
 
 const MIN_EXPRESSWAY_SPEED_KMH = 69;
 /** Roads bend into a roundabout, so their bearings are taken between these distances from it. */
@@ -29,15 +31,15 @@ interface Stretch {
 
 /** `targets` holds the point of each stop, then that of the destination. */
 export function createSteps(
-  roadDetails: RoadDetails,
+  graph: RoadGraph,
   path: DrivingPath,
   targets: Point[],
   language: Language,
   arrivalDetails: Parameters<typeof formatInstruction>[2],
 ): Step[] {
   const { line } = path;
-  const stretches = splitStretches(path);
-  const roads = selectRoads(roadDetails, stretches);
+  const stretches = splitStretches(path, selectManeuvers(graph, path));
+  const roads = selectRoads(graph.roadDetails, stretches);
   const remainingTargets = [...targets];
   return stretches.map(({ maneuver, edges, durationS }, index) => {
     const { polylineIndex, lanes } = maneuver;
@@ -71,14 +73,13 @@ export function createSteps(
 }
 
 /** Rounds the elapsed time at each manoeuvre, so that the stretches add up to the path's duration. */
-function splitStretches({ maneuvers, edges, durationsS }: DrivingPath): Stretch[] {
-  const announcedManeuvers = maneuvers.filter(({ type }) => type);
+function splitStretches({ edges, durationsS }: DrivingPath, maneuvers: PathManeuver[]): Stretch[] {
   let endIndex = 0;
   let elapsedS = 0;
-  return announcedManeuvers.map((maneuver, index) => {
+  return maneuvers.map((maneuver, index) => {
     const startIndex = endIndex;
     const startS = elapsedS;
-    const stretchEndIdx = announcedManeuvers[index + 1]?.polylineIndex ?? Infinity;
+    const stretchEndIdx = maneuvers[index + 1]?.polylineIndex ?? Infinity;
     while (endIndex < edges.length && edges[endIndex]!.fromIdx < stretchEndIdx) endIndex++;
     elapsedS += sum(durationsS.slice(startIndex, endIndex));
     const durationS = Math.round(elapsedS) - Math.round(startS);
@@ -93,8 +94,7 @@ function selectRoads(roadDetails: RoadDetails, stretches: Stretch[]): RoadName[]
   const roads: RoadName[] = [];
   for (const { maneuver, edges } of stretches.toReversed()) {
     if (maneuver.type !== 'roundabout') {
-      const isSlipRoad = edges.every(({ use }) => use === 'ramp' || use === 'turn_channel');
-      road = findStretchRoad(roadDetails, maneuver, edges) ?? (isSlipRoad ? road : {});
+      road = findStretchRoad(roadDetails, maneuver, edges) ?? (edges.every(isSlipRoad) ? road : {});
     }
     roads.push(road);
   }
@@ -114,8 +114,8 @@ function findStretchRoad(
       return road;
   }
   // Valhalla leaves a stretch unnamed when it starts on a ramp, also if it goes on along a road.
-  const firstRoadEdge = edges.find(({ use }) => use !== 'ramp' && use !== 'turn_channel');
-  return firstRoadEdge && edges[0]!.use === 'ramp'
+  const firstRoadEdge = edges.find((edge) => !isSlipRoad(edge));
+  return firstRoadEdge && isSlipRoad(edges[0]!)
     ? roadDetails.getRoadName(firstRoadEdge.wayId)
     : undefined;
 }

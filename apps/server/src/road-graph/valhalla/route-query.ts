@@ -16,7 +16,7 @@ export interface PathLocation {
   position: Pick<EdgeProjection, 'edge' | 'point' | 'bearingDeg'>;
   /** The path passes in the direction of `position`, unless no such path exists. */
   isDirected?: boolean;
-  /** The path passes without a stop, so no leg ends here. The position is known to be reachable. */
+  /** No leg ends here. The position must be reachable, and lie between two points of its edge. */
   isPassThrough?: boolean;
 }
 

@@ -1,6 +1,8 @@
 import polylineCodec from '@googlemaps/polyline-codec';
-import type { Lane, LaneDirection, ManeuverType, Polyline, Step } from '@virage/contracts';
-import { getTurnAngleDeg } from '@virage/geo';
+import type { Lane, LaneDirection, ManeuverType, Point, Polyline, Step } from '@virage/contracts';
+import { getDistanceM, getTurnAngleDeg, toPoint } from '@virage/geo';
+
+import type { PathQuery } from './route-query.ts';
 
 type SignElements = { text: string }[];
 
@@ -46,6 +48,7 @@ export interface PathLeg {
 }
 
 const SHAPE_PRECISION = 6;
+const VIA_TOLERANCE_M = 0.3;
 
 /** The keys are those of `Maneuver.Type` in Valhalla's directions.proto. */
 const MANEUVER_TYPES_BY_CODE: Partial<Record<number, ManeuverType>> = {
@@ -96,14 +99,41 @@ const LANE_DIRECTION_MASKS: [LaneDirection, number][] = [
 ];
 
 /** Returns the legs of each route. */
-export function parseRouteResponse(response: unknown): PathLeg[][] {
+export function parseRouteResponse(response: unknown, { locations }: PathQuery): PathLeg[][] {
   const mainRoute = response as ValhallaRoute;
+  const viaPoints = locations
+    .slice(1, -1)
+    .filter(({ isPassThrough }) => isPassThrough)
+    .map(({ position }) => position.point);
   return [mainRoute, ...(mainRoute.alternates ?? [])].map(({ trip }) =>
-    trip.legs.map(({ shape, maneuvers }) => ({
-      polyline: polylineCodec.decode(shape, SHAPE_PRECISION),
-      maneuvers: maneuvers.map(parseManeuver),
-    })),
+    trip.legs.map(({ shape, maneuvers }) => {
+      const leg = {
+        polyline: polylineCodec.decode(shape, SHAPE_PRECISION),
+        maneuvers: maneuvers.map(parseManeuver),
+      };
+      return viaPoints.length > 0 ? removeViaPoints(leg, viaPoints) : leg;
+    }),
   );
+}
+
+/** Valhalla inserts a point at each via location, so the shape would differ from its edges' shapes. */
+function removeViaPoints(leg: PathLeg, viaPoints: Point[]): PathLeg {
+  const polyline: Polyline = [];
+  const newIndexes = leg.polyline.map((coordinate, index) => {
+    const isEnd = index === 0 || index === leg.polyline.length - 1;
+    const isVia = viaPoints.some(
+      (via) => getDistanceM(via, toPoint(coordinate)) <= VIA_TOLERANCE_M,
+    );
+    if (isEnd || !isVia) polyline.push(coordinate);
+    return polyline.length - 1;
+  });
+  return {
+    polyline,
+    maneuvers: leg.maneuvers.map((maneuver) => ({
+      ...maneuver,
+      polylineIndex: newIndexes[maneuver.polylineIndex]!,
+    })),
+  };
 }
 
 function parseManeuver(maneuver: ValhallaManeuver): PathManeuver {

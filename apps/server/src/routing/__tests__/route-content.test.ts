@@ -92,6 +92,25 @@ const ferryMap = addMap('a---b~~~~~~~~c---d', {
   },
 });
 
+function addForkMap(branchTags) {
+  const road = { highway: 'primary', oneway: 'yes', name: 'Main Road' };
+  return addMap(
+    `
+    a---------x---------b
+                        c`,
+    { ways: { ax: road, xb: road, xc: { oneway: 'yes', ...branchTags } } },
+  );
+}
+const forkCases = [
+  { description: 'a slip road', map: addForkMap({ highway: 'primary_link' }), expected: [] },
+  { description: 'a lesser road', map: addForkMap({ highway: 'secondary' }), expected: [] },
+  {
+    description: 'an equal road',
+    map: addForkMap({ highway: 'primary' }),
+    expected: ['keep_left'],
+  },
+];
+
 let server;
 
 beforeAll(async () => {
@@ -153,6 +172,14 @@ test.each([
   expect(listManeuvers(route)).toEqual(['depart', 'roundabout', 'roundabout_exit', 'arrive']);
   expect(route.steps[1]).toMatchObject({ ...expectedFields, road: { name } });
 });
+
+test.each(forkCases)(
+  'passing the fork of $description needs $expected',
+  async ({ map, expected }) => {
+    expect(listManeuvers(await fetchMainRoute(map, 'a', 'b')).slice(1, -1)).toEqual(expected);
+    expect(listManeuvers(await fetchMainRoute(map, 'a', 'c'))[1]).toMatch(/_right$/);
+  },
+);
 
 test('a motorway exit has its number, its signs and the road that it leads to', async () => {
   const route = await fetchMainRoute(motorwayMap, 'a', 't');
