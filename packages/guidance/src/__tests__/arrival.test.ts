@@ -7,6 +7,7 @@ import {
   createSyntheticRoute,
   driveStraight,
   getPoint,
+  missFirstTurn,
   startDrive,
   TOWN_LEGS,
   TOWN_ROUTE,
@@ -76,6 +77,13 @@ describe('arrival', () => {
       'In 200 meters, entrance 2 is on your left',
       'You have arrived. Entrance 2 is on your left',
     ]);
+  });
+
+  test('comes, without a side, when an offline driver stops there after another way', () => {
+    const replay = missFirstTurn(startDrive(TOWN_ROUTE, { conditions: { isOnline: false } }));
+    replay.timeMs += 120_000;
+    replay.sendFix({ ...TOWN_ROUTE.destination, speedKmh: 0 });
+    expect(replay.getTranscript().at(-1)).toBe('You have arrived');
   });
 
   test('End before arrival records an abandoned trip', () => {

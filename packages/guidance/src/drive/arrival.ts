@@ -1,4 +1,4 @@
-import { ARRIVAL_RADIUS_M } from '@virage/contracts';
+import { type Announcement, ARRIVAL_RADIUS_M } from '@virage/contracts';
 import { getDistanceM, toPoint } from '@virage/geo';
 
 import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
@@ -46,7 +46,13 @@ export function updateArrival(state: DriveState, effects: GuidanceEffect[]): Dri
   const { drive, timeMs } = state;
   const { steps } = drive.path.route;
   const step = steps[steps.length - 1]!;
-  effects.push(createSpeakEffect({ kind: 'maneuver', step, ...getArrivalDetails(drive) }, timeMs));
+  const announcement: Announcement = { kind: 'maneuver', step, ...getArrivalDetails(drive) };
+  // A car that came by its own way may face the other way, so the route's side does not apply.
+  if (drive.phase === 'rerouting') {
+    announcement.step = { ...step, arrivalSide: undefined };
+    announcement.entranceLabel = undefined;
+  }
+  effects.push(createSpeakEffect(announcement, timeMs));
   return {
     ...updateDrive(clearWarnings(state), {
       phase: 'arrived',

@@ -12,6 +12,9 @@ import { trackVehicle } from './route-tracking.ts';
 import { estimateTunnelProgress, expireTracking } from './signal-gaps.ts';
 import { updateStops } from './stops.ts';
 
+/** A less accurate fix is the position of a cell tower, and says nothing about the street. */
+const MAX_USABLE_ACCURACY_M = 200;
+
 /** Moves the car along the route when there is no trusted fix. */
 export function trackWithoutFix(state: DriveState, effects: GuidanceEffect[]): DriveState {
   const tracking =
@@ -26,9 +29,13 @@ export function trackFix(
   fix: LocationFix,
   effects: GuidanceEffect[],
 ): DriveState {
+  if ((fix.accuracyM ?? 0) > MAX_USABLE_ACCURACY_M) {
+    const positioning = { ...state.positioning, isSignalWeak: true };
+    return trackWithoutFix({ ...state, positioning }, effects);
+  }
   const positioning = updatePositioning(state.positioning, fix, true);
   if (positioning.jump) return trackWithoutFix({ ...state, positioning }, effects);
-  // In a tunnel a phone reports the position of a cell tower, which is worse than the estimate.
+  // In a tunnel, an inaccurate fix is worse than the estimate.
   if (positioning.isSignalWeak && estimateTunnelProgress(state)) {
     return trackWithoutFix(state, effects);
   }

@@ -19,6 +19,7 @@ const REJOIN_FIX_COUNT = 3;
 
 const FERRY_BOARDING_DISTANCE_M = 100;
 const FERRY_LANDING_DISTANCE_M = 150;
+const MIN_FERRY_CORRIDOR_M = 450;
 
 /** No car ferry is faster, so the car has landed somewhere else. */
 const MAX_FERRY_SPEED_KMH = 75;
@@ -48,7 +49,7 @@ function matchNearLastOffset(state: DriveState, vehicle: VehiclePosition): numbe
   return advanceM > minAdvanceM ? match.offsetM : tracking.offsetM;
 }
 
-/** A ferry's line on the map is schematic, so on board any distance from it counts as on route. */
+/** A ferry's line on the map is schematic, so the ship may stray from it by half its length. */
 function matchOnFerry({ path, tracking }: Drive, vehicle: VehiclePosition): number | undefined {
   const { line, route } = path;
   const ferry = findRange(line, route.ferries, tracking.offsetM, FERRY_BOARDING_DISTANCE_M);
@@ -59,9 +60,11 @@ function matchOnFerry({ path, tracking }: Drive, vehicle: VehiclePosition): numb
   // Progress is never nearer to the landing than the car has been, so a car that has been at the
   // landing and is now far from it has left by another road.
   const hasLanded = endOffsetM - tracking.offsetM <= FERRY_LANDING_DISTANCE_M;
-  if (hasLanded && landingDistanceM > 3 * FERRY_LANDING_DISTANCE_M) return undefined;
+  if (hasLanded && landingDistanceM > MIN_FERRY_CORRIDOR_M) return undefined;
 
-  const { offsetM } = projectOntoPolyline(line, vehicle, tracking.offsetM, endOffsetM);
+  const { offsetM, distanceM } = projectOntoPolyline(line, vehicle, tracking.offsetM, endOffsetM);
+  const crossingLengthM = endOffsetM - line.offsetsM[ferry.fromIdx]!;
+  if (distanceM > Math.max(MIN_FERRY_CORRIDOR_M, crossingLengthM / 2)) return undefined;
   return Math.max(tracking.offsetM, Math.min(offsetM, endOffsetM - landingDistanceM));
 }
 

@@ -62,6 +62,11 @@ export function createBackgroundGuidance(
   let isRunning = false;
   let isRequestingPermission = false;
 
+  async function startUpdates(): Promise<void> {
+    await location.startBackgroundUpdates();
+    isRunning = true;
+  }
+
   async function stopBackgroundWork(): Promise<void> {
     isRunning = false;
     await Promise.all([location.stopBackgroundUpdates(), notification.hideNotification()]);
@@ -73,12 +78,7 @@ export function createBackgroundGuidance(
     async (content) => {
       // Without them the system may suspend the app in the middle of the arrival announcement.
       if (!content) return waitForSpeech().then(stopBackgroundWork);
-      const shouldStart = !isRunning;
-      isRunning = true;
-      await Promise.all([
-        notification.showNotification(content),
-        shouldStart && location.startBackgroundUpdates(),
-      ]);
+      await Promise.all([notification.showNotification(content), isRunning || startUpdates()]);
     },
     (first, second) => first?.title === second?.title && first?.body === second?.body,
   );
@@ -91,7 +91,7 @@ export function createBackgroundGuidance(
   isInForeground.subscribe(() => {
     // Android's permission dialog is another activity, and puts the app in the background.
     if (isInForeground.getValue() || isRequestingPermission) return;
-    if (isGuiding(engine.getState()) && !selectCanGuideInBackground(store.getState())) {
+    if (isGuiding(engine.getState()) && !isRunning) {
       store.dispatch(addGuidanceNotice('background_paused'));
     }
   });

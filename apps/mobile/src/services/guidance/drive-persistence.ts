@@ -53,8 +53,9 @@ export function createDrivePersistence(context: ServiceContext, engine: Guidance
     }
     const { trip, path } = state.drive;
     const isNewRoute = path.line !== previousState.drive?.path.line;
+    if (resumableSnapshot?.trip.id === trip.id) setResumableSnapshot(undefined);
+    else if (resumableSnapshot) discardSnapshot(resumableSnapshot);
     if (isNewRoute) storedRoute.writeValue(path.route).catch(console.warn);
-    if (resumableSnapshot) setResumableSnapshot(undefined);
 
     const isDue = state.timeMs - savedAtMs >= SNAPSHOT_INTERVAL_MS;
     if (!isDue && !isNewRoute && trip === previousState.drive?.trip) return;

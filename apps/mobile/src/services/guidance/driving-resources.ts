@@ -7,6 +7,9 @@ import type { GuidanceEngine } from './guidance-engine.ts';
 
 const TICK_INTERVAL_MS = 1000;
 
+/** While fixes arrive, a tick would only render the screen a second time. */
+const MIN_FIX_GAP_MS = 1500;
+
 function isDriving(state: GuidanceState): boolean {
   return state.freeDrive !== undefined || isGuiding(state);
 }
@@ -22,8 +25,14 @@ export function manageDrivingResources(
   locationService: LocationService,
 ): void {
   let releaseCallbacks: Unsubscribe[] = [];
+  let lastFixAtMs = 0;
+
+  function sendTickIfNoFix(): void {
+    if (clock.getTimeMs() - lastFixAtMs > MIN_FIX_GAP_MS) engine.sendEvent({ type: 'tick' });
+  }
 
   engine.addListener(({ state, previousState }) => {
+    if (state.positioning !== previousState.positioning) lastFixAtMs = state.timeMs;
     // Fixes also stop when the driver turns location services off.
     if (isSignalLost(state) && !isSignalLost(previousState)) locationService.checkAccess();
     if (isDriving(state) === isDriving(previousState)) return;
@@ -31,10 +40,7 @@ export function manageDrivingResources(
     for (const release of releaseCallbacks) release();
     locationService.setAccuracy(isDriving(state) ? 'navigation' : 'balanced');
     releaseCallbacks = isDriving(state)
-      ? [
-          keepAwake.acquireLock(),
-          clock.startInterval(() => engine.sendEvent({ type: 'tick' }), TICK_INTERVAL_MS),
-        ]
+      ? [keepAwake.acquireLock(), clock.startInterval(sendTickIfNoFix, TICK_INTERVAL_MS)]
       : [];
   });
 }

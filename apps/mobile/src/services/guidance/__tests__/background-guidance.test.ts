@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 
 import { selectGuidanceNotices, selectSessionState } from '../../../store/guidance-slice.ts';
 import { selectSettings } from '../../../store/settings-slice.ts';
@@ -77,8 +77,6 @@ test.each([
 
   phone.notification.hideNotification.mockClear();
   await finishDrive(phone);
-  // The new history entry starts a short timeout for its sync.
-  phone.clock.advanceTime(10_000);
   await flushPromises();
   expect(getResources()).toEqual(idleResources);
   expect(phone.notification.hideNotification).toHaveBeenCalledTimes(1);
@@ -116,3 +114,13 @@ test.each([true, false])(
     expect(phone.location.isUpdatingInBackground).toBe(isGranted);
   },
 );
+
+test('when the system refuses background updates, the notice appears too', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const phone = await startHeadlessPhone(BACKGROUND_ALLOWED);
+  phone.location.startBackgroundUpdates = () => Promise.reject(new Error('Not authorized'));
+  await phone.startGuidance();
+  phone.isInForeground.setValue(false);
+  expect(phone.selectState(selectGuidanceNotices)).toEqual(['background_paused']);
+  warn.mockRestore();
+});

@@ -13,6 +13,7 @@ export const flushPromises = () => new Promise((resolve) => setImmediate(resolve
 /** Starts the runtime on a simulated phone, with no React tree. Its timers run only on request. */
 export async function startHeadlessPhone({ settings = {}, ...options } = {}) {
   const device = createFakeDependencies(options);
+  device.socket.setHandler('incident:subscribe-route', () => ({ ok: true, incidents: [] }));
   const runtime = createAppRuntime(device.dependencies);
   await runtime.ready;
   runtime.store.dispatch(changeSettings(settings));
