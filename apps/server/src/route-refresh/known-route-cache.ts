@@ -9,6 +9,7 @@ import type { KnownRoute } from './known-route.ts';
 const MAX_CACHE_BYTES = 64 * 2 ** 20;
 const ROUTE_OVERHEAD_BYTES = 1500;
 const BYTES_PER_EDGE = 20;
+const IDLE_LIFETIME_MS = 30 * 60_000;
 
 /** The routes that this instance has recently planned or refreshed, for each graph. */
 @Injectable()
@@ -24,6 +25,9 @@ export class KnownRouteCache {
     if (!routes) {
       routes = new LRUCache({
         maxSize: MAX_CACHE_BYTES,
+        ttl: IDLE_LIFETIME_MS,
+        ttlAutopurge: true,
+        updateAgeOnGet: true,
         sizeCalculation: ({ edgeIds }) => ROUTE_OVERHEAD_BYTES + edgeIds.length * BYTES_PER_EDGE,
       });
       this.routesByGraph.set(graph, routes);

@@ -18,7 +18,7 @@ export interface FreeFlowComparison {
   rejoinEdgeIndex: number;
 }
 
-/** What the server remembers of a route: no position, client or account. The arrays are parallel. */
+/** What the server remembers of a route, with no link to a client or an account. The arrays are parallel. */
 export interface KnownRoute {
   edgeIds: Float64Array;
   endIndexes: Uint32Array;

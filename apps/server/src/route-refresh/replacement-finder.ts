@@ -119,9 +119,11 @@ export class ReplacementFinder {
   }
 
   /** A trip that starts or ends inside a closure cannot avoid all of it, so closed edges are counted. */
-  private async findBestPlan({ graph, request, remaining }: Refresh, kind: SearchKind) {
+  private async findBestPlan({ graph, request, route, remaining }: Refresh, kind: SearchKind) {
     const plan = (await this.planRoutes(request, kind))[0]!;
-    const closedEdges = plan.path.edges.slice(1).filter(({ id }) => graph.liveSpeeds.isClosed(id));
+    const closedEdges = plan.path.edges.filter(
+      ({ id }) => graph.liveSpeeds.isClosed(id) && id !== route.edgeIds[request.edgeIndex],
+    );
     const avoidedEdgeCount = remaining.closedEdgeCount - closedEdges.length;
     const savingS =
       Math.round(remaining.durationS) - plan.path.durationS + avoidedEdgeCount * CLOSURE_DELAY_S;

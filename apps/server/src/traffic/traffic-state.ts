@@ -21,6 +21,8 @@ const RECOVERY_CELL_SIZE_DEG = 0.1;
 export interface EdgeTraffic {
   readonly edge: GraphEdge;
   readonly box: BoundingBox;
+  /** The operator has turned traffic off in the edge's country. */
+  readonly isDisabled: boolean;
   /** Newest first. */
   observations: Observation[];
   estimate?: TrafficEstimate;
@@ -80,11 +82,19 @@ export class TrafficState {
     if (!traffic) {
       if (kind === 'probe' && this.trafficByEdgeId.size >= MAX_PROBED_EDGE_COUNT) return false;
       const box = getBoundingBox(this.reader.getShape(edge));
-      traffic = { edge, box, observations: [], estimate: undefined, nextExpiryMs: Infinity };
+      const isDisabled = this.isTrafficDisabledAt({ lat: box.south, lng: box.west });
+      traffic = {
+        edge,
+        box,
+        isDisabled,
+        observations: [],
+        estimate: undefined,
+        nextExpiryMs: Infinity,
+      };
     }
     // A closure is a matter of safety, and applies also in a country where traffic is turned off.
     const isClosure = observation.speedKmh === CLOSED_SPEED_KMH;
-    if (!isClosure && this.isDisabled(traffic)) return false;
+    if (!isClosure && traffic.isDisabled) return false;
 
     const sameKind = traffic.observations.filter((other) => other.kind === kind);
     const replaced =
@@ -143,7 +153,7 @@ export class TrafficState {
     const index = this.selectIndex(traffic);
     if (index !== previousIndex) {
       previousIndex?.deleteItem(traffic);
-      if (!this.isDisabled(traffic)) index?.addItem(traffic);
+      if (!traffic.isDisabled) index?.addItem(traffic);
     }
 
     if (traffic.observations.length === 0) this.trafficByEdgeId.delete(traffic.edge.id);
@@ -158,10 +168,6 @@ export class TrafficState {
     if (!estimate?.isMeasured) return undefined;
     const indexes = estimate.level === 'free' ? this.freeIndexes : this.congestedIndexes;
     return indexes[getRoadClassRank(edge)];
-  }
-
-  private isDisabled({ box }: EdgeTraffic): boolean {
-    return this.isTrafficDisabledAt({ lat: box.south, lng: box.west });
   }
 
   private getDelayS(edge: GraphEdge): number {

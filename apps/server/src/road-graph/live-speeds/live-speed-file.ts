@@ -21,7 +21,7 @@ const WHOLE_EDGE_BREAKPOINT = 255;
  * write. The constructor replaces the file with one that holds no speeds.
  */
 export class LiveSpeedFile {
-  private readonly fileDescriptor: number;
+  private fileDescriptor: number;
   private readonly offsetByTileId: Map<number, number>;
   /** Mirrors the file, and holds only the edges and shortcuts that are slower than free flow. */
   private readonly speedKmhByEdgeId = new Map<number, number>();
@@ -82,6 +82,8 @@ export class LiveSpeedFile {
 
   close(): void {
     closeSync(this.fileDescriptor);
+    // A late call must fail, not reach the next file that gets this descriptor.
+    this.fileDescriptor = -1;
   }
 
   private getShortcutSpeedKmh({ shortcutEdge, edges }: Shortcut): number | undefined {

@@ -7,7 +7,7 @@ const MAX_CACHED_PAGE_COUNT = 8192;
 
 /** Synchronous random access to an immutable file of any size, through a bounded page cache. */
 export class PagedFile {
-  private readonly fileDescriptor: number;
+  private fileDescriptor: number;
   private readonly pageByIndex = new LRUCache<number, Buffer>({ max: MAX_CACHED_PAGE_COUNT });
 
   constructor(path: string) {
@@ -34,6 +34,8 @@ export class PagedFile {
 
   close(): void {
     closeSync(this.fileDescriptor);
+    // A late call must fail, not reach the next file that gets this descriptor.
+    this.fileDescriptor = -1;
   }
 
   private readFromDisk(offset: number, byteCount: number): Buffer {
