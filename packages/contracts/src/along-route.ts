@@ -8,6 +8,7 @@ import { type Route, routeEdgesSchema } from './routes.ts';
 /** The search covers the route ahead up to this driving time or this many points. */
 const MAX_DURATION_AHEAD_S = 3 * 3600;
 const MAX_POINT_COUNT_AHEAD = 10_000;
+const MAX_EDGE_DURATION_S = 1e6;
 
 const routeAheadSchema = z
   .object({ polyline: polylineSchema.max(2 * MAX_POINT_COUNT_AHEAD), edges: routeEdgesSchema })
@@ -15,11 +16,12 @@ const routeAheadSchema = z
     ({ polyline, edges: { ids, endIndexes, durationsS } }) =>
       ids.length === endIndexes.length &&
       ids.length === durationsS.length &&
+      durationsS.every((durationS) => durationS >= 0 && durationS <= MAX_EDGE_DURATION_S) &&
       endIndexes.at(-1) === polyline.length - 1 &&
       endIndexes.every(
         (endIndex, index) => Number.isInteger(endIndex) && endIndex >= (endIndexes[index - 1] ?? 0),
       ),
-    'expected edges that cover the polyline in order',
+    'expected edges with valid durations that cover the polyline in order',
   );
 export type RouteAhead = z.infer<typeof routeAheadSchema>;
 

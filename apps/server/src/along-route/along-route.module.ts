@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { PlacesModule } from '../places/places.module.ts';
+import { RoadGraphModule } from '../road-graph/road-graph.module.ts';
+import { AlongRouteController } from './along-route.controller.ts';
+import { AlongRouteService } from './along-route.service.ts';
+
+@Module({
+  imports: [RoadGraphModule, PlacesModule],
+  controllers: [AlongRouteController],
+  providers: [AlongRouteService],
+})
 export class AlongRouteModule {}

@@ -7,8 +7,8 @@ import OpeningHoursRules, { type nominatim_object as RuleLocation } from 'openin
 
 const DAYS_PER_WEEK = 7;
 const MINUTES_PER_DAY = 1440;
-const HOLIDAY_SELECTOR = /\b[PS]H, ?|, ?[PS]H\b/g;
-const HOLIDAY_RULE = /(?:^|;) ?[PS]H\b[^;]*/g;
+/** The library throws, and logs an error, on a holiday rule that it has no dates for. */
+const KNOWN_HOLIDAYS_COUNTRY_CODES = ['fr', 'ru', 'ua', 'by'];
 
 /** Returns undefined for `hours` that are malformed or only a comment, which the app shows as written. */
 export function evaluateOpeningHours(
@@ -20,10 +20,7 @@ export function evaluateOpeningHours(
   // The library works in the process's time zone, so it gets dates that show the place's wall clock.
   const wallClockNow = transpose(new TZDate(now, timeZone), Date);
   const today = startOfDay(wallClockNow);
-  // It throws on a holiday rule for a country whose holidays it does not know.
-  const hoursWithoutHolidays = hours.replace(HOLIDAY_SELECTOR, '').replace(HOLIDAY_RULE, '');
-  const intervals =
-    listOpenIntervals(hours, point, today) ?? listOpenIntervals(hoursWithoutHolidays, point, today);
+  const intervals = listOpenIntervals(hours, point, today);
   if (!intervals) return undefined;
 
   const getMinute = (date: Date) =>
@@ -54,13 +51,17 @@ export function evaluateOpeningHours(
 }
 
 function listOpenIntervals(hours: string, point: Point, today: Date): [Date, Date][] | undefined {
+  const countryCode = getCountryCode(point)?.toLowerCase() ?? '';
+  // School holidays differ by region, which is not known here.
+  const unknownHolidays = KNOWN_HOLIDAYS_COUNTRY_CODES.includes(countryCode) ? 'SH' : '[PS]H';
+  const rules = removeHolidays(hours, unknownHolidays);
   const location: RuleLocation = {
     lat: point.lat,
     lon: point.lng,
-    address: { country_code: getCountryCode(point)?.toLowerCase() ?? '', state: '' },
+    address: { country_code: countryCode, state: '' },
   };
   try {
-    const intervals = new OpeningHoursRules(hours, location).getOpenIntervals(
+    const intervals = new OpeningHoursRules(rules, location).getOpenIntervals(
       addDays(today, -1),
       addDays(today, DAYS_PER_WEEK + 2),
     );
@@ -70,6 +71,13 @@ function listOpenIntervals(hours: string, point: Point, today: Date): [Date, Dat
   } catch {
     return undefined;
   }
+}
+
+/** Removes a holiday from lists of weekdays, and the rules that are only about it. */
+function removeHolidays(hours: string, holidayPattern: string): string {
+  return hours
+    .replace(new RegExp(`${holidayPattern}, ?|(?<=\\b[A-Z][a-zH]), ?${holidayPattern}`, 'g'), '')
+    .replace(new RegExp(`^${holidayPattern}[^;]*;?|[;,] ?${holidayPattern}[^;]*`, 'g'), '');
 }
 
 /** An interval shorter than a day belongs whole to the day on which it starts. A longer one is cut. */

@@ -8,22 +8,21 @@ const KEYWORDS = {
   fuel: 'fuel, gas, gas station, petrol, petrol station, diesel, заправка, заправки, автозаправка, азс, бензин, топливо, пальне, жанармай, essence, station-service, station essence, carburant, gazole, benzinlik, benzinci, benzin istasyonu, akaryakıt, akaryakıt istasyonu, yakıt',
   charging_station:
     'charging station, charger, ev charging, зарядка, зарядная станция, электрозаправка, borne de recharge, recharge, şarj, şarj istasyonu',
-  pharmacy:
-    'pharmacy, pharmacies, drugstore, chemist, аптека, аптеки, дәріхана, pharmacie, eczane, eczaneler',
+  pharmacy: 'pharmacy, drugstore, chemist, аптека, аптеки, дәріхана, pharmacie, eczane, eczaneler',
   parking:
-    'parking, parkings, car park, парковка, парковки, паркинг, стоянка, автостоянка, паркування, паркоўка, автотұрақ, stationnement, otopark, park yeri',
+    'parking, car park, парковка, парковки, паркинг, стоянка, автостоянка, паркування, паркоўка, автотұрақ, stationnement, otopark, park yeri',
   rest_area: 'rest area, площадка отдыха, aire de repos, dinlenme tesisi',
   hotel:
-    'hotel, hotels, motel, гостиница, гостиницы, отель, отели, готель, гатэль, гасцініца, қонақ үй, қонақүй, hébergement, oteller, konaklama',
+    'hotel, motel, гостиница, гостиницы, отель, отели, готель, гатэль, гасцініца, қонақ үй, қонақүй, hébergement, oteller, konaklama',
   camp_site: 'camping, campsite, кемпинг, kamp alanı',
-  food: 'food, еда, поесть, їжа, ежа, тамақ, manger, restauration, nourriture, yemek, yeme içme',
-  restaurant: 'restaurant, restaurants, resto, ресторан, рестораны, рэстаран, мейрамхана, lokanta',
+  food: 'food, food and drink, еда, поесть, їжа, ежа, тамақ, manger, restaurants, restauration, nourriture, yemek, yeme içme',
+  restaurant: 'restaurant, resto, ресторан, рестораны, рэстаран, мейрамхана, lokanta',
   cafe: 'cafe, coffee, coffee shop, кафе, кофе, кофейня, кав’ярня, кавярня, дәмхана, kahve',
   fast_food: 'fast food, fastfood, фастфуд, столовая, їдальня, restauration rapide',
   bar: 'bar, pub, паб',
   car_service:
     'car service, car repair, auto repair, mechanic, garage, garagiste, service auto, entretien auto, réparation auto, автосервис, авторемонт, сто, oto servis, oto servisi, oto tamir, tamirci',
-  tyres: 'tyres, tires, шиномонтаж, шины, pneu, pneus, lastik, lastikçi',
+  tyres: 'tyres, tires, шиномонтаж, шины, pneu, lastik, lastikçi',
   car_wash: 'car wash, автомойка, мойка, автомийка, lavage, lavage auto, oto yıkama',
   airport: 'airport, аэропорт, аэрапорт, әуежай, aéroport, havalimanı, havaalanı',
   station: 'station, train station, railway station, вокзал, станция, gare, gar, istasyon',
@@ -40,7 +39,7 @@ const KEYWORDS = {
   police: 'police, полиция, милиция, gendarmerie, commissariat, polis, karakol',
   town_hall: 'town hall, city hall, мэрия, mairie, hôtel de ville, belediye',
   post_office: 'post office, почта, пошта, poste, bureau de poste, postane',
-  toilets: 'toilet, toilets, restroom, wc, туалет, дәретхана, toilettes, tuvalet',
+  toilets: 'toilet, restroom, wc, туалет, дәретхана, toilettes, tuvalet',
   bakery: 'bakery, пекарня, булочная, boulangerie, fırın',
   mall: 'mall, shopping centre, shopping center, торговый центр, тц, трц, centre commercial, avm',
   shop: 'shop, store, магазин, крама, дүкен, magasin, mağaza',
@@ -74,6 +73,7 @@ export function findKeywordTypeIds(words: Word[], correctionKeys: string[][]): s
       index === words.length - 1 && word.text.length >= MIN_KEYWORD_PREFIX_LENGTH;
     return (
       (isIncomplete ? key.startsWith(word.key) : key === word.key) ||
+      word.key === `${key}s` ||
       correctionKeys[index]?.includes(key)
     );
   };

@@ -17,7 +17,7 @@ const NUMBER_PARTS = [
   String.raw`[ ,]*(?:${ANY_PART_WORD}|[ксkcs])[ .]*\d+`,
   String.raw`[ ,]*(?:(?:${ANY_PART_WORD})[ .]+|[кс]\.?)${LETTER}`,
   String.raw`[ -]?(?:bis|ter|quater|quinquies)(?!\p{L})`,
-  String.raw`[-/]?${LETTER}`,
+  String.raw`[-/]?(?:${LETTER}|\p{L}(?=[ксkcs]\d))`,
   // These letters abbreviate the word "rue" or "city" when a name follows: "12 г. Москва".
   String.raw` (?![rгм][ .]+\p{L})${LETTER}`,
 ];

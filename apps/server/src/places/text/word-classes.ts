@@ -35,7 +35,7 @@ export const ORDINAL_WORDS =
 
 /** Articles and other words that people add to a name or leave out of it. */
 export const STOP_WORDS = new Set(
-  'de du des la le les l d et au aux à en cedex the of and in ve и в на им имени ім імені г город місто пос посёлок поселок село дер деревня'.split(
+  'de du des la le les l d et au aux à en cedex the of and in or ou ve veya и или в на им имени ім імені г город місто пос посёлок поселок село дер деревня'.split(
     ' ',
   ),
 );

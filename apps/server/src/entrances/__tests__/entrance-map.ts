@@ -1,0 +1,49 @@
+import { createAsciiMap } from '../../../test/ascii-map.ts';
+
+const createAddress = (houseNumber) => ({
+  'addr:street': 'Rue Haute',
+  'addr:housenumber': houseNumber,
+});
+
+/** An apartment block, a terrace with two address points, a mall, a plain house and a park. */
+export function createEntranceMap(firstId = 1) {
+  return createAsciiMap(
+    `
+    a--1-----2-----3---b    e-----f    i---7--8---j    m---n    q-----r
+    |                  4    | P Q |    |    M     |    | X |    |     |
+    d-5-S--------------c    h-U-V-g    l-6------9-k    p---o    t--G--s
+
+    A-----------------------------------------------------------------B
+    `,
+    {
+      cellSizeM: 5,
+      firstId,
+      ways: {
+        AB: { name: 'Rue Haute' },
+        a123b4c5da: { building: 'apartments', ...createAddress('1') },
+        efgVUhe: { building: 'terrace' },
+        i78jk96li: { building: 'retail', name: 'Galerie' },
+        mnopm: { building: 'house', ...createAddress('9') },
+        qrsGtq: { amenity: 'hospital', name: 'Hospice' },
+      },
+      nodes: {
+        1: { entrance: 'staircase', ref: '10' },
+        2: { entrance: 'staircase', ref: '2' },
+        3: { entrance: 'staircase', ref: '3' },
+        4: { entrance: 'emergency' },
+        5: { entrance: 'shop' },
+        S: { shop: 'bakery', name: 'Fournil' },
+        P: createAddress('3'),
+        Q: createAddress('5'),
+        U: { entrance: 'yes' },
+        V: { entrance: 'yes' },
+        6: { entrance: 'main' },
+        7: { entrance: 'exit' },
+        8: { entrance: 'service' },
+        9: { entrance: 'yes' },
+        M: { shop: 'books', name: 'Librairie' },
+        G: { entrance: 'main' },
+      },
+    },
+  );
+}

@@ -1,0 +1,61 @@
+import { getRouteAhead } from '@virage/contracts';
+import { getDistanceM } from '@virage/geo';
+import { groupBy } from 'es-toolkit';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { getMedian, getPercentile } from '../../bench/support/timing.ts';
+import { readReferenceCases, startReferenceServer } from '../../dev/reference-data.ts';
+
+const getPassRate = (results) => results.filter(({ isFound }) => isFound).length / results.length;
+
+test('97% of the search cases pass, and 90% of each kind', async () => {
+  const results = [];
+  const casesByMap = groupBy(readReferenceCases('search'), ({ map }) => map);
+  for (const [mapName, cases] of Object.entries(casesByMap)) {
+    const server = await startReferenceServer(mapName);
+    try {
+      for (const { kind, query, position, expected } of cases) {
+        const { places } = await server.client.fetchBody('GET', '/places', {
+          query: { ...position, query },
+        });
+        const isFound = places.slice(0, 5).some((place) => getDistanceM(place, expected) <= 80);
+        if (!isFound) console.log(`${mapName}, ${kind}: "${query}" is not found`);
+        results.push({ kind, isFound });
+      }
+    } finally {
+      await server.stop();
+    }
+  }
+  console.log(`${(100 * getPassRate(results)).toFixed(1)}% of ${results.length} search cases pass`);
+  expect(getPassRate(results)).toBeGreaterThanOrEqual(0.97);
+  for (const [kind, kindResults] of Object.entries(groupBy(results, (result) => result.kind))) {
+    expect(getPassRate(kindResults), kind).toBeGreaterThanOrEqual(0.9);
+  }
+});
+
+test('detours in Kyiv agree with the routes that add the stop', async () => {
+  const server = await startReferenceServer('ua-kyiv');
+  onTestFinished(() => server.stop());
+  const planRoute = async (body) =>
+    (await server.client.fetchBody('POST', '/routes', { body })).routes[0];
+  const trips = readReferenceCases('routes').filter(({ map }) => map === 'ua-kyiv');
+  const errorsS = [];
+  for (const [index, { origin, destination }] of trips.slice(0, 16).entries()) {
+    const route = await planRoute({ origin, destination });
+    const category = index % 2 === 0 ? 'fuel' : 'food';
+    const { places } = await server.client.fetchBody('POST', '/places/along-route', {
+      body: { category, position: origin, route: getRouteAhead(route, 0) },
+    });
+    for (const { lat, lng, providerId: placeId, detourS } of places) {
+      const waypoints = [{ lat, lng, placeId }];
+      const { durationS } = await planRoute({ origin, destination, waypoints });
+      errorsS.push(Math.abs(Math.max(0, durationS - route.durationS) - detourS));
+    }
+  }
+  console.log(
+    `${errorsS.length} detours: median error ${getMedian(errorsS)} s, p90 ${getPercentile(errorsS, 90)} s`,
+  );
+  expect(errorsS.length).toBeGreaterThan(100);
+  expect(getMedian(errorsS)).toBeLessThanOrEqual(30);
+  expect(getPercentile(errorsS, 90)).toBeLessThanOrEqual(120);
+});
