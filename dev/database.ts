@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { createConnection } from 'mysql2/promise';
 
 import { OperatorError } from '../apps/server/src/common/operator-error.ts';
+import { createDriverOptions } from '../apps/server/src/database/driver-options.ts';
 
 const DEFAULT_DATABASE_URL = 'mysql://root@127.0.0.1:3306/virage_dev';
 
@@ -22,10 +23,9 @@ async function runServerStatement(
   databaseName: string,
 ): Promise<void> {
   try {
-    const connection = await createConnection({
-      uri: new URL('/', serverUrl).href,
-      connectTimeout: 5000,
-    });
+    const connection = await createConnection(
+      createDriverOptions(new URL(`/${serverUrl.search}`, serverUrl).href),
+    );
     await connection.query(statement, [databaseName]).finally(() => connection.end());
   } catch (error) {
     const { code = 'unknown error' } = error as { code?: string };

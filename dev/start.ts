@@ -6,7 +6,6 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import type { TileMetadata } from '@virage/contracts';
-import { lanNetwork } from 'lan-network';
 
 import { OperatorError } from '../apps/server/src/common/operator-error.ts';
 import { runCommand } from '../apps/server/src/common/run-command.ts';
@@ -17,7 +16,7 @@ import { startMailServer } from './mail-server.ts';
 import { assertPythonInstalled } from './prerequisites.ts';
 import { importMapOnce, resolveMapFile } from './runner/development-map.ts';
 import { startExpoServer } from './runner/expo-server.ts';
-import { getFreePort } from './runner/ports.ts';
+import { getFreePort, getLanAddress } from './runner/network.ts';
 import { seedAccounts } from './runner/seed-accounts.ts';
 import { SAMPLE_LOCATIONS } from './sample-map/index.ts';
 import {
@@ -105,7 +104,7 @@ await runCommand(async () => {
     Inbox: inbox.url,
   };
   if (metroPort) {
-    const { address } = await lanNetwork();
+    const address = getLanAddress();
     processes.push(
       await startExpoServer(MOBILE_DIRECTORY, metroPort, ['--dev-client', '--lan'], {
         EXPO_PUBLIC_API_URL: `http://${address}:${serverPort}`,

@@ -114,7 +114,11 @@ export function createSimulatedPhone({
     setOnline: (isOnline) => network.isOnline.setValue(isOnline),
     setInForeground: (isVisible) => isInForeground.setValue(isVisible),
     setVoiceInstalled: (isInstalled) => void (outputs.isVoiceInstalled = isInstalled),
-    pressBack: () => [...backHandlers].reverse().some((handler) => handler()),
+    pressBack: () =>
+      // On Android an open Modal takes the press. Its web counterpart listens for Escape.
+      document.querySelector('[aria-modal]')
+        ? document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }))
+        : [...backHandlers].reverse().some((handler) => handler()),
     openLink: (url) => outputs.linkListeners.forEach((listener) => listener(url)),
     getDeviceOutput: outputs.output.getValue,
     getActiveRoute,

@@ -2,6 +2,7 @@ import { DataSource, type DataSourceOptions } from 'typeorm';
 
 import { OperatorError } from '../common/operator-error.ts';
 import { getDriverErrorCode } from './database-errors.ts';
+import { createDriverOptions } from './driver-options.ts';
 import { migrations } from './migrations/index.ts';
 
 const MIGRATION_LOCK_TIMEOUT_S = 600;
@@ -16,7 +17,7 @@ export function createDataSourceOptions(databaseUrl: string) {
     supportBigNumbers: true,
     bigNumberStrings: false,
     poolSize: 20,
-    connectTimeout: 3000,
+    extra: createDriverOptions(databaseUrl),
     migrations,
   } satisfies DataSourceOptions;
 }
@@ -30,7 +31,7 @@ export async function openDatabase(options: DataSourceOptions): Promise<DataSour
     const code = getDriverErrorCode(error);
     if (code === undefined) throw error;
     throw new OperatorError(
-      `Cannot connect to the database of DATABASE_URL (${code}). Check that MySQL runs, and that the database and its user exist.`,
+      `Cannot connect to the database of DATABASE_URL (${code}). Check that MySQL runs, that the database and its user exist, and that the URL of a remote server ends in ?ssl={}.`,
     );
   }
   await runWithDatabaseLock(dataSource, 'migration', MIGRATION_LOCK_TIMEOUT_S, () =>

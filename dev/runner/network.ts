@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { networkInterfaces } from 'node:os';
 
 import { OperatorError } from '../../apps/server/src/common/operator-error.ts';
 
@@ -20,4 +21,16 @@ export async function getFreePort(
       `Port ${port} is not available: stop the program that uses it, or set ${variableName} to a free port.`,
     );
   }
+}
+
+export function getLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
+  const address =
+    process.env.LAN_ADDRESS ||
+    addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+  if (!address)
+    throw new OperatorError(
+      'This computer has no network address: join the network of the phone, or set LAN_ADDRESS.',
+    );
+  return address;
 }
