@@ -10,10 +10,13 @@ export class ElementSorter {
   private bufferedElements: OsmElement[] = [];
   private lastWrittenElement?: OsmElement;
 
-  constructor(private readonly filePrefix: string) {}
+  constructor(
+    private readonly filePrefix: string,
+    private readonly bufferElementCount = BUFFER_ELEMENT_COUNT,
+  ) {}
 
   addElement(element: OsmElement): void {
-    if (this.bufferedElements.push(element) === BUFFER_ELEMENT_COUNT) this.writeBuffer();
+    if (this.bufferedElements.push(element) === this.bufferElementCount) this.writeBuffer();
   }
 
   /** Returns the files of the runs. */

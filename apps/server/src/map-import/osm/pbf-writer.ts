@@ -85,7 +85,12 @@ function encodePrimitiveBlock(elements: OsmElement[]): Uint8Array {
   const block = new Pbf();
   // The format reserves string 0 as a delimiter.
   const strings = ['', ...stringIndexes.keys()];
-  block.writeMessage(1, () => strings.forEach((text) => block.writeStringField(1, text)), null);
+  // `writeStringField` corrupts characters above U+1FFFF.
+  block.writeMessage(
+    1,
+    () => strings.forEach((text) => block.writeBytesField(1, Buffer.from(text))),
+    null,
+  );
   block.writeBytesField(2, group.finish());
   return block.finish();
 }

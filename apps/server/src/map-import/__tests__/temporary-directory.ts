@@ -1,0 +1,11 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { onTestFinished } from 'vitest';
+
+export function createTemporaryDirectory() {
+  const directory = mkdtempSync(join(tmpdir(), 'virage-import-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  return directory;
+}
