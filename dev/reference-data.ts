@@ -9,6 +9,7 @@ import { buildServer, runServerCommand } from './server-process.ts';
 import { startTemporaryServer, type TemporaryServer } from './temporary-server.ts';
 
 const DATABASE_URL_SUFFIX = '.database-url';
+const IMPORT_LOG_SUFFIX = '.import-log';
 
 /**
  * Runs `task`, whose child processes may call the other functions of this module. Each map is
@@ -63,35 +64,53 @@ export function readReferenceCases<Case>(casesName: string): Case[] {
     .map((line) => JSON.parse(line) as Case);
 }
 
-/**
- * Starts a server on a map that the whole run shares, and imports it on first use. A test that
- * leaves traffic, incidents or edits behind uses `startTemporaryServer` instead. For a generated
- * map, `getMapFile` writes it into the directory that it is given.
- */
-export async function startReferenceServer(
+/** Writes a generated map into `outputDirectory`, and returns its path. */
+type MapFileWriter = (outputDirectory: string) => string | Promise<string>;
+
+async function importMapOnce(
   mapName: string,
-  variables: Record<string, string> = {},
-  getMapFile: (outputDirectory: string) => string | Promise<string> = () =>
-    getReferenceMapFile(mapName),
-): Promise<TemporaryServer> {
+  getMapFile: MapFileWriter = () => getReferenceMapFile(mapName),
+) {
   const cacheDirectory = process.env.MAP_CACHE_DIRECTORY!;
   const MAP_DATA_DIRECTORY = resolve(cacheDirectory, mapName);
   const databaseUrlFile = MAP_DATA_DIRECTORY + DATABASE_URL_SUFFIX;
   if (!existsSync(databaseUrlFile)) {
     const DATABASE_URL = await createTemporaryDatabase();
     try {
-      await runServerCommand('import-map', [await getMapFile(cacheDirectory)], {
+      const output = await runServerCommand('import-map', [await getMapFile(cacheDirectory)], {
         DATABASE_URL,
         MAP_DATA_DIRECTORY,
       });
+      await writeFile(MAP_DATA_DIRECTORY + IMPORT_LOG_SUFFIX, output);
     } catch (error) {
       await dropDatabase(DATABASE_URL);
       throw error;
     }
     await writeFile(databaseUrlFile, DATABASE_URL);
   }
-  const DATABASE_URL = await readFile(databaseUrlFile, 'utf8');
+  return { DATABASE_URL: await readFile(databaseUrlFile, 'utf8'), MAP_DATA_DIRECTORY };
+}
+
+/** Imports a map on its first use in the run, and returns what that import printed. */
+export async function importReferenceMap(
+  mapName: string,
+  getMapFile?: MapFileWriter,
+): Promise<string> {
+  const { MAP_DATA_DIRECTORY } = await importMapOnce(mapName, getMapFile);
+  return readFile(MAP_DATA_DIRECTORY + IMPORT_LOG_SUFFIX, 'utf8');
+}
+
+/**
+ * Starts a server on a map that the whole run shares. A test that leaves traffic, incidents or
+ * edits behind uses `startTemporaryServer` instead.
+ */
+export async function startReferenceServer(
+  mapName: string,
+  variables: Record<string, string> = {},
+  getMapFile?: MapFileWriter,
+): Promise<TemporaryServer> {
+  const mapVariables = await importMapOnce(mapName, getMapFile);
   return startTemporaryServer({
-    variables: { IP_RATE_LIMIT_MULTIPLIER: '1000', DATABASE_URL, MAP_DATA_DIRECTORY, ...variables },
+    variables: { IP_RATE_LIMIT_MULTIPLIER: '1000', ...mapVariables, ...variables },
   });
 }

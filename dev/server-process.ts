@@ -34,13 +34,13 @@ export async function buildEntranceEditor(): Promise<void> {
   });
 }
 
-/** Runs a built script from apps/server/src/commands. If it fails, throws its error output. */
+/** Runs a built script from apps/server/src/commands. Returns its output, or throws its error output. */
 export async function runServerCommand(
   commandName: string,
   commandArguments: string[],
   variables: Record<string, string>,
   stdout: 'pipe' | 'inherit' = 'pipe',
-): Promise<void> {
+): Promise<string> {
   const script = join(SERVER_BUILD_DIRECTORY, 'commands', `${commandName}.js`);
   const result = await execa(process.execPath, [script, ...commandArguments], {
     env: variables,
@@ -48,6 +48,7 @@ export async function runServerCommand(
     reject: false,
   });
   if (result.failed) throw new OperatorError(result.stderr || result.shortMessage);
+  return result.stdout ?? '';
 }
 
 /** Starts the built server as `npm start` does, and prints its warnings and errors. */
