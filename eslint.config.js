@@ -40,7 +40,8 @@ const APIS_MISSING_IN_HERMES = [
   ),
 ];
 
-const MOBILE_UI = ['adapters', 'app', 'navigation', 'screens', 'features', 'components'];
+// `app/use…` is a hook in hooks/app, not a file in src/app.
+const MOBILE_UI = ['adapters', 'app(?!/use)', 'navigation', 'screens', 'features', 'components'];
 const SERVER_DOMAINS = [
   'routing',
   'incidents',
