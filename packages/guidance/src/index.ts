@@ -10,12 +10,7 @@ export type {
   GuidanceInput,
   SpeakEffect,
 } from './guidance-events.ts';
-export {
-  type GuidanceConditions,
-  type GuidanceState,
-  INITIAL_GUIDANCE_STATE,
-  isGuiding,
-} from './guidance-state.ts';
+export { type GuidanceState, INITIAL_GUIDANCE_STATE, isGuiding } from './guidance-state.ts';
 export type { LocationFix } from './location-fix.ts';
 export type { VehiclePosition } from './positioning/positioning.ts';
 export { KMH_PER_MPS } from './positioning/velocity.ts';
@@ -24,4 +19,3 @@ export { updateGuidanceState } from './update-guidance-state.ts';
 export type { DrivingStatus } from './views/driving-status.ts';
 export { getGuidanceView, type GuidanceView } from './views/guidance-view.ts';
 export { type DirectPath, getRouteProgress, type RouteProgress } from './views/route-progress.ts';
-export type { IncidentWarning } from './warnings/incident-warnings.ts';

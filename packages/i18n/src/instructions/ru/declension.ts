@@ -38,6 +38,7 @@ const UKRAINIAN_FEMININE_RULES: EndingRule[] = [
   [/я$/, 'ю', 'ій'],
 ];
 const UKRAINIAN_MASCULINE_RULES: EndingRule[] = [[/ий$/, '$&', 'ому']];
+const UKRAINIAN_NEUTER_RULES: EndingRule[] = [[/е$/, '$&', 'ому']];
 
 type StreetType = readonly [adjectiveRules: EndingRule[], accusative: string, dative: string];
 
@@ -45,7 +46,7 @@ const { feminine, masculine, neuter } = RUSSIAN_ADJECTIVE_RULES;
 
 const REGULAR_FEMININE_TYPES = 'улица дорога эстакада хорда трасса развязка автодорога просека';
 const REGULAR_MASCULINE_TYPES =
-  'проспект проезд бульвар тупик мост тракт тоннель туннель путепровод спуск съезд вал дублёр обход';
+  'проспект проезд бульвар тупик мост тракт разъезд микрорайон путепровод спуск съезд вал дублёр обход';
 
 const STREET_TYPES = new Map<string, StreetType>([
   ...REGULAR_FEMININE_TYPES.split(' ').map(
@@ -60,17 +61,29 @@ const STREET_TYPES = new Map<string, StreetType>([
   ['аллея', [feminine, 'аллею', 'аллее']],
   ['линия', [feminine, 'линию', 'линии']],
   ['переулок', [masculine, 'переулок', 'переулку']],
+  ['тоннель', [masculine, 'тоннель', 'тоннелю']],
+  ['туннель', [masculine, 'туннель', 'туннелю']],
   ['шоссе', [neuter, 'шоссе', 'шоссе']],
   ['кольцо', [neuter, 'кольцо', 'кольцу']],
   ['вулиця', [UKRAINIAN_FEMININE_RULES, 'вулицю', 'вулиці']],
   ['площа', [UKRAINIAN_FEMININE_RULES, 'площу', 'площі']],
   ['набережна', [UKRAINIAN_FEMININE_RULES, 'набережну', 'набережній']],
+  ['лінія', [UKRAINIAN_FEMININE_RULES, 'лінію', 'лінії']],
+  ['алея', [UKRAINIAN_FEMININE_RULES, 'алею', 'алеї']],
+  ['шосе', [UKRAINIAN_NEUTER_RULES, 'шосе', 'шосе']],
+  ['міст', [UKRAINIAN_MASCULINE_RULES, 'міст', 'мосту']],
+  ['проїзд', [UKRAINIAN_MASCULINE_RULES, 'проїзд', 'проїзду']],
+  ['шлях', [UKRAINIAN_MASCULINE_RULES, 'шлях', 'шляху']],
   ['провулок', [UKRAINIAN_MASCULINE_RULES, 'провулок', 'провулку']],
   ['узвіз', [UKRAINIAN_MASCULINE_RULES, 'узвіз', 'узвозу']],
 ]);
 
 /** Endings that cannot be those of a name in the genitive, as in «улица Шамиевой». */
 const NOMINATIVE_ADJECTIVE_PATTERN = /(ая|яя|ый|кий|\d-[яй])$/;
+
+function isAdjective(word: string, rules: EndingRule[]): boolean {
+  return rules.some(([ending]) => ending.test(word));
+}
 
 function declineAdjective(word: string, rules: EndingRule[], formIndex: 1 | 2): string {
   // Both halves of «Садовая-Триумфальная» decline; the «1-» of «1-я» is not a half.
@@ -93,6 +106,15 @@ export function declineStreetName(name: string, grammaticalCase: GrammaticalCase
   const typeIndex = findStreetTypeIndex(words);
   const streetType = STREET_TYPES.get(words[typeIndex]?.toLowerCase() ?? '');
   const rules = streetType?.[0] ?? (name.endsWith('я') ? feminine : masculine);
+  // «Героев Крут аллея» is sorted for an index, and is spoken with its type first.
+  const leadingWords = words.slice(0, -1);
+  if (
+    typeIndex === leadingWords.length &&
+    !leadingWords.every((word) => isAdjective(word, rules))
+  ) {
+    return declineStreetName([words[typeIndex], ...leadingWords].join(' '), grammaticalCase);
+  }
+
   const hasTrailingAdjectives = words
     .slice(typeIndex + 1)
     .every((word) => NOMINATIVE_ADJECTIVE_PATTERN.test(word));
@@ -100,8 +122,8 @@ export function declineStreetName(name: string, grammaticalCase: GrammaticalCase
   return words
     .map((word, index) => {
       if (streetType && index === typeIndex) return word.charAt(0) + streetType[formIndex].slice(1);
-      const isAdjective = index < typeIndex || hasTrailingAdjectives;
-      return isAdjective ? declineAdjective(word, rules, formIndex) : word;
+      const isDeclined = index < typeIndex || hasTrailingAdjectives;
+      return isDeclined ? declineAdjective(word, rules, formIndex) : word;
     })
     .join(' ');
 }
