@@ -94,6 +94,7 @@ export async function renderTripApp({
 
 export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTimers(0);
 }
 
 export function dropPin({ lat, lng }) {

@@ -14,6 +14,8 @@ interface ConfirmationDialogProps {
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** For Back, Close and the backdrop, where `onCancel` does more than close the sheet. */
+  onDismiss?: () => void;
 }
 
 export function ConfirmationDialog({
@@ -25,13 +27,14 @@ export function ConfirmationDialog({
   isLoading,
   onConfirm,
   onCancel,
+  onDismiss = onCancel,
 }: ConfirmationDialogProps) {
   const { t } = useTranslation();
   return (
     <BottomSheet
       isModal
       title={title}
-      onClose={onCancel}
+      onClose={onDismiss}
       footer={
         <>
           <Button

@@ -29,12 +29,15 @@ export function EmptyListPlaceholder({
         <Icon name={icon} size="huge" color={foreground} />
       </View>
       <Typography align="center">{message}</Typography>
-      {!!actionLabel && onAction && <Button label={actionLabel} onPress={onAction} />}
+      {!!actionLabel && onAction && (
+        <Button label={actionLabel} onPress={onAction} style={styles.action} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.md, padding: SPACING.gutter },
+  action: { paddingHorizontal: SPACING.xl },
   iconCircle: { padding: SPACING.md, borderRadius: RADIUS.round },
 });

@@ -2,8 +2,14 @@ import Sheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { RADIUS, SHEET_SPRING, SIDE_PANEL_WIDTH, SPACING } from '@virage/theme';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { IconButton } from './IconButton.tsx';
@@ -44,7 +50,7 @@ export function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const [parentHeight, setParentHeight] = useState(frame.height);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -160,7 +166,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.xs,
-    paddingBottom: SPACING.xxs,
+    paddingBottom: SPACING.xs,
   },
   titles: { flex: 1, justifyContent: 'center' },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },

@@ -51,7 +51,7 @@ export function BrowseOverlay() {
       <View style={styles.buttons}>
         <LocateButton />
         <TrafficToggle />
-        <ReportIncidentButton />
+        <ReportIncidentButton size="driving" />
       </View>
     </View>
   );

@@ -30,5 +30,5 @@ export const CATEGORY_ICONS: Record<PlaceCategory, IconName> = {
   street: 'trail-sign-outline',
   district: 'map-outline',
   settlement: 'business-outline',
-  coordinates: 'pin-outline',
+  coordinates: 'location',
 };

@@ -1,0 +1,24 @@
+import type { TemporaryServer } from '../../../dev/temporary-server.ts';
+import { addJamAndIncident } from '../../support/road-conditions.ts';
+import type { Scenario } from '../scenario-session.ts';
+import { addChatMessages, runCommunityScenario } from './community.ts';
+import { runAlertsScenario, runGuidanceScenario } from './driving.ts';
+import { runMenuScenario } from './menu.ts';
+import { runLocationScenario, runPreviewScenario, runSearchScenario } from './planning.ts';
+
+/** Each starts on a fresh install, and changes nothing on the server that another one shows. */
+export const SCENARIOS: Record<string, Scenario> = {
+  search: runSearchScenario,
+  preview: runPreviewScenario,
+  location: runLocationScenario,
+  guidance: runGuidanceScenario,
+  alerts: runAlertsScenario,
+  menu: runMenuScenario,
+  community: runCommunityScenario,
+};
+
+/** Adds the traffic, incident and messages that the scenarios expect. */
+export async function seedScenarioData(server: TemporaryServer): Promise<void> {
+  await addJamAndIncident(server);
+  await addChatMessages(server);
+}
