@@ -11,7 +11,7 @@ import { useToast } from '../../hooks/app/useToast.ts';
 import { useFavorites } from '../../hooks/favorites/useFavorites.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import { SaveFavoriteSheet } from '../favorites/SaveFavoriteSheet.tsx';
-import { formatCoordinates } from './place-text.ts';
+import { formatCoordinates } from '../../lib/place-text.ts';
 
 export function PlaceActions({ target }: { target: NamedTarget }) {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import type { PlaceSelection } from '../../lib/trip-plan.ts';
 import { EntrancePicker } from './EntrancePicker.tsx';
 import { GuidingPlaceActions } from './GuidingPlaceActions.tsx';
 import { OpeningHoursRow } from './OpeningHoursRow.tsx';
-import { formatCoordinates, getAddressDetail, getLabelledEntrances } from './place-text.ts';
+import { formatCoordinates, getAddressDetail, getLabelledEntrances } from '../../lib/place-text.ts';
 import { PlaceActions } from './PlaceActions.tsx';
 
 interface PlaceCardProps {

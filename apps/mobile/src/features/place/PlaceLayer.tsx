@@ -9,7 +9,7 @@ import type { PlaceSelection } from '../../lib/trip-plan.ts';
 import { MAP_Z_INDEX } from '../map/map-z-index.ts';
 import { PinMarker } from '../map/PinMarker.tsx';
 import { CATEGORY_ICONS } from './category-icons.ts';
-import { getLabelledEntrances } from './place-text.ts';
+import { getLabelledEntrances } from '../../lib/place-text.ts';
 
 const DEFAULT_VIEW_RADIUS_M = 120;
 const ENTRANCES_VIEW_RADIUS_M = 45;

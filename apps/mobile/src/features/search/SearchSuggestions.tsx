@@ -7,7 +7,7 @@ import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.t
 import { ListItem } from '../../components/ui/ListItem.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
 import { useSearchHistory } from '../../hooks/history/useSearchHistory.ts';
-import { getAddressDetail } from '../place/place-text.ts';
+import { getAddressDetail } from '../../lib/place-text.ts';
 import { CategoryGrid } from './CategoryGrid.tsx';
 
 interface SearchSuggestionsProps {
