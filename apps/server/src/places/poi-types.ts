@@ -86,7 +86,13 @@ const SELECTORS: [PoiCategory, Record<string, string>][] = [
       leisure: 'leisure=* amenity=nightclub|arts_centre|community_centre natural=beach',
     },
   ],
-  ['office', { town_hall: 'amenity=townhall', office: 'office=* craft=* amenity=courthouse' }],
+  [
+    'office',
+    {
+      town_hall: 'amenity=townhall',
+      office: 'office=* craft=* amenity=courthouse information=office',
+    },
+  ],
   [
     'other',
     {

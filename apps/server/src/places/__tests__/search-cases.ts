@@ -6,6 +6,8 @@ export const SEARCH_CASES = {
     ['rennes', 'Rivli', ['Rue de Rivoli']],
     ['rennes', 'Bouevard Saint-Michel', ['Boulevard Saint-Michel']],
     ['moscow', 'Твреская 12', ['Тверская улица, 12']],
+    ['istanbul', 'İleri Sokk', ['İleri Sokağı']],
+    ['rennes', 'les c', ['Les Champs Libres']],
     ['moscow', 'гор здрав', ['Горздрав']],
   ],
   'diacritics and letter variants': [
@@ -54,6 +56,7 @@ export const SEARCH_CASES = {
     ['moscow', 'Тверская 12, подъезд 3, кв. 45', ['Тверская улица, 12']],
     ['moscow', '125009, Россия, г. Москва, ул. Тверская, д. 12, 2 этаж', ['Тверская улица, 12']],
     ['moscow', 'Тверская, 12, вход со двора', ['Тверская улица, 12']],
+    ['moscow', 'Тверская 12, 45', ['Тверская улица, 12']],
     ['moscow', 'Московская обл., Ивановка, д. 5', ['Ивановка, 5']],
     ['rennes', '11 rue de Paris, Bât B, 2ème étage, 35000 Rennes, France', ['11 Rue de Paris']],
     ['istanbul', 'Caferağa Mah. Moda Cd. No:28 D:3, 34710 İstanbul', ['Moda Caddesi No:28']],

@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Clause } from '../index/index-reader.ts';
 import { getNamePrefixLookup, getTypeTerm, PREFIX_WILDCARD, TERM_KIND } from '../index/terms.ts';
@@ -32,9 +32,16 @@ export interface IndexQuery {
   isLikeAddress: boolean;
 }
 
+/** Up to two letters start so many names that they say little about the place. */
+export function isTooShort(words: Word[]): boolean {
+  return sumBy(words, ({ key }) => key.length) <= 2;
+}
+
 function selectWords(allWords: Word[], { ignoresMinorWords }: Relaxation): Word[] {
-  const words = allWords.filter(({ role }) => role !== 'stop');
-  if (!ignoresMinorWords) return words.length > 0 ? words : allWords;
+  const contentWords = allWords.filter(({ role }) => role !== 'stop');
+  // In "La Pa", the article is what narrows the search.
+  const words = isTooShort(contentWords) ? allWords : contentWords;
+  if (!ignoresMinorWords) return words;
   const majorWords = words.filter(
     ({ role, text }) => role === 'number' || (role === 'name' && text.length > 1),
   );

@@ -6,10 +6,11 @@ import {
 } from '../text/address-extras.ts';
 import { KEYWORD_KEYS } from '../text/category-keywords.ts';
 import { getCorrectionKeys, switchKeyboardLayout } from '../text/misspellings.ts';
-import { normalizeText, splitWords } from '../text/words.ts';
+import { getClassKeys, normalizeText, splitWords } from '../text/words.ts';
 import {
   createIndexQuery,
   type IndexQuery,
+  isTooShort,
   MAX_QUERY_WORD_COUNT,
   type Relaxation,
 } from './index-query.ts';
@@ -60,7 +61,8 @@ export async function searchText(
   if (SPLIT_WORD.test(text)) await addMatches(text.replace(' ', ''));
   if (matches.length === 0) await addMatches(text, { completesLastWord: true });
   await addFallbackMatches(textWithoutAreas);
-  await addFallbackMatches(removeAddressExtras(normalizeText(switchKeyboardLayout(query))).text);
+  const switchedText = removeAddressExtras(normalizeText(switchKeyboardLayout(query))).text;
+  if (!isTooShort(splitWords(switchedText))) await addFallbackMatches(switchedText);
 
   // In six countries, a typo is often the start of some distant name. That is no match for it.
   const isSpelledRight =
@@ -106,9 +108,10 @@ async function findCorrections(index: IndexReader, text: string): Promise<Map<st
   const correctionKeysByKey = new Map<string, string[]>();
   for (const [wordIndex, word] of words.entries()) {
     const keys = candidateKeys[wordIndex]!.filter(
-      (key) => knownKeys.has(key) || KEYWORD_KEYS.has(key),
+      (key) => knownKeys.has(key) || KEYWORD_KEYS.has(key) || getClassKeys(key).length > 0,
     );
-    if (keys.length > 0) correctionKeysByKey.set(word.key, keys);
+    if (keys.length > 0)
+      correctionKeysByKey.set(word.key, [...keys, ...keys.flatMap(getClassKeys)]);
   }
   return correctionKeysByKey;
 }

@@ -1,5 +1,5 @@
 const createLabelPattern = (labels: string, value: string) =>
-  new RegExp(String.raw`(?<!\p{L})(?:${labels})[ .:]*(?:no ?)?(${value})(?![\p{L}\d])`, 'gu');
+  new RegExp(String.raw`(?<!\p{L})(?:${labels})[ .:]*(?:no ?)?(${value})(?![\p{L}\d'])`, 'gu');
 
 const NUMBER_OR_LETTER = String.raw`\d+\p{L}?|(?<!\p{L})\p{L}\d*`;
 const ENTRANCE_WORDS =
@@ -32,6 +32,7 @@ const PROXIMITY_PHRASE =
 const REGION_WORD =
   /(?<!\p{L})(?:область|обл|вобласць|облысы|край|республика|респ|район|р-н|ауданы|округ|oblast|mahallesi|mah|mh)(?!\p{L})/u;
 const LEADING_NEIGHBOURHOOD = /^.* (?:mahallesi|mah|mh)(?!\p{L})/u;
+const FURTHER_NUMBERS = /(?<=\d\p{L}?)(?:[ ,]+\d+\p{L}?)+$/u;
 const POSTCODE = /(?<!\d)\d{5,6}(?!\d)/g;
 
 /** Removes what no map holds from normalised text: the flat, the floor, the door code. */
@@ -70,5 +71,8 @@ export function extractStreetAndNumber(text: string): string {
   const fromIndex = hasName(parts[numberIndex]!) ? numberIndex : Math.max(0, numberIndex - 1);
   const streetIndex = hasName(parts[fromIndex]!) ? fromIndex : fromIndex + 1;
   const toIndex = parts.findIndex((part, index) => index > streetIndex && hasName(part));
-  return parts.slice(fromIndex, toIndex < 0 ? undefined : toIndex).join(',');
+  return parts
+    .slice(fromIndex, toIndex < 0 ? undefined : toIndex)
+    .join(',')
+    .replace(FURTHER_NUMBERS, '');
 }

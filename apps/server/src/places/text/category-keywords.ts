@@ -69,8 +69,7 @@ export function findKeywordTypeIds(words: Word[], correctionKeys: string[][]): s
   const matchesKey = (index: number, key: string) => {
     const word = words[index];
     if (!word) return false;
-    const isIncomplete =
-      index === words.length - 1 && word.text.length >= MIN_KEYWORD_PREFIX_LENGTH;
+    const isIncomplete = index === words.length - 1 && word.key.length >= MIN_KEYWORD_PREFIX_LENGTH;
     return (
       (isIncomplete ? key.startsWith(word.key) : key === word.key) ||
       word.key === `${key}s` ||

@@ -18,8 +18,8 @@ const NUMBER_PARTS = [
   String.raw`[ ,]*(?:(?:${ANY_PART_WORD})[ .]+|[кс]\.?)${LETTER}`,
   String.raw`[ -]?(?:bis|ter|quater|quinquies)(?!\p{L})`,
   String.raw`[-/]?(?:${LETTER}|\p{L}(?=[ксkcs]\d))`,
-  // These letters abbreviate the word "rue" or "city" when a name follows: "12 г. Москва".
-  String.raw` (?![rгм][ .]+\p{L})${LETTER}`,
+  // These letters belong to a name that follows: "12 r de Paris", "12 г. Москва".
+  String.raw` (?![ràгм][ .]+\p{L})${LETTER}`,
 ];
 
 const HOUSE_NUMBER = new RegExp(

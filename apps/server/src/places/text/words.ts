@@ -69,6 +69,11 @@ for (const [className, words] of Object.entries({ ...TITLE_WORDS, ...STREET_TYPE
     CLASS_KEYS_BY_KEY.set(key, [...(CLASS_KEYS_BY_KEY.get(key) ?? []), `~${className}`]);
   }
 }
+
+export function getClassKeys(key: string): string[] {
+  return CLASS_KEYS_BY_KEY.get(key) ?? [];
+}
+
 const FACILITY_KEYS = new Set(FACILITY_WORDS.split(' ').map(foldWord));
 
 /** Splits a name or a query into words. The importer and the search must both use it. */
@@ -88,7 +93,7 @@ export function splitWords(text: string): Word[] {
 
 function createWord(text: string, isLast: boolean): Word {
   const key = foldWord(text);
-  const classKeys = CLASS_KEYS_BY_KEY.get(key) ?? [];
+  const classKeys = getClassKeys(key);
   // "St" is Saint before a name, and Street after it.
   const mainClassName = classKeys.at(isLast ? -1 : 0)?.slice(1) ?? '';
   let role: Word['role'] = 'name';
