@@ -1,4 +1,4 @@
-import type { Point, RouteOrigin, RoutesResponse } from '@virage/contracts';
+import type { Point, RouteOrigin, RouteRefreshResponse, RoutesResponse } from '@virage/contracts';
 
 import type { ServerClient } from '../server-client.ts';
 import { SimulatedTrip } from './simulated-trip.ts';
@@ -15,4 +15,12 @@ export async function planTrip(
   if (status === 422) return undefined;
   if (status >= 300) throw new Error(`POST /routes answered ${status}: ${JSON.stringify(body)}`);
   return new SimulatedTrip(body.routes[0]!);
+}
+
+export function refreshTrip(
+  client: ServerClient,
+  trip: SimulatedTrip,
+  offsetM: number,
+): Promise<RouteRefreshResponse> {
+  return client.fetchBody('POST', '/routes/refresh', { body: trip.createRefreshRequest(offsetM) });
 }
