@@ -45,6 +45,7 @@ export const incidentsSlice = createSlice({
       state.selectedIncidentId = incidentId;
     },
     openReportSheet(state, { payload: draft }: PayloadAction<ReportDraft | undefined>) {
+      state.selectedIncidentId = undefined;
       state.reportSheet = { draft };
     },
     closeIncidentSheets(state) {

@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   mapAreaTop: { position: 'absolute', top: 0, left: 0, right: 0 },
   panels: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
   banners: {
+    zIndex: 1,
     gap: SPACING.xs,
     paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.md,

@@ -19,6 +19,9 @@ import { RoadWarning } from './RoadWarning.tsx';
 import { TripMenuSheet } from './menu/TripMenuSheet.tsx';
 import { TripSummaryBar } from './TripSummaryBar.tsx';
 
+/** Brings the parking pins of the neighbouring streets into view. */
+const PARKING_MAX_ZOOM = 15.8;
+
 /** Reads nothing that changes with a fix; the parts that do subscribe to it themselves. */
 export function GuidanceOverlay() {
   const hasArrived = useSessionState() === 'arrived';
@@ -33,7 +36,9 @@ export function GuidanceOverlay() {
 
   return (
     <>
-      {cameraMode === 'following' && <FollowingCamera />}
+      {cameraMode === 'following' && (
+        <FollowingCamera maxZoom={sheet === 'parking' ? PARKING_MAX_ZOOM : undefined} />
+      )}
       {cameraMode === 'overview' && <OverviewCamera hasArrived={hasArrived} />}
       {cameraMode === 'manual' && <AutomaticRecenter onRecenter={recenterCamera} />}
       <GuidanceLayout

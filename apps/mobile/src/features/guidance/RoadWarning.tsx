@@ -21,7 +21,7 @@ export function RoadWarning() {
     const { incident, distanceM } = incidentWarning;
     const message = t('incidents.warning', {
       type: t(`incidents.types.${incident.type}`),
-      distance: formatDistance(distanceM),
+      distance: formatDistance(distanceM).replace(' ', '\u00A0'),
     });
     return (
       <WarningBanner key={incident.id} icon={INCIDENT_ICONS[incident.type]} message={message}>

@@ -80,7 +80,7 @@ export function ReportIncidentSheet() {
   return (
     <DrivingSheet
       title={t('incidents.report.title')}
-      subtitle={t('incidents.report.commentHint')}
+      subtitle={comment === undefined ? undefined : t('incidents.report.commentHint')}
       // Only a modal sheet moves above the keyboard.
       isModal={comment !== undefined}
       onClose={comment?.trim() ? () => setIsConfirmingDiscard(true) : closeSheet}

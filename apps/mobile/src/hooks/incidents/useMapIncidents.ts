@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Incident } from '@virage/contracts';
 import { isPointInBoundingBox } from '@virage/geo';
+import { useCallback } from 'react';
 
 import type { AppState } from '../../store/create-store.ts';
 import { selectSnappedViewport } from '../../store/driving-selectors.ts';
@@ -44,6 +45,6 @@ export function useMapIncidents() {
     incidents,
     selectedIncident: incidents.find(({ id }) => id === selectedId),
     openDetails: ({ id }: Incident) => void dispatch(openIncidentDetails(id)),
-    closeDetails: () => void dispatch(closeIncidentSheets()),
+    closeDetails: useCallback(() => void dispatch(closeIncidentSheets()), [dispatch]),
   };
 }

@@ -15,7 +15,7 @@ import { useCameraAnimation } from './useCameraAnimation.ts';
 const AHEAD_FRACTION = 0.78;
 
 /** While mounted, keeps the car fixed on the screen and moves the map under it, heading-up. */
-export function FollowingCamera() {
+export function FollowingCamera({ maxZoom = Infinity }: { maxZoom?: number }) {
   const status = useDrivingStatus();
   const { height, padding } = useMapLayout();
   // The camera's centre is the middle of the unpadded area, so top padding moves the car down.
@@ -23,16 +23,18 @@ export function FollowingCamera() {
 
   return (
     <View style={[styles.unpaddedArea, padding]}>
-      {status && <FollowedVehicle status={status} />}
+      {/* The key applies a new zoom limit at once, instead of over several fixes. */}
+      {status && <FollowedVehicle key={maxZoom} status={status} maxZoom={maxZoom} />}
     </View>
   );
 }
 
-function FollowedVehicle({ status }: { status: DrivingStatus }) {
+function FollowedVehicle({ status, maxZoom }: { status: DrivingStatus; maxZoom: number }) {
   const { t } = useTranslation();
   const line = useRouteLine();
   const progress = useRouteProgress();
-  useCameraAnimation(getFollowingCamera(status.vehicle, line && progress && { ...progress, line }));
+  const camera = getFollowingCamera(status.vehicle, line && progress && { ...progress, line });
+  useCameraAnimation({ ...camera, zoom: Math.min(camera.zoom, maxZoom) });
 
   return (
     <View accessible role="img" aria-label={t('guidance.vehicle')}>

@@ -25,7 +25,11 @@ export function ActiveRouteLayer() {
       )}
       <DrivenPathLayer line={line} fromOffsetM={line.offsetsM[startIndex]!} />
       {laterPart.trafficSegments.length > 0 && <RouteLayer route={laterPart} />}
-      <TurnArrowLayer line={line} step={nextStep} />
+      <TurnArrowLayer
+        line={line}
+        step={nextStep}
+        followingStep={route.steps.find((step) => step.polylineIndex > nextStep.polylineIndex)}
+      />
     </>
   );
 }

@@ -12,8 +12,14 @@ import { GUIDANCE_Z_INDEX } from './guidance-z-index.ts';
 const ARM_LENGTH_M = 30;
 const MANEUVERS_WITHOUT_ARROW: ManeuverType[] = ['depart', 'waypoint', 'arrive'];
 
+interface TurnArrowLayerProps {
+  line: MeasuredPolyline;
+  step: Step;
+  followingStep?: Step;
+}
+
 /** Marks the next manoeuvre on the route, so that the driver can tell it from a neighbouring junction. */
-export function TurnArrowLayer({ line, step }: { line: MeasuredPolyline; step: Step }) {
+export function TurnArrowLayer({ line, step, followingStep }: TurnArrowLayerProps) {
   const { t } = useTranslation();
   const { MapMarker, MapPolyline } = useDependencies().map;
   const { name: themeName, colors } = useTheme();
@@ -21,8 +27,10 @@ export function TurnArrowLayer({ line, step }: { line: MeasuredPolyline; step: S
   if (!isFollowing || MANEUVERS_WITHOUT_ARROW.includes(step.maneuver)) return null;
 
   const offsetM = line.offsetsM[step.polylineIndex]!;
-  const polyline = slicePolyline(line, offsetM - ARM_LENGTH_M, offsetM + ARM_LENGTH_M);
-  const tip = getPositionAtOffset(line, offsetM + ARM_LENGTH_M);
+  const lastStep = followingStep?.maneuver === 'roundabout_exit' ? followingStep : step;
+  const tipOffsetM = line.offsetsM[lastStep.polylineIndex]! + ARM_LENGTH_M;
+  const polyline = slicePolyline(line, offsetM - ARM_LENGTH_M, tipOffsetM);
+  const tip = getPositionAtOffset(line, tipOffsetM);
   const { outline, fill } = ROUTE_LINE_WIDTH.selected;
   const zIndex = GUIDANCE_Z_INDEX.turnArrow;
 
