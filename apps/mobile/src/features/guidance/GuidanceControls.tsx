@@ -81,14 +81,15 @@ export function GuidanceControls({
 
 const useStyles = createStylesHook((colors) => ({
   controls: {
+    // The map's credits are in its bottom corners, and must stay visible.
+    paddingBottom: SPACING.md,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
   column: { alignItems: 'flex-start', gap: SPACING.sm, pointerEvents: 'box-none' },
-  // The map draws its provider's logo in this corner, and it must stay visible.
-  leftColumn: { flex: 1, paddingBottom: SPACING.md },
+  leftColumn: { flex: 1 },
   bottomRow: {
     alignSelf: 'stretch',
     flexDirection: 'row',
