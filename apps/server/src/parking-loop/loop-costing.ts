@@ -11,6 +11,7 @@ const UNPARKABLE_COST_FACTOR = 3;
 const PRIVATE_COST_FACTOR = 12;
 const VISITED_COST_MULTIPLIER = 4;
 const U_TURN_COST = 5000;
+const MEDIAN_U_TURN_COST = 1200;
 
 export interface LoopCostings {
   /** Seeks streets with parking that the driver has not tried. */
@@ -53,8 +54,13 @@ export function createLoopCostings(
           ? Infinity
           : getStreetCostFactor(edge) * (isVisited(edge) ? VISITED_COST_MULTIPLIER : 1),
       uTurnCost: U_TURN_COST,
+      medianUTurnCost: MEDIAN_U_TURN_COST,
     },
-    shortest: { getCostFactor: (edge) => (isForbidden(edge) ? Infinity : 1), uTurnCost: 0 },
+    shortest: {
+      getCostFactor: (edge) => (isForbidden(edge) ? Infinity : 1),
+      uTurnCost: 0,
+      medianUTurnCost: 0,
+    },
     isVisited,
   };
 }

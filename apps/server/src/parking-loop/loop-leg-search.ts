@@ -1,4 +1,5 @@
-import { getDistanceM, toPoint } from '@virage/geo';
+import type { Coordinate } from '@virage/contracts';
+import { getBearingDeg, getDistanceM, getTurnAngleDeg, toPoint } from '@virage/geo';
 
 import { searchEdges } from '../road-graph/search-edges.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
@@ -7,11 +8,16 @@ import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
 
 /** A goal on the starting edge is ahead only beyond this distance, which absorbs rounding. */
 const MIN_ADVANCE_M = 0.5;
+const MAX_MEDIAN_WIDTH_M = 35;
+const MIN_U_TURN_ANGLE_DEG = 150;
 
 export interface LoopCosting {
   /** The cost of a metre: 1 or more, and Infinity on an edge that a loop never enters. */
   getCostFactor(edge: GraphEdge): number;
+  /** Turning round at a dead end. */
   uTurnCost: number;
+  /** Crossing to the opposite carriageway of a divided road. */
+  medianUTurnCost: number;
 }
 
 /** A drive from a loop's start. Its first and last edges are driven only in part. */
@@ -62,14 +68,18 @@ export function extendLoopPath(
       label.drivenCost + edge.lengthM * getCostFactor(edge) + (isUTurn ? costing.uTurnCost : 0);
     return nextEdges
       .filter((next) => (isUTurn || next.id !== opposingEdgeId) && getCostFactor(next) < Infinity)
-      .map((next) => ({
-        edge: next,
-        previous: label,
-        distanceM,
-        drivenCost,
-        cost: drivenCost + remainingM,
-        hasUTurn: label.hasUTurn || isUTurn,
-      }));
+      .map((next) => {
+        const isReversal = label.previous && crossesMedian(reader, label.previous.edge, edge, next);
+        const nextCost = drivenCost + (isReversal ? costing.medianUTurnCost : 0);
+        return {
+          edge: next,
+          previous: label,
+          distanceM,
+          drivenCost: nextCost,
+          cost: nextCost + remainingM,
+          hasUTurn: label.hasUTurn || isUTurn,
+        };
+      });
   }
 
   function completePath(label: Label, minOffsetM: number): LoopPath | undefined {
@@ -103,4 +113,18 @@ export function extendLoopPath(
     if (completedPath) return completedPath;
   }
   return undefined;
+}
+
+function crossesMedian(
+  reader: GraphReader,
+  entry: GraphEdge,
+  link: GraphEdge,
+  exit: GraphEdge,
+): boolean {
+  if (link.lengthM > MAX_MEDIAN_WIDTH_M) return false;
+  const getSegmentBearingDeg = ([from, to]: readonly Coordinate[]) =>
+    getBearingDeg(toPoint(from!), toPoint(to!));
+  const entryBearingDeg = getSegmentBearingDeg(reader.getShape(entry).slice(-2));
+  const exitBearingDeg = getSegmentBearingDeg(reader.getShape(exit));
+  return Math.abs(getTurnAngleDeg(entryBearingDeg, exitBearingDeg)) >= MIN_U_TURN_ANGLE_DEG;
 }

@@ -9,7 +9,7 @@ import type { LoopCostings } from './loop-costing.ts';
 import { extendLoopPath, type LoopCosting, type LoopPath } from './loop-leg-search.ts';
 
 /** A loop passes at least this near the destination's position on the road. */
-export const PASS_RADIUS_M = 45;
+export const PASS_RADIUS_M = 44;
 /** The graph rounds each edge's length, so a plan keeps a margin. */
 const MAX_PLANNED_DISTANCE_M = PARKING_LOOP_MAX_DISTANCE_M - 10;
 /** A car park is seen from a street this near its entrance. */

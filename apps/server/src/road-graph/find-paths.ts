@@ -50,10 +50,13 @@ function listAttempts({ avoidTolls, avoidUnpaved }: PathQuery): SearchAttempt[] 
     listValues(avoidTolls).map((excludeTolls) => ({
       excludeTolls,
       excludeUnpaved,
-      isNarrow: false,
     })),
   );
-  return [{ ...attempts[0]!, isNarrow: true }, ...attempts];
+  return [
+    { ...attempts[0]!, isNarrow: true },
+    ...attempts,
+    { ...attempts.at(-1)!, isDestinationRelaxed: true },
+  ];
 }
 
 /** Returns whether a search of more side streets could find a way round a jam. */

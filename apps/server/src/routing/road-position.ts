@@ -12,7 +12,8 @@ export const MAX_WALKING_DISTANCE_M = 300;
 /** A point with no road this near is outside the imported map. */
 const MAX_ROAD_DISTANCE_M = 2000;
 /** Most points are near a road, and a search costs in proportion to its area. */
-const SEARCH_RADII_M = [30, 100, MAX_WALKING_DISTANCE_M, 800, MAX_ROAD_DISTANCE_M];
+export const WALKING_RADII_M = [30, 100, MAX_WALKING_DISTANCE_M];
+const SEARCH_RADII_M = [...WALKING_RADII_M, 800, MAX_ROAD_DISTANCE_M];
 
 const HEADING_MATCH_MARGIN_M = 40;
 /** A road at a right angle to the heading counts as 27 m farther away, and an opposite one as 54 m. */

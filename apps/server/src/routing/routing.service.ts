@@ -124,14 +124,14 @@ export class RoutingService {
     if (!fastestPath) {
       throw new ApiException('ROUTE_NOT_FOUND', 'No open road connects the requested points.');
     }
-    const getSide = ({ line }: DrivingPath) => getArrivalSide(line, target.point);
+    const isOnRight = ({ line }: DrivingPath) => getArrivalSide(line, target.point) === 'right';
     const isTwoWay = graph.reader.getOpposingEdge(target.position.edge).isDrivable;
-    if (!target.entrance || !isTwoWay || !paths.map(getSide).includes('left')) return paths;
+    if (!target.entrance || !isTwoWay || paths.every(isOnRight)) return paths;
 
     const locations = query.locations.with(-1, getRightSideLocation(target));
     const rightSidePaths = (
       await this.findAllowedPaths(graph, { ...query, locations }, priority)
-    ).filter((path) => getSide(path) === 'right');
+    ).filter(isOnRight);
     const detourS = (rightSidePaths[0]?.durationS ?? Infinity) - fastestPath.durationS;
     return detourS <= MAX_RIGHT_SIDE_DETOUR_S ? rightSidePaths : paths;
   }

@@ -8,26 +8,24 @@ import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
 import { BasemapService } from '../tiles/basemap.service.ts';
 import { queryOptionalRows } from './optional-rows.ts';
-import {
-  canCarStop,
-  findRoadPosition,
-  getNearestRoadPosition,
-  MAX_WALKING_DISTANCE_M,
-} from './road-position.ts';
-import { findIntersectionFraction, type Segment } from './segment-intersection.ts';
+import { getNearestRoadPosition, WALKING_RADII_M } from './road-position.ts';
+import { findStopPosition } from './stop-position.ts';
 
-/** A pin this near a road's centre line is on that road, and no water fits between the two. */
+/** A point this near a road's centre line is on that road, and no water fits between the two. */
 const ON_ROAD_DISTANCE_M = 10;
 
-export interface ResolvedTarget {
+interface Candidate {
   /** The door or the pin. */
   point: Point;
   entrance?: Entrance;
+}
+
+export interface ResolvedTarget extends Candidate {
   /** Where the car stops. */
   position: EdgeProjection;
 }
 
-/** Chooses the entrance of a destination or stop, and the place on the road that serves it. */
+/** Chooses the entrance of a destination or stop, and the position on the road that serves it. */
 @Injectable()
 export class TargetResolver {
   constructor(
@@ -36,30 +34,27 @@ export class TargetResolver {
   ) {}
 
   async resolveTarget(reader: GraphReader, target: RouteTarget): Promise<ResolvedTarget> {
-    const entrances = await this.findEntrances(target);
-    const candidates = (entrances.length > 0 ? entrances : [undefined]).map((entrance) => {
-      const { lat, lng } = entrance ?? target;
-      const point = { lat, lng };
-      return { point, entrance, position: getNearestRoadPosition(reader, point) };
-    });
-    const nearest = selectNearest(candidates)!;
-    const { edge, distanceM } = nearest.position;
-    const isPin = target.placeId === undefined;
-    if (distanceM <= ON_ROAD_DISTANCE_M && (isPin ? !edge.isTunnel : canCarStop(edge))) {
-      return nearest;
-    }
+    const point = { lat: target.lat, lng: target.lng };
+    const position = getNearestRoadPosition(reader, point);
+    const isPinOnRoad =
+      target.placeId === undefined &&
+      position.distanceM <= ON_ROAD_DISTANCE_M &&
+      !position.edge.isTunnel;
+    if (isPinOnRoad) return { point, position };
 
-    const waterLines = await this.findWaterLines(candidates.map(({ point }) => point));
-    const stops = candidates.flatMap(({ point, entrance }) => {
-      const position = findRoadPosition(
-        reader,
-        point,
-        MAX_WALKING_DISTANCE_M,
-        (stop) => canCarStop(stop.edge) && !crossesLines(point, stop.point, waterLines),
-      );
-      return position ? [{ point, entrance, position }] : [];
-    });
-    return selectNearest(stops) ?? nearest;
+    const entrances = await this.findEntrances(target);
+    const candidates: Candidate[] =
+      entrances.length > 0
+        ? entrances.map((entrance) => ({
+            entrance,
+            point: { lat: entrance.lat, lng: entrance.lng },
+          }))
+        : [{ point }];
+    const nearestTarget = selectTarget(reader, candidates, []);
+    if (!nearestTarget) return { ...candidates[0]!, position };
+    if (nearestTarget.position.distanceM <= ON_ROAD_DISTANCE_M) return nearestTarget;
+    const waterLines = await this.findWaterLines(candidates);
+    return (waterLines.length > 0 && selectTarget(reader, candidates, waterLines)) || nearestTarget;
   }
 
   /** An `entranceId` that the place no longer has counts as none. */
@@ -70,22 +65,22 @@ export class TargetResolver {
     return chosenEntrance ? [chosenEntrance] : entrances;
   }
 
-  private findWaterLines(points: Point[]): Promise<Coordinate[][]> {
-    const box = expandBoundingBox(getBoundingBox(points.map(toCoordinate)), MAX_WALKING_DISTANCE_M);
-    return queryOptionalRows(() => this.basemap.findWaterLines(box));
+  private findWaterLines(candidates: Candidate[]): Promise<Coordinate[][]> {
+    const box = getBoundingBox(candidates.map(({ point }) => toCoordinate(point)));
+    return queryOptionalRows(() =>
+      this.basemap.findWaterLines(expandBoundingBox(box, WALKING_RADII_M.at(-1)!)),
+    );
   }
 }
 
-function selectNearest(targets: ResolvedTarget[]): ResolvedTarget | undefined {
-  return minBy(targets, ({ position }) => position.distanceM);
-}
-
-function crossesLines(from: Point, to: Point, lines: Coordinate[][]): boolean {
-  const segment: Segment = [toCoordinate(from), toCoordinate(to)];
-  return lines.some((line) =>
-    line.some(
-      (end, index) =>
-        index > 0 && findIntersectionFraction(segment, [line[index - 1]!, end]) !== undefined,
-    ),
-  );
+function selectTarget(
+  reader: GraphReader,
+  candidates: Candidate[],
+  waterLines: Coordinate[][],
+): ResolvedTarget | undefined {
+  const targets = candidates.flatMap((candidate) => {
+    const position = findStopPosition(reader, candidate.point, waterLines);
+    return position ? [{ ...candidate, position }] : [];
+  });
+  return minBy(targets, ({ position }) => position.costM);
 }

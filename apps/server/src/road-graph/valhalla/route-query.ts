@@ -7,7 +7,8 @@ export const MINOR_STREET_RANGE_M = 5000;
 const NARROW_HIERARCHY_LIMITS = { 2: { max_up_transitions: 40, expand_within_distance: 500 } };
 const HEADING_TOLERANCE_DEG = 85;
 /** How far Valhalla may move a position whose road is cut off from the network. Its default is 35 km. */
-const SEARCH_CUTOFF_M = 300;
+const SEARCH_CUTOFF_M = 1000;
+const RELAXED_DESTINATION_RADIUS_M = 150;
 const NODE_SNAP_TOLERANCE_M = 3;
 /** The one type with which Valhalla both applies live speeds and returns alternatives. */
 const INVARIANT_DATE_TIME = { type: 3, value: 'current' };
@@ -33,12 +34,17 @@ export interface SearchAttempt {
   excludeTolls: boolean;
   excludeUnpaved: boolean;
   /** Uses minor streets only near the ends of the trip, instead of within `MINOR_STREET_RANGE_M`. */
-  isNarrow: boolean;
+  isNarrow?: boolean;
+  /** Ends on any road near the destination, for one whose own road is closed or cut off. */
+  isDestinationRelaxed?: boolean;
 }
 
 export function createRouteQuery(query: PathQuery, attempt: SearchAttempt): object {
+  const locations = query.locations.map(formatLocation);
+  if (attempt.isDestinationRelaxed)
+    locations.push({ ...locations.pop(), radius: RELAXED_DESTINATION_RADIUS_M });
   return {
-    locations: query.locations.map(formatLocation),
+    locations,
     costing: 'auto',
     costing_options: {
       auto: {

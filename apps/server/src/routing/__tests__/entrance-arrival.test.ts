@@ -72,6 +72,27 @@ const unsuitableRoadCases = Object.entries({
     { ways: { ...ways, bcda: {}, pDqrsp: BUILDING }, nodes: { D: DOOR }, cellSizeM: 12 },
   ),
 }));
+const drivewayCases = Object.entries({
+  'the end of a driveway': { ways: { xuv: { highway: 'service' } } },
+  'a courtyard behind a bollard': {
+    ways: { xuvw: { highway: 'service' } },
+    nodes: { u: { barrier: 'bollard' } },
+  },
+}).map(([description, { ways, nodes }]) => ({
+  description,
+  map: addMap(
+    `
+            p---q
+            s-D-r
+        u----v--w
+    d---x-----2---c`,
+    {
+      ways: { ...ways, dxc: { highway: 'tertiary' }, pqrDsp: BUILDING },
+      nodes: { ...nodes, D: DOOR },
+      cellSizeM: 16,
+    },
+  ),
+}));
 
 let server;
 
@@ -133,10 +154,13 @@ test.each(sideCases)('for the right side, it $description', async ({ map, path, 
   expect([formatPath(map, route), route.arrivalSide]).toEqual([path, side]);
 });
 
-test.each(unsuitableRoadCases)('does not stop on $description', async ({ map }) => {
-  const [route] = await fetchRoutes(server, map.points.d, (await findTarget(map)).target);
-  expect(getEndDistanceM(route, map.points[2])).toBeLessThan(1);
-});
+test.each([...unsuitableRoadCases, ...drivewayCases])(
+  'does not stop on $description',
+  async ({ map }) => {
+    const [route] = await fetchRoutes(server, map.points.d, (await findTarget(map)).target);
+    expect(getEndDistanceM(route, map.points[2])).toBeLessThan(1);
+  },
+);
 
 test('routes to the place itself while the database refuses connections', async () => {
   const { target } = await findTarget(twoDoorMap);

@@ -94,6 +94,16 @@ const timeZoneCases = [
   closedMap: addDetourMap(createClosureTags(timeZone, -1, 1), { origin }),
   openMap: addDetourMap(createClosureTags(timeZone, 2, 22), { origin: movePoint(origin, 0, 5000) }),
 }));
+const closedQuarterMap = addMap('a-1------b-c-d-e2f', {
+  ways: {
+    ab: {},
+    bc: { name: 'B' },
+    cd: createClosureTags('Europe/Paris', -1, 1),
+    de: {},
+    ef: { name: 'E' },
+  },
+  cellSizeM: 20,
+});
 
 let server;
 
@@ -132,6 +142,10 @@ describe('traffic rules', () => {
       expect(await fetchPath(openMap, 1, 2)).toBe('1bc2');
     },
   );
+
+  test('stops short of a destination that a closure cuts off', async () => {
+    expect(await fetchPath(closedQuarterMap, 1, 2)).toMatch(/^1bc?$/);
+  });
 
   test('assumes right-hand traffic, in which a left turn takes longer than a right turn', async () => {
     const { points } = blockMap;
