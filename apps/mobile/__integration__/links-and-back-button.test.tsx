@@ -119,7 +119,7 @@ describe("Android's back button", () => {
     [['Menu', /^Favorites/]],
     [['Menu', /^History/]],
     [['Menu', /^Settings/]],
-    [['Menu', /^(Account|Sign in)/]],
+    [['Menu', /^Account/]],
     [['Menu', /^About/]],
   ])('returns to the Map from %p in as many presses', async (buttonNames) => {
     const app = await renderTripApp();

@@ -115,3 +115,25 @@ test('a trip takes five stops and no more', async () => {
     app.api.routing.findRoutes.mock.lastCall[0].waypoints.map(({ placeId }) => placeId),
   ).toEqual(places.map(({ providerId }) => providerId));
 });
+
+test('a favorite can be the starting point', async () => {
+  const app = await renderTripApp();
+  await pressControl('Set Home');
+  await pickSearchResult(PHARMACY.name);
+  await openPreview({ lat: 48.2, lng: -1.7 });
+  for (const name of ['Edit trip', /Starting point$/, 'Home', 'Done']) await pressControl(name);
+
+  expect(screen.getByText('From: Home')).toBeOnTheScreen();
+  expect(app.api.routing.findRoutes.mock.lastCall[0].origin).toEqual({
+    lat: PHARMACY.lat,
+    lng: PHARMACY.lng,
+  });
+});
+
+test('a setting that cannot be stored gives a message', async () => {
+  const app = await renderTripApp();
+  app.keyValueStorage.setItem = () => Promise.reject(new Error('storage is full'));
+  await openPreview();
+  await pressControl('Avoid tolls', 'checkbox');
+  expect(await screen.findByText(/save on this phone/)).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import type { MapPadding } from '../../ports/map.ts';
 import { SheetPanel, type SheetProps } from './SheetPanel.tsx';
+import { Toast } from './Toast.tsx';
 
 /**
  * Open while it is mounted. A modal sheet dims the whole app; any other fills its parent, leaves the
@@ -49,6 +50,7 @@ function ModalSheet(props: SheetProps) {
           <SheetPanel maxHeightFraction={0.95} {...props} />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
+      <Toast />
     </Modal>
   );
 }

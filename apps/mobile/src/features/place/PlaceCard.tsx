@@ -7,7 +7,7 @@ import { ListItem } from '../../components/ui/ListItem.tsx';
 import { LoadingPlaceholder } from '../../components/ui/LoadingPlaceholder.tsx';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
-import { useCoarsePosition } from '../../hooks/location/useCoarsePosition.ts';
+import { usePosition } from '../../hooks/location/usePosition.ts';
 import { usePlaceDetails } from '../../hooks/search/usePlaceDetails.ts';
 import { useDistanceFormatter } from '../../hooks/settings/useDistanceFormatter.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
@@ -29,7 +29,7 @@ export function PlaceCard({ selection, isGuiding }: PlaceCardProps) {
   const { t } = useTranslation();
   const formatDistance = useDistanceFormatter();
   const getErrorMessage = useErrorMessage();
-  const position = useCoarsePosition();
+  const position = usePosition();
   const { closePlace } = useTripActions();
   const { target, place, isLoading, error, retry } = usePlaceDetails(selection);
 

@@ -1,3 +1,4 @@
+import type { BoundingBox, Route } from '@virage/contracts';
 import {
   expandBoundingBox,
   getBoundingBox,
@@ -5,7 +6,7 @@ import {
   measurePolyline,
   toCoordinate,
 } from '@virage/geo';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCameraFit } from '../../hooks/map/useCameraFit.ts';
@@ -19,23 +20,25 @@ import { formatBorderCrossing } from './route-summary.ts';
 
 const VIEW_MARGIN_M = 30;
 
+function getRoutesBounds(routes: Route[]): BoundingBox {
+  const coordinates = routes.flatMap((route) => [
+    ...route.polyline,
+    toCoordinate(route.destination),
+  ]);
+  return expandBoundingBox(getBoundingBox(coordinates), VIEW_MARGIN_M);
+}
+
 export function RoutePreviewLayer({ plan }: { plan: TripPlan }) {
   const { t } = useTranslation();
   const { chooseRoute } = useTripActions();
   const { routes, selectedRoute } = usePreviewRoutes(plan);
   const { origin, stops, destination } = plan;
 
-  useCameraFit(
-    useMemo(() => {
-      const coordinates = routes.flatMap((route) => [
-        ...route.polyline,
-        toCoordinate(route.destination),
-      ]);
-      return routes.length > 0
-        ? expandBoundingBox(getBoundingBox(coordinates), VIEW_MARGIN_M)
-        : undefined;
-    }, [routes]),
-  );
+  // Only a plan's first routes move the camera: a renewal must not undo the user's pan.
+  const [bounds, setBounds] = useState<BoundingBox>();
+  if (routes.length > 0 && !bounds) setBounds(getRoutesBounds(routes));
+  if (routes.length === 0 && bounds) setBounds(undefined);
+  useCameraFit(bounds);
 
   const borderCrossings = useMemo(() => {
     if (!selectedRoute?.borderCrossings.length) return [];

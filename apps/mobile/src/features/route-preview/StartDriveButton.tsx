@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button.tsx';
 import { useGuidanceActions } from '../../hooks/guidance/useGuidanceActions.ts';
 import { useLocationAccess } from '../../hooks/location/useLocationAccess.ts';
-import { useMapFollowing } from '../../hooks/map/useMapFollowing.ts';
 import { useSettings } from '../../hooks/settings/useSettings.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import type { TripPlan } from '../../lib/trip-plan.ts';
@@ -23,7 +22,6 @@ export function StartDriveButton({
   const { t } = useTranslation();
   const guidance = useGuidanceActions();
   const { setPlanOrigin, resetTripPlanning } = useTripActions();
-  const { setFollowing } = useMapFollowing();
   const { avoidTolls, avoidUnpaved } = useSettings();
   const canGuide = useLocationAccess().status === 'granted';
 
@@ -31,7 +29,6 @@ export function StartDriveButton({
     const alternatives = routes.filter((other) => other !== route);
     guidance.startGuidance({ route, alternatives, destination, stops, avoidTolls, avoidUnpaved });
     resetTripPlanning();
-    setFollowing(true);
   }
 
   // A route from another place is a plan: guidance on it would reroute at the first fix.

@@ -1,4 +1,6 @@
-import { getBoundingBox, toCoordinate } from '@virage/geo';
+import type { Point, SearchResult } from '@virage/contracts';
+import { getBoundingBox, getDistanceM, toCoordinate } from '@virage/geo';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/ui/BottomSheet.tsx';
@@ -7,6 +9,7 @@ import { DividedRows } from '../../components/ui/DividedRows.tsx';
 import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
 import { ErrorMessage } from '../../components/ui/ErrorMessage.tsx';
 import { LoadingPlaceholder } from '../../components/ui/LoadingPlaceholder.tsx';
+import { useGetPosition } from '../../hooks/location/useGetPosition.ts';
 import { useCameraFit } from '../../hooks/map/useCameraFit.ts';
 import { usePlaceSearch } from '../../hooks/search/usePlaceSearch.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
@@ -17,9 +20,17 @@ import { SearchResultRow } from './SearchResultRow.tsx';
 /** The camera shows the nearest results only: one far away would shrink them to a single spot. */
 const FITTED_RESULT_COUNT = 6;
 
+/** The server measures from the searched area's centre, which after a pan is not the driver. */
+function sortByDistanceFrom(origin: Point, results: SearchResult[]): SearchResult[] {
+  return results
+    .map((result) => ({ ...result, distanceM: getDistanceM(origin, result) }))
+    .sort((first, second) => first.distanceM - second.distanceM);
+}
+
 export function CategoryResults({ search }: { search: CategorySearch }) {
   const { t } = useTranslation();
   const { showPlace, showCategory, resetTripPlanning } = useTripActions();
+  const [positionAtMount] = useState(useGetPosition());
   const { data: results, error, refetch } = usePlaceSearch(search);
   const bounds =
     results &&
@@ -35,7 +46,7 @@ export function CategoryResults({ search }: { search: CategorySearch }) {
       <>
         <ConnectivityNotice />
         <DividedRows>
-          {results.map((result) => (
+          {sortByDistanceFrom(positionAtMount ?? search.center, results).map((result) => (
             <SearchResultRow
               key={result.providerId}
               result={result}

@@ -1,4 +1,9 @@
-import { type GridCategory, SEARCH_DEBOUNCE_MS, SEARCH_QUERY_MAX_LENGTH } from '@virage/contracts';
+import {
+  type GridCategory,
+  type NamedTarget,
+  SEARCH_DEBOUNCE_MS,
+  SEARCH_QUERY_MAX_LENGTH,
+} from '@virage/contracts';
 import { SPACING } from '@virage/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +21,8 @@ import type { PlaceSearch } from '../../hooks/search/usePlaceSearch.ts';
 import { useSearchCenter } from '../../hooks/search/useSearchCenter.ts';
 import { useSearchSelection } from '../../hooks/search/useSearchSelection.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
-import type { SearchPurpose } from '../../lib/search-purpose.ts';
-import { toNamedTarget, toPlaceSelection } from '../../lib/trip-plan.ts';
+import { isTripPurpose, type SearchPurpose } from '../../lib/search-purpose.ts';
+import { type PlaceSelection, toNamedTarget, toPlaceSelection } from '../../lib/trip-plan.ts';
 import { SearchResults } from './SearchResults.tsx';
 import { SearchSuggestions } from './SearchSuggestions.tsx';
 
@@ -32,7 +37,7 @@ export function SearchForm({ purpose, initialQuery = '' }: SearchFormProps) {
   const isGuiding = useIsGuidanceOpen();
   const { showCategory } = useTripActions();
   const { recordSearch } = useSearchHistory();
-  const { selectTarget, isApplying } = useSearchSelection(purpose);
+  const { applyTarget, isApplying } = useSearchSelection(purpose);
 
   const toTextSearch = (text: string) => (text.trim() ? { center, query: text.trim() } : undefined);
   const [fieldText, setFieldText] = useState(initialQuery);
@@ -49,6 +54,11 @@ export function SearchForm({ purpose, initialQuery = '' }: SearchFormProps) {
     changeText(text);
     scheduleSearch.flush();
     if (text.trim()) recordSearch(text.trim());
+  }
+
+  function selectTarget(target: NamedTarget, selection?: PlaceSelection) {
+    recordSearch(target.name, target);
+    applyTarget(target, selection);
   }
 
   function selectCategory(category: GridCategory) {
@@ -73,6 +83,7 @@ export function SearchForm({ purpose, initialQuery = '' }: SearchFormProps) {
           onSelectCategory={selectCategory}
           onSelectTarget={selectTarget}
           onSelectQuery={submitText}
+          onSelectFavorite={isTripPurpose(purpose) ? applyTarget : undefined}
         />
       );
     return (

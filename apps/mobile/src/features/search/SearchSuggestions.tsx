@@ -9,11 +9,14 @@ import { Typography } from '../../components/ui/Typography.tsx';
 import { useSearchHistory } from '../../hooks/history/useSearchHistory.ts';
 import { getAddressDetail } from '../../lib/place-text.ts';
 import { CategoryGrid } from './CategoryGrid.tsx';
+import { FavoriteShortcuts } from './FavoriteShortcuts.tsx';
 
 interface SearchSuggestionsProps {
   onSelectCategory: (category: GridCategory) => void;
   onSelectTarget: (target: NamedTarget) => void;
   onSelectQuery: (query: string) => void;
+  /** Favorites are offered only when this is given. */
+  onSelectFavorite?: (target: NamedTarget) => void;
 }
 
 /** What Search shows while its field is empty: the categories and the search history. */
@@ -21,6 +24,7 @@ export function SearchSuggestions({
   onSelectCategory,
   onSelectTarget,
   onSelectQuery,
+  onSelectFavorite,
 }: SearchSuggestionsProps) {
   const { t } = useTranslation();
   const { searches } = useSearchHistory();
@@ -31,6 +35,7 @@ export function SearchSuggestions({
       header={
         <>
           <ConnectivityNotice />
+          {onSelectFavorite && <FavoriteShortcuts onSelect={onSelectFavorite} />}
           <CategoryGrid onSelect={onSelectCategory} />
           {searches.length > 0 && (
             <Typography role="heading" variant="subtitle">

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 
-import { selectToast, setToast } from '../../store/toast-slice.ts';
+import { addToastHost, removeToastHost, selectToast, setToast } from '../../store/toast-slice.ts';
 import { useAppDispatch, useAppSelector } from './useAppStore.ts';
 import { useRuntime } from './useRuntime.ts';
 
@@ -11,7 +11,13 @@ export const useToast = () => useRuntime().showToast;
 /** Returns the toast to draw, and removes it after it has been on screen for its duration. */
 export function useVisibleToast() {
   const dispatch = useAppDispatch();
-  const toast = useAppSelector(selectToast);
+  const hostId = useId();
+  const toast = useAppSelector((state) => selectToast(state, hostId));
+
+  useEffect(() => {
+    dispatch(addToastHost(hostId));
+    return () => void dispatch(removeToastHost(hostId));
+  }, [dispatch, hostId]);
 
   useEffect(() => {
     if (!toast) return;

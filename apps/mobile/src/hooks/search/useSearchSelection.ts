@@ -8,15 +8,13 @@ import { useErrorMessage } from '../app/useErrorMessage.ts';
 import { useToast } from '../app/useToast.ts';
 import { useFavorites } from '../favorites/useFavorites.ts';
 import { useGuidanceActions } from '../guidance/useGuidanceActions.ts';
-import { useSearchHistory } from '../history/useSearchHistory.ts';
 import { useTripActions } from '../trip/useTripActions.ts';
 
-/** Records the place that the user picks in Search, and uses it for `purpose`. */
+/** Uses the place that the user picks in Search for `purpose`. */
 export function useSearchSelection(purpose: SearchPurpose | undefined) {
   const navigation = useNavigation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const { recordSearch } = useSearchHistory();
   const { saveFavorite } = useFavorites();
   const guidance = useGuidanceActions();
   const trip = useTripActions();
@@ -37,8 +35,7 @@ export function useSearchSelection(purpose: SearchPurpose | undefined) {
 
   return {
     isApplying: isPending,
-    selectTarget: (target: NamedTarget, selection: PlaceSelection = target) => {
-      recordSearch(target.name, target);
+    applyTarget: (target: NamedTarget, selection: PlaceSelection = target) => {
       if (!purpose) trip.showPlace(selection);
       else runAction(() => actionsByPurpose[purpose](target));
     },

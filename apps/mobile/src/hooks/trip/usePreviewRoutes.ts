@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Route, RouteOrigin } from '@virage/contracts';
 import { isPointCovered } from '@virage/geo';
+import { useMemo } from 'react';
 
 import { ApiError } from '../../lib/api-error.ts';
 import { findChosenRoute, toRouteTarget, type TripPlan } from '../../lib/trip-plan.ts';
@@ -22,7 +23,10 @@ export function usePreviewRoutes({ origin, stops, destination, routeChoice }: Tr
   const isMoving = useIsMoving();
   const accessStatus = useLocationAccess().status;
   const hasPosition = useCoarsePosition() !== undefined;
-  const areTargetsCovered = [...stops, destination].every(isPointCovered);
+  const areTargetsCovered = useMemo(
+    () => [...stops, destination].every(isPointCovered),
+    [stops, destination],
+  );
   const needsOrigin = areTargetsCovered && !origin && !hasPosition;
   const request = {
     destination: toRouteTarget(destination),

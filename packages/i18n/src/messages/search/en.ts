@@ -4,7 +4,6 @@ export const en = {
   clear: 'Clear search',
   recent: 'Recent',
   emptyHistory: 'Search for a place, and it will be here next time',
-  deleteRecent: 'Remove {{query}} from history',
   noResults: 'Nothing found. Check the spelling or add the town.',
   noCategoryResults: 'Nothing in this category nearby',
   searchThisArea: 'Search this area',

@@ -4,7 +4,6 @@ export const fr = {
   clear: 'Effacer la recherche',
   recent: 'Recherches récentes',
   emptyHistory: 'Cherchez un lieu : vous le retrouverez ici',
-  deleteRecent: 'Retirer {{query}} de l’historique',
   noResults: 'Aucun résultat. Vérifiez l’orthographe ou ajoutez la ville.',
   noCategoryResults: 'Aucun lieu de cette catégorie à proximité',
   searchThisArea: 'Chercher dans cette zone',

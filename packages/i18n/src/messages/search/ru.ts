@@ -4,7 +4,6 @@ export const ru = {
   clear: 'Очистить поиск',
   recent: 'Недавние',
   emptyHistory: 'Найдите место, и в следующий раз оно будет здесь',
-  deleteRecent: 'Удалить «{{query}}» из истории',
   noResults: 'Ничего не найдено. Проверьте написание или добавьте город.',
   noCategoryResults: 'Поблизости таких мест нет',
   searchThisArea: 'Искать здесь',

@@ -4,7 +4,6 @@ export const tr = {
   clear: 'Aramayı temizle',
   recent: 'Son aramalar',
   emptyHistory: 'Bir yer arayın, bir dahaki sefere burada görünsün',
-  deleteRecent: 'Geçmişten kaldır: {{query}}',
   noResults: 'Sonuç bulunamadı. Yazımı kontrol edin veya şehri ekleyin.',
   noCategoryResults: 'Yakında bu kategoride bir yer yok',
   searchThisArea: 'Bu bölgede ara',

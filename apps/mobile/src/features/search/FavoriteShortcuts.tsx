@@ -1,0 +1,43 @@
+import type { NamedTarget } from '@virage/contracts';
+import { SPACING } from '@virage/theme';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '../../components/ui/Chip.tsx';
+import { useFavorites } from '../../hooks/favorites/useFavorites.ts';
+import { FAVORITE_ICONS, toFavoriteTarget } from '../favorites/favorite-labels.ts';
+
+const MAX_SHORTCUT_COUNT = 12;
+
+/** Offers Home, Work and other favorites as a starting point, a stop or a new destination. */
+export function FavoriteShortcuts({ onSelect }: { onSelect: (target: NamedTarget) => void }) {
+  const { t } = useTranslation();
+  const favorites = [...useFavorites().favorites].sort(
+    (first, second) => Number(first.kind === 'custom') - Number(second.kind === 'custom'),
+  );
+  if (favorites.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      {favorites.slice(0, MAX_SHORTCUT_COUNT).map((favorite) => {
+        const target = toFavoriteTarget(favorite, t);
+        return (
+          <Chip
+            key={favorite.id}
+            variant="floating"
+            icon={FAVORITE_ICONS[favorite.kind]}
+            label={target.name}
+            onPress={() => onSelect(target)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: SPACING.xs } });
