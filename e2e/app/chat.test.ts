@@ -4,6 +4,7 @@ import { SAMPLE_LOCATIONS } from '../../dev/sample-map/town-plan.ts';
 import { runServerCommand } from '../../dev/server-process.ts';
 import { completeSignIn, openMenuItem, openTab, signInOnPhone } from '../support/account-steps.ts';
 import { setUpAppSuite } from '../support/app-suite.ts';
+import { openTripMenu, startDriveToPin } from '../support/driving.ts';
 
 const app = setUpAppSuite();
 
@@ -81,4 +82,22 @@ test('three flags hide a message, and a moderator restores it and bans its autho
   await moderator.page.getByRole('tab', { name: 'Bans' }).click();
   await moderator.getButton('Lift ban on road_rage').click();
   await author.getButton('Send').waitFor();
+});
+
+test('the corridor channel opens from Guidance and follows the drive, which goes on', async () => {
+  const phone = await app.openPhone();
+  await signInOnPhone(phone, app.server, { email: 'guided@example.com', nickname: 'driver_two' });
+  await startDriveToPin(phone, SAMPLE_LOCATIONS.pharmacy);
+  await openTripMenu(phone);
+  await phone.getButton(/^Road chat, D 12/).click();
+  await phone.getButton('Send “Slow traffic”').click();
+  await phone.getText(/^You · /).waitFor();
+
+  const promptCount = (await phone.getSpokenTexts()).length;
+  await phone.simulator.driveRoute({ remainingDistanceM: 150 });
+  await phone.getText("You're now on D 751").waitFor();
+  await phone.getButton('Switch chat').click();
+  await phone.page.getByRole('heading', { name: 'D 751' }).waitFor();
+  expect((await phone.getSpokenTexts()).length).toBeGreaterThan(promptCount);
+  expect((await phone.simulator.getSessionStates()).at(-1)).toBe('guiding');
 });

@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 import { SAMPLE_LOCATIONS } from '../../../dev/sample-map/index.ts';
 import { runServerCommand } from '../../../dev/server-process.ts';
 import type { TemporaryServer } from '../../../dev/temporary-server.ts';
+import { openTripMenu, startDriveToPin } from '../../support/driving.ts';
 import type { ScenarioSession } from '../scenario-session.ts';
 
 const CHAT_MESSAGES = {
@@ -76,6 +77,10 @@ export async function runCommunityScenario(session: ScenarioSession): Promise<vo
   await session.captureScreen('channel', CHAT_MESSAGES.Margaux);
   await session.fillField(t('chat.message'), t('chat.phrases.thanks'));
   await session.captureWithKeyboard('channel-keyboard');
+  await session.fillField(t('chat.message'), 'www.example.com');
+  await session.pressControl(t('chat.send'));
+  await session.captureScreen('channel-refused', t('common.errors.LINK_BLOCKED'));
+  await session.fillField(t('chat.message'), '');
   await session.pressControl('Timur');
   await session.captureScreen('message-actions', t('chat.blockNote'));
   await session.pressControl(t('common.close'));
@@ -104,4 +109,10 @@ export async function runCommunityScenario(session: ScenarioSession): Promise<vo
   await session.pressControl(t('common.close'));
   await session.getControl(t('incidents.types.construction')).dispatchEvent('click');
   await session.captureScreen('incident', t('incidents.votes.confirm'));
+  await session.pressControl(t('common.close'));
+
+  await startDriveToPin(phone, SAMPLE_LOCATIONS.pharmacy, t);
+  await openTripMenu(phone, t);
+  await session.pressControl(`${t('guidance.menu.chat')}, D 12`);
+  await session.captureScreen('corridor-channel', t('chat.emptyChannel'));
 }

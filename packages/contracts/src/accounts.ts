@@ -29,7 +29,8 @@ export type User = z.infer<typeof userSchema>;
 export const emailSchema = z
   .string()
   .trim()
-  .toLowerCase()
+  // A Turkish keyboard capitalises i as İ, whose lower case would keep a combining dot.
+  .overwrite((email) => email.replace(/İ/g, 'i').toLowerCase())
   .normalize('NFC')
   .max(254, { abort: true })
   .regex(

@@ -8,8 +8,10 @@ export const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
 /** Control characters, unpaired surrogates, and the overrides that reverse the text after them. */
 const UNSAFE_CHARACTERS = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
-/** U+2800 is the blank Braille pattern. */
-const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+/** Zero-width and blank characters, without the joiners that emoji and some scripts need. */
+const PADDING_CHARACTERS =
+  /[\u00AD\u115F\u1160\u180E\u200B\u200E\u200F\u2060-\u2064\u2800\u3164\uFFA0]/g;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}]/u;
 
 export interface TextLimits {
   /** 1 by default. */
@@ -25,6 +27,7 @@ export function normalizeUserText(text: string): string {
   const line = text
     .replace(/\s/g, ' ')
     .replace(UNSAFE_CHARACTERS, '')
+    .replace(PADDING_CHARACTERS, '')
     .replace(/ {2,}/g, ' ')
     .trim()
     .normalize('NFC');

@@ -11,6 +11,7 @@ import { ScreenLayout } from '../components/ui/ScreenLayout.tsx';
 import { ChannelsPlaceholder } from '../features/chat/ChannelsPlaceholder.tsx';
 import { Composer } from '../features/chat/Composer.tsx';
 import { MessageList } from '../features/chat/MessageList.tsx';
+import { NextManeuverBar } from '../features/chat/NextManeuverBar.tsx';
 import { useCurrentUser } from '../hooks/account/useCurrentUser.ts';
 import { useCorridorChannel } from '../hooks/chat/useCorridorChannel.ts';
 import { createStylesHook } from '../hooks/theme/useTheme.ts';
@@ -42,12 +43,16 @@ export function ChannelScreen() {
       edges={['top', 'right', 'left']}
       header={<NavigationHeader title={channel.name} subtitle={t(`chat.kinds.${channel.kind}`)} />}
     >
+      <NextManeuverBar />
       {followsRoad && roadChannel?.kind === 'corridor' && roadChannel.id !== channel.id && (
         <View style={styles.notice}>
           <Notice
             icon="navigate-outline"
             tone="accent"
-            message={t('chat.corridorChanged', { name: roadChannel.name })}
+            message={t(
+              roadChannel.name === channel.name ? 'chat.nextStretch' : 'chat.corridorChanged',
+              { name: roadChannel.name },
+            )}
             actionLabel={t('chat.switchChannel')}
             onAction={() => setChannel(roadChannel)}
           />

@@ -18,6 +18,7 @@ import {
 } from '../features/favorites/favorite-labels.ts';
 import { useFavorites } from '../hooks/favorites/useFavorites.ts';
 import { useTripActions } from '../hooks/trip/useTripActions.ts';
+import { getAddressDetail } from '../lib/place-text.ts';
 
 export function FavoritesScreen() {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function FavoritesScreen() {
         key={favorite.id}
         icon={FAVORITE_ICONS[favorite.kind]}
         title={name}
-        subtitle={favorite.address}
+        subtitle={getAddressDetail(favorite)}
         action={
           <IconButton
             icon="ellipsis-horizontal"
@@ -50,7 +51,7 @@ export function FavoritesScreen() {
     );
   }
 
-  const addButton = customFavorites.length > 0 && (
+  const addButton = favorites.length > 0 && (
     <IconButton
       icon="add"
       variant="primary"
@@ -81,9 +82,10 @@ export function FavoritesScreen() {
           );
         })}
       </Surface>
-      {customFavorites.length > 0 ? (
+      {customFavorites.length > 0 && (
         <Surface hasDividers>{customFavorites.map(renderFavorite)}</Surface>
-      ) : (
+      )}
+      {favorites.length === 0 && (
         <EmptyListPlaceholder
           icon="star-outline"
           message={t('menu.favorites.empty')}

@@ -10,6 +10,12 @@ import { ServerConfig } from '../config/server-config.ts';
 const SMTP_TIMEOUT_MS = 8000;
 const SMTP_RETRY_AFTER_S = 30;
 
+interface SmtpError {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}
+
 @Injectable()
 export class SignInMailer {
   private readonly logger = new Logger(SignInMailer.name);
@@ -34,8 +40,14 @@ export class SignInMailer {
       });
     } catch (error) {
       // The error's message can quote the recipient, so only its codes are logged.
-      const failure = error as { code?: string; responseCode?: number };
-      this.logger.warn(`SMTP delivery failed: ${failure.code} ${failure.responseCode ?? ''}`);
+      const { code: errorCode, command, responseCode = 0 } = error as SmtpError;
+      this.logger.warn(`SMTP delivery failed: ${errorCode} ${responseCode}`);
+      if (command === 'RCPT TO' && responseCode >= 500) {
+        throw new ApiException(
+          'VALIDATION_FAILED',
+          'email: the SMTP server refused this recipient',
+        );
+      }
       throw new ApiException('SERVICE_UNAVAILABLE', 'The SMTP server did not accept the email.', {
         retryAfterS: SMTP_RETRY_AFTER_S,
       });

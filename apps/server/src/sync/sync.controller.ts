@@ -10,13 +10,18 @@ import {
 
 import { CurrentUser } from '../auth/access.decorators.ts';
 import { UserSocketsGateway } from '../auth/user-sockets.gateway.ts';
+import { ActionRateLimiter } from '../rate-limit/action-rate-limiter.ts';
 import { SyncService } from './sync.service.ts';
+
+/** Each upload can leave tombstones, which are kept for a year. */
+const UPLOAD_LIMITS = [{ maxCount: 300, windowS: 3600 }];
 
 @Controller('sync')
 export class SyncController {
   constructor(
     private readonly sync: SyncService,
     private readonly userSockets: UserSocketsGateway,
+    private readonly rateLimiter: ActionRateLimiter,
   ) {}
 
   @Post()
@@ -26,8 +31,10 @@ export class SyncController {
     @CurrentUser() user: User,
     @Body({ schema: syncRequestSchema }) request: SyncRequest,
   ): Promise<SyncResponse> {
+    const isUpload = request.changes.length > 0;
+    if (isUpload) await this.rateLimiter.recordAction(`sync:${user.id}`, UPLOAD_LIMITS);
     const response = await this.sync.exchangeChanges(user.id, request);
-    if (request.changes.length > 0) this.userSockets.publishSyncChange(user.id, request.deviceId);
+    if (isUpload) this.userSockets.publishSyncChange(user.id, request.deviceId);
     return response;
   }
 }

@@ -42,10 +42,11 @@ function ChannelRow({ channel, nowMs }: { channel: ChannelSummary; nowMs: number
     ? t('chat.preview', { author, text: lastMessage.text })
     : lastMessage === null && t('chat.noMessages');
   const unreadText = unreadCount > 0 && t('chat.unread', { count: unreadCount });
+  const age = lastMessage && formatShortAge(lastMessage.createdAt, nowMs, t);
 
   return (
     <Touchable
-      aria-label={[name, unreadText, preview].filter(Boolean).join(', ')}
+      aria-label={[name, preview, unreadText || age].filter(Boolean).join(', ')}
       style={styles.row}
       onPress={() => navigation.navigate('Channel', { channel: { id, kind, name } })}
     >
@@ -65,7 +66,7 @@ function ChannelRow({ channel, nowMs }: { channel: ChannelSummary; nowMs: number
       ) : (
         lastMessage && (
           <Typography variant="detail" color="supportingText">
-            {formatShortAge(lastMessage.createdAt, nowMs, t)}
+            {age}
           </Typography>
         )
       )}

@@ -1,5 +1,5 @@
 import { CHAT_MESSAGE_MAX_LENGTH, countCharacters } from '@virage/contracts';
-import { BORDER_WIDTH, SPACING, TEXT_SIZES } from '@virage/theme';
+import { BORDER_WIDTH, SPACING } from '@virage/theme';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
@@ -17,6 +17,8 @@ import { BanNotice } from '../account/BanNotice.tsx';
 import { ChatConnectionNotice } from './ChatConnectionNotice.tsx';
 import { QuickPhrases } from './QuickPhrases.tsx';
 import { SendFailureNotice } from './SendFailureNotice.tsx';
+
+const DRAFT_LINE_COUNT = 3;
 
 export function Composer({ channelId }: { channelId: string }) {
   const { t } = useTranslation();
@@ -72,7 +74,7 @@ export function Composer({ channelId }: { channelId: string }) {
             value={draft}
             readOnly={!isConnected}
             multiline
-            style={styles.input}
+            numberOfLines={draft ? DRAFT_LINE_COUNT : 1}
             onChangeText={changeDraft}
             onFocus={checkPassenger}
           />
@@ -114,5 +116,4 @@ const useStyles = createStylesHook((colors) => ({
   },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   field: { flex: 1 },
-  input: { maxHeight: 4 * TEXT_SIZES.paragraph.lineHeight + 2 * SPACING.sm },
 }));

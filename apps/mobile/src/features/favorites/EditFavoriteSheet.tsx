@@ -11,6 +11,7 @@ import { ListItem } from '../../components/ui/ListItem.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
 import { useFavorites } from '../../hooks/favorites/useFavorites.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
+import { getAddressDetail } from '../../lib/place-text.ts';
 import { getFavoriteName, toFavoriteTarget } from './favorite-labels.ts';
 
 export function EditFavoriteSheet({
@@ -71,7 +72,7 @@ export function EditFavoriteSheet({
     );
   }
   return (
-    <BottomSheet isModal title={savedName} subtitle={favorite.address} onClose={onClose}>
+    <BottomSheet isModal title={savedName} subtitle={getAddressDetail(favorite)} onClose={onClose}>
       <DividedRows>
         <ListItem
           icon="navigate-outline"

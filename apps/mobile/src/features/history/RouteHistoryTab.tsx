@@ -1,26 +1,28 @@
 import type { RouteHistoryItem } from '@virage/contracts';
-import { formatDistance } from '@virage/i18n';
 import { useTranslation } from 'react-i18next';
 
 import { useRouteHistory } from '../../hooks/history/useRouteHistory.ts';
-import { useLanguage, useSetting } from '../../hooks/settings/useSettings.ts';
+import { useDistanceFormatter } from '../../hooks/settings/useDistanceFormatter.ts';
+import { useLanguage } from '../../hooks/settings/useSettings.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
-import { formatDateTime, formatDuration } from '../../lib/format-time.ts';
+import { formatDuration } from '../../lib/format-time.ts';
 import { HistoryList, type HistoryRow } from './HistoryList.tsx';
 
 export function RouteHistoryTab() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const units = useSetting('units');
+  const formatLength = useDistanceFormatter();
   const { routes, deleteRoute } = useRouteHistory();
   const { previewRoute } = useTripActions();
 
   function describeRoute({ origin, distanceM, durationS, startedAt, completed }: RouteHistoryItem) {
-    const figures = [formatDistance(distanceM, units, language), formatDuration(durationS, t)];
-    if (!completed) figures.push(t('menu.history.abandoned'));
-    const lines = [formatDateTime(Date.parse(startedAt), language), figures.join(' · ')];
-    if (origin.name) lines.unshift(t('menu.history.from', { name: origin.name }));
-    return lines.join('\n');
+    const date = new Date(startedAt).toLocaleDateString(language, {
+      day: 'numeric',
+      month: 'short',
+    });
+    const outcome = completed ? formatDuration(durationS, t) : t('menu.history.abandoned');
+    const figures = [date, formatLength(distanceM), outcome].join(' · ');
+    return origin.name ? `${t('menu.history.from', { name: origin.name })}\n${figures}` : figures;
   }
 
   const rows = routes.map((route): HistoryRow => ({

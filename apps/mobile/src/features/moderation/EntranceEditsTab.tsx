@@ -19,7 +19,9 @@ export function EntranceEditsTab() {
     const labels = [...new Set([before?.label, after?.label])].filter(Boolean).join(' → ');
     const distance =
       action === 'move' && before && after && formatLength(getDistanceM(before, after));
-    return [labels, distance].filter(Boolean).join(' · ');
+    return [labels && t('moderation.entranceLabel', { label: labels }), distance]
+      .filter(Boolean)
+      .join(' · ');
   }
 
   return (

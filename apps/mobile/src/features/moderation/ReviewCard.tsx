@@ -46,7 +46,7 @@ export function ReviewCard({
 
   return (
     <Surface role="group" aria-label={title} style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, point && styles.headerWithButton]}>
         <Typography variant="detail" weight="medium" color="supportingText" style={styles.title}>
           {title}
         </Typography>
@@ -101,6 +101,7 @@ export function ReviewCard({
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  headerWithButton: { marginTop: -SPACING.sm, marginRight: -SPACING.sm, marginBottom: -SPACING.xs },
   title: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   action: { flexGrow: 1, paddingHorizontal: SPACING.sm },

@@ -40,10 +40,11 @@ export function createFavoritesService(context: ServiceContext) {
         return showToast(i18n.t('menu.favorites.limitReached', { limit: FAVORITE_LIMIT }), 'error');
       // Home and Work have no name until they are renamed, so that their label follows the language.
       const name = kind === 'custom' ? customName.trim() || target.name : '';
-      const address =
-        name === target.name
-          ? target.address
-          : [target.name, target.address].filter(Boolean).join(', ');
+      // Under another name, the favorite's address still says which place it is.
+      const isPlaceNamed = name === target.name || target.address?.startsWith(target.name);
+      const address = isPlaceNamed
+        ? target.address
+        : [target.name, target.address].filter(Boolean).join(', ');
       writeFavorite(id, kind, { ...target, name, address });
       showToast(i18n.t(`menu.favorites.saved.${kind}`), 'success');
     },

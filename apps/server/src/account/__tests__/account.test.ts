@@ -20,7 +20,14 @@ test('accepts a nickname of 3 to 20 characters in any alphabet, without links', 
     const { body } = await callAccount('GET', session);
     expect(body.user).toMatchObject({ nickname, hasChosenNickname: true });
   }
-  for (const nickname of ['ab', 'a'.repeat(21), 't.me/x', 'me@example.com', '\u3164'.repeat(4)]) {
+  for (const nickname of [
+    'ab',
+    'a\u200B\u200Bb',
+    'a'.repeat(21),
+    't.me/x',
+    'me@example.com',
+    '\u3164'.repeat(4),
+  ]) {
     expect((await callAccount('PATCH', session, { nickname })).body.code).toBe('VALIDATION_FAILED');
   }
 });

@@ -36,6 +36,11 @@ test('ignores case and spaces in the address, and spaces in the code', async () 
   expect(body.user.id).toBe(user.id);
 });
 
+test('treats a Turkish capital İ in the address as i', async () => {
+  await requestCode({ email: 'İsmail@example.com' });
+  expect(server.environment.mailServer.emails.at(-1).recipient).toBe('ismail@example.com');
+});
+
 test.each([
   ['en', 'sign-in code'],
   ['ru', 'Код для входа'],
@@ -131,6 +136,16 @@ test('refuses a missing, malformed or unsigned token', async () => {
   for (const badToken of [undefined, 'token', `${header}.${token.split('.')[1]}.`]) {
     expect((await getAccount(badToken)).status).toBe(401);
   }
+});
+
+test.each([
+  'POST /auth/refresh',
+  'DELETE /account',
+  'POST /sync',
+  'POST /flags',
+  'GET /chat/channels',
+])('%s needs a token', async (request) => {
+  expect((await server.client.sendRequest(...request.split(' '))).status).toBe(401);
 });
 
 test('without SMTP, sign-in gives a clear error and tokens keep working', async () => {

@@ -50,4 +50,5 @@ export const en = {
   unblock: 'Unblock',
   unblockUser: 'Unblock {{nickname}}',
   canRetry: 'You can try again now',
+  nextStretch: "You're on the next stretch of {{name}}",
 };

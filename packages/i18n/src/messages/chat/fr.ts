@@ -50,4 +50,5 @@ export const fr = {
   unblock: 'Débloquer',
   unblockUser: 'Débloquer {{nickname}}',
   canRetry: 'Vous pouvez réessayer',
+  nextStretch: 'Vous êtes sur le tronçon suivant : {{name}}',
 };

@@ -52,4 +52,5 @@ export const ru = {
   unblock: 'Вернуть',
   unblockUser: 'Вернуть автора {{nickname}}',
   canRetry: 'Теперь можно повторить',
+  nextStretch: 'Вы на следующем участке: {{name}}',
 };

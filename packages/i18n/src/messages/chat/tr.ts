@@ -50,4 +50,5 @@ export const tr = {
   unblock: 'Engeli kaldır',
   unblockUser: 'Engeli kaldır: {{nickname}}',
   canRetry: 'Şimdi yeniden deneyebilirsiniz',
+  nextStretch: '{{name}} yolunun sonraki kesimindesiniz',
 };

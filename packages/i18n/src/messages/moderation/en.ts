@@ -77,4 +77,5 @@ export const en = {
     lift_ban: 'Ban lifted',
   },
   hiddenUntilReview: 'Hidden until you review it',
+  entranceLabel: 'Label: {{label}}',
 };

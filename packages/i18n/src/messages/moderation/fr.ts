@@ -77,4 +77,5 @@ export const fr = {
     lift_ban: 'Bannissement levé',
   },
   hiddenUntilReview: 'Masqué en attendant votre décision',
+  entranceLabel: 'Nom : {{label}}',
 };

@@ -79,4 +79,5 @@ export const ru = {
     lift_ban: 'Блокировка снята',
   },
   hiddenUntilReview: 'Скрыто до вашей проверки',
+  entranceLabel: 'Подпись: {{label}}',
 };

@@ -77,4 +77,5 @@ export const tr = {
     lift_ban: 'Yasak kaldırıldı',
   },
   hiddenUntilReview: 'Siz inceleyene kadar gizli',
+  entranceLabel: 'Etiket: {{label}}',
 };
