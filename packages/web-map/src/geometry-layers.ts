@@ -55,7 +55,7 @@ export function createGeometryLayers(colors: MapColors): LayerSpecification[] {
       paint: { 'fill-color': colors.water },
     },
     createWaterwayLayer('streams', '==', colors.water, { 13: 0.7, 20: 16 }),
-    createWaterwayLayer('rivers', '!=', colors.water, { 9: 1, 14: 4, 20: 80 }),
+    createWaterwayLayer('rivers', '!=', colors.water, { 9: 1.2, 12: 3, 14: 6, 20: 120 }),
     {
       id: 'buildings',
       type: 'fill',
@@ -76,9 +76,13 @@ export function createGeometryLayers(colors: MapColors): LayerSpecification[] {
     createDashedLayer('path', colors.path, [2, 2]),
     createDashedLayer('rail', colors.path, [6, 2]),
     createDashedLayer('ferry', colors.waterLabel, [3, 4]),
-    ...ROAD_STYLES.map(({ roadClass, widthsByZoom }) =>
+    ...ROAD_STYLES.map(({ roadClass, color, widthsByZoom }) =>
       createRoadLayer(`${roadClass}-outlines`, roadClass, {
-        'line-color': colors.roadOutline,
+        // A thin white line needs a darker edge to stand out from the land.
+        'line-color':
+          color === 'majorRoad'
+            ? ['interpolate', ['linear'], ['zoom'], 11, colors.path, 14, colors.roadOutline]
+            : colors.roadOutline,
         'line-gap-width': interpolateByZoom(widthsByZoom),
         'line-width': OUTLINE_WIDTH_PX,
       }),

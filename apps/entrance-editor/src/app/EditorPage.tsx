@@ -1,8 +1,10 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { BUILDINGS_MIN_ZOOM, MAX_TILE_ZOOM, type Place } from '@virage/contracts';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { fetchTileMetadata } from '../api/endpoints.ts';
 import { EmptyState } from '../components/EmptyState.tsx';
 import { SiteHeader } from '../components/SiteHeader.tsx';
 import { AccountBar } from '../features/account/AccountBar.tsx';
@@ -28,12 +30,18 @@ const AREA_ZOOMS: Partial<Record<Place['category'], number>> = {
 
 export function EditorPage() {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const [map, setMap] = useState<MapLibreMap>();
   const [viewport, setViewport] = useState<Viewport>();
   const [isSignInOpen, setIsSignInOpen] = useState(false);
   const [placementBuildingId, setPlacementBuildingId] = useState<string>();
+  const metadata = useQuery({
+    queryKey: ['tileMetadata'],
+    queryFn: fetchTileMetadata,
+    staleTime: Infinity,
+  });
   const session = useSession();
-  const { buildings, error, reloadBuildings, replaceBuilding } = useBuildings(viewport);
+  const { buildings, error, replaceBuilding } = useBuildings(viewport);
   const { selectedBuilding, selectBuilding, selectBuildingAt } = useBuildingSelection(buildings);
   const edits = useEntranceEdits(session, (building, undonePoint) => {
     replaceBuilding(building);
@@ -90,11 +98,22 @@ export function EditorPage() {
         <AccountBar session={session} onSignIn={() => setIsSignInOpen(true)} />
       </div>
       <div className="map-area">
-        <MapCanvas onLoad={setMap} onViewportChange={setViewport} />
+        {metadata.isFetched && (
+          <MapCanvas
+            defaultCenter={metadata.data?.center}
+            onLoad={setMap}
+            onViewportChange={setViewport}
+          />
+        )}
         {map && viewport && (
           <>
             <BuildingLayers map={map} buildings={buildings} selectedId={selectedBuilding?.id} />
-            <MapNotice map={map} zoom={viewport.zoom} error={error} onRetry={reloadBuildings} />
+            <MapNotice
+              map={map}
+              zoom={viewport.zoom}
+              error={metadata.error ?? error}
+              onRetry={() => void queryClient.refetchQueries({ type: 'active' })}
+            />
           </>
         )}
         <EditStatus edits={edits} />

@@ -88,7 +88,7 @@ function findIntervals(path: RoadPath, roadData: RoadData): ZoneInterval[] {
       if (distanceM > MAX_PATH_DISTANCE_M) continue;
       const { speedLimitKmh, source } = hazard.limit ??
         roadData.getSpeedLimit(edge) ?? {
-          speedLimitKmh: hazard.advisedSpeedKmh ?? estimateLimitKmh(edge, countryCode),
+          speedLimitKmh: hazard.advisedSpeedKmh ?? estimateLimitKmh(hazard, edge, countryCode),
           source: 'estimated' as const,
         };
       const approachSpeedKmh = Math.max(
@@ -143,11 +143,19 @@ function getApproachSpeedKmh(
   return speedKmh;
 }
 
-/** Returns the lowest of the country's legal defaults that the road's free-flow speed fits under. */
-function estimateLimitKmh(edge: PathEdge, countryCode: CountryCode | undefined): number {
+/**
+ * Where people cross, the estimate is the country's limit in towns. At a camera, it is the lowest of
+ * the legal defaults that the road's free-flow speed fits under.
+ */
+function estimateLimitKmh(
+  { kind }: Hazard,
+  edge: PathEdge,
+  countryCode: CountryCode | undefined,
+): number {
   for (const roadType of ['urban', 'rural', 'motorway']) {
     const limit = parseSpeedLimit({ maxspeed: `${countryCode}:${roadType}` });
-    if (limit && limit.speedLimitKmh >= edge.speedKmh) return limit.speedLimitKmh;
+    if (limit && (kind !== 'camera' || limit.speedLimitKmh >= edge.speedKmh))
+      return limit.speedLimitKmh;
   }
   return Math.max(50, Math.ceil(edge.speedKmh / 10) * 10);
 }

@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import type { DataSource } from 'typeorm';
 
 import { OperatorError } from '../common/operator-error.ts';
-import { createDatasetId, Dataset, DATASET_ID_PATTERN } from './dataset.ts';
+import { createDatasetId, Dataset } from './dataset.ts';
 
-/** The life cycle of datasets: `importing`, `active`, `previous`, `retired`, then deleted. */
+/** The life cycle of datasets: `importing`, `active`, `previous`, `retired`, `deleted`. */
 export class DatasetCatalog {
   constructor(
     private readonly dataSource: DataSource,
@@ -17,7 +17,7 @@ export class DatasetCatalog {
     return (await this.findDatasets("state = 'active'"))[0];
   }
 
-  /** The row precedes the directory, so that `deleteUnusedDatasets` never sees an orphan. */
+  /** The row precedes the directory, so that a killed import leaves no files without one. */
   async createDataset(now: Date): Promise<Dataset> {
     const dataset = new Dataset(createDatasetId(now), this.mapDataDirectory);
     await this.dataSource.query("INSERT INTO datasets (id, state) VALUES (?, 'importing')", [
@@ -31,7 +31,8 @@ export class DatasetCatalog {
   async activateDataset(dataset: Dataset): Promise<void> {
     await this.dataSource.query(
       `UPDATE datasets SET state =
-         CASE WHEN id = ? THEN 'active' WHEN state = 'active' THEN 'previous' ELSE 'retired' END`,
+         CASE WHEN id = ? THEN 'active' WHEN state = 'active' THEN 'previous' ELSE 'retired' END
+       WHERE state <> 'deleted'`,
       [dataset.id],
     );
   }
@@ -65,15 +66,16 @@ export class DatasetCatalog {
     );
     for (const dataset of unusedDatasets) {
       await this.dropTables(dataset.getTableName(''));
-      await this.dataSource.query('DELETE FROM datasets WHERE id = ?', [dataset.id]);
+      await this.dataSource.query("UPDATE datasets SET state = 'deleted' WHERE id = ?", [
+        dataset.id,
+      ]);
     }
 
     await mkdir(this.mapDataDirectory, { recursive: true });
-    const directoryNames = await readdir(this.mapDataDirectory);
-    const remainingIds = new Set((await this.findDatasets('TRUE')).map(({ id }) => id));
-    for (const name of directoryNames) {
-      const id = DATASET_ID_PATTERN.exec(name)?.[0];
-      if (id === undefined || remainingIds.has(id)) continue;
+    // The rows of deleted datasets remain, so that no instance removes a directory that it cannot identify.
+    const deletedIds = new Set((await this.findDatasets("state = 'deleted'")).map(({ id }) => id));
+    for (const name of await readdir(this.mapDataDirectory)) {
+      if (!deletedIds.has(name.split('.')[0]!)) continue;
       await rm(join(this.mapDataDirectory, name), { recursive: true, force: true });
     }
   }

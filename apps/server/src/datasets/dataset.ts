@@ -1,9 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 
-/** Matches the id at the start of a directory name. */
-export const DATASET_ID_PATTERN = /^\d{14}_[0-9a-f]{4}/;
-
 /** The immutable result of one map import: a directory of files and a set of MySQL tables. */
 export class Dataset {
   readonly directory: string;

@@ -1,5 +1,6 @@
 import type { DataSource } from 'typeorm';
 
+import { OperatorError } from '../common/operator-error.ts';
 import { runWithDatabaseLock } from '../database/data-source.ts';
 import type { Dataset } from '../datasets/dataset.ts';
 import { DatasetCatalog } from '../datasets/dataset-catalog.ts';
@@ -9,6 +10,8 @@ import { IMPORTER_FACTORIES } from './importer-registry.ts';
 import type { ImportCounts, MapImporter } from './map-importer.ts';
 import { type InputFile, inspectInputFile, sortInputFiles } from './osm/input-files.ts';
 import { streamFeatures } from './stream-features.ts';
+
+const STORAGE_ERROR_CODES = ['EACCES', 'EDQUOT', 'EEXIST', 'ENOSPC', 'ENOTDIR', 'EROFS'];
 
 export interface MapStorage {
   dataSource: DataSource;
@@ -64,7 +67,10 @@ function runWithImportLock<Result>(
 ): Promise<Result> {
   return runWithDatabaseLock(dataSource, 'map import', 0, () =>
     task(new DatasetCatalog(dataSource, mapDataDirectory)),
-  );
+  ).catch((error: NodeJS.ErrnoException) => {
+    if (!STORAGE_ERROR_CODES.includes(error.code ?? '')) throw error;
+    throw new OperatorError(`Cannot write to MAP_DATA_DIRECTORY (${error.message}).`);
+  });
 }
 
 async function runImporters(inputs: InputFile[], session: ImportSession): Promise<ImportCounts> {

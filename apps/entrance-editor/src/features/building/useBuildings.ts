@@ -18,7 +18,7 @@ export function useBuildings(viewport: Viewport | undefined) {
   const queryClient = useQueryClient();
   const bounds =
     viewport && viewport.zoom >= BUILDINGS_MIN_ZOOM ? getRequestBounds(viewport) : undefined;
-  const { data, error, refetch } = useQuery({
+  const { data, error } = useQuery({
     queryKey: ['buildings', bounds],
     queryFn: ({ signal }) => fetchBuildings(bounds!, signal),
     enabled: bounds !== undefined,
@@ -36,7 +36,7 @@ export function useBuildings(viewport: Viewport | undefined) {
   return {
     buildings: data ?? NO_BUILDINGS,
     error,
-    reloadBuildings: () => void refetch(),
+
     replaceBuilding,
   };
 }

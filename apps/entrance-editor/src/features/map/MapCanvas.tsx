@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { BoundingBox, Language, Point } from '@virage/contracts';
 import { createMapStyle, type MapStyleOptions, updateMapStyle } from '@virage/web-map';
 import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
@@ -6,7 +5,6 @@ import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fetchTileMetadata } from '../../api/endpoints.ts';
 import { SERVER_URL } from '../../api/http-client.ts';
 import { IconButton } from '../../components/IconButton.tsx';
 import { useThemeName } from './useThemeName.ts';
@@ -22,21 +20,17 @@ export interface Viewport {
 }
 
 interface MapCanvasProps {
+  defaultCenter?: Point;
   onLoad: (map: MapLibreMap) => void;
   onViewportChange: (viewport: Viewport) => void;
 }
 
-/** The URL's fragment holds the view. Without one, the map opens on its most detailed area. */
-export function MapCanvas({ onLoad, onViewportChange }: MapCanvasProps) {
+/** The URL's fragment holds the view. Without one, the map opens on `defaultCenter`. */
+export function MapCanvas({ defaultCenter, onLoad, onViewportChange }: MapCanvasProps) {
   const { t, i18n } = useTranslation();
   const theme = useThemeName();
   const container = useRef<HTMLDivElement>(null);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap>();
-  const metadata = useQuery({
-    queryKey: ['tileMetadata'],
-    queryFn: fetchTileMetadata,
-    staleTime: Infinity,
-  });
   const styleOptions = useMemo<MapStyleOptions>(
     () => ({
       serverUrl: SERVER_URL,
@@ -53,7 +47,7 @@ export function MapCanvas({ onLoad, onViewportChange }: MapCanvasProps) {
       container: container.current!,
       style: createMapStyle(styleOptions),
       hash: 'map',
-      ...(metadata.data && { center: metadata.data.center, zoom: INITIAL_ZOOM }),
+      ...(defaultCenter && { center: defaultCenter, zoom: INITIAL_ZOOM }),
       maxZoom: 21,
       maxPitch: 0,
       dragRotate: false,
@@ -72,10 +66,9 @@ export function MapCanvas({ onLoad, onViewportChange }: MapCanvasProps) {
   });
 
   useEffect(() => {
-    if (!metadata.isFetched) return;
     const map = createMap();
     return () => map.remove();
-  }, [metadata.isFetched]);
+  }, []);
 
   useEffect(() => {
     if (!loadedMap) return;

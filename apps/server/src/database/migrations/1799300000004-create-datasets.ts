@@ -7,7 +7,7 @@ export class CreateDatasets1799300000004 implements MigrationInterface {
     await queryRunner.query(`
       CREATE TABLE datasets (
         id VARCHAR(32) NOT NULL PRIMARY KEY,
-        state ENUM('importing', 'active', 'previous', 'retired') NOT NULL,
+        state ENUM('importing', 'active', 'previous', 'retired', 'deleted') NOT NULL,
         leased_until DATETIME(3) NULL
       ) ${TABLE_OPTIONS}`);
     await queryRunner.query(`

@@ -28,7 +28,9 @@ async function writeMapFile(name, content) {
 
 async function getStorageState() {
   return {
-    datasets: await server.dataSource.query('SELECT id, state FROM datasets'),
+    datasets: await server.dataSource.query(
+      "SELECT id, state FROM datasets WHERE state <> 'deleted'",
+    ),
     tables: await server.dataSource.query('SHOW TABLES'),
     directories: await readdir(server.environment.variables.MAP_DATA_DIRECTORY),
   };

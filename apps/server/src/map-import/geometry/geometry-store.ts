@@ -13,7 +13,7 @@ import { IdIndexFile } from './id-index-file.ts';
 /** 128 MiB and 8 MiB. The operating system's file cache serves most of the misses. */
 const NODE_CACHE_PAGE_COUNT = 32_768;
 const WAY_CACHE_PAGE_COUNT = 2048;
-const WAY_CHUNK_SIZE_BYTES = 16_384;
+const WAY_CHUNK_SIZE_BYTES = 4096;
 
 /** Keeps every node's location and every way's node ids on disk. Elements arrive in id order. */
 export class GeometryStore {
@@ -54,7 +54,8 @@ export class GeometryStore {
     const record = this.wayIndex.findRecord(wayId);
     if (!record) return undefined;
     const pbf = new Pbf(this.readChunkFrom(...record));
-    const deltas = Array.from({ length: pbf.readVarint() }, () => pbf.readSVarint());
+    const deltas: number[] = [];
+    for (let count = pbf.readVarint(); count > 0; count--) deltas.push(pbf.readSVarint());
     return this.locateNodes(decodeDeltas(deltas));
   }
 

@@ -40,8 +40,24 @@ export function sliceFeature(
   addFragment: (tile: Tile, fragment: TileFragment) => void,
 ): void {
   const { layer, minZoom, properties = {}, details, detailZoom = Infinity } = entry;
+  const detailedProperties = details ? Object.assign({}, properties, details) : properties;
   const type = GEOMETRY_TYPE_BY_LAYER[layer];
   const marginPx = type === POINT ? 0 : MARGIN_PX;
+
+  function addTileFragment(tile: Tile, tilePaths: Position[][]): { isTileFilled: boolean } {
+    let localPaths = tilePaths.map((path) => simplifyPath(toTileUnits(path, tile), tile.zoom));
+    if (type === LINE) localPaths = localPaths.filter((path) => path.length > 1);
+    if (type === POLYGON) {
+      if (localPaths.length === 1 && Math.abs(getSignedArea(localPaths[0]!)) === FILLED_TILE_AREA) {
+        addFragment(tile, [layer, properties, []]);
+        return { isTileFilled: true };
+      }
+      localPaths = orientVisibleRings(localPaths, tile.zoom);
+    }
+    const tileProperties = tile.zoom < detailZoom ? properties : detailedProperties;
+    if (localPaths.length > 0) addFragment(tile, [layer, tileProperties, localPaths]);
+    return { isTileFilled: false };
+  }
 
   function visitTile(tile: Tile, parentPaths: Position[][], parentBox: Box): void {
     const [minX, minY, maxX, maxY] = parentBox;
@@ -52,28 +68,15 @@ export function sliceFeature(
     const tilePaths = isContained ? parentPaths : clipPaths(parentPaths, box);
     if (tilePaths.length === 0) return;
 
-    let localPaths = tilePaths.map((path) => simplifyPath(toTileUnits(path, tile), tile.zoom));
-    if (type === LINE) localPaths = localPaths.filter((path) => path.length > 1);
-    if (type === POLYGON) {
-      if (localPaths.length === 1 && Math.abs(getSignedArea(localPaths[0]!)) === FILLED_TILE_AREA) {
-        addFragment(tile, [layer, properties, []]);
-        return;
-      }
-      localPaths = orientVisibleRings(localPaths, tile.zoom);
-    }
-    if (localPaths.length > 0) {
-      addFragment(tile, [
-        layer,
-        tile.zoom < detailZoom ? properties : { ...properties, ...details },
-        localPaths,
-      ]);
-    }
+    if (tile.zoom >= minZoom && addTileFragment(tile, tilePaths).isTileFilled) return;
     const pathsBox = isContained ? parentBox : getPathsBox(tilePaths);
     for (const child of listChildTiles(tile)) visitTile(child, tilePaths, pathsBox);
   }
 
   const box = getPathsBox(paths);
-  for (const tile of listTilesInBox(box, minZoom, marginPx)) visitTile(tile, paths, box);
+  const fittingZoom = Math.floor(-Math.log2(Math.max(box[2] - box[0], box[3] - box[1])));
+  for (const tile of listTilesInBox(box, Math.min(minZoom, fittingZoom), marginPx))
+    visitTile(tile, paths, box);
 }
 
 /** The tiles of the highest zoom level are drawn magnified, so they keep their detail. */
