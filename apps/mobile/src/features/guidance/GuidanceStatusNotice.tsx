@@ -20,7 +20,8 @@ export function GuidanceStatusNotice() {
   const signal = useDrivingStatus()?.signal;
   const sessionState = useSessionState();
   const isOnline = useIsOnline();
-  const notice = useGuidanceNotices().at(-1);
+  // Offline, the missing connection is the reason that a reroute fails, and is shown instead.
+  const notice = useGuidanceNotices().findLast((name) => isOnline || name !== 'reroute_failed');
   const { dismissNotice } = useGuidanceActions();
 
   if (sessionState === 'arrived') return null;

@@ -11,6 +11,7 @@ export function TrafficToggle() {
       icon={isVisible ? 'layers' : 'layers-outline'}
       label={t('incidents.trafficLayer')}
       variant="floating"
+      size="driving"
       isSelected={isVisible}
       onPress={toggleLayer}
     />

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { selectDrivingStatus } from '../../store/guidance-slice.ts';
 import {
   closeIncidentSheets,
   openReportSheet,
@@ -16,13 +17,15 @@ export const useQueuedReportCount = () => useAppSelector(selectQueuedReports).le
 
 export function useReportSheet() {
   const dispatch = useAppDispatch();
+  const { store } = useRuntime();
   const { clock, createUuid } = useDependencies();
   const getPosition = useGetPosition();
   const sheet = useAppSelector(selectReportSheet);
 
   /** Fixes the position now: the car is hundreds of metres further on when a type is picked. */
   function openSheet() {
-    const position = getPosition();
+    // Guidance knows the road's direction also for a standing car, whose fixes have no heading.
+    const position = selectDrivingStatus(store.getState())?.vehicle ?? getPosition();
     const draft = position && {
       id: createUuid(),
       lat: position.lat,
