@@ -6,6 +6,6 @@ import { startServer } from './start-server.ts';
 
 await runCommand(async () => {
   const application = await startServer(new ServerConfig(process.env));
-  application.enableShutdownHooks();
+  application.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   new Logger('Server').log({ msg: 'Listening', url: await application.getUrl() });
 });

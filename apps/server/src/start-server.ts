@@ -40,6 +40,7 @@ export async function startServer(
   );
   application.useLogger(new StructuredLogger(LOG_LEVEL, logDestination));
   application.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  application.set('etag', false);
   application.use(createRequestObserver(application.get(Registry)));
   installSecurityHeaders(application, CORS_ORIGINS);
   installBodyParser(application);

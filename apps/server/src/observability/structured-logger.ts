@@ -27,7 +27,14 @@ function describeError(error: Error): object {
 export class StructuredLogger implements LoggerService {
   private readonly logger: Logger;
 
-  constructor(level: string, destination?: DestinationStream) {
+  constructor(
+    level: string,
+    destination: DestinationStream = pino.destination({
+      sync: false,
+      minLength: 4096,
+      periodicFlush: 100,
+    }),
+  ) {
     this.logger = pino(
       {
         level,

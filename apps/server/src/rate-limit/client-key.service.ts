@@ -3,6 +3,7 @@ import type { IncomingMessage } from 'node:http';
 
 import { Injectable } from '@nestjs/common';
 import ipaddr from 'ipaddr.js';
+import { LRUCache } from 'lru-cache';
 import proxyAddress from 'proxy-addr';
 
 import { ServerConfig } from '../config/server-config.ts';
@@ -11,6 +12,10 @@ import { ServerConfig } from '../config/server-config.ts';
 @Injectable()
 export class ClientKeyService {
   private readonly isProxyTrusted: (address: string, hopIndex: number) => boolean;
+  private readonly keyByAddress = new LRUCache<string, string>({
+    max: 20_000,
+    memoMethod: (address) => this.hashAddress(address),
+  });
 
   constructor(private readonly config: ServerConfig) {
     const trust = config.settings.TRUST_PROXY;
@@ -21,7 +26,10 @@ export class ClientKeyService {
 
   /** Returns a keyed hash of the IPv4 address, or of the IPv6 /64 network, which one subscriber holds whole. */
   getClientKey(request: IncomingMessage): string {
-    const addressText = proxyAddress(request, this.isProxyTrusted);
+    return this.keyByAddress.memo(proxyAddress(request, this.isProxyTrusted));
+  }
+
+  private hashAddress(addressText: string): string {
     const networkBytes = ipaddr.isValid(addressText)
       ? ipaddr.process(addressText).toByteArray().slice(0, 8)
       : [];
