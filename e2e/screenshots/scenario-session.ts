@@ -16,18 +16,23 @@ type ScreenVisitor = (screenName: string, phone: Phone) => Promise<void>;
 type Role = Parameters<Page['getByRole']>[0];
 
 /**
- * A browser has no system font scale, so this enlarges every text size but those of map markers. It
- * is stricter than a phone, where some text has a maximum scale and some layouts adapt to the scale.
+ * A browser has no system font scale, so this enlarges each text size, up to the maximum scale in the
+ * text's test id. Layouts that read the scale itself do not adapt, as they do on a phone.
  */
 function getFontScaleCss(fontScale: number): string {
-  const rules = Object.values(TEXT_SIZES).map(
+  const limitRules = ['1.0', '1.1', '1.2', '1.3', '1.4'].map(
+    (limit) =>
+      `[data-testid="max-font-scale-${limit}"] { --font-scale: min(${limit}, ${fontScale}) }`,
+  );
+  const sizeRules = Object.values(TEXT_SIZES).map(
     ({ fontSize, lineHeight }) =>
-      `[style*="font-size: ${fontSize}px"][style*="Inter_"]:not(.maplibregl-marker *) {
-        font-size: ${fontSize * fontScale}px !important;
-        line-height: ${lineHeight * fontScale}px !important;
+      `[style*="font-size: ${fontSize}px"][style*="Inter_"] {
+        font-size: calc(${fontSize}px * var(--font-scale, ${fontScale})) !important;
+        line-height: calc(${lineHeight}px * var(--font-scale, ${fontScale})) !important;
       }`,
   );
-  return `${rules.join('')} input, textarea { font-size: ${TEXT_SIZES.paragraph.fontSize * fontScale}px !important }`;
+  const fieldRule = `input, textarea { font-size: ${TEXT_SIZES.paragraph.fontSize * fontScale}px !important }`;
+  return [...limitRules, ...sizeRules, fieldRule].join('\n');
 }
 
 /** Operates the app in one variant, for the screenshot command and the accessibility test. */

@@ -37,7 +37,7 @@ export function TabNavigator() {
           fontFamily: FONT_FAMILIES.medium,
           fontWeight: 'normal',
         },
-        tabBarBadgeStyle: { color: colors.actionForeground, fontFamily: FONT_FAMILIES.medium },
+        tabBarBadgeStyle: { color: colors.actionForeground, end: -SPACING.sm },
         tabBarStyle:
           route.name === 'Map' && mapMode !== 'browse'
             ? { display: 'none' }

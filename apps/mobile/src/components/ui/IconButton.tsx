@@ -9,7 +9,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   /** `floating` is for buttons over the map. */
-  variant?: 'plain' | 'floating' | 'primary';
+  variant?: 'plain' | 'floating' | 'primary' | 'secondary';
   size?: keyof typeof TOUCH_TARGET;
   color?: ColorName;
   /** When defined, the control has the role `switch`. */
@@ -55,5 +55,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.dividerLine,
     backgroundColor: colors.cardBackground,
   },
+  secondary: { borderRadius: RADIUS.control, backgroundColor: colors.inputBackground },
   primary: { borderRadius: RADIUS.control, backgroundColor: colors.actionBackground },
 }));

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
+import { Divider } from './Divider.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Typography } from './Typography.tsx';
 
@@ -126,6 +127,11 @@ export function SheetPanel({
             >
               {children}
             </ScrollView>
+            {footer && isOverflowing && (
+              <View style={styles.footerEdge}>
+                <Divider />
+              </View>
+            )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </BottomSheetView>
@@ -170,5 +176,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   titles: { flex: 1, justifyContent: 'center' },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  // It takes no height, so that showing it cannot change whether the content overflows.
+  footerEdge: { height: 0 },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
 }));

@@ -35,13 +35,8 @@ export function Toast() {
           entering={FadeIn}
           style={[styles.toast, { marginBottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}
         >
-          <Icon name={TONE_ICONS[toast.tone ?? 'neutral']} color="screenBackground" />
-          <Typography
-            variant="detail"
-            weight="medium"
-            color="screenBackground"
-            style={styles.message}
-          >
+          <Icon name={TONE_ICONS[toast.tone ?? 'neutral']} color="headerText" />
+          <Typography variant="detail" weight="medium" color="headerText" style={styles.message}>
             {toast.message}
           </Typography>
         </Animated.View>
@@ -65,7 +60,7 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: SIDE_PANEL_WIDTH,
     padding: SPACING.md,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.bodyText,
+    backgroundColor: colors.toastBackground,
   },
   message: { flex: 1 },
 }));

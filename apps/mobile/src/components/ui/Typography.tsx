@@ -7,6 +7,9 @@ type Variant = keyof typeof TEXT_SIZES;
 
 const HEADING_VARIANTS: Variant[] = ['headline', 'title', 'subtitle'];
 
+/** Headlines grow less than other text, as they do in both systems' own large type. */
+const MAX_HEADLINE_FONT_SCALE = 1.2;
+
 interface TypographyProps extends TextProps {
   variant?: Variant;
   color?: ColorName;
@@ -21,9 +24,19 @@ export function Typography({
   weight = HEADING_VARIANTS.includes(variant) ? 'medium' : 'regular',
   align,
   style,
+  maxFontSizeMultiplier = variant === 'headline' ? MAX_HEADLINE_FONT_SCALE : undefined,
   ...textProps
 }: TypographyProps) {
   const { colors } = useTheme();
   const textStyle = { color: colors[color], fontFamily: FONT_FAMILIES[weight], textAlign: align };
-  return <Text style={[TEXT_SIZES[variant], textStyle, style]} {...textProps} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      testID={
+        maxFontSizeMultiplier ? `max-font-scale-${maxFontSizeMultiplier.toFixed(1)}` : undefined
+      }
+      style={[TEXT_SIZES[variant], textStyle, style]}
+      {...textProps}
+    />
+  );
 }

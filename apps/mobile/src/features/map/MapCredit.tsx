@@ -14,6 +14,7 @@ export function MapCredit() {
     <Typography
       variant="footnote"
       color="supportingText"
+      maxFontSizeMultiplier={1}
       style={[styles.credit, { bottom, right }]}
     >
       {t('map.shortCredit')}

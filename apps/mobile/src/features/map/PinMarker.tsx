@@ -15,7 +15,11 @@ const VARIANT_COLORS = {
     border: 'markerOutline',
   },
   ink: { background: 'headerBackground', foreground: 'headerText', border: 'markerOutline' },
-  plain: { background: 'cardBackground', foreground: 'selectionForeground', border: 'dividerLine' },
+  plain: {
+    background: 'cardBackground',
+    foreground: 'selectionForeground',
+    border: 'plainMarkerOutline',
+  },
 } as const;
 
 interface PinMarkerProps {
@@ -68,7 +72,7 @@ export function PinMarker({
               variant="detail"
               weight="medium"
               color={foreground}
-              allowFontScaling={false}
+              maxFontSizeMultiplier={1}
             >
               {text}
             </Typography>
@@ -80,7 +84,7 @@ export function PinMarker({
             weight="medium"
             align="center"
             numberOfLines={2}
-            allowFontScaling={false}
+            maxFontSizeMultiplier={1}
             style={styles.caption}
           >
             {caption}

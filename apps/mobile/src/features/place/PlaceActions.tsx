@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
+import { IconButton } from '../../components/ui/IconButton.tsx';
 import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
 import { useDependencies } from '../../hooks/app/useRuntime.ts';
 import { useToast } from '../../hooks/app/useToast.ts';
@@ -21,6 +22,8 @@ export function PlaceActions({ target }: { target: NamedTarget }) {
   const { previewRoute } = useTripActions();
   const isSaved = useFavorites().findFavorite(target) !== undefined;
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
+  // Save and Share lose their labels once they have wrapped, in a long language or large text.
+  const [isCompact, setIsCompact] = useState(false);
 
   async function shareCoordinates() {
     const coordinates = formatCoordinates(target);
@@ -33,6 +36,21 @@ export function PlaceActions({ target }: { target: NamedTarget }) {
     }
   }
 
+  const secondaryActions = [
+    {
+      icon: isSaved ? 'star' : 'star-outline',
+      label: t(isSaved ? 'place.saved' : 'common.save'),
+      accessibilityLabel: t('place.saveToFavorites'),
+      onPress: () => setIsSaveSheetOpen(true),
+    },
+    {
+      icon: 'share-outline',
+      label: t('place.share'),
+      accessibilityLabel: t('place.shareCoordinates'),
+      onPress: () => void shareCoordinates(),
+    },
+  ] as const;
+
   return (
     <View>
       <View style={styles.row}>
@@ -40,26 +58,26 @@ export function PlaceActions({ target }: { target: NamedTarget }) {
           icon="navigate"
           label={t('place.route')}
           onPress={() => previewRoute(target)}
-          style={[styles.button, styles.route]}
+          style={styles.button}
         />
-        {/* The pair wraps as one, so that Route gets a whole line where the three do not fit. */}
-        <View style={[styles.row, styles.pair]}>
-          <Button
-            icon={isSaved ? 'star' : 'star-outline'}
-            label={t(isSaved ? 'place.saved' : 'common.save')}
-            accessibilityLabel={t('place.saveToFavorites')}
-            variant="secondary"
-            onPress={() => setIsSaveSheetOpen(true)}
-            style={styles.button}
-          />
-          <Button
-            icon="share-outline"
-            label={t('place.share')}
-            accessibilityLabel={t('place.shareCoordinates')}
-            variant="secondary"
-            onPress={() => void shareCoordinates()}
-            style={styles.button}
-          />
+        <View
+          style={[styles.pair, !isCompact && styles.widePair]}
+          onLayout={({ nativeEvent }) => {
+            if (nativeEvent.layout.y > 0) setIsCompact(true);
+          }}
+        >
+          {secondaryActions.map((action, index) =>
+            isCompact ? (
+              <IconButton
+                key={index}
+                {...action}
+                label={action.accessibilityLabel}
+                variant="secondary"
+              />
+            ) : (
+              <Button key={index} {...action} variant="secondary" style={styles.button} />
+            ),
+          )}
         </View>
       </View>
       {isSaveSheetOpen && (
@@ -71,7 +89,7 @@ export function PlaceActions({ target }: { target: NamedTarget }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  pair: { flexGrow: 1, maxWidth: '100%' },
+  pair: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  widePair: { flexGrow: 1 },
   button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  route: { flexGrow: 2 },
 });

@@ -53,6 +53,9 @@ export function PlaceCard({ selection, isGuiding }: PlaceCardProps) {
     >
       {selection.isApproximate && <Notice message={t('place.approximate')} />}
       <DividedRows>
+        {entrances.length > 0 && (
+          <EntrancePicker entrances={entrances} selectedId={target.entranceId} />
+        )}
         {isLoading && !target.address ? (
           <LoadingPlaceholder rowCount={1} />
         ) : (
@@ -64,9 +67,6 @@ export function PlaceCard({ selection, isGuiding }: PlaceCardProps) {
         )}
         {!!place?.hours &&
           (isLoading ? <LoadingPlaceholder rowCount={1} /> : <OpeningHoursRow place={place} />)}
-        {entrances.length > 0 && (
-          <EntrancePicker entrances={entrances} selectedId={target.entranceId} />
-        )}
       </DividedRows>
       {error && isRetryableError(error) && (
         <Notice message={getErrorMessage(error)} actionLabel={t('common.retry')} onAction={retry} />

@@ -1,5 +1,5 @@
 import type { PlaceCategory } from '@virage/contracts';
-import { getBoundingBoxAround } from '@virage/geo';
+import { expandBoundingBox, getBoundingBox, toCoordinate } from '@virage/geo';
 import { useTranslation } from 'react-i18next';
 
 import { useCameraFit } from '../../hooks/map/useCameraFit.ts';
@@ -11,9 +11,9 @@ import { PinMarker } from '../map/PinMarker.tsx';
 import { CATEGORY_ICONS } from './category-icons.ts';
 import { getLabelledEntrances } from '../../lib/place-text.ts';
 
-const DEFAULT_VIEW_RADIUS_M = 120;
-const ENTRANCES_VIEW_RADIUS_M = 45;
-const VIEW_RADII_M: Partial<Record<PlaceCategory, number>> = {
+const DEFAULT_VIEW_MARGIN_M = 120;
+const ENTRANCES_VIEW_MARGIN_M = 15;
+const VIEW_MARGINS_M: Partial<Record<PlaceCategory, number>> = {
   settlement: 4000,
   airport: 2000,
   district: 1000,
@@ -27,10 +27,12 @@ export function PlaceLayer({ selection }: { selection: PlaceSelection }) {
   const { target, place } = usePlaceDetails(selection);
   const category = place?.category ?? 'coordinates';
   const entrances = getLabelledEntrances(place);
-  const radiusM =
-    VIEW_RADII_M[category] ??
-    (entrances.length > 0 ? ENTRANCES_VIEW_RADIUS_M : DEFAULT_VIEW_RADIUS_M);
-  useCameraFit(getBoundingBoxAround(target, radiusM));
+  const marginM =
+    VIEW_MARGINS_M[category] ??
+    (entrances.length > 0 ? ENTRANCES_VIEW_MARGIN_M : DEFAULT_VIEW_MARGIN_M);
+  useCameraFit(
+    expandBoundingBox(getBoundingBox([target, ...entrances].map(toCoordinate)), marginM),
+  );
 
   return (
     <>
