@@ -73,7 +73,7 @@ export async function runCommunityScenario(session: ScenarioSession): Promise<vo
   await signInAsModerator(session);
 
   await session.captureScreen('chats', t('chat.kinds.region'));
-  await session.pressControl('Belrive');
+  await phone.getButton(new RegExp(CHAT_MESSAGES.Timur)).click();
   await session.captureScreen('channel', CHAT_MESSAGES.Margaux);
   await session.fillField(t('chat.message'), t('chat.phrases.thanks'));
   await session.captureWithKeyboard('channel-keyboard');

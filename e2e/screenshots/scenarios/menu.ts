@@ -35,7 +35,7 @@ export async function runMenuScenario(session: ScenarioSession): Promise<void> {
   await session.pressControl(t('menu.favorites.title'));
   await session.captureScreen('favorites');
   await session.pressControl(t('menu.favorites.edit', { name: t('menu.favorites.kinds.home') }));
-  await session.captureScreen('edit-favorite');
+  await session.captureScreen('edit-favorite', t('menu.favorites.rename'));
   await session.pressControl(t('common.close'));
   await session.pressControl(t('common.back'));
   await session.pressControl(t('menu.history.title'));

@@ -27,7 +27,7 @@ export function SettingsScreen() {
         <SettingSwitch
           setting="shareSpeeds"
           icon="pulse-outline"
-          subtitle={t('menu.settings.shareSpeedsNote')}
+          note={t('menu.settings.shareSpeedsNote')}
         />
       </Section>
     </ScreenLayout>

@@ -23,7 +23,7 @@ export function HeaderPanel({ children }: PropsWithChildren) {
 const useStyles = createStylesHook((colors) => ({
   panel: {
     paddingHorizontal: SPACING.gutter,
-    paddingBottom: SPACING.gutter,
+    paddingBottom: SPACING.xs,
     marginBottom: SPACING.sm,
     borderBottomLeftRadius: RADIUS.header,
     borderBottomRightRadius: RADIUS.header,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { SPACING } from '@virage/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HeaderPanel } from '../../components/ui/HeaderPanel.tsx';
 import { IconButton } from '../../components/ui/IconButton.tsx';
@@ -15,10 +15,24 @@ interface SignInLayoutProps {
   children: ReactNode;
 }
 
-/** The panel stays short, so that the form fits above the keyboard on a small phone. */
+/** On a shorter screen the panel is one line, so that the form fits above the keyboard. */
+const TALL_SCREEN_HEIGHT = 700;
+
 export function SignInLayout({ title, message, children }: SignInLayoutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= TALL_SCREEN_HEIGHT;
+  const heading = (
+    <Typography
+      role="heading"
+      variant={isTall ? 'headline' : 'title'}
+      color="headerText"
+      style={isTall ? styles.headline : styles.title}
+    >
+      {title}
+    </Typography>
+  );
   const header = (
     <HeaderPanel>
       <View style={styles.backRow}>
@@ -28,13 +42,15 @@ export function SignInLayout({ title, message, children }: SignInLayoutProps) {
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
-        <Typography variant="detail" color="headerSupportingText">
-          Virage
-        </Typography>
+        {isTall ? (
+          <Typography variant="detail" color="headerSupportingText">
+            Virage
+          </Typography>
+        ) : (
+          heading
+        )}
       </View>
-      <Typography role="heading" variant="headline" color="headerText" maxFontSizeMultiplier={1}>
-        {title}
-      </Typography>
+      {isTall && heading}
     </HeaderPanel>
   );
 
@@ -47,5 +63,7 @@ export function SignInLayout({ title, message, children }: SignInLayoutProps) {
 }
 
 const styles = StyleSheet.create({
+  headline: { marginBottom: SPACING.sm },
+  title: { flex: 1 },
   backRow: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACING.md },
 });

@@ -18,7 +18,8 @@ import { ChatConnectionNotice } from './ChatConnectionNotice.tsx';
 import { QuickPhrases } from './QuickPhrases.tsx';
 import { SendFailureNotice } from './SendFailureNotice.tsx';
 
-const DRAFT_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 4;
+const CHARACTERS_PER_LINE = 22;
 
 export function Composer({ channelId }: { channelId: string }) {
   const { t } = useTranslation();
@@ -30,11 +31,16 @@ export function Composer({ channelId }: { channelId: string }) {
   const [passengerStep, setPassengerStep] = useState<'asking' | 'confirmed'>();
   const inputRef = useRef<TextInput>(null);
   const characterCount = countCharacters(draft);
+  const canSend = isConnected && !isSending && characterCount > 0;
 
   // The field can take the focus only once the dialog has closed.
   useEffect(() => {
     if (passengerStep === 'confirmed') inputRef.current?.focus();
   }, [passengerStep]);
+
+  function sendDraft() {
+    if (canSend) sendText(draft);
+  }
 
   function checkPassenger() {
     if (!isCheckRequired) return;
@@ -74,9 +80,15 @@ export function Composer({ channelId }: { channelId: string }) {
             value={draft}
             readOnly={!isConnected}
             multiline
-            numberOfLines={draft ? DRAFT_LINE_COUNT : 1}
+            returnKeyType="send"
+            submitBehavior="submit"
+            numberOfLines={Math.min(
+              MAX_LINE_COUNT,
+              1 + Math.floor(draft.length / CHARACTERS_PER_LINE),
+            )}
             onChangeText={changeDraft}
             onFocus={checkPassenger}
+            onSubmitEditing={sendDraft}
           />
         </View>
         <IconButton
@@ -84,8 +96,8 @@ export function Composer({ channelId }: { channelId: string }) {
           variant="primary"
           size="driving"
           label={t('chat.send')}
-          isDisabled={!isConnected || isSending || characterCount === 0}
-          onPress={() => sendText(draft)}
+          isDisabled={!canSend}
+          onPress={sendDraft}
         />
       </View>
       {passengerStep === 'asking' && (

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ChatMessage } from '@virage/contracts';
-import { SPACING } from '@virage/theme';
+import { SPACING, TOUCH_TARGET } from '@virage/theme';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
 import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
@@ -28,6 +28,7 @@ export function MessageList({ channelId }: { channelId: string }) {
     useChannelMessages(channelId);
   const [selectedMessage, setSelectedMessage] = useState<ChatMessage>();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
+  const isAtEndRef = useRef(true);
   const lastMessage = messages?.at(-1);
   const ownLastMessageId = lastMessage?.authorId === user?.id ? lastMessage?.id : undefined;
   const canLoadOlder = hasOlderMessages && isConnected;
@@ -36,6 +37,20 @@ export function MessageList({ channelId }: { channelId: string }) {
   useEffect(() => {
     if (ownLastMessageId) listRef.current?.scrollToEnd();
   }, [ownLastMessageId]);
+
+  function trackScrollPosition({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent) {
+    isAtEndRef.current =
+      contentSize.height - contentOffset.y - layoutMeasurement.height < TOUCH_TARGET.standard;
+  }
+
+  /** The keyboard and the composer's notices shrink the list, and must not cover the newest message. */
+  function keepEndInView() {
+    if (isAtEndRef.current) listRef.current?.scrollToEnd({ animated: false });
+  }
 
   function renderPlaceholder() {
     if (messages)
@@ -54,7 +69,7 @@ export function MessageList({ channelId }: { channelId: string }) {
   }
 
   return (
-    <View style={styles.list}>
+    <View style={styles.list} onLayout={keepEndInView}>
       {messages?.length || canLoadOlder ? (
         <FlashList
           ref={listRef}
@@ -80,7 +95,8 @@ export function MessageList({ channelId }: { channelId: string }) {
             ) : null
           }
           maintainVisibleContentPosition={SCROLL_ANCHORING}
-          keyboardDismissMode="interactive"
+          keyboardDismissMode="on-drag"
+          onScroll={({ nativeEvent }) => trackScrollPosition(nativeEvent)}
           onStartReached={canLoadOlder ? loadOlder : undefined}
         />
       ) : (

@@ -14,12 +14,16 @@ const STATUS_DOT_COLORS = {
   warning: 'trafficSlow',
 } as const;
 
+/** A longer nickname would not fit one line of a small phone. */
+const HEADLINE_MAX_LENGTH = 15;
+
 export function MenuHeader() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const currentUser = useCurrentUser();
   const expiredUser = useExpiredUser();
   const syncStatus = useSyncStatus();
+  const title = (currentUser ?? expiredUser)?.nickname ?? t('account.signedOut');
 
   return (
     <HeaderPanel>
@@ -29,13 +33,11 @@ export function MenuHeader() {
         </Typography>
         <Typography
           role="heading"
-          variant="headline"
+          variant={title.length > HEADLINE_MAX_LENGTH ? 'title' : 'headline'}
           color="headerText"
-          numberOfLines={1}
-          adjustsFontSizeToFit
           maxFontSizeMultiplier={1}
         >
-          {(currentUser ?? expiredUser)?.nickname ?? t('account.signedOut')}
+          {title}
         </Typography>
         <View style={styles.status}>
           <View
@@ -51,7 +53,7 @@ export function MenuHeader() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xxs, paddingTop: SPACING.sm },
+  content: { gap: SPACING.xxs, paddingVertical: SPACING.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   statusText: { flex: 1 },
   dot: { width: SPACING.xs, height: SPACING.xs, borderRadius: RADIUS.round },

@@ -19,7 +19,7 @@ export function BackgroundGuidanceSetting() {
       <SwitchRow
         icon="battery-half-outline"
         title={t('menu.settings.backgroundGuidance')}
-        subtitle={t('menu.settings.backgroundGuidanceNote')}
+        note={t('menu.settings.backgroundGuidanceNote')}
         isOn={isOn}
         onChange={(isEnabled) => void setEnabled(isEnabled)}
       />

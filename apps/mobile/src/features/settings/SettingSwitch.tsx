@@ -13,6 +13,7 @@ interface SettingSwitchProps {
   setting: BooleanSetting;
   icon: IconName;
   subtitle?: string;
+  note?: string;
 }
 
 export function SettingSwitch({ setting, ...rowProps }: SettingSwitchProps) {
