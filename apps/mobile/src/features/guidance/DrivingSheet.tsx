@@ -1,10 +1,6 @@
 import { SIDE_PANEL_WIDTH } from '@virage/theme';
-import { StyleSheet, View } from 'react-native';
-import {
-  SafeAreaInsetsContext,
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomSheet } from '../../components/ui/BottomSheet.tsx';
 import type { SheetProps } from '../../components/ui/SheetPanel.tsx';
@@ -17,7 +13,7 @@ import { useIsGuidanceOpen } from '../../hooks/guidance/useIsGuidanceOpen.ts';
 export function DrivingSheet({ isModal, ...sheetProps }: SheetProps & { isModal?: boolean }) {
   const isGuidanceOpen = useIsGuidanceOpen();
   const insets = useSafeAreaInsets();
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   if (isModal || !isGuidanceOpen) return <BottomSheet isModal {...sheetProps} />;
 
   const left = width > height ? width - insets.right - SIDE_PANEL_WIDTH : 0;

@@ -1,11 +1,14 @@
-import { SIDE_PANEL_WIDTH, SPACING } from '@virage/theme';
+import { SIDE_PANEL_WIDTH, SPACING, TOUCH_TARGET } from '@virage/theme';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
+
+/** The height between the panels that a warning, a notice and the buttons need one above another. */
+const MIN_STACKED_HEIGHT = 400;
 
 interface GuidanceLayoutProps {
   topPanel: ReactNode;
@@ -24,23 +27,25 @@ export function GuidanceLayout({
   bottomPanel,
 }: GuidanceLayoutProps) {
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const isFocused = useIsFocused();
   const [topPanelHeight, setTopPanelHeight] = useState(0);
   const [bottomPanelHeight, setBottomPanelHeight] = useState(0);
 
-  const isLandscape = frame.width > frame.height;
-  const panelWidth = Math.min(SIDE_PANEL_WIDTH, frame.width / 2) + insets.left;
+  const isLandscape = width > height;
+  const panelWidth = Math.min(SIDE_PANEL_WIDTH + insets.left, width / 2);
   const coveredArea = isLandscape
     ? { ...insets, left: panelWidth }
     : { ...insets, top: topPanelHeight, bottom: bottomPanelHeight };
+  const isNoticeBesideButtons =
+    !isLandscape && height - topPanelHeight - bottomPanelHeight < MIN_STACKED_HEIGHT;
   useMapPadding(coveredArea);
 
   return (
     <>
       {isFocused && <StatusBar style="light" hidden={isLandscape} />}
       <View style={[styles.mapArea, coveredArea]}>
-        {isLandscape && <View style={[styles.banners, styles.mapAreaTop]}>{notice}</View>}
+        {isLandscape && <View style={[styles.banners, styles.mapAreaTop]}>{warning}</View>}
         {controls}
       </View>
       <View style={[styles.panels, { width: isLandscape ? panelWidth : '100%' }]}>
@@ -48,8 +53,8 @@ export function GuidanceLayout({
           {topPanel}
         </View>
         <View style={styles.banners}>
-          {warning}
-          {!isLandscape && notice}
+          {!isLandscape && warning}
+          <View style={isNoticeBesideButtons && styles.narrowNotice}>{notice}</View>
         </View>
         <View
           style={styles.bottomPanel}
@@ -72,11 +77,11 @@ const styles = StyleSheet.create({
   mapAreaTop: { position: 'absolute', top: 0, left: 0, right: 0 },
   panels: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
   banners: {
-    zIndex: 1,
     gap: SPACING.xs,
     paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.md,
     pointerEvents: 'box-none',
   },
+  narrowNotice: { marginRight: TOUCH_TARGET.driving + SPACING.xs },
   bottomPanel: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

@@ -70,7 +70,11 @@ export function ManeuverPanel() {
               </View>
             )}
           </View>
-          <DrivingText variant="subtitle" color="headerSupportingText" numberOfLines={2}>
+          <DrivingText
+            variant="subtitle"
+            color="headerSupportingText"
+            numberOfLines={lanes ? 2 : 3}
+          >
             {label}
           </DrivingText>
         </View>

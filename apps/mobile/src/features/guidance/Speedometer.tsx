@@ -50,7 +50,7 @@ export function Speedometer() {
           aria-label={t('guidance.speed.limit', { speed: speedLimit, unit })}
           style={styles.sign}
         >
-          <DrivingText variant="subtitle" color="speedSignText" allowFontScaling={false}>
+          <DrivingText variant="subtitle" color="speedSignText" maxFontSizeMultiplier={1}>
             {speedLimit}
           </DrivingText>
         </View>

@@ -1,14 +1,21 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { DrivingText } from './DrivingText.tsx';
+import { Typography } from '../../components/ui/Typography.tsx';
+
+/** Three figures share one line, since a second line would take its height from the road. */
+const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.1 };
 
 export function TripFigure({ value, caption }: { value: string; caption: string }) {
   return (
-    <View>
-      <DrivingText variant="title">{value}</DrivingText>
-      <DrivingText variant="detail" color="supportingText">
+    <View style={styles.figure}>
+      <Typography {...SINGLE_LINE} variant="title">
+        {value}
+      </Typography>
+      <Typography {...SINGLE_LINE} variant="detail" color="supportingText">
         {caption}
-      </DrivingText>
+      </Typography>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flexShrink: 1 } });

@@ -31,13 +31,13 @@ export function TripSummaryBar({ onOpenMenu, onEnd }: TripSummaryBarProps) {
           onPress={onOpenMenu}
           style={styles.menuButton}
         >
-          <View style={styles.figures}>
-            {figures.map((figure, index) => (
-              <TripFigure key={index} {...figure} />
-            ))}
-          </View>
-          <Icon name="chevron-up" size="large" color="supportingText" />
+          {figures.map((figure, index) => (
+            <TripFigure key={index} {...figure} />
+          ))}
         </Touchable>
+        <View style={styles.chevron}>
+          <Icon name="chevron-up" size="large" color="supportingText" />
+        </View>
         <Button
           label={t('guidance.end')}
           variant="destructive"
@@ -56,8 +56,19 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: TOUCH_TARGET.driving,
+    gap: SPACING.md,
+    minHeight: TOUCH_TARGET.go,
+    marginTop: -SPACING.md,
+    paddingTop: SPACING.gutter,
   },
-  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  // Sits on the panel's top edge, like the handle of a sheet.
+  chevron: {
+    position: 'absolute',
+    top: -SPACING.md,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   endButton: { minWidth: TOUCH_TARGET.go },
 });

@@ -36,6 +36,8 @@ export function WarningBanner({ icon, message, tone = 'warning', children }: War
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     minHeight: TOUCH_TARGET.driving,
     paddingLeft: SPACING.md,
@@ -43,6 +45,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flex: 1,
+    minWidth: '40%',
     paddingLeft: SPACING.sm,
     paddingRight: SPACING.xxs,
     paddingVertical: SPACING.xxs,
