@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { AlongRouteResult, ParsedAlongRouteRequest, Place } from '@virage/contracts';
-import { compact, groupBy, minBy, sortBy } from 'es-toolkit';
+import { compact, minBy, sortBy, zip } from 'es-toolkit';
 
 import { SearchIndexService } from '../places/index/search-index.service.ts';
 import { PlaceRepository } from '../places/place.repository.ts';
@@ -10,10 +10,12 @@ import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
 import { canCarStop, findRoadPosition, MAX_WALKING_DISTANCE_M } from '../routing/road-position.ts';
 import { findCorridorCandidates } from './corridor-candidates.ts';
-import { DetourSearch } from './detour-search.ts';
+import { type Detour, DetourSearch } from './detour-search.ts';
 import { RouteTimeline } from './route-timeline.ts';
 
 const MAX_RESULT_COUNT = 10;
+/** For each better stop in the same section, so that the list also covers the later sections. */
+const SECTION_RANK_PENALTY_S = 60;
 
 @Injectable()
 export class AlongRouteService {
@@ -28,31 +30,34 @@ export class AlongRouteService {
     const graph = this.roadGraph.getGraph();
     const index = this.searchIndex.createReader();
     const timeline = new RouteTimeline(graph, request.route, request.position);
-    const candidates = await findCorridorCandidates(index, timeline, request.category);
-    const ids = candidates.map(({ id }) => id);
+    const sections = await findCorridorCandidates(index, timeline, request.category);
+    const ids = sections.flat();
     const storedPlaces = await this.repository.findByIds(index.dataset, ids);
     const places = await this.places.describePlaces(index.dataset, storedPlaces, request.language);
+    const placeById = new Map(zip(ids, places));
 
     const search = new DetourSearch(graph, timeline, request);
-    const stops = places.flatMap((place, placeIndex) => {
-      const position = findStopPosition(graph.reader, place);
-      const detour = position && search.measureDetour(position);
-      if (!detour) return [];
-      const { detourS, distanceM, score } = detour;
-      return {
-        sectionIndex: candidates[placeIndex]!.sectionIndex,
-        score,
-        result: { ...place, detourS: Math.round(detourS), distanceM: Math.round(distanceM) },
-      };
+    const sectionQuota = Math.ceil(MAX_RESULT_COUNT / sections.length);
+    const stops = sections.flatMap((sectionIds) => {
+      const sectionStops: (Detour & { place: Place })[] = [];
+      for (const place of sectionIds.map((id) => placeById.get(id)!)) {
+        const maxDetourS = sortBy(sectionStops, ['detourS'])[sectionQuota - 1]?.detourS ?? Infinity;
+        const position = findStopPosition(graph.reader, place);
+        const detour = position && search.measureDetour(position, maxDetourS);
+        if (detour) sectionStops.push({ place, ...detour });
+      }
+      return sortBy(sectionStops, ['score']).map((stop, rank) => ({ rank, ...stop }));
     });
 
-    // The best stop of every section comes before the second best of any.
-    const sections = groupBy(sortBy(stops, ['score']), ({ sectionIndex }) => sectionIndex);
     const selectedStops = sortBy(stops, [
-      (stop) => sections[stop.sectionIndex]!.indexOf(stop),
+      ({ rank, detourS }) => detourS + rank * SECTION_RANK_PENALTY_S,
       'score',
     ]).slice(0, MAX_RESULT_COUNT);
-    return sortBy(selectedStops, ['score']).map(({ result }) => result);
+    return sortBy(selectedStops, ['score']).map(({ place, detourS, distanceM }) => ({
+      ...place,
+      detourS: Math.round(detourS),
+      distanceM: Math.round(distanceM),
+    }));
   }
 }
 

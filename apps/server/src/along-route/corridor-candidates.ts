@@ -16,28 +16,27 @@ import { getTypeTerm } from '../places/index/terms.ts';
 import type { RouteTimeline } from './route-timeline.ts';
 
 const CORRIDOR_HALF_WIDTH_M = 3000;
+/** The car passes a nearer place before the driver can choose it. */
+const MIN_DISTANCE_AHEAD_M = 50;
 const MIN_SAMPLE_SPACING_M = 100;
 const MAX_SAMPLE_COUNT = 1000;
 const FIRST_SECTION_DURATION_S = 180;
 const MAX_CANDIDATE_COUNT = 24;
-
-export interface Candidate {
-  id: number;
-  /** The route is cut into sections that double in duration, so that results spread along it. */
-  sectionIndex: number;
-}
 
 interface Sample extends Point {
   offsetM: number;
   timeS: number;
 }
 
-/** Returns the places of `category` that lie nearest to each section of the route ahead. */
+/**
+ * Cuts the route ahead into sections that double in duration, so that results spread along it.
+ * Returns, for each section that has any, the ids of its nearest places of `category`, nearest first.
+ */
 export async function findCorridorCandidates(
   index: IndexReader,
   timeline: RouteTimeline,
   category: PoiCategory,
-): Promise<Candidate[]> {
+): Promise<number[][]> {
   const { line, carOffsetM } = timeline;
   const spacingM = Math.max(MIN_SAMPLE_SPACING_M, line.lengthM / MAX_SAMPLE_COUNT);
   const samples = sampleRoute(timeline, spacingM);
@@ -62,13 +61,15 @@ export async function findCorridorCandidates(
     if (sampleIndex === undefined) return [];
     const { offsetM, timeS } = samples[sampleIndex]!;
     const projection = projectOntoPolyline(line, entry, offsetM - spacingM, offsetM + spacingM);
-    if (projection.offsetM <= carOffsetM) return [];
+    if (projection.offsetM < carOffsetM + MIN_DISTANCE_AHEAD_M) return [];
     const sectionIndex = Math.floor(Math.log2(1 + Math.max(0, timeS) / FIRST_SECTION_DURATION_S));
     return [{ id: entry.id, sectionIndex, lateralDistanceM: projection.distanceM }];
   });
   const sections = Object.values(groupBy(candidates, ({ sectionIndex }) => sectionIndex));
-  return sections.flatMap((section) =>
-    sortBy(section, ['lateralDistanceM']).slice(0, MAX_CANDIDATE_COUNT / sections.length),
+  return sections.map((section) =>
+    sortBy(section, ['lateralDistanceM'])
+      .slice(0, Math.ceil(MAX_CANDIDATE_COUNT / sections.length))
+      .map(({ id }) => id),
   );
 }
 

@@ -4,7 +4,13 @@ import { sortBy } from 'es-toolkit';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { searchEdges } from '../road-graph/search-edges.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
-import { getTravelTimeS, type GraphEdge, isUTurn } from '../road-graph/tiles/graph-edge.ts';
+import {
+  getRoadClassRank,
+  getTravelTimeS,
+  type GraphEdge,
+  isUTurn,
+  type RoadClass,
+} from '../road-graph/tiles/graph-edge.ts';
 import type { RouteProgress, RouteTimeline } from './route-timeline.ts';
 
 /** Of the way from the route to the stop, and of the way back. */
@@ -14,6 +20,11 @@ const MAX_SETTLED_EDGE_COUNT = 3000;
 const MAX_EXTRA_SEARCH_DURATION_S = 45;
 /** A minute of detour weighs as much as ten minutes of driving toward the stop. */
 const DRIVING_TIME_WEIGHT = 0.1;
+/** This far from the stop, a search no longer turns off a larger road into one of these. */
+const MAX_ENTRY_COST_BY_ROAD_CLASS: Partial<Record<RoadClass, number>> = {
+  service: 75,
+  residential: 150,
+};
 const TURN_DURATION_S = 4;
 const U_TURN_DURATION_S = 20;
 
@@ -30,6 +41,12 @@ interface Leg extends RouteProgress {
   durationS: number;
 }
 
+interface Turn {
+  edge: GraphEdge;
+  durationS: number;
+  maxCost: number;
+}
+
 /** The search reaches `edge` at `fraction` of its length, `cost` seconds from the stop. */
 interface Label {
   edge: GraphEdge;
@@ -43,6 +60,10 @@ interface Label {
  * leaves the route, and one with it to where the car rejoins. Their cost is independent of the route's length.
  */
 export class DetourSearch {
+  /** The searches of neighbouring stops cover the same roads. */
+  private readonly forwardTurnsByEdge = new Map<GraphEdge, Turn[]>();
+  private readonly backwardTurnsByEdge = new Map<GraphEdge, Turn[]>();
+
   constructor(
     private readonly graph: RoadGraph,
     private readonly timeline: RouteTimeline,
@@ -50,17 +71,17 @@ export class DetourSearch {
   ) {}
 
   /**
-   * Returns undefined if the stop is out of reach of the route ahead. As in routing, the car may
-   * arrive in either direction, and leaves without turning round.
+   * Returns undefined if the stop is out of reach of the route ahead, or clearly beyond `maxDetourS`.
+   * As in routing, the car may arrive in either direction, and leaves without turning round.
    */
-  measureDetour({ edge, fraction }: EdgeProjection): Detour | undefined {
+  measureDetour({ edge, fraction }: EdgeProjection, maxDetourS: number): Detour | undefined {
     const { reader, liveSpeeds } = this.graph;
     const stops = [
       { edge, fraction, cost: 0, distanceM: 0 },
       { edge: reader.getOpposingEdge(edge), fraction: 1 - fraction, cost: 0, distanceM: 0 },
     ].filter((stop) => stop.edge.isDrivable && !liveSpeeds.isClosed(stop.edge.id));
     let best: Detour | undefined;
-    let maxLegDurationS = MAX_LEG_DURATION_S;
+    let maxLegDurationS = Math.min(MAX_LEG_DURATION_S, maxDetourS + MAX_EXTRA_SEARCH_DURATION_S);
     for (const stop of sortBy(stops, [(label) => !this.findJunction(label, false)])) {
       const arrival = this.findBestLeg(stop, false, maxLegDurationS);
       const departure = arrival && this.findBestLeg(stop, true, maxLegDurationS);
@@ -106,31 +127,51 @@ export class DetourSearch {
 
   private expandLabel(label: Label, isForward: boolean): Label[] {
     if (this.findJunction(label, isForward)) return [];
-    const { reader, liveSpeeds } = this.graph;
     const { edge, fraction } = label;
     const drivenM = edge.lengthM * (isForward ? 1 - fraction : fraction);
-    const drivenS = getTravelTimeS(drivenM, edge.speedKmh) + liveSpeeds.getDelayS(edge, drivenM);
+    const delayS = this.graph.liveSpeeds.getDelayS(edge, drivenM);
+    const cost = label.cost + getTravelTimeS(drivenM, edge.speedKmh) + delayS;
+    return this.getTurns(edge, isForward)
+      .filter((turn) => cost <= turn.maxCost)
+      .map((turn) => ({
+        edge: turn.edge,
+        fraction: isForward ? 0 : 1,
+        cost: cost + turn.durationS,
+        distanceM: label.distanceM + drivenM,
+      }));
+  }
+
+  private getTurns(edge: GraphEdge, isForward: boolean): Turn[] {
+    const turnsByEdge = isForward ? this.forwardTurnsByEdge : this.backwardTurnsByEdge;
+    if (!turnsByEdge.has(edge)) turnsByEdge.set(edge, this.listTurns(edge, isForward));
+    return turnsByEdge.get(edge)!;
+  }
+
+  private listTurns(edge: GraphEdge, isForward: boolean): Turn[] {
+    const { reader } = this.graph;
     const neighbours = isForward ? reader.getNextEdges(edge) : reader.getPreviousEdges(edge);
     // As in Valhalla, a car turns round only at a dead end.
     const isDeadEnd = neighbours.every((neighbour) => isUTurn(edge, neighbour));
     const junctionS = neighbours.length > 2 ? TURN_DURATION_S : 0;
-    return neighbours
-      .filter((neighbour) => (isDeadEnd || !isUTurn(edge, neighbour)) && this.isUsable(neighbour))
-      .map((neighbour) => {
-        const turnS = neighbour.wayId === edge.wayId ? 0 : junctionS;
-        return {
-          edge: neighbour,
-          fraction: isForward ? 0 : 1,
-          cost: label.cost + drivenS + (isDeadEnd ? U_TURN_DURATION_S : turnS),
-          distanceM: label.distanceM + drivenM,
-        };
-      });
+    return neighbours.flatMap((neighbour) => {
+      const isOnRoute = this.timeline.findProgress(neighbour.id, 0) !== undefined;
+      if (!isDeadEnd && isUTurn(edge, neighbour)) return [];
+      if (!isOnRoute && this.isAvoided(neighbour)) return [];
+      const isDescent = !isOnRoute && getRoadClassRank(neighbour) > getRoadClassRank(edge);
+      const turnS = neighbour.wayId === edge.wayId ? 0 : junctionS;
+      return {
+        edge: neighbour,
+        durationS: isDeadEnd ? U_TURN_DURATION_S : turnS,
+        maxCost:
+          (isDescent ? MAX_ENTRY_COST_BY_ROAD_CLASS[neighbour.roadClass] : undefined) ?? Infinity,
+      };
+    });
   }
 
-  private isUsable({ id, isToll, isUnpaved }: GraphEdge): boolean {
+  private isAvoided({ id, isToll, isUnpaved }: GraphEdge): boolean {
     const { avoidTolls, avoidUnpaved } = this.avoidOptions;
-    const isAvoided =
-      (avoidTolls && isToll) || (avoidUnpaved && isUnpaved) || this.graph.liveSpeeds.isClosed(id);
-    return !isAvoided || this.timeline.findProgress(id, 0) !== undefined;
+    return (
+      (avoidTolls && isToll) || (avoidUnpaved && isUnpaved) || this.graph.liveSpeeds.isClosed(id)
+    );
   }
 }
