@@ -20,7 +20,7 @@ export function createEntranceMap(firstId = 1) {
       firstId,
       ways: {
         AB: { name: 'Rue Haute' },
-        a123b4c5da: { building: 'apartments', ...createAddress('1') },
+        a123b4c5da: { building: 'apartments', name: 'Les Tilleuls', ...createAddress('1') },
         efgVUhe: { building: 'terrace' },
         i78jk96li: { building: 'retail', name: 'Galerie' },
         mnopm: { building: 'house', ...createAddress('9') },

@@ -61,12 +61,14 @@ describe('imported entrances', () => {
     expect(entrances.map(({ id }) => id)).toEqual(toEntranceIds(expectedLetters));
   });
 
-  test.each(['1 rue Haute, entrée 3', 'rue Haute 1, подъезд 3, кв. 45', 'Haute 1, 3-й подъезд'])(
-    '"%s" preselects the entrance',
-    async (query) => {
-      expect((await findPlace(query)).selectedEntranceId).toBe(`n${nodeIds[3]}`);
-    },
-  );
+  test.each([
+    '1 rue Haute, entrée 3',
+    'rue Haute 1, подъезд 3, кв. 45',
+    'Haute 1, 3-й подъезд',
+    'Tilleuls entrée 3',
+  ])('"%s" preselects the entrance', async (query) => {
+    expect((await findPlace(query)).selectedEntranceId).toBe(`n${nodeIds[3]}`);
+  });
 
   test('anyone can list the buildings of a viewport, up to a size limit', async () => {
     const listBuildings = (radiusM) =>

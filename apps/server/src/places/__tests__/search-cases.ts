@@ -42,6 +42,7 @@ export const SEARCH_CASES = {
     ['rennes', '11 r de Paris', ['11 Rue de Paris']],
     ['rennes', '16 rue de Paris', ['14;16 Rue de Paris']],
     ['istanbul', 'Moda Cd. No:28', ['Moda Caddesi No:28']],
+    ['rennes', '2 avenue Foch', ['2 Avenue Foch']],
     ['moscow', 'Ивановка 5', ['Ивановка, 5']],
   ],
   'numbers in names': [

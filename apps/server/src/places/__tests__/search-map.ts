@@ -101,6 +101,12 @@ function addRennes({ addNode, addStreet, addHouses, addSquare }, builder) {
     'addr:street': 'Avenue Foch',
     'addr:housenumber': '2',
   });
+  addNode(1120, 900, {
+    shop: 'books',
+    name: 'Page',
+    'addr:street': 'Avenue Foch',
+    'addr:housenumber': '2',
+  });
   addNode(830, 1100, { 'addr:street': 'Avenue Foch', 'addr:housenumber': '4' });
   builder.addRelation(toMembers('way', 'outer', [addSquare(-500, 0, 40, {})]), {
     type: 'multipolygon',

@@ -15,6 +15,8 @@ import { writeStreets } from './street-writer.ts';
 
 /** A node and a building this close, with the same name or address, are one place mapped twice. */
 const MAX_DUPLICATE_DISTANCE_M = 60;
+/** The businesses of a long building each repeat its address. */
+const MAX_TENANT_DISTANCE_M = 300;
 const MAX_POI_TO_STREET_DISTANCE_M = 100;
 
 export type PlaceRecords = LocalityRecords & AddressRecords & PoiRecords;
@@ -118,9 +120,16 @@ function selectDistinctAddresses(addresses: AddressRecord[]): Map<AddressRecord,
   );
   return new Map(
     Object.entries(groups).flatMap(([keys, group]) =>
-      uniqWith(group, areClose).map((address) => [address, keys.split(';')]),
+      uniqWith(group, isSameAddress).map((address) => [address, keys.split(';')]),
     ),
   );
+}
+
+function isSameAddress(first: AddressRecord, second: AddressRecord): boolean {
+  const hasBusiness = [first.sourceRank, second.sourceRank].includes(SOURCE_RANK.business);
+  return hasBusiness
+    ? getDistanceM(first, second) <= MAX_TENANT_DISTANCE_M
+    : areClose(first, second);
 }
 
 function selectDistinctPois(partition: Partition<PlaceRecords>): PoiRecord[] {

@@ -14,8 +14,6 @@ const SAME_TOWN_DISTANCE_M = 20_000;
 const MAX_HOUSE_NUMBER_CANDIDATE_COUNT = 3;
 const MAX_STREET_COUNT = 100;
 const MAX_FEATURED_COUNT_PER_KIND = 2;
-/** The part of the results that better matches keep, however many nearer ones there are. */
-const RESERVED_FRACTION = 0.15;
 
 const STREET_CLAUSE = [getTypeTerm('street')];
 
@@ -33,6 +31,8 @@ export interface Match {
 export interface SearchScope {
   origin: Point;
   count: number;
+  /** How many of the better local matches stay in the results, however many nearer ones there are. */
+  reservedCount: number;
   radiusM: number;
   /** Every match satisfies these too. */
   filterClauses: Clause[];
@@ -102,7 +102,7 @@ export class PlaceMatcher {
     });
     const reservedMatches = [wholeNameMatches, nameMatches].flatMap((list) =>
       list
-        .slice(0, Math.floor(count * RESERVED_FRACTION))
+        .slice(0, this.scope.reservedCount)
         .filter(isLocal)
         .map((match) => ({ ...match, isReserved: true })),
     );

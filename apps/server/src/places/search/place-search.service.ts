@@ -4,6 +4,7 @@ import { getDistanceM } from '@virage/geo';
 import { sortBy, uniqBy } from 'es-toolkit';
 
 import { MAX_STREET_GAP_M } from '../import/street-index.ts';
+import type { IndexReader } from '../index/index-reader.ts';
 import { SearchIndexService } from '../index/search-index.service.ts';
 import { getTypeTerm } from '../index/terms.ts';
 import { PlaceRepository } from '../place.repository.ts';
@@ -12,10 +13,11 @@ import type { StoredPlace } from '../stored-place.ts';
 import { parseCoordinates } from '../text/coordinates.ts';
 import { normalizeHouseNumber } from '../text/house-number.ts';
 import { type Match, toMatch } from './place-matcher.ts';
-import { searchText } from './search-text.ts';
+import { searchText, type TextMatches } from './search-text.ts';
 
 /** Makes up for the parts of streets that are merged into one result. */
-const MATCH_COUNT_FACTOR = 1.3;
+const MATCH_COUNT_FACTOR = 4;
+const RESERVED_FRACTION = 0.15;
 
 @Injectable()
 export class PlaceSearchService {
@@ -27,7 +29,7 @@ export class PlaceSearchService {
 
   /** Decides which places match, and then orders them by distance. */
   async searchPlaces(request: PlaceSearchQuery): Promise<SearchResult[]> {
-    const { lat, lng, query = '', category, language, limit } = request;
+    const { lat, lng, query = '', language, limit } = request;
     const origin = { lat, lng };
     const measureDistanceM = (point: Point) => Math.round(getDistanceM(origin, point));
     const coordinates = parseCoordinates(query);
@@ -37,28 +39,19 @@ export class PlaceSearchService {
     }
 
     const index = this.searchIndex.createReader();
-    const filterClauses = category ? [[getTypeTerm(category)]] : [];
-    let matches: Match[];
-    let entranceLabel: string | undefined;
-    if (category && query.trim() === '') {
-      const entries = await index.findNearest(filterClauses, origin, limit);
-      matches = entries.map((entry) => toMatch(entry, origin));
-    } else {
-      const count = Math.ceil(limit * MATCH_COUNT_FACTOR);
-      ({ matches, entranceLabel } = await searchText(
-        index,
-        { origin, count, filterClauses },
-        query,
-      ));
-      matches = selectBestMatches(matches, count);
-    }
-
+    const { matches, entranceLabel } = await findMatches(index, request);
     const matchById = new Map(matches.map((match) => [match.id, match]));
-    const storedPlaces = mergeStreetParts(
-      (await this.repository.findByIds(index.dataset, [...matchById.keys()])).filter(
-        ({ id, details }) => !details.isUnlisted || matchById.get(id)!.isApproximate,
-      ),
-    ).slice(0, limit);
+    const loadPlaces = async (count: number) => {
+      const ids = matches.slice(0, count).map(({ id }) => id);
+      const places = await this.repository.findByIds(index.dataset, ids);
+      return mergeStreetParts(
+        places.filter(({ id, details }) => !details.isUnlisted || matchById.get(id)!.isApproximate),
+      );
+    };
+    let storedPlaces = await loadPlaces(limit);
+    if (storedPlaces.length < limit && matches.length > limit) {
+      storedPlaces = (await loadPlaces(limit * MATCH_COUNT_FACTOR)).slice(0, limit);
+    }
     const places = await this.places.describePlaces(index.dataset, storedPlaces, language);
     const results = places.map((place, placeIndex): SearchResult => {
       const { isApproximate, isFeatured } = matchById.get(storedPlaces[placeIndex]!.id)!;
@@ -72,15 +65,33 @@ export class PlaceSearchService {
   }
 }
 
-/** Featured matches keep their order, in which cities come first. */
-function selectBestMatches(matches: Match[], count: number): Match[] {
-  return sortBy(
+/** Returns the matches in the order in which they earn a place among the results. */
+async function findMatches(
+  index: IndexReader,
+  { lat, lng, query = '', category, limit }: PlaceSearchQuery,
+): Promise<TextMatches> {
+  const origin = { lat, lng };
+  const filterClauses = category ? [[getTypeTerm(category)]] : [];
+  if (category && query.trim() === '') {
+    const entries = await index.findNearest(filterClauses, origin, limit);
+    return { matches: entries.map((entry) => toMatch(entry, origin)) };
+  }
+  const scope = {
+    origin,
+    filterClauses,
+    count: limit * MATCH_COUNT_FACTOR,
+    reservedCount: Math.floor(limit * RESERVED_FRACTION),
+  };
+  const { matches, entranceLabel } = await searchText(index, scope, query);
+  // Featured matches keep their order, in which cities come first.
+  const orderedMatches = sortBy(
     uniqBy(matches, ({ id }) => id),
     [
       ({ isFeatured, isReserved }) => !isFeatured && !isReserved,
       ({ isFeatured, distanceM }) => (isFeatured ? -1 : distanceM),
     ],
-  ).slice(0, count);
+  );
+  return { matches: orderedMatches, entranceLabel };
 }
 
 /** Keeps the first of the connected parts of each street. */

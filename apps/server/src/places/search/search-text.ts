@@ -27,12 +27,18 @@ const SPLIT_WORD = /^\p{L}+ \p{L}+$/u;
 const LANDMARK_RADIUS_M = 1500;
 const MAX_LANDMARK_MATCH_COUNT = 5;
 
+export interface TextMatches {
+  matches: Match[];
+  /** The entrance that the query names. */
+  entranceLabel?: string;
+}
+
 /** Tries the readings of a query from the strictest to the loosest, until one finds places. */
 export async function searchText(
   index: IndexReader,
   scope: Omit<SearchScope, 'radiusM'>,
   query: string,
-): Promise<{ matches: Match[]; entranceLabel?: string }> {
+): Promise<TextMatches> {
   const { text, entranceLabel } = removeAddressExtras(normalizeText(query));
   const matches: Match[] = [];
   const textWithoutAreas = removePostalAreas(text);

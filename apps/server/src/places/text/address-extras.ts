@@ -48,8 +48,10 @@ export function removeAddressExtras(text: string): { text: string; entranceLabel
     .replace(ENTRANCE_AFTER_ORDINAL, takeEntranceLabel)
     .replace(INTERIOR, ',')
     .replace(FLOOR_AFTER_ORDINAL, ',');
-  // Without a house number, the words were part of a name, such as the café "Квартира 44".
-  return /\d/.test(addressText) ? { text: addressText, entranceLabel } : { text: trimmedText };
+  // With no house number and no entrance of a named building, the words are a name: "Квартира 44".
+  const hasNumberedEntrance = /\d/.test(entranceLabel ?? '');
+  const isAddress = (hasNumberedEntrance ? /[\p{L}\d]/u : /\d/).test(addressText);
+  return isAddress ? { text: addressText, entranceLabel } : { text: trimmedText };
 }
 
 /** Removes the postcode, the region and the district, which the map may lack for a street. */
