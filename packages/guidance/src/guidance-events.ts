@@ -39,8 +39,7 @@ export type GuidanceInput =
       response: RouteRefreshResponse;
     }
   | { type: 'road_ahead_received'; roadAhead: RoadAhead }
-  | { type: 'incidents_received'; incidents: readonly Incident[] }
-  | { type: 'passed_incident_dismissed' };
+  | { type: 'incidents_received'; incidents: readonly Incident[] };
 
 /**
  * `timestampMs` is on the phone's clock. The timestamps of fixes are on the satellites' clock, which

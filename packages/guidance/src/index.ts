@@ -18,4 +18,4 @@ export type { Trip, TripSummary } from './trip.ts';
 export { updateGuidanceState } from './update-guidance-state.ts';
 export type { DrivingStatus } from './views/driving-status.ts';
 export { getGuidanceView, type GuidanceView } from './views/guidance-view.ts';
-export { type DirectPath, getRouteProgress, type RouteProgress } from './views/route-progress.ts';
+export { getRouteProgress, type RouteProgress } from './views/route-progress.ts';

@@ -14,7 +14,6 @@ import { type DriveState, type GuidanceState, isGuiding, updateDrive } from './g
 import type { LocationFix } from './location-fix.ts';
 import { isFixUsable, updatePositioning } from './positioning/positioning.ts';
 import { rejectParkingTarget, summarizeTrip } from './trip.ts';
-import { dismissPassedIncident } from './warnings/incident-warnings.ts';
 
 export interface GuidanceUpdate {
   state: GuidanceState;
@@ -88,8 +87,6 @@ function applyEvent(
     case 'incidents_received':
       if (!isGuiding(state)) return applyRoadAheadIncidents(state, event.incidents);
       return actOnProgress(applyIncidentUpdates(state, event.incidents), effects);
-    case 'passed_incident_dismissed':
-      return { ...state, incidentWarnings: dismissPassedIncident(state.incidentWarnings) };
   }
 }
 

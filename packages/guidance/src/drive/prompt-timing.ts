@@ -44,7 +44,7 @@ export function isArrivalStep({ maneuver }: Step): boolean {
   return maneuver === 'arrive' || maneuver === 'waypoint';
 }
 
-export function getExpectedSpeedMps({ previousStep, distanceM, speedKmh }: Approach): number {
+function getExpectedSpeedMps({ previousStep, distanceM, speedKmh }: Approach): number {
   const speedMps = Math.max(speedKmh, STANDSTILL_SPEED_KMH) / KMH_PER_MPS;
   if (previousStep.distanceM - distanceM > ACCELERATION_DISTANCE_M) return speedMps;
   return Math.max(speedMps, previousStep.distanceM / Math.max(1, previousStep.durationS));

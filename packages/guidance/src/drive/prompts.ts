@@ -2,11 +2,10 @@ import type { Announcement, ArrivalDetails, Step } from '@virage/contracts';
 
 import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
 import { type Drive, type DriveState, updateDrive } from '../guidance-state.ts';
-import { STANDSTILL_SPEED_KMH } from '../positioning/velocity.ts';
+import { KMH_PER_MPS, STANDSTILL_SPEED_KMH } from '../positioning/velocity.ts';
 import { findNextStepIndex, getStepOffsetM } from '../route/measured-route.ts';
 import {
   type Approach,
-  getExpectedSpeedMps,
   isArrivalStep,
   PROMPT_STAGES,
   type PromptStage,
@@ -109,9 +108,8 @@ export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): Dri
       chainedStep && (isFinal || !isArrivalStep(chainedStep)) ? chainedStep : undefined,
     ...getArrivalDetails(drive),
   };
-  const lifetimeS = isFinal
-    ? distanceM / getExpectedSpeedMps(approach)
-    : DISTANCE_PROMPT_LIFETIME_S;
+  const timeToStepS = (distanceM * KMH_PER_MPS) / Math.max(speedKmh, STANDSTILL_SPEED_KMH);
+  const lifetimeS = isFinal ? timeToStepS : DISTANCE_PROMPT_LIFETIME_S;
   effects.push(createSpeakEffect(announcement, timeMs, lifetimeS));
   return updateDrive(state, {
     prompts: { ...history, announcedStepIndex: chainedStepIndex ?? stepIndex },

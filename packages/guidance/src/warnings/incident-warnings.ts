@@ -66,7 +66,3 @@ export function updateIncidentWarnings(
   }
   return { warnedIds, current, passed };
 }
-
-export function dismissPassedIncident(warnings: IncidentWarnings): IncidentWarnings {
-  return { ...warnings, passed: warnings.passed && { ...warnings.passed, expiresAtMs: 0 } };
-}

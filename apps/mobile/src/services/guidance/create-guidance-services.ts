@@ -61,7 +61,6 @@ export function createGuidanceServices(
     setBackgroundGuidance: background.setBackgroundGuidance,
     setPreviewing: (isPreviewing: boolean) => void store.dispatch(setPreviewing(isPreviewing)),
     dismissNotice: (notice: GuidanceNotice) => void store.dispatch(removeGuidanceNotice(notice)),
-    dismissPassedIncident: () => engine.sendEvent({ type: 'passed_incident_dismissed' }),
     setMapVisible: (isVisible: boolean) => {
       isMapVisible = isVisible;
       updateConditions();
