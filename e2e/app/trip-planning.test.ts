@@ -91,7 +91,7 @@ test('Avoid tolls replaces the tolled route', async () => {
 test('an entrance named in the query is preselected, and the drive targets it', async () => {
   const phone = await app.openPhone();
   await phone.getButton('Where to?').click();
-  await pickSearchResult(phone, 'Résidence des Tilleuls entrée 3', 'Résidence des Tilleuls');
+  await pickSearchResult(phone, '55 rue du Marché, entrée 3', '.*55 Rue du Marché');
   await phone.page.getByRole('radio', { name: 'Entrance 3', checked: true }).waitFor();
 
   await phone.getButton('Route').click();
@@ -114,7 +114,7 @@ test('shared coordinates can be searched for', async () => {
 
 test('stops are added, reordered and removed in Route preview', async () => {
   const phone = await openPreview(SAMPLE_LOCATIONS.pharmacy);
-  await phone.getButton('Edit trip').click();
+  await phone.getButton(/^Edit trip/).click();
   for (const name of ['Halle aux Grains', 'Garage des Forges', 'École du Moulin']) {
     await phone.getButton('Add a stop').click();
     await pickSearchResult(phone, name);
@@ -133,7 +133,7 @@ test('stops are added, reordered and removed in Route preview', async () => {
 
 test('a trip is planned from another place, and driven from the car', async () => {
   const phone = await openPreview(SAMPLE_LOCATIONS.pharmacy);
-  await phone.getButton('Edit trip').click();
+  await phone.getButton(/^Edit trip/).click();
   await phone.getButton('My location, Starting point').click();
   await pickSearchResult(phone, 'École du Moulin');
   await phone.getButton('Done').click();

@@ -92,7 +92,7 @@ describe('links', () => {
 describe("Android's back button", () => {
   test('closes one layer of the Map at a time, then leaves the app', async () => {
     const app = await renderTripApp();
-    for (const name of ['Where to?', 'Pharmacy', /^Pharmacie du Thabor, /, 'Route', 'Edit trip'])
+    for (const name of ['Where to?', 'Pharmacy', /^Pharmacie du Thabor, /, 'Route', /^Edit trip/])
       await pressControl(name);
     await screen.findByRole('heading', { name: 'Your trip' });
 
@@ -129,6 +129,22 @@ describe("Android's back button", () => {
       expect(await pressBack(app)).toBe(true);
     }
     expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+  });
+
+  test('closes each sheet of Guidance and keeps the drive', async () => {
+    const app = await startDrive();
+    for (const [buttonName, name] of [
+      [/^Trip options/, 'Trip options'],
+      ['Report incident', 'Report incident'],
+      ['End', 'End this drive?'],
+    ]) {
+      await pressControl(buttonName);
+      await screen.findByRole('heading', { name });
+      await pressBack(app);
+      expect(screen.queryByRole('heading', { name })).toBeNull();
+      expect(findOpenModal()).toBeUndefined();
+    }
+    expect(getActiveRoute(app)).toBeDefined();
   });
 
   test('never ends a drive, however often it is pressed', async () => {

@@ -104,7 +104,7 @@ test('a trip takes five stops and no more', async () => {
   );
   const app = await renderTripApp({ places });
   await openPreview();
-  await pressControl('Edit trip');
+  await pressControl(/^Edit trip/);
   for (const { name } of places) {
     await pressControl('Add a stop');
     await pickSearchResult(name);
@@ -121,7 +121,7 @@ test('a favorite can be the starting point', async () => {
   await pressControl('Set Home');
   await pickSearchResult(PHARMACY.name);
   await openPreview({ lat: 48.2, lng: -1.7 });
-  for (const name of ['Edit trip', /Starting point$/, 'Home', 'Done']) await pressControl(name);
+  for (const name of [/^Edit trip/, /Starting point$/, 'Home', 'Done']) await pressControl(name);
 
   expect(screen.getByText('From: Home')).toBeOnTheScreen();
   expect(app.api.routing.findRoutes.mock.lastCall[0].origin).toEqual({

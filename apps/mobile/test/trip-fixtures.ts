@@ -1,7 +1,9 @@
 import { jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { measurePolyline, movePoint, toCoordinate } from '@virage/geo';
+import { movePoint } from '@virage/geo';
+import { KMH_PER_MPS } from '@virage/guidance';
 
+import { createSyntheticRoute } from '../../../dev/drive-simulator/synthetic-route.ts';
 import { createFakeDependencies } from './fake-dependencies.ts';
 import { renderApp } from './render-app.tsx';
 
@@ -23,46 +25,17 @@ export function createSearchResult(name, distanceM, fields = {}) {
 
 export const PHARMACY = createSearchResult('Pharmacie du Thabor', 1800);
 
-/** A straight route from the car to `PHARMACY`, on the one edge `edgeId`. */
-export function createRoute(edgeId, durationS, fields = {}) {
-  const points = [CAR_POSITION, movePoint(CAR_POSITION, 90, 900), PHARMACY];
-  const polyline = points.map(toCoordinate);
-  const distanceM = Math.round(measurePolyline(polyline).lengthM);
-  const step = { instruction: '', road: {}, turnAngleDeg: 0, isMotorway: false };
-  const destination = { lat: PHARMACY.lat, lng: PHARMACY.lng };
-  return {
-    id: `route-${edgeId}-${durationS}`,
-    kind: 'trip',
-    polyline,
-    distanceM,
-    durationS,
-    steps: [
-      { ...step, ...CAR_POSITION, maneuver: 'depart', polylineIndex: 0, distanceM, durationS },
-      { ...step, ...destination, maneuver: 'arrive', polylineIndex: 2, distanceM: 0, durationS: 0 },
-    ],
-    edges: {
-      datasetId: '1',
-      ids: [edgeId],
-      endIndexes: [2],
-      durationsS: [durationS],
-      freeFlowDurationsS: [durationS],
-    },
-    trafficSegments: [{ fromIdx: 0, toIdx: 2, level: 'free' }],
+/** A straight route from the car to `PHARMACY`. Routes with one `roadNumber` share their edges. */
+export function createRoute(roadNumber, durationS, fields = {}) {
+  return createSyntheticRoute([{ distanceM: PHARMACY.distanceM }], {
+    id: `route-${roadNumber}-${durationS}`,
+    origin: CAR_POSITION,
+    firstEdgeId: roadNumber * 100,
+    speedKmh: (PHARMACY.distanceM / durationS) * KMH_PER_MPS,
     hasLiveTraffic: true,
-    incidentIds: [],
-    incidents: [],
-    dangerZones: [],
-    speedLimits: [],
-    tunnels: [],
-    ferries: [],
-    hasToll: false,
-    hasUnpaved: false,
-    borderCrossings: [],
-    mainRoad: { name: `Rue ${edgeId}` },
-    destination,
-    arrivalSide: 'right',
+    mainRoad: { name: `Rue ${roadNumber}` },
     ...fields,
-  };
+  });
 }
 
 /** Starts the app with the car at `position`, on a server that knows `places` and two routes. */

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { type ColorName, ICON_SIZE } from '@virage/theme';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/theme/useTheme.ts';
@@ -28,7 +28,7 @@ function isCustomIcon(name: IconName): name is CustomIconName {
 export function Icon({ name, size = 'medium', color = 'bodyText' }: IconProps) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={[styles.box, { width: ICON_SIZE[size], height: ICON_SIZE[size] }]}>
       {isCustomIcon(name) ? (
         <Svg width={ICON_SIZE[size]} height={ICON_SIZE[size]} viewBox="0 0 24 24">
           <Path
@@ -46,3 +46,5 @@ export function Icon({ name, size = 'medium', color = 'bodyText' }: IconProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });

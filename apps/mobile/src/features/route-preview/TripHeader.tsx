@@ -28,6 +28,7 @@ export function TripHeader({ plan }: { plan: TripPlan }) {
 
   const origin = t('routePreview.from', { name: plan.origin?.name ?? t('map.myLocation') });
   const count = plan.stops.length;
+  const details = count > 0 ? `${t('routePreview.stops', { count })} · ${origin}` : origin;
 
   return (
     <>
@@ -42,7 +43,7 @@ export function TripHeader({ plan }: { plan: TripPlan }) {
           onPress={() => closePlan()}
         />
         <Touchable
-          aria-label={t('routePreview.editTrip')}
+          aria-label={[t('routePreview.editTrip'), plan.destination.name, details].join(', ')}
           onPress={() => setIsEditorOpen(true)}
           style={styles.summary}
         >
@@ -51,7 +52,7 @@ export function TripHeader({ plan }: { plan: TripPlan }) {
               {plan.destination.name}
             </Typography>
             <Typography variant="footnote" color="supportingText" numberOfLines={1}>
-              {count > 0 ? `${t('routePreview.stops', { count })} · ${origin}` : origin}
+              {details}
             </Typography>
           </View>
           <Icon name="add-circle-outline" size="large" color="selectionForeground" />
