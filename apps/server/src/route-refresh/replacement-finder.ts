@@ -25,7 +25,7 @@ import {
 const SEARCH_OPTIONS_BY_KIND = {
   live: { maxRouteCount: 1, ignoreTraffic: false },
   live_alternatives: { maxRouteCount: MAX_ROUTE_COUNT, ignoreTraffic: false },
-  free_flow: { maxRouteCount: MAX_ROUTE_COUNT, ignoreTraffic: true },
+  free_flow: { maxRouteCount: 1, ignoreTraffic: true },
   map_update: { maxRouteCount: MAX_ROUTE_COUNT, ignoreTraffic: false },
 };
 type SearchKind = keyof typeof SEARCH_OPTIONS_BY_KIND;

@@ -15,10 +15,11 @@ import {
   type RoadClass,
 } from '../road-graph/tiles/graph-edge.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
-import type { EdgeTraffic, TrafficState } from './traffic-state.ts';
+import type { EdgeTraffic } from './edge-traffic.ts';
+import type { TrafficState } from './traffic-state.ts';
 
 /** Bounds the work for one request, however many edges have speeds. */
-const MAX_EDGE_COUNT = 8000;
+const MAX_EDGE_COUNT = 4000;
 const MIN_ZOOM_BY_ROAD_CLASS: Record<RoadClass, number> = {
   motorway: 0,
   trunk: 0,
@@ -47,7 +48,7 @@ export function buildTrafficLayer(
   const maxClassRank = ROAD_CLASSES.findLastIndex(
     (roadClass) => MIN_ZOOM_BY_ROAD_CLASS[roadClass] <= zoom,
   );
-  const chains = joinEdges(reader, state.findMeasuredEdges(bbox, maxClassRank, MAX_EDGE_COUNT))
+  const chains = joinEdges(state.findMeasuredEdges(bbox, maxClassRank, MAX_EDGE_COUNT))
     .map((chain) => ({
       ...chain,
       priority: PRIORITY_BY_LEVEL[chain.level] * sumBy(chain.edges, ({ lengthM }) => lengthM),
@@ -63,28 +64,47 @@ export function buildTrafficLayer(
 }
 
 /** Joins consecutive edges of the same level. */
-function joinEdges(reader: GraphReader, measuredEdges: EdgeTraffic[]): EdgeChain[] {
-  const chainByFirstEdgeId = new Map<number, EdgeChain>(
-    measuredEdges.map(({ edge, estimate }) => [edge.id, { level: estimate!.level, edges: [edge] }]),
-  );
-  for (const [firstEdgeId, chain] of chainByFirstEdgeId) {
-    for (;;) {
-      const lastEdge = chain.edges.at(-1)!;
-      const candidates = reader
-        .getConnectedEdges(lastEdge)
-        .filter(
-          (edge) =>
-            edge.id !== firstEdgeId &&
-            chainByFirstEdgeId.get(edge.id)?.level === chain.level &&
-            !isUTurn(lastEdge, edge),
-        );
-      const nextEdge = candidates.find(({ wayId }) => wayId === lastEdge.wayId) ?? candidates[0];
-      if (!nextEdge) break;
-      chain.edges.push(...chainByFirstEdgeId.get(nextEdge.id)!.edges);
-      chainByFirstEdgeId.delete(nextEdge.id);
-    }
+function joinEdges(measuredEdges: EdgeTraffic[]): EdgeChain[] {
+  const unclaimedByStartKey = new Map<number, EdgeTraffic[]>();
+  for (const traffic of measuredEdges) {
+    const siblings = unclaimedByStartKey.get(traffic.startKey);
+    if (siblings) siblings.push(traffic);
+    else unclaimedByStartKey.set(traffic.startKey, [traffic]);
   }
-  return [...chainByFirstEdgeId.values()];
+
+  const successors = new Map<EdgeTraffic, EdgeTraffic | undefined>();
+  for (const traffic of measuredEdges) {
+    const candidates = unclaimedByStartKey.get(traffic.endKey) ?? [];
+    const index = findSuccessorIndex(traffic, candidates);
+    successors.set(traffic, index < 0 ? undefined : candidates.splice(index, 1)[0]);
+  }
+
+  // An unclaimed edge starts a chain. Any edge that is left after those is on a ring.
+  const chains: EdgeChain[] = [];
+  for (const first of [...unclaimedByStartKey.values()].flat().concat(measuredEdges)) {
+    const edges: GraphEdge[] = [];
+    let traffic: EdgeTraffic | undefined = first;
+    while (traffic && successors.has(traffic)) {
+      const successor: EdgeTraffic | undefined = successors.get(traffic);
+      edges.push(traffic.edge);
+      successors.delete(traffic);
+      traffic = successor;
+    }
+    if (edges.length > 0) chains.push({ level: first.estimate!.level, edges });
+  }
+  return chains;
+}
+
+/** Prefers the same way, and otherwise takes a road of the same class. */
+function findSuccessorIndex({ edge, estimate }: EdgeTraffic, candidates: EdgeTraffic[]): number {
+  const canFollow = (next: EdgeTraffic) =>
+    next.estimate!.level === estimate!.level &&
+    next.edge.roadClass === edge.roadClass &&
+    !isUTurn(edge, next.edge);
+  const sameWayIndex = candidates.findIndex(
+    (next) => next.edge.wayId === edge.wayId && canFollow(next),
+  );
+  return sameWayIndex >= 0 ? sameWayIndex : candidates.findIndex(canFollow);
 }
 
 function simplifyShapes(reader: GraphReader, edges: GraphEdge[], toleranceDeg: number): Polyline {

@@ -1,10 +1,10 @@
 import type { BoundingBox, Point } from '@virage/contracts';
-import { getBoundingBox } from '@virage/geo';
 import FlatQueue from 'flatqueue';
 
 import { CLOSED_SPEED_KMH, type LiveSpeedFile } from '../road-graph/live-speeds/live-speed-file.ts';
 import { getRoadClassRank, type GraphEdge, ROAD_CLASSES } from '../road-graph/tiles/graph-edge.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
+import { createEdgeTraffic, type EdgeTraffic } from './edge-traffic.ts';
 import { estimateTraffic, type TrafficEstimate } from './estimate-traffic.ts';
 import { Grid } from './grid.ts';
 import { GridIndex } from './grid-index.ts';
@@ -17,18 +17,6 @@ export const CLOSURE_DELAY_S = 1e6;
 const MAX_PROBED_EDGE_COUNT = 400_000;
 const MAX_SOURCE_COUNT_BY_KIND = { probe: 5, feed: 64, incident: Infinity };
 const RECOVERY_CELL_SIZE_DEG = 0.1;
-
-export interface EdgeTraffic {
-  readonly edge: GraphEdge;
-  readonly box: BoundingBox;
-  /** The operator has turned traffic off in the edge's country. */
-  readonly isDisabled: boolean;
-  /** Newest first. */
-  observations: Observation[];
-  estimate?: TrafficEstimate;
-  /** The time of this edge's earliest entry in the expiry queue. */
-  nextExpiryMs: number;
-}
 
 /** The live traffic on one graph. Every operation costs in proportion to the edges that it changes. */
 export class TrafficState {
@@ -81,16 +69,7 @@ export class TrafficState {
     let traffic = this.trafficByEdgeId.get(edge.id);
     if (!traffic) {
       if (kind === 'probe' && this.trafficByEdgeId.size >= MAX_PROBED_EDGE_COUNT) return false;
-      const box = getBoundingBox(this.reader.getShape(edge));
-      const isDisabled = this.isTrafficDisabledAt({ lat: box.south, lng: box.west });
-      traffic = {
-        edge,
-        box,
-        isDisabled,
-        observations: [],
-        estimate: undefined,
-        nextExpiryMs: Infinity,
-      };
+      traffic = createEdgeTraffic(edge, this.reader.getShape(edge), this.isTrafficDisabledAt);
     }
     // A closure is a matter of safety, and applies also in a country where traffic is turned off.
     const isClosure = observation.speedKmh === CLOSED_SPEED_KMH;

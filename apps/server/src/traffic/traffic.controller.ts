@@ -26,6 +26,7 @@ import type { Request } from 'express';
 
 import { Public } from '../common/public.decorator.ts';
 import { ClientKeyService } from '../rate-limit/client-key.service.ts';
+import { IpRateLimit } from '../rate-limit/ip-rate-limit.guard.ts';
 import { FeedService } from './feed.service.ts';
 import { FeedTokenGuard } from './feed-token.guard.ts';
 import { ProbeService } from './probe.service.ts';
@@ -42,6 +43,7 @@ export class TrafficController {
 
   @Get()
   @Public()
+  @IpRateLimit({ maxCount: 1200, windowS: 60 })
   @ApiOkResponse({ standardSchema: trafficResponseSchema })
   getTraffic(@Query({ schema: trafficQuerySchema }) query: TrafficQuery): TrafficResponse {
     return { segments: this.traffic.getLayerSegments(query) };
