@@ -68,7 +68,7 @@ test('acceptance check 12: in airplane mode the prompts continue, with no rerout
   const route = await simulator.getActiveRoute();
 
   await phone.page.context().setOffline(true);
-  await phone.getText('No connection. Following the saved route').waitFor();
+  await phone.getText('No connection. Guidance continues').waitFor();
   await simulator.driveRoute({ speedKmh: 50 });
 
   await getManeuverPanel(phone).getByText('You have arrived').waitFor();

@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getDistanceM } from '@virage/geo';
+import { getDistanceM, toCoordinate } from '@virage/geo';
 import { COLORS } from '@virage/theme';
 
 import { ApiError } from '../src/lib/api-error.ts';
@@ -220,4 +220,25 @@ test('where no parking loop fits, offers the next spot and then shows the way on
 
   expect(screen.getByLabelText(/^2\d0\sm\. On foot to Pharmacie du Thabor$/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Parking' })).toBeOnTheScreen();
+});
+
+test('shows the following manoeuvre when it is close, then the entrance and its side', async () => {
+  const entrance = { ...getRoutePoint(1800), id: 'node/1', label: '2' };
+  const route = createRoute(1, 130, { entrance });
+  route.polyline[1] = toCoordinate(getRoutePoint(1740));
+  route.steps[1].arrivalSide = 'right';
+  route.steps.splice(1, 0, {
+    ...route.steps[0],
+    maneuver: 'keep_left',
+    polylineIndex: 1,
+    distanceM: 60,
+    durationS: 4,
+  });
+  const app = await renderGuidance({ route });
+
+  await driveEast(app, 100, 1660);
+  expect(screen.getByText('Then')).toBeOnTheScreen();
+  await driveEast(app, 1660, 1800);
+  expect(screen.getByText('Entrance 2 is on your right')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Entrance 2').props.point).toEqual(entrance);
 });

@@ -147,6 +147,15 @@ test('a report takes two taps, and has the position and direction of the first',
   expect(getDistanceM(report, getRoutePoint(100))).toBeLessThan(2);
 });
 
+test('a report from a standing car has the direction of the route', async () => {
+  const app = await renderSignedInApp();
+  await startGuidance(app);
+  await pressControl('Report incident');
+  await pressControl('Accident');
+  await screen.findByText('Report sent. Thank you');
+  expect(app.api.incidents.sendReport.mock.lastCall[0].heading).toBeCloseTo(90, 0);
+});
+
 test('a comment is checked as it is typed, and is kept after a refusal or an attempt to close', async () => {
   const app = await renderSignedInApp();
   app.api.incidents.sendReport.mockRejectedValue(new ApiError('RATE_LIMITED', { retryAfterS: 42 }));

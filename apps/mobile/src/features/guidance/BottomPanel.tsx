@@ -13,7 +13,10 @@ export function BottomPanel({ children }: PropsWithChildren) {
     <View
       style={[
         styles.panel,
-        { paddingBottom: insets.bottom + SPACING.md, paddingLeft: insets.left + SPACING.gutter },
+        {
+          paddingBottom: insets.bottom + SPACING.md,
+          paddingLeft: Math.max(insets.left, SPACING.gutter),
+        },
       ]}
     >
       {children}

@@ -52,7 +52,7 @@ export function GuidanceLayout({
         <View onLayout={({ nativeEvent }) => setTopPanelHeight(nativeEvent.layout.height)}>
           {topPanel}
         </View>
-        <View style={styles.banners}>
+        <View style={[styles.banners, { paddingLeft: Math.max(insets.left, SPACING.md) }]}>
           {!isLandscape && warning}
           <View style={isNoticeBesideButtons && styles.narrowNotice}>{notice}</View>
         </View>

@@ -40,7 +40,7 @@ export function ManeuverPanel() {
       aria-label={t('guidance.nextManeuver')}
       style={[
         styles.panel,
-        { paddingTop: insets.top + SPACING.md, paddingLeft: insets.left + SPACING.gutter },
+        { paddingTop: insets.top + SPACING.md, paddingLeft: Math.max(insets.left, SPACING.gutter) },
       ]}
     >
       <View accessible role="group" aria-label={accessibilityLabel} style={styles.maneuver}>

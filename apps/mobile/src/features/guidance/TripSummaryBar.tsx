@@ -34,10 +34,8 @@ export function TripSummaryBar({ onOpenMenu, onEnd }: TripSummaryBarProps) {
           {figures.map((figure, index) => (
             <TripFigure key={index} {...figure} />
           ))}
+          <Icon name="chevron-up" color="supportingText" />
         </Touchable>
-        <View style={styles.chevron}>
-          <Icon name="chevron-up" size="large" color="supportingText" />
-        </View>
         <Button
           label={t('guidance.end')}
           variant="destructive"
@@ -51,24 +49,14 @@ export function TripSummaryBar({ onOpenMenu, onEnd }: TripSummaryBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   menuButton: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: TOUCH_TARGET.go,
-    marginTop: -SPACING.md,
-    paddingTop: SPACING.gutter,
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    minHeight: TOUCH_TARGET.driving,
   },
-  // Sits on the panel's top edge, like the handle of a sheet.
-  chevron: {
-    position: 'absolute',
-    top: -SPACING.md,
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  endButton: { minWidth: TOUCH_TARGET.go },
+  endButton: { minWidth: TOUCH_TARGET.go, paddingHorizontal: SPACING.sm },
 });

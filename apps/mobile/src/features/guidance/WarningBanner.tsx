@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     alignItems: 'center',
     minHeight: TOUCH_TARGET.driving,

@@ -31,7 +31,7 @@ export const en = {
     offRoute: 'Head back to the route',
     weakSignal: 'Weak GPS signal',
     estimatedPosition: 'No GPS. Your position is estimated',
-    offline: 'No connection. Following the saved route',
+    offline: 'No connection. Guidance continues',
   },
   notices: {
     voice_missing: 'This phone has no English voice. Add one in its text-to-speech settings.',

@@ -31,7 +31,7 @@ export const fr = {
     offRoute: 'Rejoignez l’itinéraire',
     weakSignal: 'Signal GPS faible',
     estimatedPosition: 'Pas de GPS. Position estimée',
-    offline: 'Pas de connexion. Guidage sur l’itinéraire enregistré',
+    offline: 'Pas de connexion. Le guidage continue',
   },
   notices: {
     voice_missing:

@@ -31,7 +31,7 @@ export const tr = {
     offRoute: 'Rotaya geri dönün',
     weakSignal: 'GPS sinyali zayıf',
     estimatedPosition: 'GPS yok. Konumunuz tahmin ediliyor',
-    offline: 'Bağlantı yok. Kayıtlı rota izleniyor',
+    offline: 'Bağlantı yok. Yol tarifi sürüyor',
   },
   notices: {
     voice_missing: 'Bu telefonda Türkçe ses yok. Metin okuma ayarlarından ekleyin.',

@@ -1,0 +1,59 @@
+import { afterEach, expect, jest, test } from '@jest/globals';
+import notifee from '@notifee/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { defineTask } from 'expo-task-manager';
+import { AppRegistry } from 'react-native';
+
+jest.mock('@notifee/react-native', () => ({
+  registerForegroundService: jest.fn(),
+  onBackgroundEvent: jest.fn(),
+  stopForegroundService: jest.fn(),
+  cancelNotification: jest.fn(),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock('expo-audio', () => ({}));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
+  getBackgroundPermissionsAsync: async () => ({ granted: false }),
+  hasStartedLocationUpdatesAsync: async () => false,
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'NativeMapView',
+  PROVIDER_GOOGLE: 'google',
+}));
+jest.mock('socket.io-client', () => ({
+  io: () =>
+    jest
+      .requireActual('../test/fake-socket.ts')
+      .createFakeSocket()
+      .createSocket(() => undefined),
+}));
+
+jest.mock('axios', () => ({
+  create: () => ({ request: () => Promise.reject(new Error('offline')) }),
+}));
+
+afterEach(() => void jest.clearAllTimers());
+
+test('the entry defines its headless tasks before any view mounts, and then shows the Google map', async () => {
+  jest.useFakeTimers();
+  process.env.EXPO_PUBLIC_API_URL = 'https://virage.test';
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+
+  jest.requireActual('../index.ts');
+  expect(defineTask).toHaveBeenCalledTimes(1);
+  expect(notifee.registerForegroundService).toHaveBeenCalledTimes(1);
+
+  const Root = registerComponent.mock.lastCall[1]();
+  render(<Root />);
+  await screen.findByText('Where to?');
+  expect(screen.UNSAFE_getByType('NativeMapView').props.provider).toBe('google');
+});
