@@ -1,11 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { BUILDINGS_MIN_ZOOM, MAX_TILE_ZOOM, type Place } from '@virage/contracts';
+import { BUILDINGS_MIN_ZOOM, MAX_TILE_ZOOM, type Place, type Point } from '@virage/contracts';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchTileMetadata } from '../api/endpoints.ts';
 import { EmptyState } from '../components/EmptyState.tsx';
+import { Icon } from '../components/Icon.tsx';
 import { SiteHeader } from '../components/SiteHeader.tsx';
 import { AccountBar } from '../features/account/AccountBar.tsx';
 import { SignInDialog } from '../features/account/SignInDialog.tsx';
@@ -17,6 +18,7 @@ import { useBuildingSelection } from '../features/building/useBuildingSelection.
 import { useEntranceEdits } from '../features/building/useEntranceEdits.ts';
 import { BuildingLayers } from '../features/map/BuildingLayers.tsx';
 import { MapCanvas, type Viewport } from '../features/map/MapCanvas.tsx';
+import { MapMarker } from '../features/map/MapMarker.tsx';
 import { MapNotice } from '../features/map/MapNotice.tsx';
 import { useMapEvent } from '../features/map/useMapEvent.ts';
 import { PlaceSearch } from '../features/search/PlaceSearch.tsx';
@@ -40,6 +42,7 @@ export function EditorPage() {
     queryFn: fetchTileMetadata,
     staleTime: Infinity,
   });
+  const [foundPoint, setFoundPoint] = useState<Point>();
   const session = useSession();
   const { buildings, error, replaceBuilding } = useBuildings(viewport);
   const { selectedBuilding, selectBuilding, selectBuildingAt } = useBuildingSelection(buildings);
@@ -62,6 +65,7 @@ export function EditorPage() {
   function showPlace({ category, lat, lng }: Place): void {
     const areaZoom = AREA_ZOOMS[category];
     map?.jumpTo({ center: { lat, lng }, zoom: areaZoom ?? BUILDING_ZOOM });
+    setFoundPoint({ lat, lng });
     if (areaZoom) selectBuilding(undefined);
     else selectBuildingAt({ lat, lng });
   }
@@ -108,6 +112,13 @@ export function EditorPage() {
         {map && viewport && (
           <>
             <BuildingLayers map={map} buildings={buildings} selectedId={selectedBuilding?.id} />
+            {foundPoint && !selectedBuilding && (
+              <MapMarker map={map} point={foundPoint}>
+                <span className="map-marker passive-marker">
+                  <Icon name="place" />
+                </span>
+              </MapMarker>
+            )}
             <MapNotice
               map={map}
               zoom={viewport.zoom}

@@ -86,7 +86,7 @@
   bottom: calc(2 * var(--spacing-gutter));
 }
 
-.entrance-marker {
+.map-marker {
   display: block;
   min-width: var(--size-pin);
   max-width: calc(4 * var(--size-pin));
@@ -118,10 +118,6 @@
   }
 }
 
-.maplibregl-marker:has(.entrance-preview) {
+.maplibregl-marker:has(.passive-marker) {
   pointer-events: none;
-}
-
-.entrance-preview {
-  opacity: 0.7;
 }

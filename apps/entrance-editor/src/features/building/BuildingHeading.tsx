@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { fetchPlaceAt } from '../../api/endpoints.ts';
 import { IconButton } from '../../components/IconButton.tsx';
 import { findBuildingAt, getInteriorPoint, WALL_TOLERANCE_M } from '../../lib/outline.ts';
+import { getAddressDetails } from '../../lib/place-text.ts';
 
 export function BuildingHeading({
   building,
@@ -25,7 +26,7 @@ export function BuildingHeading({
   const place =
     nearestPlace && findBuildingAt([building], nearestPlace, WALL_TOLERANCE_M) && nearestPlace;
 
-  const addressDetails = place?.address.replace(place.name, '').replace(/^[, ]+/, '');
+  const addressDetails = place && getAddressDetails(place);
 
   return (
     <div className="building-heading">

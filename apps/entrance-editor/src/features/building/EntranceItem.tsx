@@ -135,7 +135,7 @@ export function EntranceItem({
       >
         <button
           type="button"
-          className="entrance-marker"
+          className="map-marker"
           data-highlighted={isHighlighted}
           data-draggable={canEdit}
           aria-label={t(canEdit ? 'editor.moveEntrance' : 'editor.showEntrance', { ordinal })}

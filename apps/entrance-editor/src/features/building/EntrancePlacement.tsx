@@ -49,7 +49,7 @@ export function EntrancePlacement({ map, building, onChange, onEnd }: EntrancePl
       <Button onClick={onEnd}>{t('common.cancel')}</Button>
       {previewPoint && (
         <MapMarker map={map} point={previewPoint}>
-          <span className="entrance-marker entrance-preview">
+          <span className="map-marker passive-marker">
             <Icon name="add" />
           </span>
         </MapMarker>

@@ -13,6 +13,7 @@ import { useDebounce } from 'use-debounce';
 import { searchPlaces } from '../../api/endpoints.ts';
 import { formatErrorMessage } from '../../api/errors.ts';
 import { Icon } from '../../components/Icon.tsx';
+import { getAddressDetails } from '../../lib/place-text.ts';
 
 interface PlaceSearchProps {
   /** Absent until the map has loaded. */
@@ -76,7 +77,7 @@ export function PlaceSearch({ near, onSelect }: PlaceSearchProps) {
               </span>
               <div>
                 <strong>{place.name}</strong>
-                <div className="supporting-text">{place.address}</div>
+                <div className="supporting-text">{getAddressDetails(place)}</div>
               </div>
             </li>
           ))}
