@@ -145,6 +145,21 @@ test('deleting an account removes its messages, also from open channels', async 
   ).toEqual([]);
 });
 
+test('parallel sends from several authors each post one message, without a deadlock', async () => {
+  const authors = await Promise.all(Array.from({ length: 5 }, connectDriver));
+  for (let roundIndex = 0; roundIndex < 20; roundIndex++) {
+    server.clock.advanceSeconds(5);
+    const answers = await Promise.all(
+      authors.flatMap((author) =>
+        Array.from({ length: 4 }, () =>
+          author.sendMessage('Hello', { clientMessageId: randomUUID() }),
+        ),
+      ),
+    );
+    expect(answers.flatMap(({ reason }) => reason ?? [])).toEqual(Array(15).fill('RATE_LIMITED'));
+  }
+});
+
 test('allows one message in 5 s across sockets, parallel sends and a restart', async () => {
   const { token } = await connectDriver();
   const connectSocket = () => server.client.connectSocket({ token });
