@@ -30,7 +30,8 @@ export function createRoute(roadNumber, durationS, fields = {}) {
   return createSyntheticRoute([{ distanceM: PHARMACY.distanceM }], {
     id: `route-${roadNumber}-${durationS}`,
     origin: CAR_POSITION,
-    firstEdgeId: roadNumber * 100,
+    firstEdgeId: roadNumber,
+    pointSpacingM: PHARMACY.distanceM / 2,
     speedKmh: (PHARMACY.distanceM / durationS) * KMH_PER_MPS,
     hasLiveTraffic: true,
     mainRoad: { name: `Rue ${roadNumber}` },

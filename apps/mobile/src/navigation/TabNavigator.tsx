@@ -37,7 +37,8 @@ export function TabNavigator() {
           fontFamily: FONT_FAMILIES.medium,
           fontWeight: 'normal',
         },
-        tabBarBadgeStyle: { color: colors.actionForeground, end: -SPACING.sm },
+        // The badge is a dot; the channel list has the counts.
+        tabBarBadgeStyle: { minWidth: SPACING.xs, height: SPACING.xs, top: 0 },
         tabBarStyle:
           route.name === 'Map' && mapMode !== 'browse'
             ? { display: 'none' }
@@ -55,7 +56,7 @@ export function TabNavigator() {
       <Tab.Screen
         name="Chats"
         component={ChatsScreen}
-        options={{ tabBarBadge: unreadCount || undefined }}
+        options={{ tabBarBadge: unreadCount > 0 ? '' : undefined }}
       />
       <Tab.Screen name="Menu" component={MenuScreen} />
     </Tab.Navigator>
