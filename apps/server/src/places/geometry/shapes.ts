@@ -12,7 +12,7 @@ export function encodeLines(lines: Polyline[]): string {
   return lines.map((line) => polylineCodec.encode(line, ENCODING_PRECISION)).join(' ');
 }
 
-export function decodeLines(text: string): Polyline[] {
+function decodeLines(text: string): Polyline[] {
   return text.split(' ').map((line) => polylineCodec.decode(line, ENCODING_PRECISION));
 }
 

@@ -12,7 +12,7 @@ import { PlaceService } from '../place.service.ts';
 import type { StoredPlace } from '../stored-place.ts';
 import { parseCoordinates } from '../text/coordinates.ts';
 import { normalizeHouseNumber } from '../text/house-number.ts';
-import { type Match, toMatch } from './place-matcher.ts';
+import { toMatch } from './place-matcher.ts';
 import { searchText, type TextMatches } from './search-text.ts';
 
 /** Makes up for the parts of streets that are merged into one result. */

@@ -2,7 +2,7 @@ import anyAscii from 'any-ascii';
 
 import { FACILITY_WORDS, STOP_WORDS, STREET_TYPE_WORDS, TITLE_WORDS } from './word-classes.ts';
 
-export const MAX_KEY_LENGTH = 48;
+const MAX_KEY_LENGTH = 48;
 
 /** The letters that drivers romanise, or retype in Russian, differently from any-ascii. */
 const LATIN_BY_LETTER = new Map(
