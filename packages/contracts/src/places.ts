@@ -101,6 +101,8 @@ export const placeSchema = pointSchema.extend({
   /** Sent with one place only, not in lists, and only if `hours` is well-formed. */
   openingHours: openingHoursSchema.optional(),
   entrances: z.array(entranceSchema),
+  /** From reverse geocoding: the point is inside this place's building, so a route should target the place. */
+  containsPoint: z.boolean().optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
 

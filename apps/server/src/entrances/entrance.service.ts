@@ -34,11 +34,15 @@ export class EntranceService {
   async findPlaceEntrances(placeId: string): Promise<Entrance[]> {
     const dataset = this.datasets.getActiveDataset();
     const place = await this.places.findByProviderId(dataset, placeId);
-    return place ? (await this.listEntrances(dataset, [place]))[0]! : [];
+    // A building with no address or name has no row of its own.
+    return (await this.listEntrances(dataset, [place ?? { siteId: placeId, details: {} }]))[0]!;
   }
 
   /** Returns the entrances of each place. One that a user added serves every place in its building. */
-  async listEntrances(dataset: Dataset, places: StoredPlace[]): Promise<Entrance[][]> {
+  async listEntrances(
+    dataset: Dataset,
+    places: Pick<StoredPlace, 'siteId' | 'details'>[],
+  ): Promise<Entrance[][]> {
     const siteIds = compact(places.map(({ siteId }) => siteId));
     const entrancesBySiteId = await this.findSiteEntrances(dataset, siteIds);
     return places.map(({ siteId = '', details: { entranceIds } }) =>

@@ -7,7 +7,10 @@ import { type DecodedShape, decodeShape } from './geometry/shapes.ts';
 import { createPointCondition, createShapeCondition } from './geometry/spatial-key.ts';
 import type { PlaceDetails, StoredPlace } from './stored-place.ts';
 
-interface PlaceRow extends Pick<StoredPlace, 'id' | 'providerId' | 'category' | 'lat' | 'lng'> {
+/** `id` is valid in one dataset only. */
+type PlaceWithId = StoredPlace & { id: number };
+
+interface PlaceRow extends Pick<PlaceWithId, 'id' | 'providerId' | 'category' | 'lat' | 'lng'> {
   siteId: string | null;
   details: string;
   streetDetails: string | null;
@@ -18,7 +21,7 @@ export class PlaceRepository {
   constructor(private readonly dataSource: DataSource) {}
 
   /** Returns the places in the order of `ids`. */
-  async findByIds(dataset: Dataset, ids: number[]): Promise<StoredPlace[]> {
+  async findByIds(dataset: Dataset, ids: number[]): Promise<PlaceWithId[]> {
     if (ids.length === 0) return [];
     const places = await this.findPlaces(dataset, 'id IN (?)', [ids]);
     const placeById = new Map(places.map((place) => [place.id, place]));
@@ -48,7 +51,7 @@ export class PlaceRepository {
     dataset: Dataset,
     condition: string,
     parameters: unknown[],
-  ): Promise<StoredPlace[]> {
+  ): Promise<PlaceWithId[]> {
     const tableName = dataset.getTableName('places');
     const rows = await this.dataSource.query<PlaceRow[]>(
       `SELECT id, provider_id AS providerId, category, lat, lng, site_id AS siteId, details,

@@ -45,17 +45,18 @@ export class PlaceService {
     const coordinates = parseCoordinates(providerId);
     if (coordinates) return this.describeCoordinates(coordinates, language);
     const dataset = this.datasets.getActiveDataset();
-    const storedPlace = await this.repository.findByProviderId(dataset, providerId);
+    const storedPlace =
+      (await this.repository.findByProviderId(dataset, providerId)) ??
+      (await this.reverseGeocoder.findBuildingPlace(dataset, providerId));
     if (!storedPlace) throw new ApiException('NOT_FOUND', 'No place has this providerId.');
     return this.describePlace(dataset, storedPlace, language);
   }
 
   async getPlaceAt(point: Point, language?: Language): Promise<Place> {
     const dataset = this.datasets.getActiveDataset();
-    const storedPlace = await this.reverseGeocoder.findPlaceAt(dataset, point);
-    return storedPlace
-      ? this.describePlace(dataset, storedPlace, language)
-      : createCoordinatesPlace(point);
+    const { place, containsPoint } = await this.reverseGeocoder.findPlaceAt(dataset, point);
+    if (!place) return createCoordinatesPlace(point);
+    return { ...(await this.describePlace(dataset, place, language)), containsPoint };
   }
 
   /** Returns the point itself as a place, with the address that lies there. */

@@ -29,7 +29,5 @@ export interface NewPlace extends Point {
 }
 
 export interface StoredPlace extends NewPlace {
-  /** Valid in one dataset only. */
-  id: number;
   streetDetails?: PlaceDetails;
 }

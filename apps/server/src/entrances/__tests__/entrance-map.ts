@@ -5,13 +5,13 @@ const createAddress = (houseNumber) => ({
   'addr:housenumber': houseNumber,
 });
 
-/** An apartment block, a terrace with two address points, a mall, a plain house and a park. */
+/** An apartment block, a terrace with two address points, a mall, a house, a hospital and a building with no address. */
 export function createEntranceMap(firstId = 1) {
   return createAsciiMap(
     `
-    a--1-----2-----3---b    e-----f    i---7--8---j    m---n    q-----r
-    |                  4    | P Q |    |    M     |    | X |    |     |
-    d-5-S--------------c    h-U-V-g    l-6------9-k    p---o    t--G--s
+    a--1-----2-----3---b    e-----f    i---7--8---j    m---n    q-----r  u---v
+    |                  4    | P Q |    |    M     |    | X |    |     |  | Y |
+    d-5-S--------------c    h-U-V-g    l-6------9-k    p---o    t--G--s  x-H-w
 
     A-----------------------------------------------------------------B
     `,
@@ -24,6 +24,7 @@ export function createEntranceMap(firstId = 1) {
         efgVUhe: { building: 'terrace' },
         i78jk96li: { building: 'retail', name: 'Galerie' },
         mnopm: { building: 'house', ...createAddress('9') },
+        uvwHxu: { building: 'yes' },
         qrsGtq: { amenity: 'hospital', name: 'Hospice' },
       },
       nodes: {
@@ -42,6 +43,7 @@ export function createEntranceMap(firstId = 1) {
         8: { entrance: 'service' },
         9: { entrance: 'yes' },
         M: { shop: 'books', name: 'Librairie' },
+        H: { entrance: 'yes' },
         G: { entrance: 'main' },
       },
     },

@@ -70,6 +70,30 @@ describe('imported entrances', () => {
     expect((await findPlace(query)).selectedEntranceId).toBe(`n${nodeIds[3]}`);
   });
 
+  test.each([
+    ['with an address', 'P', 'U'],
+    ['without one', 'Y', 'H'],
+  ])('a pin inside a building %s leads to its entrance', async (_name, pin, door) => {
+    const { place } = await server.client.fetchBody('GET', '/places/reverse', {
+      query: points[pin],
+    });
+    const entrance = { id: `n${nodeIds[door]}` };
+    expect(place).toMatchObject({ containsPoint: true, entrances: [entrance] });
+    const details = await server.client.fetchBody('GET', `/places/${place.providerId}`);
+    expect(details.place).toMatchObject({ name: place.name, entrances: [entrance] });
+    const { routes } = await server.client.fetchBody('POST', '/routes', {
+      body: { origin: points.A, destination: { ...points[pin], placeId: place.providerId } },
+    });
+    expect(routes[0].entrance).toMatchObject(entrance);
+  });
+
+  test('a pin beside a building is not inside it', async () => {
+    const { place } = await server.client.fetchBody('GET', '/places/reverse', {
+      query: movePoint(BACK_WALL, 0, 3),
+    });
+    expect([place.name, place.containsPoint]).toEqual(['9 Rue Haute', undefined]);
+  });
+
   test('anyone can list the buildings of a viewport, up to a size limit', async () => {
     const listBuildings = (radiusM) =>
       server.client.sendRequest('GET', '/buildings', {

@@ -95,7 +95,7 @@ async function findMatches(
 }
 
 /** Keeps the first of the connected parts of each street. */
-function mergeStreetParts(places: StoredPlace[]): StoredPlace[] {
+function mergeStreetParts<Item extends StoredPlace>(places: Item[]): Item[] {
   const remainingPlaces = new Set(places);
   for (const place of remainingPlaces) {
     const parts = [place];
