@@ -21,7 +21,7 @@ export const channelIdSchema = z.string().regex(/^[\w:.-]{1,64}$/, 'expected a c
 /** A decimal number, which is greater for a later message. */
 export const messageIdSchema = z.string().regex(/^[1-9]\d{0,14}$/, 'expected a message id');
 
-export const chatChannelSchema = z.object({
+const chatChannelSchema = z.object({
   id: z.string(),
   kind: z.enum(['region', 'corridor']),
   name: z.string(),

@@ -26,7 +26,7 @@ export const moderationActionSchema = z.discriminatedUnion('type', [
 ]);
 export type ModerationAction = z.infer<typeof moderationActionSchema>;
 
-export const authorRecordSchema = userSummarySchema.extend({
+const authorRecordSchema = userSummarySchema.extend({
   /** The author's other messages and reports that a moderator hid one by one. */
   hiddenCount: z.int(),
   banCount: z.int(),
@@ -42,7 +42,7 @@ const caseShape = {
   author: authorRecordSchema.optional(),
 };
 
-export const moderationCaseSchema = z.discriminatedUnion('kind', [
+const moderationCaseSchema = z.discriminatedUnion('kind', [
   z.object({
     ...caseShape,
     kind: z.literal('message'),

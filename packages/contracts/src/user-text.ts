@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { containsLink } from './link-detection.ts';
 
 /** The longest emoji sequences take 15 UTF-16 code units. Stacked accents can take any number. */
-export const MAX_CODE_UNITS_PER_CHARACTER = 16;
+const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
 /** Control characters, unpaired surrogates, and the overrides that reverse the text after them. */
 const UNSAFE_CHARACTERS = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;

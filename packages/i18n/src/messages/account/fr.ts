@@ -10,7 +10,7 @@ export const fr = {
   otherAccountWarning:
     'Les modifications non synchronisées avec {{email}} seront perdues si vous changez de compte',
   sendCode: 'Envoyer le code',
-  codeTitle: 'Vérifiez vos e-mails',
+  codeTitle: 'Saisissez le code',
   codeSent: 'Nous avons envoyé un code à 6 chiffres à {{email}}',
   code: 'Code',
   codeIncomplete: 'Saisissez les 6 chiffres',

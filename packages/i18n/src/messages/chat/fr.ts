@@ -23,7 +23,7 @@ export const fr = {
   corridorChanged: 'Vous êtes maintenant sur {{name}}',
   switchChannel: 'Changer de discussion',
   message: 'Message',
-  placeholder: 'Comment ça roule ?',
+  placeholder: 'Ça roule ?',
   send: 'Envoyer',
   sendPhrase: 'Envoyer « {{phrase}} »',
   notSent: 'Non envoyé. {{reason}}',
