@@ -10,6 +10,7 @@ export * from './geometry.ts';
 export * from './incidents.ts';
 export * from './limits.ts';
 export * from './locale.ts';
+export * from './long-array.ts';
 export * from './moderation.ts';
 export * from './parking.ts';
 export * from './places.ts';
