@@ -2,6 +2,7 @@ import { createConnection } from 'mysql2/promise';
 import pidtree from 'pidtree';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { createDriverOptions } from '../../apps/server/src/database/driver-options.ts';
 import { createSampleMap } from '../../dev/sample-map/index.ts';
 import { startServerProcess } from '../../dev/server-process.ts';
 import { startTcpRelay } from '../../dev/tcp-relay.ts';
@@ -23,6 +24,8 @@ let environment, databaseRelay, smtpRelay, server, client;
 
 const signIn = (nickname) =>
   client.signIn(environment.mailServer, `${nickname}@virage.test`, nickname);
+const openConnection = () =>
+  createConnection(createDriverOptions(environment.variables.DATABASE_URL));
 const getHealthStatus = async () => (await client.sendRequest('GET', '/health')).status;
 
 beforeAll(async () => {
@@ -67,6 +70,17 @@ test('without MySQL, routes are served and other calls get 503, until it returns
   expect(await chat.sendMessage('Back')).toMatchObject({ ok: true });
 });
 
+test('a request that MySQL does not answer gets 503 at its deadline', async () => {
+  const { token } = await signIn('database_stall');
+  const connection = await openConnection();
+  await connection.query('LOCK TABLES users WRITE');
+  const response = await client.sendRequest('GET', '/account', { token });
+  await connection.end();
+
+  expect(response).toMatchObject(UNAVAILABLE);
+  expect((await client.sendRequest('GET', '/account', { token })).status).toBe(200);
+});
+
 test('a killed Valhalla process is restarted, while chat and search carry on', async () => {
   const chat = await joinTownChannel(client, (await signIn('valhalla_crash')).token);
   const childPids = await pidtree(server.pid);
@@ -94,7 +108,7 @@ test('without SMTP, only sign-in fails', async () => {
 
 test('SIGTERM closes the port, and lets a request in flight finish', async () => {
   const { token, user } = await signIn('before_shutdown');
-  const connection = await createConnection(environment.variables.DATABASE_URL);
+  const connection = await openConnection();
   await connection.beginTransaction();
   await connection.query('SELECT id FROM users WHERE id = ? FOR UPDATE', [user.id]);
   const blockedRequest = client.sendRequest('PATCH', '/account', {

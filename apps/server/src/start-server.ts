@@ -12,6 +12,7 @@ import type { ServerConfig } from './config/server-config.ts';
 import { installBodyParser } from './http/body-parser.ts';
 import { serveEntranceEditor } from './http/entrance-editor.ts';
 import { serveOpenApiDocument } from './http/open-api.ts';
+import { enforceResponseDeadline } from './http/response-deadline.ts';
 import { installSecurityHeaders } from './http/security-headers.ts';
 import { createRequestObserver } from './observability/request-observer.ts';
 import { StructuredLogger } from './observability/structured-logger.ts';
@@ -46,6 +47,7 @@ export async function startServer(
   installBodyParser(application);
   serveOpenApiDocument(application);
   serveEntranceEditor(application);
+  application.use(enforceResponseDeadline);
   application.useGlobalPipes(validationPipe);
   application.useGlobalFilters(new ApiExceptionFilter());
   application.useWebSocketAdapter(new RealtimeAdapter(application));

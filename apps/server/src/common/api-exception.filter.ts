@@ -2,7 +2,22 @@ import { type ArgumentsHost, Catch, type ExceptionFilter, Logger } from '@nestjs
 import { type ErrorResponse, HTTP_STATUS_BY_ERROR_CODE } from '@virage/contracts';
 import type { Response } from 'express';
 
-import { toApiException } from './api-exception.ts';
+import { type ApiException, toApiException } from './api-exception.ts';
+
+/** Does nothing once the response has begun. */
+export function sendErrorResponse(
+  response: Response<ErrorResponse>,
+  { code, message, details }: ApiException,
+): void {
+  if (response.headersSent) return;
+  if (details.retryAfterS !== undefined)
+    response.setHeader('Retry-After', Math.ceil(details.retryAfterS));
+  response
+    .status(HTTP_STATUS_BY_ERROR_CODE[code])
+    .setHeader('Cache-Control', 'no-store')
+    .type('json')
+    .json({ code, message, ...details });
+}
 
 /** Answers every failed HTTP request with `{code, message}`. */
 @Catch()
@@ -10,19 +25,10 @@ export class ApiExceptionFilter implements ExceptionFilter {
   private readonly logger = new Logger(ApiExceptionFilter.name);
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const { code, message, details } = toApiException(error);
-    if (code === 'INTERNAL_ERROR') this.logger.error(error);
+    const exception = toApiException(error);
     const response = host.switchToHttp().getResponse<Response<ErrorResponse>>();
-    if (response.headersSent) {
-      response.destroy();
-      return;
-    }
-    if (details.retryAfterS !== undefined)
-      response.setHeader('Retry-After', Math.ceil(details.retryAfterS));
-    response
-      .status(HTTP_STATUS_BY_ERROR_CODE[code])
-      .setHeader('Cache-Control', 'no-store')
-      .type('json')
-      .json({ code, message, ...details });
+    // A handler that outlives its deadline fails when it tries to send a second response.
+    if (exception.code === 'INTERNAL_ERROR' && !response.writableEnded) this.logger.error(error);
+    sendErrorResponse(response, exception);
   }
 }

@@ -17,7 +17,7 @@ export function createDataSourceOptions(databaseUrl: string) {
     supportBigNumbers: true,
     bigNumberStrings: false,
     poolSize: 20,
-    extra: createDriverOptions(databaseUrl),
+    extra: { ...createDriverOptions(databaseUrl), queueLimit: 10_000 },
     migrations,
   } satisfies DataSourceOptions;
 }

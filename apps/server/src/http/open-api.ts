@@ -8,6 +8,7 @@ export function serveOpenApiDocument(application: INestApplication): void {
     .setTitle('Virage')
     .setVersion('1')
     .addBearerAuth()
+    .addSecurityRequirements('bearer')
     .addGlobalResponse({
       status: 'default',
       description: 'A refusal or a failure',

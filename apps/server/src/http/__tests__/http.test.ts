@@ -55,7 +55,9 @@ test('sends security headers, and CORS headers to listed origins only', async ()
 });
 
 test('describes requests and responses in OpenAPI', async () => {
-  const { paths } = await server.client.fetchBody('GET', '/openapi.json');
+  const { paths, security } = await server.client.fetchBody('GET', '/openapi.json');
+  expect(paths['/routes'].post.security).toEqual([{}]);
+  expect(paths['/account'].get.security ?? security).toEqual([{ bearer: [] }]);
   const { requestBody, responses } = paths['/routes'].post;
   expect(requestBody.content['application/json'].schema.required).toEqual([
     'origin',
