@@ -163,5 +163,12 @@ export class ScenarioSession {
       insets: { top: 0, right: 0, bottom: 0, left: 0, ...insets },
     });
     await this.phone.page.setViewportSize({ width, height });
+    // The app learns of new insets at the end of a CSS transition, and lays out over the next frames.
+    await this.phone.page.evaluate(async () => {
+      const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+      await Promise.allSettled(transitions.map(({ finished }) => finished));
+      for (let frameCount = 0; frameCount < 4; frameCount++)
+        await new Promise(requestAnimationFrame);
+    });
   }
 }

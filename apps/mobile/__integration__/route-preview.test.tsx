@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../src/lib/api-error.ts';
 import { selectActiveRoute } from '../src/store/guidance-slice.ts';
@@ -136,4 +136,15 @@ test('a setting that cannot be stored gives a message', async () => {
   await openPreview();
   await pressControl('Avoid tolls', 'checkbox');
   expect(await screen.findByText(/save on this phone/)).toBeOnTheScreen();
+});
+
+test('the routes are renewed at once when the position proves to have been out of date', async () => {
+  const app = await renderTripApp();
+  await openPreview();
+  await screen.findAllByRole('radio');
+  const newPosition = { lat: 48.15, lng: -1.6 };
+  app.clock.setTime(app.clock.getTimeMs() + 3_600_000);
+  await act(async () => app.location.emitFix({ ...newPosition, speedKmh: 0 }));
+  await advanceTimers(100);
+  expect(app.api.routing.findRoutes.mock.lastCall[0].origin).toEqual(newPosition);
 });

@@ -98,6 +98,23 @@ describe('Place card', () => {
     expect(app.sharing.shareText).toHaveBeenCalledWith('12 Rue de Paris\n48.12000, -1.67000');
   });
 
+  test('routes a pin inside a building to that building, also when Route is tapped before it is known', async () => {
+    const { api } = await renderTripApp();
+    let resolveLookup;
+    api.search.reverseGeocode.mockReturnValue(new Promise((resolve) => (resolveLookup = resolve)));
+    dropPin(PHARMACY);
+    await pressControl('Route');
+    expect(api.routing.findRoutes).not.toHaveBeenCalled();
+
+    resolveLookup({
+      ...PHARMACY,
+      containsPoint: true,
+      entrances: [{ id: 'door', lat: 48.11, lng: -1.66 }],
+    });
+    await screen.findAllByRole('radio');
+    expect(api.routing.findRoutes.mock.lastCall[0].destination.placeId).toBe(PHARMACY.providerId);
+  });
+
   test('shows malformed hours as written', async () => {
     await openSearch({ places: [{ ...PHARMACY, hours: 'le matin, sauf août' }] });
     await pickSearchResult(PHARMACY.name);

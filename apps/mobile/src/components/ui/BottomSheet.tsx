@@ -1,12 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useBackHandler } from '../../hooks/app/useBackHandler.ts';
-import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
-import type { MapPadding } from '../../ports/map.ts';
 import { SheetPanel, type SheetProps } from './SheetPanel.tsx';
 import { Toast } from './Toast.tsx';
 
@@ -19,10 +16,8 @@ export function BottomSheet({ isModal, ...sheetProps }: SheetProps & { isModal?:
 }
 
 function MapSheet(props: SheetProps) {
-  const [coveredArea, setCoveredArea] = useState<Partial<MapPadding>>({});
-  useMapPadding(coveredArea);
   useBackHandler(props.onClose);
-  return <SheetPanel maxHeightFraction={0.66} {...props} onCoveredAreaChange={setCoveredArea} />;
+  return <SheetPanel maxHeightFraction={0.66} {...props} isOverMap />;
 }
 
 function ModalSheet(props: SheetProps) {

@@ -2,15 +2,10 @@ import Sheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { RADIUS, SHEET_SPRING, SIDE_PANEL_WIDTH, SPACING } from '@virage/theme';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type LayoutChangeEvent,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { Divider } from './Divider.tsx';
 import { IconButton } from './IconButton.tsx';
@@ -34,7 +29,7 @@ export interface SheetProps {
 
 interface SheetPanelProps extends SheetProps {
   maxHeightFraction: number;
-  onCoveredAreaChange?: (area: { bottom: number } | { left: number }) => void;
+  isOverMap?: boolean;
 }
 
 /** The panel of `BottomSheet`: as tall as its content, and at the left edge in landscape. */
@@ -46,27 +41,27 @@ export function SheetPanel({
   footer,
   children,
   maxHeightFraction,
-  onCoveredAreaChange,
+  isOverMap,
 }: SheetPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = useWindowDimensions();
   const [parentHeight, setParentHeight] = useState(frame.height);
+  const [panelHeight, setPanelHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = contentHeight > viewportHeight + 1;
   const isLandscape = frame.width > frame.height;
-  const width = isLandscape ? SIDE_PANEL_WIDTH + insets.left : '100%';
+  const sidePanelWidth = SIDE_PANEL_WIDTH + insets.left;
+  const width = isLandscape ? sidePanelWidth : '100%';
   const maxHeight =
     (parentHeight - insets.top - HANDLE_HEIGHT) * (isLandscape ? 1 : maxHeightFraction);
 
-  function reportCoveredArea({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (layout.height === 0) return;
-    onCoveredAreaChange?.(
-      isLandscape ? { left: layout.width } : { bottom: layout.height + HANDLE_HEIGHT },
-    );
-  }
+  const coveredArea = isLandscape
+    ? { left: sidePanelWidth }
+    : { bottom: panelHeight + HANDLE_HEIGHT };
+  useMapPadding(isOverMap ? coveredArea : {});
 
   return (
     <View
@@ -90,7 +85,7 @@ export function SheetPanel({
             role="region"
             aria-label={title}
             onAccessibilityEscape={onClose}
-            onLayout={reportCoveredArea}
+            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height || panelHeight)}
             style={{
               maxHeight,
               paddingLeft: insets.left,

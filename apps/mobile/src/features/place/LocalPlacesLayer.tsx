@@ -1,6 +1,7 @@
 import { useMapViewport } from '../../hooks/map/useMapViewport.ts';
 import { useLocalPlaces } from '../../hooks/search/useLocalPlaces.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
+import { getLabelledEntrances } from '../../lib/place-text.ts';
 import { type PlaceSelection, toPlaceSelection } from '../../lib/trip-plan.ts';
 import { MAP_Z_INDEX } from '../map/map-z-index.ts';
 import { PinMarker } from '../map/PinMarker.tsx';
@@ -14,7 +15,8 @@ export function LocalPlacesLayer({ selection }: { selection?: PlaceSelection }) 
   const places = useLocalPlaces(viewport);
   if (!viewport) return null;
 
-  return selectSeparatedPlaces(places, viewport.zoom, selection ? [selection] : []).map((place) => (
+  const obstacles = selection ? [selection, ...getLabelledEntrances(selection.place)] : [];
+  return selectSeparatedPlaces(places, viewport.zoom, obstacles).map((place) => (
     <PinMarker
       key={place.providerId}
       point={place}

@@ -1,6 +1,6 @@
 import type { NamedTarget } from '@virage/contracts';
 import { SPACING } from '@virage/theme';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,13 @@ import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import { SaveFavoriteSheet } from '../favorites/SaveFavoriteSheet.tsx';
 import { formatCoordinates } from '../../lib/place-text.ts';
 
-export function PlaceActions({ target }: { target: NamedTarget }) {
+interface PlaceActionsProps {
+  target: NamedTarget;
+  /** False while a pin's address and building are being looked up. Route waits for them. */
+  isResolved: boolean;
+}
+
+export function PlaceActions({ target, isResolved }: PlaceActionsProps) {
   const { t } = useTranslation();
   const { sharing } = useDependencies();
   const showToast = useToast();
@@ -24,6 +30,12 @@ export function PlaceActions({ target }: { target: NamedTarget }) {
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   // Save and Share lose their labels once they have wrapped, in a long language or large text.
   const [isCompact, setIsCompact] = useState(false);
+  const [isRouteRequested, setIsRouteRequested] = useState(false);
+
+  const openPreview = useEffectEvent(() => previewRoute(target));
+  useEffect(() => {
+    if (isRouteRequested && isResolved) openPreview();
+  }, [isRouteRequested, isResolved]);
 
   async function shareCoordinates() {
     const coordinates = formatCoordinates(target);
@@ -57,7 +69,8 @@ export function PlaceActions({ target }: { target: NamedTarget }) {
         <Button
           icon="navigate"
           label={t('place.route')}
-          onPress={() => previewRoute(target)}
+          isLoading={isRouteRequested}
+          onPress={() => setIsRouteRequested(true)}
           style={styles.button}
         />
         <View

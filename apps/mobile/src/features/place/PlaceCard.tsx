@@ -48,7 +48,15 @@ export function PlaceCard({ selection, isGuiding }: PlaceCardProps) {
       isModal={isGuiding}
       onClose={() => closePlace()}
       footer={
-        isGuiding ? <GuidingPlaceActions target={target} /> : <PlaceActions target={target} />
+        isGuiding ? (
+          <GuidingPlaceActions target={target} />
+        ) : (
+          <PlaceActions
+            key={coordinates}
+            target={target}
+            isResolved={!isLoading || !!selection.placeId}
+          />
+        )
       }
     >
       {selection.isApproximate && <Notice message={t('place.approximate')} />}

@@ -10,7 +10,10 @@ import { LoadingPlaceholder } from '../../components/ui/LoadingPlaceholder.tsx';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { useGuidanceActions } from '../../hooks/guidance/useGuidanceActions.ts';
 import { useLocationAccess } from '../../hooks/location/useLocationAccess.ts';
-import { usePreviewRoutes } from '../../hooks/trip/usePreviewRoutes.ts';
+import {
+  usePreviewRoutes,
+  useRouteResetOnPositionJump,
+} from '../../hooks/trip/usePreviewRoutes.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import { hasErrorCode, isRetryableError } from '../../lib/api-error.ts';
 import type { TripPlan } from '../../lib/trip-plan.ts';
@@ -28,6 +31,7 @@ export function RoutePreview({ plan }: { plan: TripPlan }) {
   const accessStatus = useLocationAccess().status;
   const { closePlan } = useTripActions();
   const { routes, selectedRoute, needsOrigin, error, retry } = usePreviewRoutes(plan);
+  useRouteResetOnPositionJump(plan);
   // A failed renewal leaves the routes that are already shown.
   const blockingError = selectedRoute ? null : error;
 

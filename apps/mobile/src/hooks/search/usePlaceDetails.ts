@@ -11,7 +11,7 @@ const DETAILS_REFRESH_INTERVAL_MS = 60_000;
 
 interface PlaceDetails {
   target: NamedTarget;
-  /** Absent for a pin, which is no place on the map. */
+  /** Absent for a pin that stands for no place on the map. */
   place?: Place;
   isLoading: boolean;
   error: Error | null;
@@ -32,16 +32,20 @@ export function usePlaceDetails(selection: PlaceSelection): PlaceDetails {
     refetchInterval: ({ state }) =>
       state.data?.openingHours ? DETAILS_REFRESH_INTERVAL_MS : false,
   });
-  // A pin keeps its own coordinates, and takes only the address of what is nearest.
-  const isNamedByData = placeId || data?.category === 'address' || data?.category === 'street';
+  // A pin inside a building with entrances stands for that building, so that the route leads to a door.
+  const building = data?.containsPoint && data.entrances.length > 0 ? data : undefined;
+  // Any other pin keeps its own coordinates, and takes only the address of what is nearest.
+  const isNamedByData =
+    placeId || building || data?.category === 'address' || data?.category === 'street';
 
   return {
     target: {
       ...toRouteTarget(selection),
+      placeId: placeId ?? building?.providerId,
       name: selection.name ?? (data && isNamedByData ? data.name : t('place.droppedPin')),
       address: data?.address || selection.address,
     },
-    place: placeId ? (data ?? selection.place) : undefined,
+    place: placeId ? (data ?? selection.place) : building,
     isLoading: isPending,
     error,
     retry: () => void refetch(),

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Route, RouteOrigin } from '@virage/contracts';
-import { isPointCovered } from '@virage/geo';
-import { useMemo } from 'react';
+import { getDistanceM, isPointCovered } from '@virage/geo';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { ApiError } from '../../lib/api-error.ts';
 import { findChosenRoute, toRouteTarget, type TripPlan } from '../../lib/trip-plan.ts';
@@ -13,6 +13,9 @@ import { useLocationAccess } from '../location/useLocationAccess.ts';
 import { useLanguage, useSettings } from '../settings/useSettings.ts';
 
 const REFRESH_INTERVAL_MS = { moving: 20_000, standing: 60_000 };
+/** Driving changes the coarse position in steps of about 100 m. */
+const POSITION_JUMP_M = 300;
+const QUERY_NAME = 'routes';
 const NO_ROUTES: Route[] = [];
 
 /** Loads the plan's routes, and renews them as traffic changes and the car moves. */
@@ -51,7 +54,7 @@ export function usePreviewRoutes({ origin, stops, destination, routeChoice }: Tr
 
   const { data, error, isFetching, refetch } = useQuery({
     // The position is not in the key, or a moving car would never see a finished preview.
-    queryKey: ['routes', origin ?? accessStatus, request],
+    queryKey: [QUERY_NAME, origin ?? accessStatus, request],
     queryFn: async ({ signal }) => {
       const routeOrigin = getRouteOrigin();
       if (!areTargetsCovered || !routeOrigin || !isPointCovered(routeOrigin)) {
@@ -73,4 +76,20 @@ export function usePreviewRoutes({ origin, stops, destination, routeChoice }: Tr
     error: isFetching ? null : error,
     retry: () => void refetch(),
   };
+}
+
+/** Reloads the routes when the first fix after a time without GPS is far from where they start. */
+export function useRouteResetOnPositionJump({ origin }: TripPlan): void {
+  const queryClient = useQueryClient();
+  const position = useCoarsePosition();
+  const previousPositionRef = useRef(position);
+
+  useEffect(() => {
+    const previousPosition = previousPositionRef.current;
+    previousPositionRef.current = position;
+    if (origin || !previousPosition || !position) return;
+    if (getDistanceM(previousPosition, position) > POSITION_JUMP_M) {
+      void queryClient.resetQueries({ queryKey: [QUERY_NAME] });
+    }
+  }, [origin, position, queryClient]);
 }

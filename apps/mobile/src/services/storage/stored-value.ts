@@ -4,13 +4,13 @@ import type { FileStorage, KeyValueStorage } from '../../ports/storage.ts';
 
 export interface StoredValueOptions<Value> {
   key: string;
-  /** Raise it for a change that `schema` cannot read. Data of another version is ignored. */
+  /** The format of the entry. A release that raises it must also migrate every earlier version. */
   version: number;
   schema: z.ZodType<Value>;
 }
 
 export interface StoredValue<Value> {
-  /** Resolves to undefined when the entry is missing, damaged or of another version. */
+  /** Resolves to undefined when the entry is missing or cannot be read. */
   readValue: () => Promise<Value | undefined>;
   writeValue: (value: Value) => Promise<void>;
   removeValue: () => Promise<void>;
@@ -23,6 +23,8 @@ export function createStoredValue<Value>(
 ): StoredValue<Value> {
   const entrySchema = z.object({ version: z.literal(version), data: schema });
   let lastOperation: Promise<unknown> = Promise.resolve();
+  let hasReadFailed = false;
+  let unreadableText: string | undefined;
 
   function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = lastOperation.then(operation, operation);
@@ -31,21 +33,39 @@ export function createStoredValue<Value>(
   }
 
   async function readEntry(): Promise<Value | undefined> {
-    const text = await storage.getItem(key);
-    if (text === null) return undefined;
+    const readText = () => storage.getItem(key);
+    // A failing storage must not keep the app from starting.
+    const text = await readText()
+      .catch(readText)
+      .catch(() => undefined);
+    hasReadFailed = text === undefined;
+    if (!text) return undefined;
     try {
       return entrySchema.parse(JSON.parse(text)).data;
     } catch {
+      unreadableText = text;
       return undefined;
     }
   }
 
+  /** Runs before each change, which would otherwise destroy data that the app has not loaded. */
+  async function protectUnreadEntry(): Promise<void> {
+    if (hasReadFailed && (await storage.getItem(key)) !== null) {
+      throw new Error(`Stored entry "${key}" cannot be changed, because reading it failed`);
+    }
+    if (unreadableText) await storage.setItem(`${key}.unreadable`, unreadableText);
+    hasReadFailed = false;
+    unreadableText = undefined;
+  }
+
+  const changeEntry = (change: () => Promise<void>) =>
+    enqueueOperation(() => protectUnreadEntry().then(change));
+
   return {
-    // A failing storage must not keep the app from starting.
-    readValue: () => enqueueOperation(readEntry).catch(() => undefined),
+    readValue: () => enqueueOperation(readEntry),
     writeValue: (data) =>
-      enqueueOperation(() => storage.setItem(key, JSON.stringify({ version, data }))),
-    removeValue: () => enqueueOperation(() => storage.removeItem(key)),
+      changeEntry(() => storage.setItem(key, JSON.stringify({ version, data }))),
+    removeValue: () => changeEntry(() => storage.removeItem(key)),
   };
 }
 

@@ -10,7 +10,7 @@ export const en = {
   openSettings: 'Open settings',
   loading: 'Loading',
   noConnection: 'No connection',
-  saveFailed: "Couldn't save on this phone. Free up some space.",
+  saveFailed: "Couldn't save on this phone. Free up some space or restart Virage.",
   retryAfter: 'Wait {{duration}} and try again',
   bannedUntil: "You can't post or report until {{date}}",
   tabs: {

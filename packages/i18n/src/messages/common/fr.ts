@@ -10,7 +10,7 @@ export const fr = {
   openSettings: 'Ouvrir les réglages',
   loading: 'Chargement',
   noConnection: 'Pas de connexion',
-  saveFailed: 'Enregistrement impossible. Libérez de l’espace sur le téléphone.',
+  saveFailed: 'Enregistrement impossible. Libérez de l’espace ou relancez Virage.',
   retryAfter: 'Patientez {{duration}}, puis réessayez',
   bannedUntil: 'Vous ne pouvez ni écrire ni signaler jusqu’au {{date}}',
   tabs: {

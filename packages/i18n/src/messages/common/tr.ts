@@ -10,7 +10,7 @@ export const tr = {
   openSettings: 'Ayarları aç',
   loading: 'Yükleniyor',
   noConnection: 'Bağlantı yok',
-  saveFailed: 'Telefona kaydedilemedi. Biraz yer açın.',
+  saveFailed: 'Telefona kaydedilemedi. Biraz yer açın veya uygulamayı yeniden başlatın.',
   retryAfter: '{{duration}} bekleyip yeniden deneyin',
   bannedUntil: '{{date}} tarihine kadar mesaj ve bildirim gönderemezsiniz',
   tabs: {

@@ -3,7 +3,7 @@ export const fr = {
   routes: 'Itinéraires',
   go: 'Démarrer',
   avoidTolls: 'Sans péage',
-  avoidUnpaved: 'Sans pistes',
+  avoidUnpaved: 'Sans route en terre',
   arrivalOnLaterDay: '{{time}} +{{days}} j',
   noIncidents: 'Sans incident',
   incidents_one: '{{count}} incident',
