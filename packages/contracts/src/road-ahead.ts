@@ -11,7 +11,7 @@ export type RoadAheadRequest = z.infer<typeof roadAheadRequestSchema>;
  * The road that a car without a destination most likely follows, from its position for about 3 km.
  * It ends earlier at a junction with no obvious continuation. The fields mean what they do in a route.
  */
-export const roadAheadSchema = routeSchema
+const roadAheadSchema = routeSchema
   .pick({ polyline: true, speedLimits: true, dangerZones: true, incidents: true })
   .extend({
     edges: routeEdgesSchema.pick({ datasetId: true, ids: true, endIndexes: true }),

@@ -47,7 +47,7 @@ export const routeRefreshRequestSchema = routeRequestSchema
 export type RouteRefreshRequest = z.input<typeof routeRefreshRequestSchema>;
 export type ParsedRouteRefreshRequest = z.output<typeof routeRefreshRequestSchema>;
 
-export const routeTimingSchema = z.object({
+const routeTimingSchema = z.object({
   remainingDurationS: z.int(),
   /** Replaces the route's `edges.durationsS` from the request's `edgeIndex` on. */
   durationsS: z.array(z.number()),
@@ -60,7 +60,7 @@ export const routeTimingSchema = z.object({
 });
 export type RouteTiming = z.infer<typeof routeTimingSchema>;
 
-export const routeReplacementSchema = z.object({
+const routeReplacementSchema = z.object({
   /** Starts at the request's `origin`. */
   route: routeSchema,
   /** With `map_update`, the route is the nearest equivalent of the current one on the new map. */

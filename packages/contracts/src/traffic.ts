@@ -15,11 +15,11 @@ export const MAX_PROBE_SAMPLE_COUNT = 100;
 /** Time under this speed counts toward a sample's `stoppedS`. */
 export const PROBE_STOPPED_SPEED_KMH = 2;
 
-export const MAX_FEED_SEGMENT_COUNT = 5000;
-export const MAX_FEED_TTL_S = 30 * 86_400;
+const MAX_FEED_SEGMENT_COUNT = 5000;
+const MAX_FEED_TTL_S = 30 * 86_400;
 
 /** Traffic and incidents are served for a viewport of at most this width and height. */
-export const MAX_LIVE_VIEWPORT_SPAN_DEG = 10;
+const MAX_LIVE_VIEWPORT_SPAN_DEG = 10;
 export const MAX_TRAFFIC_SEGMENT_COUNT = 300;
 
 export const trafficLevelSchema = z.enum(['free', 'slow', 'jam']);
@@ -43,7 +43,7 @@ export const liveViewportSchema = boundingBoxSchema.refine(
  * The totals of one car since it entered a directed edge. While the car stays on the edge, each
  * batch repeats the sample with larger totals, and the server keeps the latest.
  */
-export const probeSampleSchema = z
+const probeSampleSchema = z
   .object({
     edgeId: edgeIdSchema,
     distanceM: z.number().min(0),
@@ -61,7 +61,7 @@ export const probeBatchSchema = z.object({
 });
 export type ProbeBatch = z.output<typeof probeBatchSchema>;
 
-export const feedSegmentSchema = z
+const feedSegmentSchema = z
   .object({
     /** In the direction of travel. */
     polyline: polylineSchema.max(10_000),
@@ -93,7 +93,7 @@ export const trafficQuerySchema = z.object({
 export type TrafficQuery = z.output<typeof trafficQuerySchema>;
 
 /** A measured stretch of road, in its direction of travel. */
-export const trafficLayerSegmentSchema = z.object({
+const trafficLayerSegmentSchema = z.object({
   /** Stays the same between requests while the stretch starts on the same edge. */
   id: z.string(),
   polyline: polylineSchema,
