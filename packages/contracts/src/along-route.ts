@@ -1,27 +1,43 @@
 import { z } from 'zod';
 
-import { pointSchema, polylineSchema } from './geometry.ts';
+import { coordinateSchema, pointSchema } from './geometry.ts';
+import { stopAtFirstInvalidItem } from './long-array.ts';
 import { languageQuerySchema, poiCategorySchema, searchResultSchema } from './places.ts';
 import { avoidOptionsSchema } from './route-requests.ts';
-import { type Route, routeEdgesSchema } from './routes.ts';
+import type { Route } from './routes.ts';
 
 /** The search covers the route ahead up to this driving time or this many points. */
 const MAX_DURATION_AHEAD_S = 3 * 3600;
 const MAX_POINT_COUNT_AHEAD = 10_000;
 const MAX_EDGE_DURATION_S = 1e6;
 
+/** The limit leaves room for a long first edge, which is always sent whole. */
+function createListSchema<Item extends z.ZodType>(itemSchema: Item, minLength = 1) {
+  return stopAtFirstInvalidItem(
+    z
+      .array(itemSchema)
+      .min(minLength)
+      .max(2 * MAX_POINT_COUNT_AHEAD),
+  );
+}
+
 const routeAheadSchema = z
-  .object({ polyline: polylineSchema.max(2 * MAX_POINT_COUNT_AHEAD), edges: routeEdgesSchema })
+  .object({
+    polyline: createListSchema(coordinateSchema, 2),
+    edges: z.object({
+      datasetId: z.string().max(64),
+      ids: createListSchema(z.number()),
+      endIndexes: createListSchema(z.int()),
+      durationsS: createListSchema(z.number().min(0).max(MAX_EDGE_DURATION_S)),
+    }),
+  })
   .refine(
     ({ polyline, edges: { ids, endIndexes, durationsS } }) =>
       ids.length === endIndexes.length &&
       ids.length === durationsS.length &&
-      durationsS.every((durationS) => durationS >= 0 && durationS <= MAX_EDGE_DURATION_S) &&
       endIndexes.at(-1) === polyline.length - 1 &&
-      endIndexes.every(
-        (endIndex, index) => Number.isInteger(endIndex) && endIndex >= (endIndexes[index - 1] ?? 0),
-      ),
-    'expected edges with valid durations that cover the polyline in order',
+      endIndexes.every((endIndex, index) => endIndex >= (endIndexes[index - 1] ?? 0)),
+    'expected edges that cover the polyline in order',
   );
 export type RouteAhead = z.infer<typeof routeAheadSchema>;
 

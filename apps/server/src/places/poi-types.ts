@@ -42,7 +42,8 @@ const SELECTORS: [PoiCategory, Record<string, string>][] = [
   [
     'station',
     {
-      station: 'railway=station|halt amenity=bus_station|ferry_terminal building=train_station',
+      surface_station:
+        'railway=station|halt amenity=bus_station|ferry_terminal building=train_station',
       subway: 'station=subway',
     },
   ],
@@ -127,5 +128,8 @@ export function getPoiTypes(tags: OsmTags): PoiType[] {
     if (!indexesByValue || value === 'no' || value === 'vacant') continue;
     typeIndexes.push(...(indexesByValue.get(value) ?? indexesByValue.get('*') ?? []));
   }
-  return typeIndexes.sort((first, second) => first - second).map((index) => TYPES[index]!);
+  return typeIndexes
+    .sort((first, second) => first - second)
+    .map((index) => TYPES[index]!)
+    .filter(({ id }) => id !== 'surface_station' || tags.station !== 'subway');
 }

@@ -57,7 +57,7 @@ function addMoscow({ addNode, addStreet, addHouses, addSquare }) {
     addHouses(1100 + 300 * index, ['1', '2'], { 'addr:street': name });
   }
   addNode(2000, 0, { railway: 'station', name: 'Курская' });
-  addNode(2500, 0, { railway: 'station', name: 'Семёновская' });
+  addNode(2500, 0, { railway: 'station', station: 'subway', name: 'Семёновская' });
   addNode(300, 0, { amenity: 'pharmacy', name: 'Ригла', opening_hours: 'Mo-Su 09:00-21:00' });
   addNode(100, 0, { amenity: 'pharmacy', name: 'Горздрав', opening_hours: 'когда как' });
   addNode(900, 0, { amenity: 'fuel' });
@@ -95,6 +95,10 @@ function addRennes({ addNode, addStreet, addHouses, addSquare }, builder) {
   addStreet(800, { name: 'Boulevard Saint-Michel' });
   addStreet(1100, { name: 'Avenue Foch', old_name: 'Avenue du Bois' });
   addNode(100, 0, { amenity: 'pharmacy', name: "Pharmacie de l'Hôtel-Dieu" });
+  addNode(-100, -100, { amenity: 'townhall', name: 'Mairie' });
+  addNode(-100, -200, { tourism: 'hotel', name: 'Nemours' });
+  addNode(-100, -300, { amenity: 'restaurant', name: 'Vesuvio', cuisine: 'italian;pizza' });
+  addNode(0, -200, { place: 'neighbourhood', name: 'Centre-Ville' });
   addNode(700, 0, { amenity: 'fuel', name: 'Relais du Canal', brand: 'Avia' });
   addSquare(1000, 1000, 150, {
     building: 'yes',

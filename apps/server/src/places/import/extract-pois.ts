@@ -53,6 +53,7 @@ export function extractPoi({ id, tags, point }: Feature, sink: RecordSink<PoiRec
   const isDrawn = !UNDRAWN_CATEGORIES.includes(category) && (names || category === 'fuel');
   const typeTerms = compact([
     ...types.flatMap((type) => [type.id, type.category].map(getTypeTerm)),
+    ...(tags.cuisine?.match(/[a-z_]{1,32}/g) ?? []).map((name) => getTypeTerm(`cuisine:${name}`)),
     FEATURED_CATEGORIES.includes(category) && MARKER_TERMS.featured,
     (tags.place === 'city' || tags.place === 'town') && MARKER_TERMS.town,
     isDrawn && MARKER_TERMS.local,

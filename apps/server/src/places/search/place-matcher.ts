@@ -85,8 +85,10 @@ export class PlaceMatcher {
   }
 
   private async findPlaces(query: IndexQuery, filter: Clause[], count: number): Promise<Match[]> {
+    if (query.textWithoutKeywords === '')
+      return this.findNearest([...query.nameClauses, ...filter], count);
     let matches = await this.findNearest([...query.clauses, ...filter], count);
-    if (matches.length === 0 || query.textWithoutKeywords === '') return matches;
+    if (matches.length === 0) return matches;
     if (query.isLikeAddress && filter.length === 0) {
       // "Rue de Paris, Rennes" is the street, and not a shop on it that is named after Paris.
       const streets = await this.findNearest([...query.clauses, STREET_CLAUSE], count);

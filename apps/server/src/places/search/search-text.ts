@@ -7,9 +7,9 @@ import {
 import { KEYWORD_KEYS } from '../text/category-keywords.ts';
 import { getCorrectionKeys, switchKeyboardLayout } from '../text/misspellings.ts';
 import { getClassKeys, normalizeText, splitWords } from '../text/words.ts';
+import { findByTypeAlone, findInPostcode } from './fallback-queries.ts';
 import {
   createIndexQuery,
-  type IndexQuery,
   isTooShort,
   MAX_QUERY_WORD_COUNT,
   type Relaxation,
@@ -24,8 +24,7 @@ import {
 } from './place-matcher.ts';
 
 const SPLIT_WORD = /^\p{L}+ \p{L}+$/u;
-const LANDMARK_RADIUS_M = 1500;
-const MAX_LANDMARK_MATCH_COUNT = 5;
+const POSTCODE = /^\d{5,6}$/;
 
 export interface TextMatches {
   matches: Match[];
@@ -83,27 +82,11 @@ export async function searchText(
     }
   }
   await addFallbackMatches(extractStreetAndNumber(textWithoutAreas));
-  if (matches.length === 0) return { matches: await findNearLandmark(index, scope, indexQuery) };
-  return { matches, entranceLabel };
-}
-
-/** Reads a query such as "parking République" as a category around a named place. */
-async function findNearLandmark(
-  index: IndexReader,
-  { origin, filterClauses }: Omit<SearchScope, 'radiusM'>,
-  { typeClause, textWithoutKeywords }: IndexQuery,
-): Promise<Match[]> {
-  const landmarkQuery = createIndexQuery(textWithoutKeywords, {});
-  if (typeClause.length === 0 || !landmarkQuery) return [];
-  const [landmark] = await index.findNearest(landmarkQuery.wholeNameClauses, origin, 1);
-  if (!landmark) return [];
-  const entries = await index.findNearest(
-    [typeClause, ...filterClauses],
-    landmark,
-    MAX_LANDMARK_MATCH_COUNT,
-    LANDMARK_RADIUS_M,
-  );
-  return entries.map((entry) => toMatch(entry, origin));
+  if (matches.length > 0) return { matches, entranceLabel };
+  const entries = POSTCODE.test(text)
+    ? await findInPostcode(index, scope, text)
+    : await findByTypeAlone(index, scope, indexQuery);
+  return { matches: entries.map((entry) => toMatch(entry, scope.origin)) };
 }
 
 /** Returns, for the words of `text` that have any, the keys of known words that are one typo away. */

@@ -28,7 +28,9 @@ const COUNTRY = new RegExp(
   'gu',
 );
 const PROXIMITY_PHRASE =
-  /^(?:ближайш\p{L}+|найближч\p{L}+|nearest|en yak[ıi]n) | (?:рядом(?: со мной)?|поблизости|поруч|near me|nearby|[àa] proximit[ée])$/gu;
+  /^(?:ближайш\p{L}+|найближч\p{L}+|nearest|en yak[ıi]n) | (?:рядом(?: со мной)?|поблизости|поруч|l[ea] plus proche|autour de moi|near me|nearby|[àa] proximit[ée])$/gu;
+/** Where a space is missing beside a house number: "12rue de Paris", "Тверская12". */
+const MISSING_SPACE = /(?<=\d)(?=(?:rue|avenue|av|boulevard|bd)\b)|(?<=\p{L}{4})(?=\d)/gu;
 const REGION_WORD =
   /(?<!\p{L})(?:область|обл|вобласць|облысы|край|республика|респ|район|р-н|ауданы|округ|oblast|mahallesi|mah|mh)(?!\p{L})/u;
 const LEADING_NEIGHBOURHOOD = /^.* (?:mahallesi|mah|mh)(?!\p{L})/u;
@@ -37,7 +39,11 @@ const POSTCODE = /(?<!\d)\d{5,6}(?!\d)/g;
 
 /** Removes what no map holds from normalised text: the flat, the floor, the door code. */
 export function removeAddressExtras(text: string): { text: string; entranceLabel?: string } {
-  const trimmedText = text.trim().replace(COUNTRY, '').replace(PROXIMITY_PHRASE, '');
+  const trimmedText = text
+    .trim()
+    .replace(COUNTRY, '')
+    .replace(PROXIMITY_PHRASE, '')
+    .replace(MISSING_SPACE, ' ');
   let entranceLabel: string | undefined;
   const takeEntranceLabel = (_: string, label: string) => {
     entranceLabel = label;

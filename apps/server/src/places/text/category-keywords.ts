@@ -3,12 +3,13 @@ import { splitWords, type Word } from './words.ts';
 /** A shorter start of a keyword is more often the start of a name. */
 const MIN_KEYWORD_PREFIX_LENGTH = 5;
 
-/** What drivers type for a category or a type of place, by its id. */
+/** What drivers type for a category, a type of place or a cuisine, by its id. */
 const KEYWORDS = {
   fuel: 'fuel, gas, gas station, petrol, petrol station, diesel, заправка, заправки, автозаправка, азс, бензин, топливо, пальне, жанармай, essence, station-service, station essence, carburant, gazole, benzinlik, benzinci, benzin istasyonu, akaryakıt, akaryakıt istasyonu, yakıt',
   charging_station:
     'charging station, charger, ev charging, зарядка, зарядная станция, электрозаправка, borne de recharge, recharge, şarj, şarj istasyonu',
-  pharmacy: 'pharmacy, drugstore, chemist, аптека, аптеки, дәріхана, pharmacie, eczane, eczaneler',
+  pharmacy:
+    'pharmacy, drugstore, chemist, аптека, аптеки, дәріхана, pharmacie, pharmacie de garde, eczane, eczaneler, nöbetçi eczane',
   parking:
     'parking, car park, парковка, парковки, паркинг, стоянка, автостоянка, паркування, паркоўка, автотұрақ, stationnement, otopark, park yeri',
   rest_area: 'rest area, площадка отдыха, aire de repos, dinlenme tesisi',
@@ -19,13 +20,20 @@ const KEYWORDS = {
   restaurant: 'restaurant, resto, ресторан, рестораны, рэстаран, мейрамхана, lokanta',
   cafe: 'cafe, coffee, coffee shop, кафе, кофе, кофейня, кав’ярня, кавярня, дәмхана, kahve',
   fast_food: 'fast food, fastfood, фастфуд, столовая, їдальня, restauration rapide',
+  'cuisine:pizza': 'pizza, pizzeria, пицца, пиццерия, піца',
+  'cuisine:sushi': 'sushi, suşi',
+  'cuisine:burger': 'burger, hamburger, бургерная',
+  'cuisine:kebab': 'kebab, kebap, döner, шаурма, шаверма',
+  'cuisine:italian':
+    'italian restaurant, restaurant italien, итальянский ресторан, italyan restoranı',
   bar: 'bar, pub, паб',
   car_service:
     'car service, car repair, auto repair, mechanic, garage, garagiste, service auto, entretien auto, réparation auto, автосервис, авторемонт, сто, oto servis, oto servisi, oto tamir, tamirci',
   tyres: 'tyres, tires, шиномонтаж, шины, pneu, lastik, lastikçi',
   car_wash: 'car wash, автомойка, мойка, автомийка, lavage, lavage auto, oto yıkama',
   airport: 'airport, аэропорт, аэрапорт, әуежай, aéroport, havalimanı, havaalanı',
-  station: 'station, train station, railway station, вокзал, станция, gare, gar, istasyon',
+  station: 'station, станция, istasyon',
+  surface_station: 'train station, railway station, вокзал, жд вокзал, gare, gare sncf, gar',
   subway: 'subway, метро, станция метро',
   supermarket:
     'supermarket, grocery, groceries, продукты, продуктовый, азық-түлік, supermarché, épicerie, market, bakkal',
@@ -49,14 +57,16 @@ const KEYWORDS = {
   theatre: 'theatre, theater, театр, tiyatro',
 };
 
-const PHRASES = Object.entries(KEYWORDS).flatMap(([typeId, keywords]) =>
-  keywords.split(', ').map((keyword) => ({
-    typeId,
-    keys: splitWords(keyword)
-      .filter(({ role }) => role !== 'stop')
-      .map(({ key }) => key),
-  })),
-);
+const PHRASES = Object.entries(KEYWORDS)
+  .flatMap(([typeId, keywords]) =>
+    keywords.split(', ').map((keyword) => ({
+      typeId,
+      keys: splitWords(keyword)
+        .filter(({ role }) => role !== 'stop')
+        .map(({ key }) => key),
+    })),
+  )
+  .sort((first, second) => second.keys.length - first.keys.length);
 
 export const KEYWORD_KEYS = new Set(PHRASES.flatMap(({ keys }) => keys));
 
@@ -66,6 +76,7 @@ export const KEYWORD_KEYS = new Set(PHRASES.flatMap(({ keys }) => keys));
  */
 export function findKeywordTypeIds(words: Word[], correctionKeys: string[][]): string[][] {
   const typeIds = words.map((): string[] => []);
+  const phraseLengths: number[] = [];
   const matchesKey = (index: number, key: string) => {
     const word = words[index];
     if (!word) return false;
@@ -79,7 +90,10 @@ export function findKeywordTypeIds(words: Word[], correctionKeys: string[][]): s
   for (const { typeId, keys } of PHRASES) {
     for (const startIndex of words.keys()) {
       if (!keys.every((key, offset) => matchesKey(startIndex + offset, key))) continue;
-      for (const offset of keys.keys()) typeIds[startIndex + offset]!.push(typeId);
+      for (let index = startIndex; index < startIndex + keys.length; index++) {
+        // The longest phrase wins: "hôtel de ville" is no hotel.
+        if ((phraseLengths[index] ??= keys.length) === keys.length) typeIds[index]!.push(typeId);
+      }
     }
   }
   return typeIds;
