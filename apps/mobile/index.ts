@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
@@ -12,6 +11,7 @@ import { googleMapComponents } from './src/adapters/google-map/index.ts';
 import { expoKeepAwake } from './src/adapters/keep-awake.ts';
 import { defineBackgroundLocationTask, expoLocationSource } from './src/adapters/location.ts';
 import { createGuidanceNotification } from './src/adapters/notification.ts';
+import { registerApp } from './src/adapters/root-component.ts';
 import { systemSharing } from './src/adapters/sharing.ts';
 import { createSpeechOutput } from './src/adapters/speech.ts';
 import { documentFileStorage, secureTokenStorage } from './src/adapters/storage.ts';
@@ -47,4 +47,4 @@ const runtime = createAppRuntime({
 });
 
 defineBackgroundLocationTask(runtime.receiveBackgroundFixes);
-registerRootComponent(() => createElement(App, { runtime }));
+registerApp(createElement(App, { runtime }));

@@ -156,6 +156,15 @@ test('a report from a standing car has the direction of the route', async () => 
   expect(app.api.incidents.sendReport.mock.lastCall[0].heading).toBeCloseTo(90, 0);
 });
 
+test('no report is offered while the position is not trusted', async () => {
+  const app = await renderSignedInApp();
+  await startGuidance(app);
+  await driveEast(app, 0, 200, { accuracyM: 80 });
+  await pressControl('Report incident');
+  expect(screen.getByText(/needs your exact position/)).toBeOnTheScreen();
+  expect(screen.queryByText('Accident')).toBeNull();
+});
+
 test('a comment is checked as it is typed, and is kept after a refusal or an attempt to close', async () => {
   const app = await renderSignedInApp();
   app.api.incidents.sendReport.mockRejectedValue(new ApiError('RATE_LIMITED', { retryAfterS: 42 }));

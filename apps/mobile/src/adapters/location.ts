@@ -5,6 +5,7 @@ import { defineTask } from 'expo-task-manager';
 import type { LocationAccuracy, LocationSource } from '../ports/location.ts';
 
 const BACKGROUND_TASK_NAME = 'virage-guidance-location';
+const WATCH_RESTART_DELAY_MS = 2000;
 
 /** With a `distanceInterval` above 0, a car that stops gets no fix that says so. */
 const OPTIONS_BY_ACCURACY: Record<LocationAccuracy, Location.LocationOptions> = {
@@ -58,12 +59,31 @@ export const expoLocationSource: LocationSource = {
   },
 
   async watchPosition(accuracy, listener) {
-    const subscription = await Location.watchPositionAsync(
-      // Declining Google's "improve location accuracy" dialog would fail the watch, although GPS works.
-      { ...OPTIONS_BY_ACCURACY[accuracy], mayShowUserSettingsDialog: false },
-      (location) => listener(toLocationFix(location)),
-    );
-    return () => subscription.remove();
+    let restartTimeout: ReturnType<typeof setTimeout> | undefined;
+    const stopWatch = () => void watch.then((subscription) => subscription.remove(), console.warn);
+    // iOS ends the stream after an error.
+    function scheduleRestart(): void {
+      clearTimeout(restartTimeout);
+      restartTimeout = setTimeout(() => {
+        stopWatch();
+        watch = startWatch();
+        watch.catch(console.warn);
+      }, WATCH_RESTART_DELAY_MS);
+    }
+    const startWatch = () =>
+      Location.watchPositionAsync(
+        // Declining Google's "improve location accuracy" dialog would fail the watch, although GPS works.
+        { ...OPTIONS_BY_ACCURACY[accuracy], mayShowUserSettingsDialog: false },
+        (location) => listener(toLocationFix(location)),
+        scheduleRestart,
+      );
+
+    let watch = startWatch();
+    await watch;
+    return () => {
+      clearTimeout(restartTimeout);
+      stopWatch();
+    };
   },
 
   // Notifee runs the foreground service. The `foregroundService` option would add a second notification.

@@ -50,6 +50,7 @@ test.each([
   const [options, emitLocation] = Location.watchPositionAsync.mock.lastCall;
   emitLocation(createLocation(coords));
   unsubscribe();
+  await Promise.resolve();
 
   expect(options).toMatchObject({
     accuracy: Location.Accuracy.BestForNavigation,
@@ -63,6 +64,24 @@ test.each([
     ...expectedFields,
   });
   expect(remove).toHaveBeenCalled();
+});
+
+test('restarts a watch after an error, unless it has been stopped', async () => {
+  jest.useFakeTimers();
+  const remove = jest.fn();
+  const emitError = () => Location.watchPositionAsync.mock.lastCall[2]('kCLErrorNetwork');
+  Location.watchPositionAsync.mockResolvedValue({ remove });
+  const unsubscribe = await expoLocationSource.watchPosition('navigation', jest.fn());
+
+  emitError();
+  await jest.runAllTimersAsync();
+  emitError();
+  unsubscribe();
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+
+  expect(Location.watchPositionAsync).toHaveBeenCalledTimes(2);
+  expect(remove).toHaveBeenCalledTimes(2);
 });
 
 test('starts the defined task without automatic pauses or a second notification', async () => {

@@ -1,11 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '../../components/ui/ConfirmationDialog.tsx';
 import { useBackgroundGuidance } from '../../hooks/guidance/useBackgroundGuidance.ts';
+import { useGuidanceActions } from '../../hooks/guidance/useGuidanceActions.ts';
 import { useIsGuidanceOpen } from '../../hooks/guidance/useIsGuidanceOpen.ts';
 import { useResumableTrip } from '../../hooks/guidance/useResumableTrip.ts';
 import { useSpeedSharingQuestion } from '../../hooks/traffic/useSpeedSharingQuestion.ts';
-import { ResumeOffer } from './ResumeOffer.tsx';
 
 /**
  * Asks the questions around the start of a drive, one at a time. They share one mounted dialog,
@@ -15,10 +16,24 @@ export function GuidancePrompts() {
   const { t } = useTranslation();
   const isGuidanceOpen = useIsGuidanceOpen();
   const resumableTrip = useResumableTrip();
+  const { resumeTrip, discardResumableTrip } = useGuidanceActions();
+  const [isResumeOfferDismissed, setIsResumeOfferDismissed] = useState(false);
   const background = useBackgroundGuidance();
   const speedSharing = useSpeedSharingQuestion();
 
-  if (resumableTrip) return <ResumeOffer destinationName={resumableTrip.destination.name} />;
+  if (resumableTrip && !isResumeOfferDismissed) {
+    return (
+      <ConfirmationDialog
+        title={t('guidance.resumeOffer.title')}
+        message={t('guidance.resumeOffer.message', { destination: resumableTrip.destination.name })}
+        confirmLabel={t('guidance.resumeOffer.confirm')}
+        cancelLabel={t('guidance.resumeOffer.cancel')}
+        onConfirm={resumeTrip}
+        onCancel={discardResumableTrip}
+        onDismiss={() => setIsResumeOfferDismissed(true)}
+      />
+    );
+  }
   if (background.isOfferPending) {
     return (
       <ConfirmationDialog

@@ -13,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
-import { ConfirmationDialog } from '../../components/ui/ConfirmationDialog.tsx';
 import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
@@ -65,16 +64,25 @@ export function ReportIncidentSheet() {
       </DrivingSheet>
     );
   }
+  // The question replaces the content of the same modal: iOS cannot swap one modal for another.
   if (isConfirmingDiscard) {
+    const cancelDiscard = () => setIsConfirmingDiscard(false);
     return (
-      <ConfirmationDialog
-        isDestructive
-        title={t('incidents.report.discardTitle')}
-        message={t('incidents.report.discardMessage')}
-        confirmLabel={t('incidents.report.discard')}
-        onConfirm={closeSheet}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
+      <DrivingSheet isModal title={t('incidents.report.discardTitle')} onClose={cancelDiscard}>
+        <Typography color="supportingText">{t('incidents.report.discardMessage')}</Typography>
+        <Button
+          label={t('incidents.report.discard')}
+          variant="destructive"
+          size="driving"
+          onPress={closeSheet}
+        />
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          size="driving"
+          onPress={cancelDiscard}
+        />
+      </DrivingSheet>
     );
   }
   return (

@@ -25,7 +25,8 @@ export function useReportSheet() {
   /** Fixes the position now: the car is hundreds of metres further on when a type is picked. */
   function openSheet() {
     // Guidance knows the road's direction also for a standing car, whose fixes have no heading.
-    const position = selectDrivingStatus(store.getState())?.vehicle ?? getPosition();
+    const status = selectDrivingStatus(store.getState());
+    const position = status?.vehicle ?? getPosition();
     const draft = position && {
       id: createUuid(),
       lat: position.lat,
@@ -33,7 +34,8 @@ export function useReportSheet() {
       heading: position.headingDeg ?? 0,
       createdAt: new Date(clock.getTimeMs()).toISOString(),
     };
-    dispatch(openReportSheet(draft));
+    // With a weak signal the position is the last trusted one, which may be kilometres behind.
+    dispatch(openReportSheet(status?.signal === 'weak' ? undefined : draft));
   }
 
   return {

@@ -27,7 +27,7 @@ export const en = {
     addComment: 'Add a comment',
     commentHint: 'Pick a type to send the report',
     signInPrompt: 'Sign in to warn other drivers',
-    noPosition: 'A report needs your position. Check that location is on.',
+    noPosition: 'A report needs your exact position. Try again when the GPS signal is good.',
     sent: 'Report sent. Thank you',
     queued: 'No connection. Your report will be sent when you’re back online.',
     queuedCount_one: '{{count}} report is waiting to be sent',

@@ -28,7 +28,7 @@ export const fr = {
     commentHint: 'Choisissez un type pour envoyer',
     signInPrompt: 'Connectez-vous pour prévenir les autres conducteurs',
     noPosition:
-      'Un signalement nécessite votre position. Vérifiez que la localisation est activée.',
+      'Un signalement nécessite votre position exacte. Réessayez quand le signal GPS sera bon.',
     sent: 'Signalement envoyé. Merci',
     queued: 'Pas de connexion. Votre signalement partira dès le retour du réseau.',
     queuedCount_one: '{{count}} signalement en attente d’envoi',

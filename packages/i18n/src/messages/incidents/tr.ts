@@ -27,7 +27,7 @@ export const tr = {
     addComment: 'Yorum ekle',
     commentHint: 'Göndermek için bir tür seçin',
     signInPrompt: 'Diğer sürücüleri uyarmak için giriş yapın',
-    noPosition: 'Bildirim için konumunuz gerekli. Konumun açık olduğundan emin olun.',
+    noPosition: 'Bildirim için kesin konumunuz gerekli. GPS sinyali düzelince yeniden deneyin.',
     sent: 'Bildirim gönderildi. Teşekkürler',
     queued: 'Bağlantı yok. Bildiriminiz bağlantı gelince gönderilecek.',
     queuedCount_one: '{{count}} bildirim gönderilmeyi bekliyor',
