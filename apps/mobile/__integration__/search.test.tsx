@@ -79,6 +79,29 @@ describe('Search', () => {
     expect(rows[1]).toHaveAccessibleName(/^Rue de Rennes/);
   });
 
+  test('searches a category where the map was moved to, with distances from the driver', async () => {
+    const { searchPlaces } = (await openSearch()).api.search;
+    await pressControl('Pharmacy');
+    await screen.findByText(PHARMACY.name);
+    expect(screen.queryByRole('button', { name: 'Search this area' })).toBeNull();
+
+    const farPharmacy = createSearchResult('Pharmacie de Cesson', 6000);
+    searchPlaces.mockResolvedValue([{ ...farPharmacy, distanceM: 0 }]);
+    const bounds = { west: -1.62, south: 48.1, east: -1.58, north: 48.12 };
+    fireEvent(screen.getByTestId('map'), 'viewportChange', {
+      center: farPharmacy,
+      zoom: 14,
+      bounds,
+    });
+    await pressControl('Search this area');
+
+    await screen.findByRole('button', { name: /^Pharmacie de Cesson, .*, 6(\.0)?\skm$/ });
+    expect(searchPlaces.mock.lastCall[0]).toMatchObject({
+      lng: farPharmacy.lng,
+      category: 'pharmacy',
+    });
+  });
+
   test('marks a street that stands in for a missing house number', async () => {
     await openSearch({ places: [createSearchResult('Rue Hoche', 100, { isApproximate: true })] });
     await typeQuery('999 rue Hoche');

@@ -42,7 +42,8 @@ function ModalSheet(props: SheetProps) {
             style={styles.dismissArea}
             onPress={props.onClose}
           />
-          <SheetPanel maxHeightFraction={0.95} {...props} />
+          {/* The key reopens a panel that was swiped away, when the next question takes its place. */}
+          <SheetPanel key={props.title} maxHeightFraction={0.95} {...props} />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
       <Toast />
