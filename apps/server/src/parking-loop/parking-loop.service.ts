@@ -5,14 +5,7 @@ import {
   type ParsedParkingLoopRequest,
   type Route,
 } from '@virage/contracts';
-import {
-  findSegmentIndex,
-  getDistanceM,
-  getPositionOnSegment,
-  measurePolyline,
-  projectOntoPolyline,
-  toPoint,
-} from '@virage/geo';
+import { getDistanceM, projectOntoPolyline, toPoint } from '@virage/geo';
 
 import { ApiException } from '../common/api-exception.ts';
 import { ParkingService } from '../parking/parking.service.ts';
@@ -20,6 +13,7 @@ import { RoadGraphService } from '../road-graph/road-graph.service.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
 import type { PathLocation } from '../road-graph/valhalla/route-query.ts';
+import { createViaLocation } from '../road-graph/via-locations.ts';
 import { assertPointsCovered } from '../routing/coverage.ts';
 import { queryOptionalRows } from '../routing/optional-rows.ts';
 import { getOriginPosition } from '../routing/road-position.ts';
@@ -90,16 +84,14 @@ export class ParkingLoopService {
 }
 
 function listLocations(reader: GraphReader, start: EdgeProjection, plan: LoopPath): PathLocation[] {
-  const viaPositions = plan.edges
-    .slice(1, -1)
-    .filter(({ lengthM }) => lengthM >= MIN_VIA_EDGE_LENGTH_M)
-    .map((edge) => {
-      const line = measurePolyline(reader.getShape(edge));
-      return { edge, ...getPositionOnSegment(line, findSegmentIndex(line, line.lengthM / 2), 0.5) };
-    });
-  return [start, ...viaPositions, plan.end].map((position) => ({
+  const createEnd = (position: EdgeProjection) => ({
     position,
     isDirected: true,
     isPassThrough: true,
-  }));
+  });
+  const viaLocations = plan.edges
+    .slice(1, -1)
+    .filter(({ lengthM }) => lengthM >= MIN_VIA_EDGE_LENGTH_M)
+    .map((edge) => createViaLocation(reader, edge));
+  return [createEnd(start), ...viaLocations, createEnd(plan.end)];
 }

@@ -3,6 +3,7 @@ import { Gauge, Registry } from 'prom-client';
 
 import type { Dataset } from '../datasets/dataset.ts';
 import { type DatasetResource, DatasetService } from '../datasets/dataset.service.ts';
+import { HealthService } from '../observability/health.service.ts';
 import { RoadGraph } from './road-graph.ts';
 
 type GraphInitializer = (graph: RoadGraph) => void | Promise<void>;
@@ -15,12 +16,17 @@ export class RoadGraphService {
 
   constructor(
     private readonly datasets: DatasetService,
+    health: HealthService,
     registry: Registry,
   ) {
     this.graphs = datasets.registerResource({
       openResource: (dataset) => this.openGraph(dataset),
       closeResource: (graph) => graph.close(),
     });
+    health.addReadinessCheck(
+      'road graph',
+      () => this.findGraph()?.valhalla.checkReadiness() ?? true,
+    );
     const queueGauge: Gauge = new Gauge({
       name: 'virage_route_queue_length',
       help: 'Route searches that wait for a Valhalla thread.',

@@ -1,5 +1,4 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { Dataset } from '../datasets/dataset.ts';
@@ -20,7 +19,7 @@ export class RoadGraph {
   readonly liveSpeeds: LiveSpeedFile;
   readonly valhalla: ValhallaClient;
 
-  /** Instances may share a dataset directory, so their own files go to `instanceDirectory`. */
+  /** Instances may share a dataset directory, so each has its own `instanceDirectory` in it. */
   private constructor(
     dataset: Dataset,
     private readonly instanceDirectory: string,
@@ -36,7 +35,7 @@ export class RoadGraph {
   }
 
   static async open(dataset: Dataset): Promise<RoadGraph> {
-    const instanceDirectory = await mkdtemp(join(tmpdir(), 'virage-graph-'));
+    const instanceDirectory = await mkdtemp(join(dataset.directory, 'instance-'));
     try {
       const config = await createServiceConfig(
         getTileArchivePath(dataset.directory),

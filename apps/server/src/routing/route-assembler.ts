@@ -6,7 +6,7 @@ import { toPoint } from '@virage/geo';
 
 import { DangerZoneService } from '../danger-zones/danger-zone.service.ts';
 import { ActiveIncidentService } from '../incidents/active-incident.service.ts';
-import type { DrivingPath } from '../road-graph/find-paths.ts';
+import type { DrivingPath } from '../road-graph/driving-path.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { getEdgeRanges, getSpeedLimitRanges } from '../road-graph/road-path.ts';
 import { TrafficService } from '../traffic/traffic.service.ts';

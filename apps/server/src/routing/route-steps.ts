@@ -10,7 +10,7 @@ import { formatInstruction } from '@virage/i18n';
 import { sum, sumBy } from 'es-toolkit';
 
 import type { RoadDetails } from '../road-graph/details/road-details.ts';
-import type { DrivingPath } from '../road-graph/find-paths.ts';
+import type { DrivingPath } from '../road-graph/driving-path.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import type { PathEdge } from '../road-graph/road-path.ts';
 import type { PathManeuver } from '../road-graph/valhalla/route-response.ts';

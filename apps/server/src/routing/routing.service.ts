@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type { ParsedRouteRequest, Route } from '@virage/contracts';
+import type { ParsedRouteRequest, Route, RouteOrigin } from '@virage/contracts';
 import { getBearingDeg, getTurnAngleDeg, normalizeBearingDeg } from '@virage/geo';
 
 import { ApiException } from '../common/api-exception.ts';
-import { type DrivingPath, findPaths } from '../road-graph/find-paths.ts';
+import type { DrivingPath } from '../road-graph/driving-path.ts';
+import { findPaths } from '../road-graph/find-paths.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { RoadGraphService } from '../road-graph/road-graph.service.ts';
 import type { PathLocation, PathQuery } from '../road-graph/valhalla/route-query.ts';
@@ -60,17 +61,14 @@ export class RoutingService {
     const { origin, waypoints, destination, language } = request;
     assertPointsCovered([origin, ...waypoints, destination]);
     const graph = this.roadGraph.getGraph();
-    const originPosition = getOriginPosition(graph.reader, origin);
+    const originLocation = getOriginLocation(graph, origin);
     const targets = await Promise.all(
       [...waypoints, destination].map((target) =>
         this.targetResolver.resolveTarget(graph.reader, target),
       ),
     );
     const query: PathQuery = {
-      locations: [
-        { position: originPosition, isDirected: origin.heading !== undefined },
-        ...targets.map(({ position }) => ({ position })),
-      ],
+      locations: [originLocation, ...targets.map(({ position }) => ({ position }))],
       avoidTolls: request.avoidTolls,
       avoidUnpaved: request.avoidUnpaved,
       maxPathCount: request.maxRouteCount,
@@ -137,8 +135,26 @@ export class RoutingService {
   }
 }
 
+/** A car without a heading may start either way, except in a direction that is closed. */
+function getOriginLocation({ reader, liveSpeeds }: RoadGraph, origin: RouteOrigin): PathLocation {
+  const position = getOriginPosition(reader, origin);
+  if (origin.heading !== undefined) return { position, isDirected: true };
+  const isAheadClosed = liveSpeeds.isClosed(position.edge.id);
+  const isBehindClosed = liveSpeeds.isClosed(reader.getOpposingEdge(position.edge).id);
+  return isAheadClosed === isBehindClosed
+    ? { position }
+    : createDirectedLocation(position, isAheadClosed);
+}
+
 function getRightSideLocation({ point, position }: ResolvedTarget): PathLocation {
   const isOnRight = getTurnAngleDeg(position.bearingDeg, getBearingDeg(position.point, point)) > 0;
-  const bearingDeg = normalizeBearingDeg(position.bearingDeg + (isOnRight ? 0 : 180));
+  return createDirectedLocation(position, !isOnRight);
+}
+
+function createDirectedLocation(
+  position: PathLocation['position'],
+  isReversed: boolean,
+): PathLocation {
+  const bearingDeg = normalizeBearingDeg(position.bearingDeg + (isReversed ? 180 : 0));
   return { position: { ...position, bearingDeg }, isDirected: true };
 }

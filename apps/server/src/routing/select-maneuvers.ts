@@ -7,7 +7,7 @@ import {
   toPoint,
 } from '@virage/geo';
 
-import type { DrivingPath } from '../road-graph/find-paths.ts';
+import type { DrivingPath } from '../road-graph/driving-path.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { getRoadClassRank, type GraphEdge } from '../road-graph/tiles/graph-edge.ts';
 import type { PathManeuver } from '../road-graph/valhalla/route-response.ts';

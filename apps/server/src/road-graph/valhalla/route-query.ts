@@ -33,14 +33,20 @@ export interface PathQuery extends AvoidOptions {
 export interface SearchAttempt {
   excludeTolls: boolean;
   excludeUnpaved: boolean;
-  /** Uses minor streets only near the ends of the trip, instead of within `MINOR_STREET_RANGE_M`. */
-  isNarrow?: boolean;
+  /** Ignores closures, and uses minor streets only near the ends of the trip. */
+  isQuick?: boolean;
   /** Ends on any road near the destination, for one whose own road is closed or cut off. */
   isDestinationRelaxed?: boolean;
 }
 
 export function createRouteQuery(query: PathQuery, attempt: SearchAttempt): object {
-  const locations = query.locations.map(formatLocation);
+  const locations = query.locations.map((location, index) => {
+    // A car on a closed road needs a way out. Valhalla rejects this filter beside `ignore_closures`.
+    const excludeClosures = attempt.isQuick
+      ? undefined
+      : index > 0 && !attempt.isDestinationRelaxed;
+    return formatLocation(location, excludeClosures);
+  });
   if (attempt.isDestinationRelaxed)
     locations.push({ ...locations.pop(), radius: RELAXED_DESTINATION_RADIUS_M });
   return {
@@ -50,7 +56,10 @@ export function createRouteQuery(query: PathQuery, attempt: SearchAttempt): obje
       auto: {
         exclude_tolls: attempt.excludeTolls,
         exclude_unpaved: attempt.excludeUnpaved,
-        ...(attempt.isNarrow && { hierarchy_limits: NARROW_HIERARCHY_LIMITS }),
+        ...(attempt.isQuick && {
+          hierarchy_limits: NARROW_HIERARCHY_LIMITS,
+          ignore_closures: true,
+        }),
         ...(query.avoidTolls && { use_tolls: 0 }),
         ...(query.ignoreTraffic && { speed_types: ['freeflow'] }),
       },
@@ -66,7 +75,10 @@ export function createRouteQuery(query: PathQuery, attempt: SearchAttempt): obje
   };
 }
 
-function formatLocation({ position, isDirected, isPassThrough }: PathLocation): object {
+function formatLocation(
+  { position, isDirected, isPassThrough }: PathLocation,
+  excludeClosures: boolean | undefined,
+): object {
   const { edge, point, bearingDeg } = position;
   return {
     lat: point.lat,
@@ -86,8 +98,7 @@ function formatLocation({ position, isDirected, isPassThrough }: PathLocation): 
       exclude_bridge: !edge.isBridge,
       exclude_ferry: edge.use !== 'ferry',
       max_road_class: edge.roadClass === 'motorway' ? 'motorway' : 'trunk',
-      // A car on a closed road needs a way out.
-      exclude_closures: false,
+      exclude_closures: excludeClosures,
     },
   };
 }

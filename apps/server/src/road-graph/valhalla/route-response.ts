@@ -1,6 +1,6 @@
 import polylineCodec from '@googlemaps/polyline-codec';
 import type { Lane, LaneDirection, ManeuverType, Point, Polyline, Step } from '@virage/contracts';
-import { getDistanceM, getTurnAngleDeg, toPoint } from '@virage/geo';
+import { getTurnAngleDeg } from '@virage/geo';
 
 import type { PathQuery } from './route-query.ts';
 
@@ -48,7 +48,7 @@ export interface PathLeg {
 }
 
 const SHAPE_PRECISION = 6;
-const VIA_TOLERANCE_M = 0.3;
+const VIA_TOLERANCE_DEG = 3e-6;
 
 /** The keys are those of `Maneuver.Type` in Valhalla's directions.proto. */
 const MANEUVER_TYPES_BY_CODE: Partial<Record<number, ManeuverType>> = {
@@ -122,7 +122,9 @@ function removeViaPoints(leg: PathLeg, viaPoints: Point[]): PathLeg {
   const newIndexes = leg.polyline.map((coordinate, index) => {
     const isEnd = index === 0 || index === leg.polyline.length - 1;
     const isVia = viaPoints.some(
-      (via) => getDistanceM(via, toPoint(coordinate)) <= VIA_TOLERANCE_M,
+      ({ lat, lng }) =>
+        Math.abs(lat - coordinate[0]) <= VIA_TOLERANCE_DEG &&
+        Math.abs(lng - coordinate[1]) <= VIA_TOLERANCE_DEG,
     );
     if (isEnd || !isVia) polyline.push(coordinate);
     return polyline.length - 1;

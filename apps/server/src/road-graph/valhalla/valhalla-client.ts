@@ -4,7 +4,7 @@ import { Logger } from '@nestjs/common';
 import PQueue from 'p-queue';
 
 import { ApiException } from '../../common/api-exception.ts';
-import { ProcessExitError, ValhallaProcess } from './valhalla-process.ts';
+import { CallTimeoutError, ProcessExitError, ValhallaProcess } from './valhalla-process.ts';
 
 /** One core is left to the server's own thread, which keeps up with about eight search threads. */
 const THREAD_COUNT = Math.min(8, Math.max(2, availableParallelism() - 1));
@@ -27,6 +27,7 @@ export class ValhallaClient {
   private readonly queue = new PQueue({ concurrency: THREAD_COUNT });
   private processStart?: Promise<ValhallaProcess>;
   private readyProcess?: ValhallaProcess;
+  private hasStartFailed = false;
   private isClosed = false;
 
   constructor(private readonly configPath: string) {}
@@ -44,9 +45,16 @@ export class ValhallaClient {
   ensureProcess(): Promise<ValhallaProcess> {
     this.processStart ??= this.startProcess().catch((error: unknown) => {
       this.processStart = undefined;
+      this.hasStartFailed = true;
       throw error;
     });
     return this.processStart;
+  }
+
+  /** After a failed start it tries again, because an unready instance gets no route requests. */
+  checkReadiness(): boolean {
+    if (this.hasStartFailed) this.startInBackground();
+    return !this.hasStartFailed;
   }
 
   async requestRoute(query: object, searchPriority: SearchPriority): Promise<unknown> {
@@ -69,7 +77,7 @@ export class ValhallaClient {
       return await (await this.ensureProcess()).callAction('route', query);
     } catch (error) {
       if (!(error instanceof ProcessExitError)) throw error;
-      if (canRetry) return this.callRoute(query, false);
+      if (canRetry && !(error instanceof CallTimeoutError)) return this.callRoute(query, false);
       throw createUnavailableError(error.message);
     }
   }
@@ -84,6 +92,7 @@ export class ValhallaClient {
       throw error;
     }
     this.readyProcess = child;
+    this.hasStartFailed = false;
     // Only a process that became ready restarts by itself, which rules out a crash loop.
     void child.exitStatus.then((exitStatus) => this.restartProcess(exitStatus));
     return child;
@@ -93,6 +102,10 @@ export class ValhallaClient {
     this.processStart = this.readyProcess = undefined;
     if (this.isClosed) return;
     this.logger.warn({ msg: 'Restarting the Valhalla process', exitStatus });
+    this.startInBackground();
+  }
+
+  private startInBackground(): void {
     this.ensureProcess().catch((error: unknown) => this.logger.error(error));
   }
 }

@@ -29,6 +29,9 @@ export class ValhallaError extends Error {
 
 export class ProcessExitError extends Error {}
 
+/** The process was killed because of this call. */
+export class CallTimeoutError extends ProcessExitError {}
+
 /** One child process with one `Actor`. The binding leaks with each `Actor`, and can abort. */
 export class ValhallaProcess {
   /** Resolves with the exit status, or with the reason why the process did not start. */
@@ -61,13 +64,19 @@ export class ValhallaProcess {
   /** Throws `ProcessExitError` if the process ends before it answers. */
   async callAction(action: WorkerRequest['action'], query: object): Promise<unknown> {
     const request: WorkerRequest = { callId: this.nextCallId++, action, query };
-    const timeout = setTimeout(() => void this.kill(), CALL_TIMEOUT_MS);
+    let hasTimedOut = false;
+    const timeout = setTimeout(() => {
+      hasTimedOut = true;
+      void this.kill();
+    }, CALL_TIMEOUT_MS);
     const response = await new Promise<WorkerResponse | undefined>((resolve) => {
       this.handlersByCallId.set(request.callId, resolve);
       this.child.send(request, (error) => error && resolve(undefined));
     });
     clearTimeout(timeout);
     this.handlersByCallId.delete(request.callId);
+    if (hasTimedOut)
+      throw new CallTimeoutError(`Valhalla did not answer in ${CALL_TIMEOUT_MS} ms.`);
     if (!response) {
       throw new ProcessExitError(`The Valhalla process ended with status ${await this.kill()}.`);
     }

@@ -1,12 +1,10 @@
-import { interpolatePoint } from '@virage/geo';
+import { interpolatePoint, movePoint } from '@virage/geo';
 import { range, windowed } from 'es-toolkit';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { OsmBuilder } from '../../../../../dev/osm/osm-builder.ts';
 import { startTestServer } from '../../../test/test-server.ts';
-import { CLOSED_SPEED_KMH } from '../../road-graph/live-speeds/live-speed-file.ts';
-import { RoadGraphService } from '../../road-graph/road-graph.service.ts';
-import { fetchRoutes } from './route-helpers.ts';
+import { closeEdge, fetchRoutes, listManeuvers } from './route-helpers.ts';
 
 const CITIES = {
   chernihiv: { lat: 51.5, lng: 31.3 },
@@ -62,10 +60,39 @@ function createCountryMap() {
   return builder;
 }
 
+const CORRIDOR_START = { lat: 47, lng: 1 };
+const CORRIDOR_NODE_COUNT = 3000;
+const getCorridorPoint = (index) => ({
+  lat: CORRIDOR_START.lat,
+  lng: CORRIDOR_START.lng + index * 0.001,
+});
+
+/** A 230 km trunk road with a secondary bypass in its middle. Its side roads make the search prune. */
+function createCorridorMap() {
+  const builder = new OsmBuilder(100_000);
+  const nodeIds = range(CORRIDOR_NODE_COUNT + 1).map((index) =>
+    builder.addNode(getCorridorPoint(index)),
+  );
+  const addSideNode = (index, bearingDeg) =>
+    builder.addNode(movePoint(getCorridorPoint(index), bearingDeg, 300));
+  for (const wayNodeIds of windowed(nodeIds, 101, 100))
+    builder.addWay(wayNodeIds, { highway: 'trunk', ref: 'N 1' });
+  for (const index of range(0, CORRIDOR_NODE_COUNT, 2)) {
+    builder.addWay([nodeIds[index], addSideNode(index, 180), nodeIds[index + 1]], {
+      highway: 'tertiary',
+    });
+  }
+  builder.addWay([nodeIds[1450], addSideNode(1500, 0), nodeIds[1550]], {
+    highway: 'secondary',
+    ref: 'D 2',
+  });
+  return builder;
+}
+
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer({ mapFiles: [createCountryMap()] });
+  server = await startTestServer({ mapFiles: [createCountryMap(), createCorridorMap()] });
 });
 afterAll(() => server.stop());
 
@@ -84,14 +111,24 @@ test('finds a route of more than 9,000 km', async () => {
   expect(route.borderCrossings).toEqual([]);
 });
 
-test('a long route avoids a closure far from both of its ends', async () => {
-  const openRoute = await fetchMainRoute('gomel', 'moscow');
-  const { reader, liveSpeeds } = server.application.get(RoadGraphService).getGraph();
-  const edge = reader.getEdge(openRoute.edges.ids[WAY_COUNT_PER_SECTION / 2]);
-  liveSpeeds.writeEdgeSpeeds([[edge, CLOSED_SPEED_KMH]]);
-  onTestFinished(() => liveSpeeds.writeEdgeSpeeds([[edge, undefined]]));
-  const routes = await fetchRoutes(server, CITIES.gomel, CITIES.moscow);
-  expect(routes.flatMap(({ edges }) => edges.ids)).not.toContain(edge.id);
+describe('a closure far from both ends', () => {
+  test('is avoided through another city where it has no bypass', async () => {
+    const edgeId = (await fetchMainRoute('gomel', 'moscow')).edges.ids[WAY_COUNT_PER_SECTION / 2];
+    closeEdge(server, edgeId);
+    const routes = await fetchRoutes(server, CITIES.gomel, CITIES.moscow);
+    expect(routes.flatMap(({ edges }) => edges.ids)).not.toContain(edgeId);
+    expect(routes.flatMap(listManeuvers)).not.toContain('uturn');
+  });
+
+  test('is bypassed on a secondary road, also on a trip with a stop', async () => {
+    const [origin, stop, destination] = [0, 100, CORRIDOR_NODE_COUNT].map(getCorridorPoint);
+    const [openRoute] = await fetchRoutes(server, origin, destination);
+    closeEdge(server, openRoute.edges.ids[1501]);
+    const [route] = await fetchRoutes(server, origin, destination, { waypoints: [stop] });
+    expect(route.edges.ids).not.toContain(openRoute.edges.ids[1501]);
+    expect(route.distanceM - openRoute.distanceM).toBeLessThan(1000);
+    expect(listManeuvers(route).filter((maneuver) => maneuver === 'waypoint')).toHaveLength(1);
+  });
 });
 
 describe('borders', () => {

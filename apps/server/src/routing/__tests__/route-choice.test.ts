@@ -2,7 +2,13 @@ import { getDistanceM, movePoint, toPoint } from '@virage/geo';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTestServer } from '../../../test/test-server.ts';
-import { createMapCollection, fetchRoutes, formatPath, listManeuvers } from './route-helpers.ts';
+import {
+  closeEdge,
+  createMapCollection,
+  fetchRoutes,
+  formatPath,
+  listManeuvers,
+} from './route-helpers.ts';
 
 const { builders, addMap } = createMapCollection();
 
@@ -202,6 +208,21 @@ describe('heading', () => {
     const [route] = await fetchRoutes(server, { ...points[1], heading: 90 }, points[2]);
     expect(formatPath(dualCarriagewayMap, route)).toBe('db2');
   });
+});
+
+describe('a street that is closed in one direction', () => {
+  test.each([
+    { description: 'a destination', from: 'a', to: 1, stops: [], expectedPath: 'abefc1' },
+    { description: 'a stop', from: 'a', to: 'a', stops: [1], expectedPath: 'abefc1ba' },
+    { description: 'an origin', from: 2, to: 'd', stops: [], expectedPath: '2befcd' },
+  ])(
+    'is driven the other way for $description on it',
+    async ({ from, to, stops, expectedPath }) => {
+      closeEdge(server, (await fetchMainRoute(blockMap, 2, 1)).edges.ids[0]);
+      const waypoints = stops.map((letter) => blockMap.points[letter]);
+      expect(await fetchPath(blockMap, from, to, { waypoints })).toBe(expectedPath);
+    },
+  );
 });
 
 describe('a pin away from the road', () => {

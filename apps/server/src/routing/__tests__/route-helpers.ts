@@ -1,7 +1,10 @@
 import { routesResponseSchema } from '@virage/contracts';
 import { getDistanceM, toPoint } from '@virage/geo';
+import { onTestFinished } from 'vitest';
 
 import { createAsciiMap } from '../../../test/ascii-map.ts';
+import { CLOSED_SPEED_KMH } from '../../road-graph/live-speeds/live-speed-file.ts';
+import { RoadGraphService } from '../../road-graph/road-graph.service.ts';
 
 /** Places each map 11 km north of the previous one, so that one import serves all of a file's tests. */
 export function createMapCollection() {
@@ -39,4 +42,12 @@ export function formatPath({ points }, { polyline }) {
 
 export function listManeuvers({ steps }) {
   return steps.map((step) => step.maneuver);
+}
+
+/** The edge stays closed until the test ends. */
+export function closeEdge(server, edgeId) {
+  const { reader, liveSpeeds } = server.application.get(RoadGraphService).getGraph();
+  const edge = reader.getEdge(edgeId);
+  liveSpeeds.writeEdgeSpeeds([[edge, CLOSED_SPEED_KMH]]);
+  onTestFinished(() => liveSpeeds.writeEdgeSpeeds([[edge, undefined]]));
 }
