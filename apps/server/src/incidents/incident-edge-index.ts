@@ -47,6 +47,7 @@ export class IncidentEdgeIndex {
       speedKmh,
       observedAtMs: incident.createdAt.getTime(),
       expiresAtMs: incident.expiresAt.getTime(),
+      extent: [match.fraction, match.fraction],
     });
   }
 

@@ -1,7 +1,8 @@
 import type { TrafficLevel } from '@virage/contracts';
 
-import { CLOSED_SPEED_KMH } from '../road-graph/live-speeds/live-speed-file.ts';
+import { CLOSED_SPEED_KMH, type LiveSpeed } from '../road-graph/live-speeds/live-speed-file.ts';
 import type { GraphEdge } from '../road-graph/tiles/graph-edge.ts';
+import { getExtentFraction, removeCoveredParts } from './feed-coverage.ts';
 import type { Observation } from './observation.ts';
 
 const SLOW_SPEED_RATIO = 0.6;
@@ -10,9 +11,8 @@ const MIN_PROBE_SOURCE_COUNT = 2;
 /** Probes this much older than the newest describe an earlier state of the road. */
 const PROBE_WINDOW_MS = 180_000;
 
-export interface TrafficEstimate {
-  /** At most the free-flow speed. */
-  speedKmh: number;
+/** Its speed is at most the free-flow speed. */
+export interface TrafficEstimate extends LiveSpeed {
   level: TrafficLevel;
   /** False where the only source is an incident report. */
   isMeasured: boolean;
@@ -30,13 +30,26 @@ export function estimateTraffic(
 ): TrafficEstimate | undefined {
   const selectKind = (kind: Observation['kind']) =>
     observations.filter((observation) => observation.kind === kind);
+  const feedParts = removeCoveredParts(edge, selectKind('feed'));
+  const incidents = selectKind('incident');
   const measuredKmh = Math.min(
     combineProbes(edge, selectKind('probe')) ?? Infinity,
-    combineFeedSegments(edge, selectKind('feed')) ?? Infinity,
+    combineFeedParts(edge, feedParts) ?? Infinity,
   );
-  const speedKmh = Math.min(measuredKmh, ...selectKind('incident').map(({ speedKmh }) => speedKmh));
+  const speedKmh = Math.min(measuredKmh, ...incidents.map(({ speedKmh }) => speedKmh));
   if (speedKmh === Infinity) return undefined;
-  return { speedKmh, level: getTrafficLevel(edge, speedKmh), isMeasured: measuredKmh < Infinity };
+  const closedExtents =
+    speedKmh === CLOSED_SPEED_KMH
+      ? [...feedParts, ...incidents]
+          .filter((observation) => observation.speedKmh === CLOSED_SPEED_KMH)
+          .map(({ extent }) => extent!)
+      : undefined;
+  return {
+    speedKmh,
+    closedExtents,
+    level: getTrafficLevel(edge, speedKmh),
+    isMeasured: measuredKmh < Infinity,
+  };
 }
 
 /** The upper median: a road is slow only if most of its sources, and two at least, are slow. */
@@ -56,18 +69,13 @@ function combineProbes(edge: GraphEdge, probes: Observation[]): number | undefin
   return speedsKmh[speedsKmh.length >> 1];
 }
 
-/** Adds up the time lost on each covered part of the edge. A newer segment hides those that it covers. */
-function combineFeedSegments(edge: GraphEdge, segments: Observation[]): number | undefined {
-  if (segments.length === 0) return undefined;
-  const coveredExtents: [number, number][] = [];
+/** Adds up the time lost on each covered part of the edge. */
+function combineFeedParts(edge: GraphEdge, parts: Observation[]): number | undefined {
+  if (parts.length === 0) return undefined;
   let hoursPerKm = 1 / edge.speedKmh;
-  for (const { speedKmh, extent } of segments) {
-    const [fromFraction, toFraction] = extent ?? [0, 1];
-    const middle = (fromFraction + toFraction) / 2;
-    if (coveredExtents.some(([from, to]) => from <= middle && middle <= to)) continue;
+  for (const { speedKmh, extent } of parts) {
     if (speedKmh === CLOSED_SPEED_KMH) return CLOSED_SPEED_KMH;
-    coveredExtents.push([fromFraction, toFraction]);
-    hoursPerKm += (toFraction - fromFraction) * Math.max(0, 1 / speedKmh - 1 / edge.speedKmh);
+    hoursPerKm += getExtentFraction(extent!) * Math.max(0, 1 / speedKmh - 1 / edge.speedKmh);
   }
   return 1 / hoursPerKm;
 }

@@ -1,3 +1,5 @@
+import type { EdgeExtent } from '../road-graph/tiles/graph-edge.ts';
+
 /** One source's statement of the speed on a directed edge. */
 export interface Observation {
   kind: 'probe' | 'feed' | 'incident';
@@ -7,6 +9,6 @@ export interface Observation {
   speedKmh: number;
   observedAtMs: number;
   expiresAtMs: number;
-  /** The part of the edge that it covers, as fractions of the length. Absent for the whole edge. */
-  extent?: [fromFraction: number, toFraction: number];
+  /** What a feed segment covers, or an incident's position. A probe has none. */
+  extent?: EdgeExtent;
 }

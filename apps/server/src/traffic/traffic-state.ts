@@ -76,9 +76,13 @@ export class TrafficState {
     if (!isClosure && traffic.isDisabled) return false;
 
     const sameKind = traffic.observations.filter((other) => other.kind === kind);
+    // Closures neither count toward the limit nor are evicted by it.
+    const evictable = isClosure
+      ? []
+      : sameKind.filter((other) => other.speedKmh !== CLOSED_SPEED_KMH);
     const replaced =
       sameKind.find((other) => other.sourceKey === sourceKey) ??
-      sameKind[MAX_SOURCE_COUNT_BY_KIND[kind] - 1];
+      evictable[MAX_SOURCE_COUNT_BY_KIND[kind] - 1];
     if (replaced && replaced.observedAtMs > observation.observedAtMs) return false;
     // Within one feed request, the slower of two overlapping segments counts as the newer.
     traffic.observations = [
@@ -116,9 +120,7 @@ export class TrafficState {
 
     const previousDelaysS = changedTraffic.map(({ edge }) => this.getDelayS(edge));
     for (const traffic of changedTraffic) this.updateEstimate(traffic, nowMs);
-    this.liveSpeeds.writeEdgeSpeeds(
-      changedTraffic.map(({ edge, estimate }) => [edge, estimate?.speedKmh]),
-    );
+    this.liveSpeeds.writeEdgeSpeeds(changedTraffic.map(({ edge, estimate }) => [edge, estimate]));
     changedTraffic.forEach(({ edge, box }, index) => {
       const recoveredS = previousDelaysS[index]! - this.getDelayS(edge);
       if (recoveredS > 0) this.addRecoveredTime(box, recoveredS);

@@ -1,7 +1,12 @@
 import { closeSync, openSync, rmSync, writeSync } from 'node:fs';
 
 import { findShortcut, type Shortcut } from '../tiles/find-shortcut.ts';
-import { getAverageSpeedKmh, getTravelTimeS, type GraphEdge } from '../tiles/graph-edge.ts';
+import {
+  type EdgeExtent,
+  getAverageSpeedKmh,
+  getTravelTimeS,
+  type GraphEdge,
+} from '../tiles/graph-edge.ts';
 import { getIndexInTile, getTileId } from '../tiles/graph-id.ts';
 import type { GraphReader } from '../tiles/graph-reader.ts';
 import { allocateArchive } from '../tiles/tile-archive.ts';
@@ -16,6 +21,13 @@ const RECORD_BYTES = 8;
 const FORMAT_VERSION = 3;
 const WHOLE_EDGE_BREAKPOINT = 255;
 
+export interface LiveSpeed {
+  /** `CLOSED_SPEED_KMH` closes the edge. */
+  speedKmh: number;
+  /** Where a closed edge is blocked. */
+  closedExtents?: EdgeExtent[];
+}
+
 /**
  * The live speeds of one graph. Valhalla maps this file into memory, so its next search sees each
  * write. The constructor replaces the file with one that holds no speeds.
@@ -25,6 +37,7 @@ export class LiveSpeedFile {
   private readonly offsetByTileId: Map<number, number>;
   /** Mirrors the file, and holds only the edges and shortcuts that are slower than free flow. */
   private readonly speedKmhByEdgeId = new Map<number, number>();
+  private readonly closedExtentsByEdgeId = new Map<number, EdgeExtent[]>();
 
   constructor(
     path: string,
@@ -56,6 +69,18 @@ export class LiveSpeedFile {
     return this.speedKmhByEdgeId.get(edgeId) === CLOSED_SPEED_KMH;
   }
 
+  /** Valhalla closes whole edges, but a car that is already on one may be before or past the blockage. */
+  getClosedExtents(edgeId: number): readonly EdgeExtent[] {
+    return this.closedExtentsByEdgeId.get(edgeId) ?? [];
+  }
+
+  /** Returns whether a car would enter a closure between two fractions of an edge's length. */
+  hasClosureAhead(edgeId: number, fromFraction: number, toFraction = 1): boolean {
+    return this.getClosedExtents(edgeId).some(
+      ([startFraction]) => fromFraction < startFraction && startFraction <= toFraction,
+    );
+  }
+
   /** Returns the time lost on `drivenM` of `edge`. Like Valhalla, it counts none on a closed edge. */
   getDelayS(edge: GraphEdge, drivenM = edge.lengthM): number {
     const speedKmh = this.speedKmhByEdgeId.get(edge.id);
@@ -64,13 +89,15 @@ export class LiveSpeedFile {
   }
 
   /**
-   * Sets each edge's speed: `CLOSED_SPEED_KMH` closes it, and undefined restores free flow. Long
-   * routes are searched over shortcuts, which have records of their own, so those are updated too.
+   * Sets each edge's speed, where undefined restores free flow. Long routes are searched over
+   * shortcuts, which have records of their own, so those are updated too.
    */
-  writeEdgeSpeeds(speeds: Iterable<readonly [GraphEdge, number | undefined]>): void {
+  writeEdgeSpeeds(speeds: Iterable<readonly [GraphEdge, LiveSpeed | undefined]>): void {
     const changedEdgeById = new Map<number, GraphEdge>();
-    for (const [edge, speedKmh] of speeds) {
-      if (this.writeRecord(edge, speedKmh)) changedEdgeById.set(edge.id, edge);
+    for (const [edge, speed] of speeds) {
+      if (speed?.closedExtents) this.closedExtentsByEdgeId.set(edge.id, speed.closedExtents);
+      else this.closedExtentsByEdgeId.delete(edge.id);
+      if (this.writeRecord(edge, speed?.speedKmh)) changedEdgeById.set(edge.id, edge);
     }
     for (const edge of changedEdgeById.values()) {
       const shortcut = findShortcut(this.reader, edge);

@@ -58,6 +58,9 @@ export interface GraphEdge {
   readonly shapeByteCount: number;
 }
 
+/** A part of a directed edge, as fractions of its length. */
+export type EdgeExtent = readonly [fromFraction: number, toFraction: number];
+
 /** Returns 0 for a motorway, and a larger number for each less important class. */
 export function getRoadClassRank({ roadClass }: GraphEdge): number {
   return ROAD_CLASSES.indexOf(roadClass);
