@@ -87,14 +87,14 @@ test('three flags hide a message, and a moderator restores it and bans its autho
 test('the corridor channel opens from Guidance and follows the drive, which goes on', async () => {
   const phone = await app.openPhone();
   await signInOnPhone(phone, app.server, { email: 'guided@example.com', nickname: 'driver_two' });
-  await startDriveToPin(phone, SAMPLE_LOCATIONS.pharmacy);
+  await startDriveToPin(phone, SAMPLE_LOCATIONS.camera);
   await openTripMenu(phone);
-  await phone.getButton(/^Road chat, D 12/).click();
+  await phone.getButton(/^Road chat, Avenue de la Gare/).click();
   await phone.getButton('Send “Slow traffic”').click();
   await phone.getText(/^You · /).waitFor();
 
   const promptCount = (await phone.getSpokenTexts()).length;
-  await phone.simulator.driveRoute({ remainingDistanceM: 150 });
+  await phone.simulator.driveRoute({ remainingDistanceM: 400 });
   await phone.getText("You're now on D 751").waitFor();
   await phone.getButton('Switch chat').click();
   await phone.page.getByRole('heading', { name: 'D 751' }).waitFor();

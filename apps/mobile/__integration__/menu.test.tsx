@@ -150,6 +150,15 @@ test('Settings changes every field at once, and keeps them over a restart', asyn
   });
 });
 
+test('Settings explains a refused background permission, and links to the system settings', async () => {
+  const { location, systemLinks } = await renderTripApp();
+  location.requestBackgroundPermission = async () => {};
+  await openMenuItem('Settings');
+  fireEvent.press(await screen.findByText('Background guidance'));
+  await pressControl('Open settings');
+  expect(systemLinks.openAppSettings).toHaveBeenCalled();
+});
+
 test('About lists the version, and links to the data credits', async () => {
   const { systemLinks } = await renderTripApp();
   await openMenuItem('About');

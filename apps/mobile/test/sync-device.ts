@@ -22,7 +22,7 @@ const createTarget = (name) => ({ lat: 47.2, lng: 1.4, name, placeId: name });
 
 /**
  * Runs the phone's real store and account services against a test server. Its timers never fire
- * and its socket never connects, so it is offline except when a test calls `sync`.
+ * and its socket never connects, so it is offline except when a test calls `syncNow`.
  */
 export async function startSyncDevice(server, { clockSkewS = 0, storage = new Map() } = {}) {
   const { middleware, startListening } = createListenerMiddleware();
@@ -82,7 +82,7 @@ export async function startSyncDevice(server, { clockSkewS = 0, storage = new Ma
       edit(...parameters);
     };
   /** `whileInFlight` runs after the server has handled the request, and before the response arrives. */
-  function sync(whileInFlight) {
+  function syncNow(whileInFlight) {
     interceptResponse = whileInFlight;
     return services.sync.syncNow();
   }
@@ -92,15 +92,15 @@ export async function startSyncDevice(server, { clockSkewS = 0, storage = new Ma
     storage,
     exchanges,
     auth: services.auth,
-    sync,
-    syncAndLoseResponse: () => sync(() => Promise.reject(new ApiError('NO_CONNECTION'))),
+    syncNow,
+    syncAndLoseResponse: () => syncNow(() => Promise.reject(new ApiError('NO_CONNECTION'))),
     async signIn(email) {
       await services.auth.requestCode(email);
       await services.auth.verifyCode({
         email,
         code: server.environment.mailServer.getSignInCode(email),
       });
-      await sync();
+      await syncNow();
     },
     saveFavorite: createEdit((kind, name) =>
       services.favorites.saveFavorite(kind, createTarget(name)),
@@ -145,5 +145,5 @@ export async function startSignedInDevices(server, clockSkewsS) {
 
 /** The first round uploads every device's changes, and the second delivers them. */
 export async function syncDevices(devices) {
-  for (const device of [...devices, ...devices]) await device.sync();
+  for (const device of [...devices, ...devices]) await device.syncNow();
 }

@@ -113,6 +113,6 @@ export async function runCommunityScenario(session: ScenarioSession): Promise<vo
 
   await startDriveToPin(phone, SAMPLE_LOCATIONS.pharmacy, t);
   await openTripMenu(phone, t);
-  await session.pressControl(`${t('guidance.menu.chat')}, D 12`);
-  await session.captureScreen('corridor-channel', t('chat.emptyChannel'));
+  await session.pressControl(t('guidance.menu.chat'));
+  await session.captureScreen('corridor-channel', t('chat.phrases.clear'));
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { pointSchema } from './geometry.ts';
 import { ROUTE_HISTORY_LIMIT, SEARCH_HISTORY_LIMIT } from './limits.ts';
 import { timestampSchema } from './locale.ts';
+import { stopAtFirstInvalidItem } from './long-array.ts';
 import { routeTargetSchema } from './route-requests.ts';
 import { settingsSchema } from './settings.ts';
 
@@ -124,7 +125,7 @@ export const syncRequestSchema = z.object({
   sentAt: timestampSchema,
   /** From the previous response. Without it, the response is a snapshot. */
   cursor: z.int().nonnegative().optional(),
-  changes: z.array(syncChangeSchema).max(MAX_SYNC_CHANGE_COUNT),
+  changes: stopAtFirstInvalidItem(z.array(syncChangeSchema).max(MAX_SYNC_CHANGE_COUNT)),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 

@@ -8,7 +8,7 @@ import {
   type User,
 } from '@virage/contracts';
 
-import { CurrentUser } from '../auth/access.decorators.ts';
+import { CurrentUser, RejectBannedUsers } from '../auth/access.decorators.ts';
 import { AccountService } from './account.service.ts';
 
 @Controller('account')
@@ -21,7 +21,9 @@ export class AccountController {
     return { user };
   }
 
+  /** A nickname appears on the user's earlier messages, so changing it would publish text. */
   @Patch()
+  @RejectBannedUsers()
   @ApiOkResponse({ standardSchema: accountResponseSchema })
   async updateAccount(
     @CurrentUser() user: User,

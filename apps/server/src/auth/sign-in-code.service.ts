@@ -39,11 +39,12 @@ export class SignInCodeService {
     retention.addRule({ table: 'sign_in_codes', column: 'expires_at', retentionS: 0 });
   }
 
-  /** Replaces the address's previous code. */
+  /** Replaces the address's previous code, once the email is accepted. */
   async sendCode({ email, language }: CodeRequest): Promise<void> {
     const emailHash = hashEmail(email);
     await this.rateLimiter.recordAction(`sign-in-code:${emailHash}`, CODE_LIMITS_PER_ADDRESS);
     const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+    await this.mailer.sendCode(email, code, language);
     await this.codes.upsert(
       {
         emailHash,
@@ -53,7 +54,6 @@ export class SignInCodeService {
       },
       ['emailHash'],
     );
-    await this.mailer.sendCode(email, code, language);
   }
 
   /** Each step is one conditional statement, so parallel requests gain no attempt and no second use. */

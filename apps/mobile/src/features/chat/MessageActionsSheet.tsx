@@ -9,8 +9,7 @@ import { Typography } from '../../components/ui/Typography.tsx';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser.ts';
 import { useUserBlocking } from '../../hooks/chat/useBlockedUsers.ts';
 import { useFlagging, useModerationAction } from '../../hooks/moderation/useModeration.ts';
-import { BanSheet } from '../moderation/BanSheet.tsx';
-import { BulkActionDialog } from '../moderation/BulkActionDialog.tsx';
+import { type AuthorAction, getAuthorSheetProps } from '../moderation/author-sheets.tsx';
 
 export function MessageActionsSheet({
   message,
@@ -24,7 +23,7 @@ export function MessageActionsSheet({
   const flagTarget = useFlagging();
   const setUserBlocked = useUserBlocking();
   const { performAction } = useModerationAction();
-  const [step, setStep] = useState<'actions' | 'ban' | 'hide_all'>('actions');
+  const [authorAction, setAuthorAction] = useState<AuthorAction>();
   const target = { kind: 'message', id: message.id } as const;
   const author = { id: message.authorId, nickname: message.authorNickname };
 
@@ -33,9 +32,9 @@ export function MessageActionsSheet({
     onClose();
   };
 
-  if (step === 'ban') return <BanSheet author={author} onClose={onClose} />;
-  if (step === 'hide_all')
-    return <BulkActionDialog type={step} author={author} onClose={onClose} />;
+  if (authorAction) {
+    return <BottomSheet isModal {...getAuthorSheetProps(authorAction, author, onClose, t)} />;
+  }
   return (
     <BottomSheet isModal title={author.nickname} onClose={onClose}>
       <Typography color="supportingText" numberOfLines={3}>
@@ -67,14 +66,14 @@ export function MessageActionsSheet({
             icon="layers-outline"
             iconTone="error"
             title={t('moderation.bulk.hide_all.label')}
-            onPress={() => setStep('hide_all')}
+            onPress={() => setAuthorAction('hide_all')}
           />,
           <ListItem
             key="ban"
             icon="ban-outline"
             iconTone="error"
             title={t('moderation.ban')}
-            onPress={() => setStep('ban')}
+            onPress={() => setAuthorAction('ban')}
           />,
         ]}
       </DividedRows>

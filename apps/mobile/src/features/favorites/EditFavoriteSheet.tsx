@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/ui/BottomSheet.tsx';
 import { Button } from '../../components/ui/Button.tsx';
-import { ConfirmationDialog } from '../../components/ui/ConfirmationDialog.tsx';
 import { DividedRows } from '../../components/ui/DividedRows.tsx';
 import { ListItem } from '../../components/ui/ListItem.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
@@ -36,22 +35,28 @@ export function EditFavoriteSheet({
   };
   const saveName = closeAndRun(() => renameFavorite(favorite, name));
 
+  // Every step returns the same sheet: iOS does not present one modal while it dismisses another.
   if (step === 'delete') {
     return (
-      <ConfirmationDialog
+      <BottomSheet
+        isModal
         title={t('menu.favorites.deleteTitle', { name: savedName })}
-        message={favorite.address}
-        confirmLabel={t('common.delete')}
-        isDestructive
-        onConfirm={closeAndRun(() => deleteFavorite(favorite.id))}
-        onCancel={onClose}
-      />
+        subtitle={getAddressDetail(favorite)}
+        onClose={onClose}
+      >
+        <Button
+          variant="destructive"
+          size="driving"
+          label={t('common.delete')}
+          onPress={closeAndRun(() => deleteFavorite(favorite.id))}
+        />
+        <Button variant="secondary" size="driving" label={t('common.cancel')} onPress={onClose} />
+      </BottomSheet>
     );
   }
   if (step === 'rename') {
     return (
       <BottomSheet
-        key={step}
         isModal
         title={t('menu.favorites.rename')}
         onClose={onClose}

@@ -4,15 +4,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BottomSheet } from '../../components/ui/BottomSheet.tsx';
 import { Button } from '../../components/ui/Button.tsx';
 import { IconButton } from '../../components/ui/IconButton.tsx';
 import { Surface } from '../../components/ui/Surface.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
 import { useModerationAction } from '../../hooks/moderation/useModeration.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
+import { type AuthorAction, getAuthorSheetProps } from './author-sheets.tsx';
 import { AuthorRow } from './AuthorRow.tsx';
-import { BanSheet } from './BanSheet.tsx';
-import { BulkActionDialog } from './BulkActionDialog.tsx';
 
 interface ReviewCardProps {
   title: string;
@@ -41,7 +41,7 @@ export function ReviewCard({
   const { t } = useTranslation();
   const { showPlace } = useTripActions();
   const { performAction, isPending } = useModerationAction();
-  const [openSheet, setOpenSheet] = useState<'ban' | 'bulk'>();
+  const [openSheet, setOpenSheet] = useState<AuthorAction>();
   const closeSheet = () => setOpenSheet(undefined);
 
   return (
@@ -87,12 +87,11 @@ export function ReviewCard({
           variant="text"
           label={t(`moderation.bulk.${bulkType}.label`)}
           style={styles.bulkAction}
-          onPress={() => setOpenSheet('bulk')}
+          onPress={() => setOpenSheet(bulkType)}
         />
       )}
-      {author && openSheet === 'ban' && <BanSheet author={author} onClose={closeSheet} />}
-      {author && openSheet === 'bulk' && (
-        <BulkActionDialog type={bulkType} author={author} onClose={closeSheet} />
+      {author && openSheet && (
+        <BottomSheet isModal {...getAuthorSheetProps(openSheet, author, closeSheet, t)} />
       )}
     </Surface>
   );

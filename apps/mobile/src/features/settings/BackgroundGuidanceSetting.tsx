@@ -1,4 +1,5 @@
 import { SPACING } from '@virage/theme';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +14,12 @@ export function BackgroundGuidanceSetting() {
   const isOn = useSetting('backgroundGuidance');
   const { setEnabled } = useBackgroundGuidance();
   const { isBackgroundGranted, openSettings } = useLocationAccess();
+  const [isRefused, setIsRefused] = useState(false);
+
+  async function changeSetting(isEnabled: boolean) {
+    const isGranted = await setEnabled(isEnabled);
+    setIsRefused(isEnabled && !isGranted);
+  }
 
   return (
     <>
@@ -21,9 +28,9 @@ export function BackgroundGuidanceSetting() {
         title={t('menu.settings.backgroundGuidance')}
         note={t('menu.settings.backgroundGuidanceNote')}
         isOn={isOn}
-        onChange={(isEnabled) => void setEnabled(isEnabled)}
+        onChange={(isEnabled) => void changeSetting(isEnabled)}
       />
-      {isOn && !isBackgroundGranted && (
+      {(isOn || isRefused) && !isBackgroundGranted && (
         <View style={styles.notice}>
           <Notice
             message={t('menu.settings.backgroundDenied')}

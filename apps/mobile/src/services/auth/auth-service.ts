@@ -74,7 +74,11 @@ export function createAuthService(
       api.account.requestCode({ email, language: selectLanguage(store.getState()) }),
 
     verifyCode: async (request: VerifyRequest): Promise<void> => {
-      store.dispatch(updateSession(await api.account.verifyCode(request)));
+      const session = await api.account.verifyCode(request);
+      const previousUser = selectSessionUser(store.getState());
+      // The sync state also records who owns the data. Either record is enough if the other is damaged.
+      if (previousUser && previousUser.id !== session.user.id) sync.removeAccountData();
+      store.dispatch(updateSession(session));
     },
 
     setNickname: async (nickname: string): Promise<void> => {
@@ -94,7 +98,7 @@ export function createAuthService(
       signOut();
     },
 
-    async start(): Promise<void> {
+    async startSession(): Promise<void> {
       await restoreSession();
       socket.subscribe('account:update', receiveUser);
       socket.subscribeToConnect(() => void refreshSession());

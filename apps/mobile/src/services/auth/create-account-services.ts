@@ -23,11 +23,11 @@ export function createAccountServices(context: ServiceContext) {
       history: createHistoryService(context),
     },
     start: async (): Promise<void> => {
-      await Promise.all([sync.start(), chat.start()]);
-      await auth.start();
+      await Promise.all([sync.startSync(), chat.startChat()]);
+      await auth.startSession();
       recordDrives(context);
       // Last, so that the first handshake carries the stored token.
-      socket.start();
+      socket.startConnection();
     },
   };
 }

@@ -1,10 +1,16 @@
 import { queryOptions } from '@tanstack/react-query';
-import { type ChatChannel, MAX_CORRIDOR_POINT_COUNT, type Point } from '@virage/contracts';
-import { getPositionAtOffset, measurePolyline } from '@virage/geo';
+import {
+  type ChatChannel,
+  MAX_CORRIDOR_POINT_COUNT,
+  type Point,
+  PROBE_TRIP_MARGIN_M,
+} from '@virage/contracts';
+import { getPositionAtOffset } from '@virage/geo';
 
 import type { Unsubscribe } from '../../ports/subscription.ts';
 import { selectCurrentUserId } from '../../store/auth-session-slice.ts';
 import type { AppState } from '../../store/create-store.ts';
+import { selectRouteLine } from '../../store/driving-selectors.ts';
 import { selectActiveRoute, selectRouteProgress } from '../../store/guidance-slice.ts';
 import { selectCoarsePosition } from '../../store/location-slice.ts';
 import { selectMapViewport } from '../../store/map-slice.ts';
@@ -43,16 +49,16 @@ function selectLookupKey(state: AppState): string | undefined {
   return JSON.stringify([userId, selectLanguage(state), position, routeKey]);
 }
 
+/** The lookup carries the token, so it leaves out both ends of the trip, as speed probes do. */
 function sampleCorridor(state: AppState): Point[] | undefined {
-  const route = selectActiveRoute(state);
-  if (!route) return undefined;
-  const line = measurePolyline(route.polyline);
-  const startM = selectRouteProgress(state)?.offsetM ?? 0;
+  const line = selectRouteLine(state);
+  if (!line) return undefined;
+  const startM = Math.max(PROBE_TRIP_MARGIN_M, selectRouteProgress(state)?.offsetM ?? 0);
   return Array.from(
     { length: MAX_CORRIDOR_POINT_COUNT },
     (_, index) => startM + CORRIDOR_SPACING_M * (index ** 2 + 0.5),
   )
-    .filter((offsetM, index) => index === 0 || offsetM < line.lengthM)
+    .filter((offsetM) => offsetM < line.lengthM - PROBE_TRIP_MARGIN_M)
     .map((offsetM) => getPositionAtOffset(line, offsetM).point);
 }
 
@@ -96,7 +102,7 @@ export function createChannelDirectory(
       await queryClient.prefetchQuery(channelsQuery);
   }
 
-  function start(): void {
+  function startLookups(): void {
     observeState(store, selectCurrentUserId, (_userId, previousUserId) => {
       if (!previousUserId) return;
       subscribeToChannels([]);
@@ -107,5 +113,5 @@ export function createChannelDirectory(
     socket.subscribeToConnect(() => void refreshChannels());
   }
 
-  return { channelsQuery, start };
+  return { channelsQuery, startLookups };
 }

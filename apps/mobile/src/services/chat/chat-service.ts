@@ -38,7 +38,7 @@ export function createChatService(context: ServiceContext, socket: SocketService
   }
 
   /** Must run before the session is restored. */
-  async function start(): Promise<void> {
+  async function startChat(): Promise<void> {
     await persistState(context, {
       key: 'chat-read-markers',
       version: 1,
@@ -46,8 +46,8 @@ export function createChatService(context: ServiceContext, socket: SocketService
       select: selectReadMarkers,
       restore: restoreReadMarkers,
     });
-    feed.start();
-    directory.start();
+    feed.startFeed();
+    directory.startLookups();
   }
 
   const { getMessagesQuery, subscribeToChannel, loadOlderMessages } = feed;
@@ -57,6 +57,6 @@ export function createChatService(context: ServiceContext, socket: SocketService
     subscribeToChannel,
     loadOlderMessages,
     sendMessage,
-    start,
+    startChat,
   };
 }

@@ -131,7 +131,7 @@ export function createMessageFeed(
       queryClient.setQueryData(queryKey, (page) => page && prependPage(page, olderPage));
   }
 
-  function start(): void {
+  function startFeed(): void {
     socket.subscribe('message:new', receiveMessage);
     socket.subscribe('message:hidden', (removal) =>
       applyUpdate(removal.channelId, (page) => removeMessages(page, removal)),
@@ -141,7 +141,7 @@ export function createMessageFeed(
     });
   }
 
-  return { getMessagesQuery, subscribeToChannel, loadOlderMessages, receiveMessage, start };
+  return { getMessagesQuery, subscribeToChannel, loadOlderMessages, receiveMessage, startFeed };
 }
 
 export type MessageFeed = ReturnType<typeof createMessageFeed>;

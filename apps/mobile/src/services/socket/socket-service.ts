@@ -87,7 +87,7 @@ export function createSocketService({ dependencies, store }: ServiceContext) {
       return acknowledgement as EventResult<Event>;
     },
 
-    start(): void {
+    startConnection(): void {
       isOnline.subscribe(followConnectivity);
       isInForeground.subscribe(followConnectivity);
       observeState(store, selectCurrentUserId, restartConnection);

@@ -126,7 +126,7 @@ export function createSyncService(context: ServiceContext, socket: SocketService
   }
 
   /** Must run before the session is restored. */
-  async function start(): Promise<void> {
+  async function startSync(): Promise<void> {
     await persistUserData(context);
     context.startListening({
       actionCreator: changeSettings,
@@ -145,7 +145,7 @@ export function createSyncService(context: ServiceContext, socket: SocketService
     });
   }
 
-  return { syncNow, removeAccountData, start };
+  return { syncNow, removeAccountData, startSync };
 }
 
 export type SyncService = ReturnType<typeof createSyncService>;

@@ -56,10 +56,13 @@ test('deletion ends the tokens and closes the sockets, also after a new sign-up'
   expect((await callAccount('GET', session)).status).toBe(401);
 });
 
-test('deletion does not lift a ban, which ends at its time', async () => {
+test('a ban blocks a rename, outlasts the account, and ends at its time', async () => {
   const session = await server.signIn('banned@example.com');
   const bannedUntil = new Date(server.clock.getTimeMs() + 3_600_000);
   await server.application.get(BanService).banUser(session.user.id, bannedUntil);
+  expect((await callAccount('PATCH', session, { nickname: 'Insult' })).body.code).toBe(
+    'USER_BANNED',
+  );
   await callAccount('DELETE', session);
   const newSession = await server.signIn('banned@example.com');
   expect(newSession.user.bannedUntil).toBe(bannedUntil.toISOString());

@@ -73,9 +73,9 @@ test('three devices converge on the latest edits, under random edits and dropped
       for (const { deviceIndex, editName, number, network } of steps) {
         const device = devices[deviceIndex];
         const applyEdit = () => EDITS[editName](device, number, expected);
-        if (network === 'in flight') await device.sync(applyEdit);
+        if (network === 'in flight') await device.syncNow(applyEdit);
         else applyEdit();
-        if (network === 'online') await device.sync();
+        if (network === 'online') await device.syncNow();
         if (network === 'response lost') await device.syncAndLoseResponse();
       }
       await syncDevices(devices);

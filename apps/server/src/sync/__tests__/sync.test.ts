@@ -35,13 +35,13 @@ test('sign-in merges the device’s data into the account', async () => {
   first.saveFavorite('home', 'Flat');
   first.recordDrive('Station');
   first.changeSettings({ units: 'mi' });
-  await first.sync();
+  await first.syncNow();
   second.deleteFavorite(second.getData().favorites[0].id);
   second.clearHistory('routes');
   second.saveFavorite('custom', 'Pool');
 
   await second.signIn(first.email);
-  await first.sync();
+  await first.syncNow();
   expect(getNames(first)).toEqual(['Pool', 'Flat']);
   expect(first.getData()).toMatchObject({
     searches: [{ query: 'bakery' }],
@@ -56,8 +56,8 @@ test('only changes travel', async () => {
   first.saveFavorite('home', 'Flat');
   await syncDevices([first, second]);
   first.recordSearch('fuel');
-  await first.sync();
-  await second.sync();
+  await first.syncNow();
+  await second.syncNow();
   expect(first.exchanges.at(-1).request.changes).toHaveLength(1);
   expect(second.exchanges.at(-1)).toMatchObject({
     request: { changes: [] },
@@ -74,7 +74,7 @@ test('an item deleted, or history cleared, while another device is offline does 
   offline.recordSearch('before the clear');
   online.deleteFavorite(online.getData().favorites[0].id);
   online.clearHistory('searches');
-  await online.sync();
+  await online.syncNow();
   offline.recordSearch('after the clear');
 
   await syncDevices([offline, online]);
@@ -115,11 +115,11 @@ test('an edit made while a sync is in flight is kept', async () => {
   const [first, second] = await startPair();
   first.saveFavorite('home', 'Sent');
   first.changeSettings({ volume: 0.2 });
-  await first.sync(() => {
+  await first.syncNow(() => {
     first.saveFavorite('home', 'Edited in flight');
     first.changeSettings({ volume: 0.7 });
   });
-  await second.sync();
+  await second.syncNow();
   expect(second.getData()).toMatchObject({
     favorites: [{ address: 'Edited in flight' }],
     settings: { volume: 0.7 },
@@ -132,7 +132,7 @@ test('a retry after a lost response neither doubles a change nor undoes a later 
   first.recordDrive('Station');
   first.saveFavorite('custom', 'Pool');
   await first.syncAndLoseResponse();
-  await second.sync();
+  await second.syncNow();
   second.deleteFavorite(second.getData().favorites[0].id);
   await syncDevices([second, first]);
   expect(first.getData()).toMatchObject({
@@ -164,11 +164,11 @@ test.each(['a sign-out', 'an expired token'])(
     device.saveFavorite('home', 'Private');
     device.changeSettings({ units: 'mi' });
     if (ending === 'a sign-out') {
-      await device.sync(device.auth.signOut);
+      await device.syncNow(device.auth.signOut);
       expect(device.getData()).toEqual(EMPTY_DATA);
     } else {
       server.clock.advanceSeconds(31 * 86_400);
-      await device.sync();
+      await device.syncNow();
     }
     device.exchanges.length = 0;
     await device.signIn(`${randomUUID()}@example.com`);
@@ -179,12 +179,25 @@ test.each(['a sign-out', 'an expired token'])(
   },
 );
 
+test.each(['sync', 'user'])(
+  'another account gets nothing of the first when the %s entry is damaged',
+  async (key) => {
+    const [device] = await startSignedInDevices(server, [0]);
+    device.saveFavorite('home', 'Private');
+    await waitForStorageWrites();
+    device.storage.set(key, '{').delete('token');
+    const restarted = await startSyncDevice(server, { storage: device.storage });
+    await restarted.signIn(`${randomUUID()}@example.com`);
+    expect(restarted.getData()).toEqual(EMPTY_DATA);
+  },
+);
+
 test('with an expired token, changes survive a restart and sync after the next sign-in', async () => {
   const [first, second] = await startPair();
   first.saveFavorite('custom', 'Deleted later');
-  await first.sync();
+  await first.syncNow();
   server.clock.advanceSeconds(31 * 86_400);
-  await first.sync();
+  await first.syncNow();
   expect(first.store.getState().authSession.token).toBeUndefined();
   first.deleteFavorite(first.getData().favorites[0].id);
   first.saveFavorite('work', 'Office');
@@ -200,13 +213,13 @@ test('a record that is damaged on the device returns from the server', async () 
   const [device] = await startSignedInDevices(server, [0]);
   device.saveFavorite('home', 'Flat');
   device.saveFavorite('work', 'Office');
-  await device.sync();
+  await device.syncNow();
   await waitForStorageWrites();
   const { storage } = device;
   storage.set('favorites', storage.get('favorites').replace('"kind":"work"', '"kind":7'));
   const restarted = await startSyncDevice(server, { storage });
   expect(getNames(restarted)).toEqual(['Flat']);
-  await restarted.sync();
+  await restarted.syncNow();
   expect(getNames(restarted)).toEqual(['Office', 'Flat']);
 });
 
@@ -215,7 +228,7 @@ test('a deletion reaches a device that returns after its tombstone was purged', 
   first.saveFavorite('custom', 'Pool');
   await syncDevices([first, second]);
   first.deleteFavorite(first.getData().favorites[0].id);
-  await first.sync();
+  await first.syncNow();
   server.clock.advanceSeconds(2 * YEAR_S);
   await server.application.get(RetentionService).deleteExpiredRows();
   await second.signIn(first.email);
@@ -226,7 +239,7 @@ test('one user can neither read nor overwrite another’s records, even with the
   const [owner] = await startSignedInDevices(server, [0]);
   owner.saveFavorite('custom', 'Private');
   owner.recordSearch('private');
-  await owner.sync();
+  await owner.syncNow();
   const ownerData = owner.getData();
   const { deviceId, sentAt, changes } = owner.exchanges.at(-1).request;
   const { userId } = ownerData.favorites[0];
@@ -262,7 +275,7 @@ test('deleting the account removes its records from the server and the device', 
   const [device] = await startSignedInDevices(server, [0]);
   device.saveFavorite('home', 'Flat');
   device.changeSettings({ units: 'mi' });
-  await device.sync();
+  await device.syncNow();
   const { userId } = device.getData().favorites[0];
   await device.auth.deleteAccount();
   expect(device.getData()).toEqual(EMPTY_DATA);

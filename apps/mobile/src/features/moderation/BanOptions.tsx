@@ -1,7 +1,6 @@
 import type { UserSummary } from '@virage/contracts';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '../../components/ui/BottomSheet.tsx';
 import { DividedRows } from '../../components/ui/DividedRows.tsx';
 import { ListItem } from '../../components/ui/ListItem.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
@@ -16,15 +15,11 @@ const BAN_DURATIONS = [
   ['year', 365 * DAY_S],
 ] as const;
 
-export function BanSheet({ author, onClose }: { author: UserSummary; onClose: () => void }) {
+export function BanOptions({ author, onClose }: { author: UserSummary; onClose: () => void }) {
   const { t } = useTranslation();
   const { performAction } = useModerationAction();
   return (
-    <BottomSheet
-      isModal
-      title={t('moderation.banTitle', { nickname: author.nickname })}
-      onClose={onClose}
-    >
+    <>
       <Typography color="supportingText">{t('moderation.banNote')}</Typography>
       <DividedRows>
         {BAN_DURATIONS.map(([name, durationS]) => (
@@ -40,6 +35,6 @@ export function BanSheet({ author, onClose }: { author: UserSummary; onClose: ()
           />
         ))}
       </DividedRows>
-    </BottomSheet>
+    </>
   );
 }
