@@ -1,6 +1,6 @@
 import type { BoundingBox, Point } from '@virage/contracts';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@virage/geo';
-import { partition } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import type { DataSource } from 'typeorm';
 
 import type { Dataset } from '../../datasets/dataset.ts';
@@ -18,6 +18,7 @@ import { PREFIX_WILDCARD } from './terms.ts';
 /** The nearest segments are read in one statement. Each further batch is this many times larger. */
 const FIRST_BATCH_SIZE = 4;
 const BATCH_GROWTH_FACTOR = 8;
+const SCREENING_CLAUSE_COUNT = 3;
 
 export interface Segment extends BoundingBox {
   id: number;
@@ -121,27 +122,21 @@ export class IndexReader {
     segments: Segment[],
     visit: (id: number, lat: number, lng: number) => void,
   ): Promise<void> {
-    const hasPostings = (segment: Segment, clause: Clause) =>
-      this.getPostings(segment, clause).length > 0;
+    // The leading clauses rule out most segments, whose other posting lists are then never read.
+    const screeningCounts = compact([
+      segments.length > FIRST_BATCH_SIZE && 1,
+      clauses.length > 2 * SCREENING_CLAUSE_COUNT && SCREENING_CLAUSE_COUNT,
+    ]);
     let candidates = segments;
-    if (segments.length > FIRST_BATCH_SIZE) {
-      await this.loadPostings(clauses[0]!, segments);
-      candidates = segments.filter((segment) => hasPostings(segment, clauses[0]!));
+    for (const clauseCount of screeningCounts) {
+      const leadingClauses = clauses.slice(0, clauseCount);
+      await this.loadPostings(leadingClauses.flat(), candidates);
+      candidates = candidates.filter((segment) => this.intersectClauses(segment, leadingClauses));
     }
     await this.loadPostings(clauses.flat(), candidates);
 
     for (const segment of candidates) {
-      if (!clauses.every((clause) => hasPostings(segment, clause))) continue;
-      matchBitmap.fill(-1);
-      for (const clause of clauses) {
-        clauseBitmap.fill(0);
-        for (const postings of this.getPostings(segment, clause)) {
-          addPostingsToBitmap(postings, clauseBitmap);
-        }
-        for (let index = 0; index < matchBitmap.length; index++) {
-          matchBitmap[index]! &= clauseBitmap[index]!;
-        }
-      }
+      if (!this.intersectClauses(segment, clauses)) continue;
       for (const ordinal of listBitmapOrdinals(matchBitmap)) {
         const offset = ordinal * LOCATION_SIZE_BYTES;
         visit(
@@ -151,6 +146,23 @@ export class IndexReader {
         );
       }
     }
+  }
+
+  /** Returns whether the segment has matches, and if so leaves them in `matchBitmap`. */
+  private intersectClauses(segment: Segment, clauses: Clause[]): boolean {
+    matchBitmap.fill(-1);
+    return clauses.every((clause) => {
+      const postingLists = this.getPostings(segment, clause);
+      if (postingLists.length === 0) return false;
+      clauseBitmap.fill(0);
+      for (const postings of postingLists) addPostingsToBitmap(postings, clauseBitmap);
+      let remainingBits = 0;
+      for (let index = 0; index < matchBitmap.length; index++) {
+        matchBitmap[index]! &= clauseBitmap[index]!;
+        remainingBits |= matchBitmap[index]!;
+      }
+      return remainingBits !== 0;
+    });
   }
 
   private getPostings(segment: Segment, clause: Clause): Buffer[] {
