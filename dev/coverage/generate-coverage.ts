@@ -1,6 +1,7 @@
-/** Writes packages/geo/src/coverage.json. Run it with `npx tsx dev/coverage/generate-coverage.ts`. */
+/** Writes the coverage files of packages/geo. Run `npx tsx dev/coverage/generate-coverage.ts`. */
 import { readFile, writeFile } from 'node:fs/promises';
 
+import polyline from '@mapbox/polyline';
 import { simplify } from '@turf/simplify';
 import type { Feature, FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 
@@ -59,7 +60,17 @@ const features = COUNTRIES.flatMap(({ alpha3, countryCode, toleranceDeg }) =>
     .map((rings) => createFeature(countryCode, toleranceDeg, rings)),
 );
 
-await writeFile(
-  new URL('../../packages/geo/src/coverage.json', import.meta.url),
-  JSON.stringify({ type: 'FeatureCollection', features }),
+const writeJsonFile = (path: string, value: unknown) =>
+  writeFile(new URL(`../../packages/geo/${path}`, import.meta.url), JSON.stringify(value));
+
+await writeJsonFile('coverage.geojson', { type: 'FeatureCollection', features });
+await writeJsonFile(
+  'src/encoded-coverage.json',
+  features.map(({ bbox, properties, geometry }) => ({
+    bbox,
+    properties,
+    rings: geometry.coordinates.map((coordinates) =>
+      polyline.fromGeoJSON({ type: 'LineString', coordinates }),
+    ),
+  })),
 );

@@ -1,8 +1,8 @@
-import { stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 
 import { expect, test } from 'vitest';
 
-import { getCountryCode, isPointCovered } from '../coverage.ts';
+import { COVERAGE_POLYGONS, getCountryCode, isPointCovered } from '../coverage.ts';
 
 test.each([
   ['Moscow', 55.7558, 37.6173, 'RU'],
@@ -27,7 +27,8 @@ test('has no gap where two covered countries meet', () => {
   }
 });
 
-test('bundles at most 1 MB of polygons', async () => {
-  const { size } = await stat(new URL('../coverage.json', import.meta.url));
-  expect(size).toBeLessThanOrEqual(1_000_000);
+test('bundles exactly the GeoJSON file, which is at most 1 MB', async () => {
+  const text = await readFile(new URL('../../coverage.geojson', import.meta.url), 'utf8');
+  expect(text.length).toBeLessThanOrEqual(1_000_000);
+  expect(JSON.stringify(COVERAGE_POLYGONS) === text).toBe(true);
 });
