@@ -9,6 +9,7 @@ import {
 } from './geometry.ts';
 import { INCIDENT_COMMENT_MAX_LENGTH } from './limits.ts';
 import { timestampSchema } from './locale.ts';
+import { stopAtFirstInvalidItem } from './long-array.ts';
 import { liveViewportSchema } from './traffic.ts';
 import { createUserTextSchema } from './user-text.ts';
 
@@ -84,7 +85,9 @@ export const viewportSubscriptionSchema = z.object({ bbox: liveViewportSchema.nu
 export type ViewportSubscription = z.infer<typeof viewportSubscriptionSchema>;
 
 export const routeSubscriptionSchema = z.object({
-  polyline: polylineSchema.max(MAX_ROUTE_SUBSCRIPTION_POINT_COUNT).nullable(),
+  polyline: stopAtFirstInvalidItem(
+    polylineSchema.max(MAX_ROUTE_SUBSCRIPTION_POINT_COUNT),
+  ).nullable(),
 });
 export type RouteSubscription = z.infer<typeof routeSubscriptionSchema>;
 

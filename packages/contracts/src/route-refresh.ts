@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { incidentSchema } from './incidents.ts';
+import { stopAtFirstInvalidItem } from './long-array.ts';
 import { routeRequestSchema } from './route-requests.ts';
 import { routeSchema, trafficSegmentSchema } from './routes.ts';
 import { edgeIdSchema } from './traffic.ts';
@@ -10,9 +11,11 @@ const MAX_EDGE_COUNT = 100_000;
 const refreshEdgesSchema = z
   .object({
     datasetId: z.string().min(1).max(64),
-    ids: z.array(edgeIdSchema).min(1).max(MAX_EDGE_COUNT),
-    endIndexes: z.array(z.uint32()),
-    freeFlowDurationsS: z.array(z.number().min(0).max(1e6)),
+    ids: stopAtFirstInvalidItem(z.array(edgeIdSchema).min(1).max(MAX_EDGE_COUNT)),
+    endIndexes: stopAtFirstInvalidItem(z.array(z.uint32()).max(MAX_EDGE_COUNT)),
+    freeFlowDurationsS: stopAtFirstInvalidItem(
+      z.array(z.number().min(0).max(1e6)).max(MAX_EDGE_COUNT),
+    ),
   })
   .refine(
     ({ ids, endIndexes, freeFlowDurationsS }) =>

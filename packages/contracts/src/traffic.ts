@@ -7,6 +7,7 @@ import {
   numberParameterSchema,
   polylineSchema,
 } from './geometry.ts';
+import { stopAtFirstInvalidItem } from './long-array.ts';
 
 export const PROBE_BATCH_INTERVAL_S = 30;
 /** No probe covers this distance at either end of a trip. */
@@ -64,7 +65,7 @@ export type ProbeBatch = z.output<typeof probeBatchSchema>;
 const feedSegmentSchema = z
   .object({
     /** In the direction of travel. */
-    polyline: polylineSchema.max(10_000),
+    polyline: stopAtFirstInvalidItem(polylineSchema.max(10_000)),
     speedKmh: z.number().min(0).max(250).optional(),
     closed: z.boolean().default(false),
     ttlS: z.number().positive().max(MAX_FEED_TTL_S),
@@ -76,7 +77,7 @@ const feedSegmentSchema = z
 export type FeedSegment = z.output<typeof feedSegmentSchema>;
 
 export const trafficFeedSchema = z.object({
-  segments: z.array(feedSegmentSchema).max(MAX_FEED_SEGMENT_COUNT),
+  segments: stopAtFirstInvalidItem(z.array(feedSegmentSchema).max(MAX_FEED_SEGMENT_COUNT)),
 });
 export type TrafficFeed = z.output<typeof trafficFeedSchema>;
 

@@ -9,11 +9,13 @@ import {
   type IncidentReport,
   type IncidentVote,
   QUEUED_REPORT_LIFETIME_S,
+  type User,
 } from '@virage/contracts';
 import { getBoundingBoxAround, getDistanceM } from '@virage/geo';
 import { minBy } from 'es-toolkit';
 import { Between, type EntityManager, In, MoreThan, MoreThanOrEqual, Repository } from 'typeorm';
 
+import { hashEmail } from '../auth/user-keys.ts';
 import { ApiException } from '../common/api-exception.ts';
 import { Clock } from '../common/clock.ts';
 import { ActionRateLimiter } from '../rate-limit/action-rate-limiter.ts';
@@ -63,8 +65,9 @@ export class IncidentRepository {
   }
 
   /** Returns the incident that the report created or confirmed, now or in an earlier attempt. */
-  saveReport(userId: string, report: IncidentReport): Promise<IncidentEntity> {
+  saveReport({ id: userId, email }: User, report: IncidentReport): Promise<IncidentEntity> {
     const { id = randomUUID(), type } = report;
+    const emailHash = hashEmail(email);
     return this.runTransaction(async (manager) => {
       // No incident row exists yet that two simultaneous reports of one event could lock.
       await manager.query('SELECT type FROM incident_type_locks WHERE type = ? FOR UPDATE', [type]);
@@ -76,27 +79,28 @@ export class IncidentRepository {
       }
 
       const createdAt = this.getReportTime(report);
-      await this.rateLimiter.recordAction(`incident-report:${userId}`, REPORT_LIMITS, manager);
+      await this.rateLimiter.recordAction(`incident-report:${emailHash}`, REPORT_LIMITS, manager);
       let incident = await this.lockDuplicate(manager, report);
       if (!incident) {
         incident = this.createIncident(id, userId, report, createdAt);
         await manager.insert(IncidentEntity, incident);
-      } else if (incident.authorId !== userId) {
-        await this.countVote(manager, incident, userId, 'confirm');
+        await manager.insert(IncidentVoteEntity, { incidentId: id, emailHash });
+      } else {
+        await this.countVote(manager, incident, emailHash, 'confirm');
       }
       await manager.insert(IncidentReportEntity, { id, incidentId: incident.id, userId });
       return incident;
     });
   }
 
-  saveVote(userId: string, id: string, vote: IncidentVote): Promise<IncidentEntity> {
+  saveVote(user: User, id: string, vote: IncidentVote): Promise<IncidentEntity> {
     return this.runTransaction(async (manager) => {
       const incident = await this.lockActiveIncident(manager, id);
       if (!incident) throw new ApiException('NOT_FOUND', 'No active incident has this id.');
-      if (incident.authorId === userId) {
+      if (incident.authorId === user.id) {
         throw new ApiException('FORBIDDEN', 'The author of an incident cannot vote on it.');
       }
-      await this.countVote(manager, incident, userId, vote);
+      await this.countVote(manager, incident, hashEmail(user.email), vote);
       return incident;
     });
   }
@@ -184,14 +188,14 @@ export class IncidentRepository {
     return isActive ? incident : undefined;
   }
 
-  /** Only a user's first vote counts. */
+  /** Only the first vote of an email address counts, and none of the author's. */
   private async countVote(
     manager: EntityManager,
     incident: IncidentEntity,
-    userId: string,
+    emailHash: string,
     vote: IncidentVote,
   ): Promise<void> {
-    const voteKey = { incidentId: incident.id, userId };
+    const voteKey = { incidentId: incident.id, emailHash };
     if (await manager.existsBy(IncidentVoteEntity, voteKey)) return;
     await manager.insert(IncidentVoteEntity, voteKey);
     await this.saveChanges(manager, incident, getVoteChanges(incident, vote, this.clock.getDate()));

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Incident, IncidentReport, IncidentVote } from '@virage/contracts';
+import type { Incident, IncidentReport, IncidentVote, User } from '@virage/contracts';
 
 import { ApiException } from '../common/api-exception.ts';
 import { ActiveIncidentService } from './active-incident.service.ts';
@@ -14,18 +14,18 @@ export class IncidentService {
     private readonly activeIncidents: ActiveIncidentService,
   ) {}
 
-  async reportIncident(userId: string, report: IncidentReport): Promise<Incident> {
+  async reportIncident(user: User, report: IncidentReport): Promise<Incident> {
     if (this.activeIncidents.isTypeDisabled(report)) {
       throw new ApiException(
         'FEATURE_DISABLED',
         `Reports of type ${report.type} are turned off in this country.`,
       );
     }
-    return this.publishIncident(await this.repository.saveReport(userId, report));
+    return this.publishIncident(await this.repository.saveReport(user, report));
   }
 
-  async voteOnIncident(userId: string, id: string, vote: IncidentVote): Promise<Incident> {
-    return this.publishIncident(await this.repository.saveVote(userId, id, vote));
+  async voteOnIncident(user: User, id: string, vote: IncidentVote): Promise<Incident> {
+    return this.publishIncident(await this.repository.saveVote(user, id, vote));
   }
 
   /** Returns incidents of any status, and omits unknown ids. */

@@ -48,7 +48,7 @@ export class IncidentsController {
     @CurrentUser() user: User,
     @Body({ schema: incidentReportSchema }) report: IncidentReport,
   ): Promise<IncidentResponse> {
-    return { incident: await this.incidents.reportIncident(user.id, report) };
+    return { incident: await this.incidents.reportIncident(user, report) };
   }
 
   @Post(':id/votes')
@@ -61,6 +61,6 @@ export class IncidentsController {
     @Param('id', { schema: incidentIdSchema }) id: string,
     @Body({ schema: incidentVoteRequestSchema }) { vote }: IncidentVoteRequest,
   ): Promise<IncidentResponse> {
-    return { incident: await this.incidents.voteOnIncident(user.id, id, vote) };
+    return { incident: await this.incidents.voteOnIncident(user, id, vote) };
   }
 }

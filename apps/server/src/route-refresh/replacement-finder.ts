@@ -13,6 +13,7 @@ import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { type RoutePlan, RoutingService } from '../routing/routing.service.ts';
 import { TrafficService } from '../traffic/traffic.service.ts';
 import { CLOSURE_DELAY_S } from '../traffic/traffic-state.ts';
+import { entersClosure } from './closures-ahead.ts';
 import type { KnownRoute } from './known-route.ts';
 import type { RemainingRoute } from './retime-route.ts';
 import {
@@ -119,11 +120,11 @@ export class ReplacementFinder {
   }
 
   /** A trip that starts or ends inside a closure cannot avoid all of it, so closed edges are counted. */
-  private async findBestPlan({ graph, request, route, remaining }: Refresh, kind: SearchKind) {
+  private async findBestPlan({ graph, request, remaining }: Refresh, kind: SearchKind) {
     const plan = (await this.planRoutes(request, kind))[0]!;
-    const closedEdges = plan.path.edges.filter(
-      ({ id }) => graph.liveSpeeds.isClosed(id) && id !== route.edgeIds[request.edgeIndex],
-    );
+    const edgeIds = plan.path.edges.map(({ id }) => id);
+    const pathAhead = { ...request, edgeIds };
+    const closedEdges = edgeIds.filter((_id, index) => entersClosure(graph, pathAhead, index));
     const avoidedEdgeCount = remaining.closedEdgeCount - closedEdges.length;
     const savingS =
       Math.round(remaining.durationS) - plan.path.durationS + avoidedEdgeCount * CLOSURE_DELAY_S;

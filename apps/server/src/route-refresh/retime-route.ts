@@ -1,12 +1,15 @@
+import type { ParsedRouteRefreshRequest } from '@virage/contracts';
+
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { getTravelTimeS } from '../road-graph/tiles/graph-edge.ts';
 import { CLOSURE_DELAY_S } from '../traffic/traffic-state.ts';
+import { entersClosure } from './closures-ahead.ts';
 import type { KnownRoute } from './known-route.ts';
 
-export interface RouteProgress {
-  edgeIndex: number;
-  edgeFraction: number;
-}
+export type RouteProgress = Pick<
+  ParsedRouteRefreshRequest,
+  'edgeIndex' | 'edgeFraction' | 'origin' | 'destination'
+>;
 
 export interface RemainingRoute {
   durationS: number;
@@ -14,27 +17,29 @@ export interface RemainingRoute {
   durationsS: number[];
   /** Of what is left of each delayed edge. A closed edge ahead counts as `CLOSURE_DELAY_S`. */
   delaySByEdgeIndex: Map<number, number>;
-  /** Without the car's own edge, which no route can avoid. */
+  /** Without closures behind the car or beyond the destination. */
   closedEdgeCount: number;
 }
 
 /** Adds the present delays to the free-flow durations of the edges that are left. */
 export function retimeRoute(
-  { reader, liveSpeeds }: RoadGraph,
+  graph: RoadGraph,
   { edgeIds, freeFlowDurationsS }: KnownRoute,
-  { edgeIndex, edgeFraction }: RouteProgress,
+  { edgeIndex, edgeFraction, origin, destination }: RouteProgress,
 ): RemainingRoute {
+  const { reader, liveSpeeds } = graph;
   const remaining: RemainingRoute = {
     durationS: 0,
     durationsS: [],
     delaySByEdgeIndex: new Map(),
     closedEdgeCount: 0,
   };
+  const pathAhead = { edgeIds: edgeIds.subarray(edgeIndex), origin, destination };
   for (let index = edgeIndex; index < edgeIds.length; index++) {
     const edgeId = edgeIds[index]!;
     const remainingFraction = index === edgeIndex ? 1 - edgeFraction : 1;
     let durationS = freeFlowDurationsS[index]!;
-    if (liveSpeeds.isClosed(edgeId) && index > edgeIndex) {
+    if (entersClosure(graph, pathAhead, index - edgeIndex)) {
       remaining.closedEdgeCount++;
       remaining.delaySByEdgeIndex.set(index, CLOSURE_DELAY_S);
     } else if (liveSpeeds.getSpeedKmh(edgeId) !== undefined) {

@@ -89,10 +89,11 @@ export class RouteRefreshService {
     const graph = this.roadGraphs.getGraph();
     const { state } = this.traffic.getReplica(graph);
     const fastestS = Math.min(...routes.map(({ durationS }) => durationS));
-    for (const { id, edges, steps, distanceM, durationS } of routes) {
+    for (const { id, edges, steps, destination, distanceM, durationS } of routes) {
       if (edges.datasetId !== graph.datasetId) continue;
       const route = this.knownRoutes.addRoute(graph, id, edges);
-      const remaining = retimeRoute(graph, route, { edgeIndex: 0, edgeFraction: 0 });
+      const progress = { edgeIndex: 0, edgeFraction: 0, origin: steps[0]!, destination };
+      const remaining = retimeRoute(graph, route, progress);
       // A driver who picks a slower route has declined the faster one, until traffic changes.
       const savingS = Math.min(durationS - fastestS, FASTER_ROUTE_MIN_SAVING_S - 1);
       route.lastSearch = {

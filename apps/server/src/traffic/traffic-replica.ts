@@ -24,13 +24,17 @@ const PROBE_LIFETIME_MS = 15 * 60_000;
 /** Keeps one record well under MySQL's packet limit. */
 const MAX_UNSAVED_PROBE_COUNT = 50_000;
 
+type PendingRecord = Omit<TrafficRecord, 'updatedAt'>;
+
 /** Keeps the traffic of one graph on this instance in step with the records in MySQL. */
 export class TrafficReplica {
   readonly poller: ChangePoller;
   /** Each graph has its own, so that a new graph also reads what this instance wrote for the old one. */
   private readonly writerId = randomUUID();
-  private unsavedProbes: StoredProbe[] = [];
-  private lastProbeTimeMs = 0;
+  private readonly unsavedProbes: StoredProbe[] = [];
+  private pendingRecord?: PendingRecord;
+  /** A record takes its oldest probe's time, so that probes queued during an outage do not count as new. */
+  private firstUnsavedTimeMs = 0;
 
   constructor(
     readonly graph: RoadGraph,
@@ -43,26 +47,20 @@ export class TrafficReplica {
 
   /** Takes effect in `state.applyChanges`, and reaches MySQL in `saveProbes`. */
   addProbe(edge: GraphEdge, sourceKey: string, speedKmh: number): void {
-    this.lastProbeTimeMs = this.clock.getTimeMs();
-    const isAccepted = this.addProbeObservation(edge, sourceKey, speedKmh, this.lastProbeTimeMs);
+    const nowMs = this.clock.getTimeMs();
+    const isAccepted = this.addProbeObservation(edge, sourceKey, speedKmh, nowMs);
+    if (nowMs - this.firstUnsavedTimeMs >= PROBE_LIFETIME_MS) this.unsavedProbes.length = 0;
     if (!isAccepted || this.unsavedProbes.length >= MAX_UNSAVED_PROBE_COUNT) return;
+    if (this.unsavedProbes.length === 0) this.firstUnsavedTimeMs = nowMs;
     const anchor = createEdgeAnchor(this.graph.reader, edge);
     this.unsavedProbes.push([edge.id, sourceKey, round(speedKmh, 1), anchor]);
   }
 
-  /** A record has one time and is ordered by edge, so it does not show which probes came together. */
+  /** A failed write is repeated by the next call, with the same key and expiry. */
   async saveProbes(): Promise<void> {
-    const probes = this.unsavedProbes.sort(([firstId], [secondId]) => firstId - secondId);
-    if (probes.length === 0) return;
-    this.unsavedProbes = [];
-    const record: TrafficRecord = {
-      key: randomUUID(),
-      datasetId: this.graph.datasetId,
-      content: { kind: 'probes', probes },
-      updatedAt: this.clock.getDate(),
-      expiresAt: new Date(this.lastProbeTimeMs + PROBE_LIFETIME_MS),
-    };
-    await this.repository.saveRecords([record], this.writerId);
+    await this.savePendingRecord();
+    this.pendingRecord ??= this.takeProbeRecord();
+    await this.savePendingRecord();
   }
 
   /** Yields to the event loop first, so that a feed of thousands of segments delays no other request. */
@@ -80,6 +78,29 @@ export class TrafficReplica {
     await this.repository.saveRecords(records, this.writerId);
     for (const record of records) this.addFeedObservations(record, record.content);
     this.state.applyChanges(this.clock.getTimeMs());
+  }
+
+  /** A record has one time and is ordered by edge, so it does not show which probes came together. */
+  private takeProbeRecord(): PendingRecord | undefined {
+    const probes = this.unsavedProbes.splice(0).sort(([firstId], [secondId]) => firstId - secondId);
+    if (probes.length === 0) return undefined;
+    return {
+      key: randomUUID(),
+      datasetId: this.graph.datasetId,
+      content: { kind: 'probes', probes },
+      expiresAt: new Date(this.firstUnsavedTimeMs + PROBE_LIFETIME_MS),
+    };
+  }
+
+  private async savePendingRecord(): Promise<void> {
+    const record = this.pendingRecord;
+    if (!record) return;
+    // Other instances poll by `updatedAt`, so each attempt needs a new one.
+    await this.repository.saveRecords(
+      [{ ...record, updatedAt: this.clock.getDate() }],
+      this.writerId,
+    );
+    if (this.pendingRecord === record) this.pendingRecord = undefined;
   }
 
   private async loadRecords(since = new Date(0)): Promise<void> {

@@ -36,10 +36,9 @@ export class CreateIncidents1799300000012 implements MigrationInterface {
     await queryRunner.query(`
       CREATE TABLE incident_votes (
         incident_id VARCHAR(64) NOT NULL,
-        user_id CHAR(36) NOT NULL,
-        PRIMARY KEY (incident_id, user_id),
-        FOREIGN KEY (incident_id) REFERENCES incidents (id) ON DELETE CASCADE,
-        FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+        email_hash CHAR(64) NOT NULL,
+        PRIMARY KEY (incident_id, email_hash),
+        FOREIGN KEY (incident_id) REFERENCES incidents (id) ON DELETE CASCADE
       ) ${TABLE_OPTIONS}`);
     await queryRunner.query(`
       CREATE TABLE incident_type_locks (type VARCHAR(16) NOT NULL PRIMARY KEY) ${TABLE_OPTIONS}`);

@@ -143,6 +143,26 @@ describe('votes', () => {
     expect(await createIncident(users[0])).toEqual(incident);
   });
 
+  test('signing up again gives no second report within the limit, and no second vote', async () => {
+    const emails = ['author@example.com', 'voter@example.com'];
+    const signInUsers = () => Promise.all(emails.map((email) => fixture.server.signIn(email)));
+    const [author, voter] = await signInUsers();
+    advanceTime(600);
+    const incident = await createIncident(author, { type: 'closed' });
+    await sendVote(voter, incident, 'dismiss');
+    for (const { token } of [author, voter]) {
+      await fixture.server.client.fetchBody('DELETE', '/account', { token });
+    }
+
+    const [newAuthor, newVoter] = await signInUsers();
+    expect((await sendReport(newAuthor, { type: 'closed' })).body.code).toBe('RATE_LIMITED');
+    advanceTime(60);
+    await createIncident(newAuthor, { type: 'closed' });
+    await sendVote(newAuthor, incident, 'confirm');
+    await sendVote(newVoter, incident, 'dismiss');
+    expect(await listIncidents()).toMatchObject([{ confirmations: 0, dismissals: 1 }]);
+  });
+
   test('each user confirms once, for one more hour, under parallel requests', async () => {
     const incident = await createIncident(users[0]);
     const voters = [1, 1, 1, 2, 2, 2].map((index) => users[index]);

@@ -1,5 +1,6 @@
+import { interpolatePoint, toCoordinate } from '@virage/geo';
 import { Registry } from 'prom-client';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { SimulatedTrip } from '../../../../../dev/simulated-drivers/simulated-trip.ts';
 import { startTestServer } from '../../../test/test-server.ts';
@@ -23,6 +24,10 @@ const town = addBypassMap(maps);
 const tolledTown = addBypassMap(maps, { bypassTags: { toll: 'yes' } });
 const distantTown = addBypassMap(maps, { origin: { lat: 48, lng: 2 } });
 const slowBypassTown = addBypassMap(maps, { bypassTags: { maxspeed: '20' } });
+const oneWayRoad = maps.addMap('A-----B-----F', {
+  cellSizeM: 100,
+  ways: { ABF: { highway: 'primary', oneway: 'yes' } },
+});
 
 let server;
 beforeAll(async () => {
@@ -30,7 +35,7 @@ beforeAll(async () => {
 });
 afterAll(() => server?.stop());
 beforeEach(() => {
-  server.clock.advanceSeconds(3600);
+  server.clock.advanceSeconds(86_400);
   server.application.get(TrafficService).expireSpeeds();
   getSearchCounter().reset();
 });
@@ -168,6 +173,55 @@ test('a closure with no way round keeps the route, and says so', async () => {
   await closeRoad(town, 'GH');
   const { current, replacement } = await refreshRoute(server, route, 100);
   expect([current.hasClosureAhead, replacement]).toEqual([true, undefined]);
+});
+
+describe('a closure on part of an edge', () => {
+  function closePart(start, end) {
+    const polyline = [0.6, 0.7].map((fraction) =>
+      toCoordinate(interpolatePoint(start, end, fraction)),
+    );
+    return sendFeed(server, { polyline, closed: true });
+  }
+
+  test('turns round a car that is before it on that edge, once', async () => {
+    const route = await fetchRoute(town);
+    await closePart(town.points.C, town.points.D);
+    const { current, replacement } = await refreshRoute(server, route, 1250);
+    expect([current.hasClosureAhead, replacement.reason]).toEqual([true, 'closure']);
+    expect(formatPath(town, replacement.route)).toBe('CBGHEF');
+
+    const next = await refreshRoute(server, replacement.route, 10);
+    expect([next.current.hasClosureAhead, next.replacement]).toEqual([false, undefined]);
+  });
+
+  test('is ahead only until the car reaches it, also on a route that starts within the edge', async () => {
+    const { A, B, F } = oneWayRoad.points;
+    const [route] = await fetchRoutes(server, B, F);
+    await closePart(A, F);
+    const before = await refreshRoute(server, route, 50);
+    expect([before.current.hasClosureAhead, before.replacement]).toEqual([true, undefined]);
+    expect((await refreshRoute(server, route, 300)).current.hasClosureAhead).toBe(false);
+  });
+
+  test('is not ahead when it lies beyond the destination', async () => {
+    const { A, C, D } = town.points;
+    const [route] = await fetchRoutes(server, A, interpolatePoint(C, D, 0.3));
+    await closePart(C, D);
+    const { current, replacement } = await refreshRoute(server, route, 100);
+    expect([current.hasClosureAhead, replacement]).toEqual([false, undefined]);
+  });
+
+  test('lies at the position of a confirmed report', async () => {
+    const { A, F } = oneWayRoad.points;
+    const route = await fetchRoute(oneWayRoad);
+    for (const email of ['first@example.com', 'second@example.com']) {
+      const { token } = await server.signIn(email);
+      const body = { type: 'closed', ...interpolatePoint(A, F, 0.5), heading: 90 };
+      await server.client.fetchBody('POST', '/incidents', { token, body });
+    }
+    expect((await refreshRoute(server, route, 500)).current.hasClosureAhead).toBe(true);
+    expect((await refreshRoute(server, route, 700)).current.hasClosureAhead).toBe(false);
+  });
 });
 
 test('asks for the edges of an unknown route, searches in full, and then knows it', async () => {

@@ -13,6 +13,7 @@ import {
   formatPath,
 } from '../../routing/__tests__/route-helpers.ts';
 import { startServer } from '../../start-server.ts';
+import { TrafficService } from '../traffic.service.ts';
 import {
   addBypassMap,
   fetchTraffic,
@@ -36,24 +37,27 @@ beforeAll(async () => {
 });
 afterAll(() => server?.stop());
 
-/** Blocks C to D in each town, through a different source. */
-async function blockMainRoads() {
-  server.clock.advanceSeconds(86_400);
+async function sendJamProbes() {
   const [route] = await fetchRoutes(
     server,
     probeTown.points.C,
     interpolatePoint(probeTown.points.C, probeTown.points.D, 0.3),
   );
   const body = new SimulatedTrip(route).createProbeBatch(10, 170, () => 3);
+  for (const clientAddress of ['192.0.2.1', '192.0.2.2']) {
+    await server.client.fetchBody('POST', '/traffic/probes', { body, clientAddress });
+  }
+}
+
+/** Blocks C to D in each town, through a different source. */
+async function blockMainRoads() {
+  server.clock.advanceSeconds(86_400);
+  await sendJamProbes();
   const position = {
     ...interpolatePoint(incidentTown.points.C, incidentTown.points.D, 0.5),
     heading: 90,
   };
   for (const index of [1, 2]) {
-    await server.client.fetchBody('POST', '/traffic/probes', {
-      body,
-      clientAddress: `192.0.2.${index}`,
-    });
     const { token } = await server.signIn(`driver${index}@example.com`);
     await server.client.fetchBody('POST', '/incidents', {
       token,
@@ -88,6 +92,21 @@ test('speeds and closures outlast a restart, until they expire', async () => {
   expect(await fetchPaths()).toEqual([BYPASS_PATH, BYPASS_PATH, BYPASS_PATH]);
   server.clock.advanceSeconds(16 * 60);
   await expect.poll(fetchPaths, { timeout: 30_000 }).toEqual([MAIN_PATH, BYPASS_PATH, BYPASS_PATH]);
+});
+
+test('probes whose first write failed are saved by the next one', async () => {
+  const renameTable = (from, to) => server.dataSource.query(`RENAME TABLE ${from} TO ${to}`);
+  await renameTable('traffic_records', 'unavailable_records');
+  try {
+    server.clock.advanceSeconds(86_400);
+    await sendJamProbes();
+    const replica = server.application.get(TrafficService).getReplica();
+    await expect(replica.saveProbes()).rejects.toThrow('traffic_records');
+  } finally {
+    await renameTable('unavailable_records', 'traffic_records');
+  }
+  await server.restart();
+  expect(await fetchPaths()).toEqual([BYPASS_PATH, MAIN_PATH, MAIN_PATH]);
 });
 
 test('a map update that renumbers the edges keeps traffic, incidents and the route that a driver chose', async () => {
