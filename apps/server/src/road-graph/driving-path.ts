@@ -26,22 +26,23 @@ export interface DrivingPath extends ManeuverPath {
   durationS: number;
 }
 
+/** Returns undefined if the shape of a leg cannot be traced on the graph's edges. */
 export function createDrivingPath(
   graph: RoadGraph,
   legs: PathLeg[],
   query: PathQuery,
-): DrivingPath {
-  return addDurations(graph, joinLegs(graph, legs), query);
+): DrivingPath | undefined {
+  const path = joinLegs(graph, legs);
+  return path && addDurations(graph, path, query);
 }
 
-function joinLegs({ reader, datasetId }: RoadGraph, legs: PathLeg[]): ManeuverPath {
+function joinLegs({ reader, datasetId }: RoadGraph, legs: PathLeg[]): ManeuverPath | undefined {
   const polyline: Polyline = [legs[0]!.polyline[0]!];
   const edges: PathEdge[] = [];
   const maneuvers: PathManeuver[] = [];
   for (const [legIndex, leg] of legs.entries()) {
     const tracedEdges = tracePolyline(reader, leg.polyline);
-    if (!tracedEdges)
-      throw new Error(`Leg ${legIndex} of a route does not follow the graph's edges.`);
+    if (!tracedEdges) return undefined;
     const isSimplified = leg.polyline.length >= MIN_SIMPLIFIED_POINT_COUNT;
     // A stop is the `arrive` of one leg and the `depart` of the next, which takes its place.
     maneuvers.pop();

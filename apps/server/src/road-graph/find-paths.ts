@@ -1,4 +1,5 @@
-import { sortBy, sum } from 'es-toolkit';
+import { Logger } from '@nestjs/common';
+import { compact, sortBy, sum } from 'es-toolkit';
 
 import { createDrivingPath, type DrivingPath } from './driving-path.ts';
 import type { RoadGraph } from './road-graph.ts';
@@ -18,6 +19,8 @@ export type { DrivingPath };
 const MIN_AVOIDABLE_DELAY_S = 90;
 /** No other corridor can beat by much a detour that lengthens the trip this little. */
 const MAX_LOCAL_DETOUR_RATIO = 1.03;
+
+const logger = new Logger('findPaths');
 
 /** Returns the paths fastest first, or none where the locations are not connected. */
 export async function findPaths(
@@ -83,10 +86,13 @@ async function searchPaths(
 ): Promise<DrivingPath[]> {
   try {
     const response = await graph.valhalla.requestRoute(createRouteQuery(query, attempt), priority);
+    const paths = parseRouteResponse(response, query).map((legs) =>
+      createDrivingPath(graph, legs, query),
+    );
+    if (paths.includes(undefined))
+      logger.warn("Dropped a path that does not follow the graph's edges");
     // Valhalla orders by a cost that is not time, so one of its alternatives may be the fastest.
-    return parseRouteResponse(response, query)
-      .map((legs) => createDrivingPath(graph, legs, query))
-      .sort((first, second) => first.durationS - second.durationS);
+    return sortBy(compact(paths), ['durationS']);
   } catch (error) {
     if (error instanceof ValhallaError && error.isPathMissing) return [];
     throw error;

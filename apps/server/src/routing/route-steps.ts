@@ -1,11 +1,5 @@
 import type { Lane, Language, Point, RoadName, Step } from '@virage/contracts';
-import {
-  getBearingDeg,
-  getPositionAtOffset,
-  getTurnAngleDeg,
-  type MeasuredPolyline,
-  toPoint,
-} from '@virage/geo';
+import { toPoint } from '@virage/geo';
 import { formatInstruction } from '@virage/i18n';
 import { sum, sumBy } from 'es-toolkit';
 
@@ -16,11 +10,9 @@ import type { PathEdge } from '../road-graph/road-path.ts';
 import type { PathManeuver } from '../road-graph/valhalla/route-response.ts';
 import { getArrivalSide } from './arrival-side.ts';
 import { isSlipRoad, selectManeuvers } from './select-maneuvers.ts';
+import { getOverallTurnAngleDeg } from './turn-angle.ts';
 
 const MIN_EXPRESSWAY_SPEED_KMH = 69;
-/** Roads bend into a roundabout, so their bearings are taken between these distances from it. */
-const ROUNDABOUT_NEAR_M = 15;
-const ROUNDABOUT_FAR_M = 40;
 
 /** A manoeuvre, with the edges and the time up to the next one. */
 interface Stretch {
@@ -63,7 +55,7 @@ export function createSteps(
       signDestinations: maneuver.signDestinations,
     };
     if (step.maneuver === 'roundabout') {
-      step.turnAngleDeg = getRoundaboutAngleDeg(line, offsetM, nextOffsetM);
+      step.turnAngleDeg = getOverallTurnAngleDeg(line, offsetM, nextOffsetM);
     } else if (step.maneuver === 'waypoint' || step.maneuver === 'arrive') {
       step.arrivalSide = getArrivalSide(line, remainingTargets.shift()!, offsetM);
     }
@@ -129,22 +121,4 @@ function formatLane({ directions, activeDirection }: Lane): string {
   return directions
     .map((direction) => (direction === activeDirection ? `${direction}*` : direction))
     .join(';');
-}
-
-function getRoundaboutAngleDeg(
-  line: MeasuredPolyline,
-  entryOffsetM: number,
-  exitOffsetM: number,
-): number {
-  const getChordBearingDeg = (fromOffsetM: number, toOffsetM: number) =>
-    getBearingDeg(
-      getPositionAtOffset(line, Math.min(fromOffsetM, line.lengthM - 1)).point,
-      getPositionAtOffset(line, Math.max(toOffsetM, 1)).point,
-    );
-  return Math.round(
-    getTurnAngleDeg(
-      getChordBearingDeg(entryOffsetM - ROUNDABOUT_FAR_M, entryOffsetM - ROUNDABOUT_NEAR_M),
-      getChordBearingDeg(exitOffsetM + ROUNDABOUT_NEAR_M, exitOffsetM + ROUNDABOUT_FAR_M),
-    ),
-  );
 }

@@ -135,15 +135,21 @@ export class RoutingService {
   }
 }
 
-/** A car without a heading may start either way, except in a direction that is closed. */
+/** A car keeps its heading, unless its own street is blocked in exactly one direction. */
 function getOriginLocation({ reader, liveSpeeds }: RoadGraph, origin: RouteOrigin): PathLocation {
   const position = getOriginPosition(reader, origin);
+  const opposingEdge = reader.getOpposingEdge(position.edge);
+  const isBlockedAhead = liveSpeeds.hasClosureAhead(position.edge.id, position.fraction);
+  const isBlockedBehind = liveSpeeds.hasClosureAhead(opposingEdge.id, 1 - position.fraction);
+  if (opposingEdge.isDrivable && isBlockedAhead !== isBlockedBehind) {
+    return createDirectedLocation(position, isBlockedAhead);
+  }
   if (origin.heading !== undefined) return { position, isDirected: true };
-  const isAheadClosed = liveSpeeds.isClosed(position.edge.id);
-  const isBehindClosed = liveSpeeds.isClosed(reader.getOpposingEdge(position.edge).id);
-  return isAheadClosed === isBehindClosed
+  // Inside a stretch that is closed in one direction, the car takes the other.
+  const isClosed = liveSpeeds.isClosed(position.edge.id);
+  return isClosed === liveSpeeds.isClosed(opposingEdge.id)
     ? { position }
-    : createDirectedLocation(position, isAheadClosed);
+    : createDirectedLocation(position, isClosed);
 }
 
 function getRightSideLocation({ point, position }: ResolvedTarget): PathLocation {

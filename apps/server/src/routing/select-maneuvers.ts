@@ -11,12 +11,14 @@ import type { DrivingPath } from '../road-graph/driving-path.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { getRoadClassRank, type GraphEdge } from '../road-graph/tiles/graph-edge.ts';
 import type { PathManeuver } from '../road-graph/valhalla/route-response.ts';
+import { FAR_DISTANCE_M, getOverallTurnAngleDeg } from './turn-angle.ts';
 
 const BEARING_LENGTH_M = 25;
 /** A driver follows a bend of up to this angle without being told. */
 const MAX_STRAIGHT_ANGLE_DEG = 25;
 /** A branch at a wider angle cannot be mistaken for the road ahead. */
 const MAX_FORK_ANGLE_DEG = 50;
+const MIN_FULL_TURN_ANGLE_DEG = 65;
 const ANGLE_TOLERANCE_DEG = 10;
 /** Valhalla folds the nodes of one large junction into a single manoeuvre. */
 const JUNCTION_LENGTH_M = 50;
@@ -65,7 +67,26 @@ export function selectManeuvers(graph: RoadGraph, path: DrivingPath): PathManeuv
     if (isSameMovement) selected[selected.length - 1] = mergeManeuvers(previous, maneuver);
     else selected.push({ ...maneuver, type });
   }
-  return selected;
+  return selected.map((_, index) => promoteRoundedTurn(path, selected, index));
+}
+
+/** Valhalla measures at the node, where a rounded corner looks like a slight turn. */
+function promoteRoundedTurn(
+  { line }: DrivingPath,
+  maneuvers: PathManeuver[],
+  index: number,
+): PathManeuver {
+  const maneuver = maneuvers[index]!;
+  if (maneuver.type !== 'slight_left' && maneuver.type !== 'slight_right') return maneuver;
+  const offsetM = line.offsetsM[maneuver.polylineIndex]!;
+  const isIsolated = [maneuvers[index - 1]!, maneuvers[index + 1]!].every(
+    ({ polylineIndex }) => Math.abs(line.offsetsM[polylineIndex]! - offsetM) >= FAR_DISTANCE_M,
+  );
+  const turnAngleDeg = getOverallTurnAngleDeg(line, offsetM, offsetM);
+  const side = turnAngleDeg > 0 ? 'right' : 'left';
+  const isFullTurn =
+    Math.abs(turnAngleDeg) >= MIN_FULL_TURN_ANGLE_DEG && maneuver.type.endsWith(side);
+  return isIsolated && isFullTurn ? { ...maneuver, type: side, turnAngleDeg } : maneuver;
 }
 
 function listJunctions(

@@ -8,7 +8,7 @@ export interface SpeedLimit {
 }
 
 /** The legal defaults for cars in dry weather, by the code that the map uses for them. */
-const IMPLICIT_LIMITS_KMH = new Map(
+const IMPLICIT_LIMITS_KMH = new Map<string, number>(
   Object.entries({
     ru: { living_street: 20, urban: 60, rural: 90, motorway: 110 },
     by: { living_street: 20, urban: 60, rural: 90, motorway: 110 },

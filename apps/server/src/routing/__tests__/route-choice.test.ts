@@ -212,6 +212,16 @@ describe('heading', () => {
 
 describe('a street that is closed in one direction', () => {
   test.each([
+    { description: 'ahead', extent: [0.8, 0.9], expectedPath: '2befcd' },
+    { description: 'behind', extent: [0.1, 0.2], expectedPath: '2cd' },
+  ])('is left away from a blockage $description', async ({ extent, expectedPath }) => {
+    const { points } = blockMap;
+    closeEdge(server, (await fetchMainRoute(blockMap, 2, 1)).edges.ids[0], extent);
+    const [route] = await fetchRoutes(server, { ...points[2], heading: 90 }, points.d);
+    expect(formatPath(blockMap, route)).toBe(expectedPath);
+  });
+
+  test.each([
     { description: 'a destination', from: 'a', to: 1, stops: [], expectedPath: 'abefc1' },
     { description: 'a stop', from: 'a', to: 'a', stops: [1], expectedPath: 'abefc1ba' },
     { description: 'an origin', from: 2, to: 'd', stops: [], expectedPath: '2befcd' },

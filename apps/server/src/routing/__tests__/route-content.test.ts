@@ -110,6 +110,19 @@ const forkCases = [
     expected: ['keep_left'],
   },
 ];
+const roundedCornerMap = addMap(
+  `
+  a-----------x-----------b
+
+                 r
+                 |
+                 |
+                 |
+                 |
+                 |
+                 c`,
+  { ways: { axb: { name: 'Main Street' }, xrc: { name: 'Side Street' } }, cellSizeM: 5 },
+);
 
 let server;
 
@@ -180,6 +193,11 @@ test.each(forkCases)(
     expect(listManeuvers(await fetchMainRoute(map, 'a', 'c'))[1]).toMatch(/_right$/);
   },
 );
+
+test('a rounded corner is a turn, not a slight one', async () => {
+  const route = await fetchMainRoute(roundedCornerMap, 'a', 'c');
+  expect(listManeuvers(route)).toEqual(['depart', 'right', 'arrive']);
+});
 
 test('a motorway exit has its number, its signs and the road that it leads to', async () => {
   const route = await fetchMainRoute(motorwayMap, 'a', 't');

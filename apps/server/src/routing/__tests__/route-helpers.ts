@@ -45,9 +45,9 @@ export function listManeuvers({ steps }) {
 }
 
 /** The edge stays closed until the test ends. */
-export function closeEdge(server, edgeId) {
+export function closeEdge(server, edgeId, extent = [0, 1]) {
   const { reader, liveSpeeds } = server.application.get(RoadGraphService).getGraph();
   const edge = reader.getEdge(edgeId);
-  liveSpeeds.writeEdgeSpeeds([[edge, CLOSED_SPEED_KMH]]);
+  liveSpeeds.writeEdgeSpeeds([[edge, { speedKmh: CLOSED_SPEED_KMH, closedExtents: [extent] }]]);
   onTestFinished(() => liveSpeeds.writeEdgeSpeeds([[edge, undefined]]));
 }
