@@ -7,7 +7,9 @@ import { signInOnPhone } from '../support/account-steps.ts';
 import { setUpAppSuite } from '../support/app-suite.ts';
 import { startDriveToPin } from '../support/driving.ts';
 
-const { pharmacy, cameraApproach } = SAMPLE_LOCATIONS;
+const { cameraApproach } = SAMPLE_LOCATIONS;
+/** On the right of the eastbound D 751, so that both cars stay on that road. */
+const DESTINATION = getPlanPoint([270, 410]);
 const app = setUpAppSuite();
 
 async function reportIncident(phone, typeName) {
@@ -24,13 +26,13 @@ test('acceptance check 6: a second device sees reported roadworks, and is warned
     email: 'reporter@example.com',
     nickname: 'reporter',
   });
-  await startDriveToPin(reporter, pharmacy);
+  await startDriveToPin(reporter, DESTINATION);
   const follower = await app.openPhone({ position: cameraApproach, headingDeg: 90 });
   await signInOnPhone(follower, app.server, {
     email: 'follower@example.com',
     nickname: 'follower',
   });
-  await startDriveToPin(follower, pharmacy);
+  await startDriveToPin(follower, DESTINATION);
   await follower.getButton('Overview').click();
   const banner = follower.page.getByRole('alert').filter({ hasText: /Roadworks in/ });
 

@@ -147,10 +147,10 @@ test('offline and off the route, shows the distance back to it', async () => {
   const app = await renderGuidance();
   await act(async () => app.isOnline.setValue(false));
   await driveEast(app, 100, 300, { northM: 60 });
-  expect(screen.getByLabelText(/^60\sm\. Head back to the route$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^60\sm\. Head to the route$/)).toBeOnTheScreen();
 
   await driveEast(app, 300, 400);
-  expect(screen.queryByText('Head back to the route')).toBeNull();
+  expect(screen.queryByText('Head to the route')).toBeNull();
 });
 
 test('shows the lanes only near their manoeuvre', async () => {

@@ -1,13 +1,14 @@
 import { movePoint, toCoordinate } from '@virage/geo';
 
-import { SAMPLE_LOCATIONS } from '../../../dev/sample-map/index.ts';
+import { getPlanPoint, SAMPLE_LOCATIONS } from '../../../dev/sample-map/town-plan.ts';
 import { startDriveToPin } from '../../support/driving.ts';
 import type { ScenarioSession } from '../scenario-session.ts';
 
 export async function runGuidanceScenario(session: ScenarioSession): Promise<void> {
   const { t } = session;
   const { simulator } = await session.openPhone();
-  await session.openRoutePreview(SAMPLE_LOCATIONS.pharmacy);
+  // The route to the south side of the D 751 uses the junction with turn lanes.
+  await session.openRoutePreview(getPlanPoint([270, 410]));
   await session.pressControl(t('routePreview.go'));
   await session.captureScreen('background-offer', t('guidance.backgroundOffer.title'));
   await session.pressControl(t('common.notNow'));

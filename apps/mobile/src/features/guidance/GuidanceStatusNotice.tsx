@@ -11,6 +11,7 @@ const NOTICE_STYLES = {
   voice_missing: { icon: 'volume-mute-outline', tone: 'warning' },
   background_paused: { icon: 'pause-circle-outline', tone: 'accent' },
   faster_route: { icon: 'flash-outline', tone: 'success' },
+  closure_ahead: { icon: 'remove-circle-outline', tone: 'error' },
   reroute_failed: { icon: 'alert-circle-outline', tone: 'warning' },
 } as const;
 

@@ -28,7 +28,7 @@ export const en = {
   },
   status: {
     rerouting: 'Finding a new route',
-    offRoute: 'Head back to the route',
+    offRoute: 'Head to the route',
     weakSignal: 'Weak GPS signal',
     estimatedPosition: 'No GPS. Your position is estimated',
     offline: 'No connection. Guidance continues',
@@ -37,6 +37,7 @@ export const en = {
     voice_missing: 'This phone has no English voice. Add one in its text-to-speech settings.',
     background_paused: 'Voice guidance was paused while Virage was in the background.',
     faster_route: 'Faster route found',
+    closure_ahead: 'Road closed ahead. No way around found',
     reroute_failed: 'Couldn’t find a new route. Trying again',
   },
   endDialog: {

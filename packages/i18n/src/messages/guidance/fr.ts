@@ -38,6 +38,7 @@ export const fr = {
       'Ce téléphone n’a pas de voix française. Ajoutez-en une dans ses réglages de synthèse vocale.',
     background_paused: 'Le guidage vocal était en pause pendant que Virage était en arrière-plan.',
     faster_route: 'Itinéraire plus rapide trouvé',
+    closure_ahead: 'Route fermée plus loin. Aucune déviation trouvée',
     reroute_failed: 'Recalcul impossible. Nouvel essai en cours',
   },
   endDialog: {

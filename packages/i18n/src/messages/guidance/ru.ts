@@ -28,7 +28,7 @@ export const ru = {
   },
   status: {
     rerouting: 'Перестраиваем маршрут',
-    offRoute: 'Вернитесь на маршрут',
+    offRoute: 'Двигайтесь к маршруту',
     weakSignal: 'Слабый сигнал GPS',
     estimatedPosition: 'Нет GPS. Положение примерное',
     offline: 'Нет соединения. Ведём дальше',
@@ -37,6 +37,7 @@ export const ru = {
     voice_missing: 'На телефоне нет русского голоса. Добавьте его в настройках синтеза речи.',
     background_paused: 'Пока Virage был в фоне, голосовые подсказки не звучали.',
     faster_route: 'Найден маршрут быстрее',
+    closure_ahead: 'Впереди дорога перекрыта. Объезд не найден',
     reroute_failed: 'Не удалось перестроить маршрут. Пробуем ещё раз',
   },
   endDialog: {

@@ -28,7 +28,7 @@ export const tr = {
   },
   status: {
     rerouting: 'Yeni rota aranıyor',
-    offRoute: 'Rotaya geri dönün',
+    offRoute: 'Rotaya doğru ilerleyin',
     weakSignal: 'GPS sinyali zayıf',
     estimatedPosition: 'GPS yok. Konumunuz tahmin ediliyor',
     offline: 'Bağlantı yok. Yol tarifi sürüyor',
@@ -37,6 +37,7 @@ export const tr = {
     voice_missing: 'Bu telefonda Türkçe ses yok. Metin okuma ayarlarından ekleyin.',
     background_paused: 'Virage arka plandayken sesli yol tarifi duraklatıldı.',
     faster_route: 'Daha hızlı rota bulundu',
+    closure_ahead: 'İleride yol kapalı. Başka yol bulunamadı',
     reroute_failed: 'Yeni rota bulunamadı. Yeniden deneniyor',
   },
   endDialog: {
