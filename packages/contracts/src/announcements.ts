@@ -33,7 +33,14 @@ export interface ManeuverAnnouncement extends ArrivalDetails {
 export type AnnouncedZoneKind = DangerZoneKind | 'concealed';
 
 export type AnnouncedStatus =
-  'rerouting' | 'off_route' | 'faster_route' | 'closure_avoided' | 'parking_loop';
+  | 'join_route'
+  | 'rerouting'
+  | 'off_route'
+  | 'faster_route'
+  | 'closure_ahead'
+  | 'closure_avoided'
+  | 'turn_around'
+  | 'parking_loop';
 
 /** What the guidance engine says, independent of language and units. */
 export type Announcement =

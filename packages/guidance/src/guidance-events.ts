@@ -21,6 +21,8 @@ export type GuidanceInput =
   | { type: 'fixes_received'; fixes: readonly LocationFix[] }
   /** Covers gaps between fixes. While fixes arrive, no decision needs it. */
   | { type: 'tick' }
+  /** The app has stopped listening for fixes in the middle of a drive. */
+  | { type: 'location_paused' }
   | { type: 'conditions_changed'; conditions: Partial<GuidanceConditions> }
   | { type: 'drive_started'; trip: Trip; route: Route; alternatives: readonly Route[] }
   | { type: 'drive_resumed'; snapshot: DriveSnapshot; route: Route }

@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS, type Language, type Settings } from '@virage/contract
 import type { DeclinedRoute } from './drive/declined-routes.ts';
 import type { ProbeCollection } from './drive/probes.ts';
 import type { PromptHistory } from './drive/prompts.ts';
+import type { FixSequence } from './positioning/fix-sequence.ts';
 import { INITIAL_POSITIONING, type Positioning } from './positioning/positioning.ts';
 import type { MeasuredPath, MeasuredRoute } from './route/measured-route.ts';
 import type { Trip, TripSummary } from './trip.ts';
@@ -30,8 +31,10 @@ export interface RouteTracking {
   status: 'matched' | 'estimated' | 'unmatched' | 'unknown';
   updatedAtMs: number;
   offRouteSinceMs?: number;
-  /** The number of consecutive fixes on another part of the route than the one at `offsetM`. */
-  rejoinFixCount?: number;
+  /** Since then, every fix has been on another part of the route than the one at `offsetM`. */
+  rejoinSinceMs?: number;
+  /** With the status `unknown`, the time at which the car was at `offsetM`. */
+  unknownSinceMs?: number;
 }
 
 export interface Drive {
@@ -41,6 +44,10 @@ export interface Drive {
   tracking: RouteTracking;
   /** False while the car is still in the yard or car park from which it has to reach the route. */
   hasJoinedRoute: boolean;
+  /** Present if the route starts against the car's heading. */
+  turnAroundAnnouncedAtMs?: number;
+  /** The last refresh found the route closed ahead, and no way around. */
+  hasClosureAhead: boolean;
   /** Absent until the route's first prompt. */
   prompts?: PromptHistory;
   drivenDistanceM: number;
@@ -71,6 +78,7 @@ export interface GuidanceState {
   /** The time of the event, or of the fix within a batch, that was processed last. */
   timeMs: number;
   conditions: GuidanceConditions;
+  fixSequence: FixSequence;
   positioning: Positioning;
   drive?: Drive;
   freeDrive?: FreeDrive;
@@ -90,6 +98,7 @@ export interface DriveState extends GuidanceState {
 export const INITIAL_GUIDANCE_STATE: GuidanceState = {
   timeMs: 0,
   conditions: { ...DEFAULT_SETTINGS, language: 'en', isOnline: true, isFreeDriveAllowed: false },
+  fixSequence: { correctionMs: 0 },
   positioning: INITIAL_POSITIONING,
   routeRevision: 0,
   incidentWarnings: { warnedIds: [] },
@@ -107,4 +116,10 @@ export function updateDrive(state: DriveState, changes: Partial<Drive>): DriveSt
 
 export function isOnRoute({ status }: RouteTracking): boolean {
   return status === 'matched' || status === 'estimated';
+}
+
+/** True while accurate fixes show that the car has yet to reach the route. */
+export function isAwayFromStart({ drive, positioning }: DriveState): boolean {
+  const isPositionKnown = positioning.vehicle !== undefined && !positioning.isSignalWeak;
+  return isPositionKnown && !drive.hasJoinedRoute && drive.tracking.status === 'unmatched';
 }

@@ -1,4 +1,4 @@
-import type { Point } from '@virage/contracts';
+import { type Point, WEAK_GPS_ACCURACY_M } from '@virage/contracts';
 
 /** One position from the phone. A field that the phone does not know is undefined. */
 export interface LocationFix extends Point {
@@ -6,4 +6,8 @@ export interface LocationFix extends Point {
   accuracyM?: number;
   speedKmh?: number;
   headingDeg?: number;
+}
+
+export function isFixWeak({ accuracyM = 0 }: LocationFix): boolean {
+  return accuracyM > WEAK_GPS_ACCURACY_M;
 }

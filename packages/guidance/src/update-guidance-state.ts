@@ -1,3 +1,4 @@
+import { setStateTime } from './clock-steps.ts';
 import { updateArrival } from './drive/arrival.ts';
 import { endDrive, replaceRoute, resumeDrive, startDrive } from './drive/drive-lifecycle.ts';
 import { actOnProgress, trackFix, trackWithoutFix } from './drive/drive-progress.ts';
@@ -12,7 +13,8 @@ import {
 import type { GuidanceEffect, GuidanceEvent } from './guidance-events.ts';
 import { type DriveState, type GuidanceState, isGuiding, updateDrive } from './guidance-state.ts';
 import type { LocationFix } from './location-fix.ts';
-import { isFixUsable, updatePositioning } from './positioning/positioning.ts';
+import { sequenceFixes } from './positioning/fix-sequence.ts';
+import { updatePositioning } from './positioning/positioning.ts';
 import { rejectParkingTarget, summarizeTrip } from './trip.ts';
 
 export interface GuidanceUpdate {
@@ -23,7 +25,7 @@ export interface GuidanceUpdate {
 /** The guidance state machine. It reads no clock, does no I/O and does not modify its arguments. */
 export function updateGuidanceState(state: GuidanceState, event: GuidanceEvent): GuidanceUpdate {
   const effects: GuidanceEffect[] = [];
-  return { state: applyEvent({ ...state, timeMs: event.timestampMs }, event, effects), effects };
+  return { state: applyEvent(setStateTime(state, event.timestampMs), event, effects), effects };
 }
 
 function isResponseCurrent(
@@ -31,6 +33,10 @@ function isResponseCurrent(
   response: { routeRevision: number },
 ): state is DriveState {
   return isGuiding(state) && response.routeRevision === state.routeRevision;
+}
+
+function markReceiverOff(state: GuidanceState): GuidanceState {
+  return { ...state, positioning: { ...state.positioning, wasReceiverOff: true } };
 }
 
 function applyEvent(
@@ -44,15 +50,17 @@ function applyEvent(
     case 'tick':
       if (!isGuiding(state)) return expireFreeDrive(state);
       return actOnProgress(trackWithoutFix(state, effects), effects);
+    case 'location_paused':
+      return markReceiverOff(state);
     case 'conditions_changed': {
       const nextState = { ...state, conditions: { ...state.conditions, ...event.conditions } };
       if (!isGuiding(nextState)) return expireFreeDrive(nextState);
       return requestRerouteIfDue(nextState, effects);
     }
     case 'drive_started':
-      return startDrive(state, event, effects);
+      return startDrive(markReceiverOff(state), event, effects);
     case 'drive_resumed':
-      return state.drive ? state : resumeDrive(state, event.snapshot, event.route);
+      return state.drive ? state : resumeDrive(markReceiverOff(state), event.snapshot, event.route);
     case 'snapshot_discarded':
       return {
         ...state,
@@ -92,25 +100,24 @@ function applyEvent(
 
 function applyFixes(
   state: GuidanceState,
-  unorderedFixes: readonly LocationFix[],
+  deliveredFixes: readonly LocationFix[],
   effects: GuidanceEffect[],
 ): GuidanceState {
-  const fixes = [...unorderedFixes].sort((first, second) => first.timestampMs - second.timestampMs);
+  const { sequence, fixes } = sequenceFixes(state.fixSequence, deliveredFixes, state.timeMs);
   const newestFix = fixes[fixes.length - 1];
-  let nextState = state;
+  let nextState: GuidanceState = { ...state, fixSequence: sequence };
+  if (!newestFix) return nextState;
   for (const fix of fixes) {
-    if (!isFixUsable(nextState.positioning, fix)) continue;
-    const ageMs = newestFix!.timestampMs - fix.timestampMs;
+    const ageMs = newestFix.timestampMs - fix.timestampMs;
     nextState = { ...nextState, timeMs: state.timeMs - ageMs };
     if (isGuiding(nextState)) {
       const trackedState = trackFix(nextState, fix, effects);
       // The car may pass the destination in the middle of a batch.
       nextState = ageMs > 0 ? updateArrival(trackedState, effects) : trackedState;
     } else {
-      nextState.positioning = updatePositioning(nextState.positioning, fix, false);
+      nextState.positioning = updatePositioning(nextState.positioning, fix);
     }
   }
-  if (nextState === state) return state;
   return isGuiding(nextState)
     ? actOnProgress(nextState, effects)
     : updateFreeDrive(nextState, effects);

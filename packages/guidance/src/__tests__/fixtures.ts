@@ -17,6 +17,16 @@ export const TOWN_LEGS = [
 export const TOWN_ROUTE = createSyntheticRoute(TOWN_LEGS);
 export const ARRIVAL_TEXT = 'You have arrived. Your destination is on your right';
 
+/** A motorway with an exit after 5 km. */
+export const MOTORWAY_ROUTE = createSyntheticRoute(
+  [
+    { distanceM: 5000, isMotorway: true },
+    { maneuver: 'exit_right', exitNumber: '7', distanceM: 3000 },
+  ],
+  { speedKmh: 110 },
+);
+export const EXIT_TEXT = 'Take exit 7 on the right';
+
 export function startDrive(route = TOWN_ROUTE, { conditions = {}, trip, alternatives } = {}) {
   const replay = new GuidanceReplay();
   replay.sendEvent({ type: 'conditions_changed', conditions });

@@ -1,6 +1,14 @@
 import { expect, test } from 'vitest';
 
-import { ARRIVAL_TEXT, createSyntheticRoute, getAnnouncements, startDrive } from './fixtures.ts';
+import {
+  ARRIVAL_TEXT,
+  createSyntheticRoute,
+  driveStraight,
+  EXIT_TEXT,
+  getAnnouncements,
+  MOTORWAY_ROUTE,
+  startDrive,
+} from './fixtures.ts';
 
 function getLeadTimesS(replay, step, stepOffsetM, speedKmh) {
   return getAnnouncements(replay, 'maneuver')
@@ -126,3 +134,48 @@ test('the remaining time and distance follow the car', () => {
   expect(remainingDistanceM).toBeCloseTo(1250, 0);
   expect((arrivalTimeMs - replay.timeMs) / 1000).toBeCloseTo(90, 0);
 });
+
+test('an exit that was announced at speed is announced again after a queue', () => {
+  const replay = startDrive(MOTORWAY_ROUTE).driveRoute({ toOffsetM: 4800, speedKmh: 110 });
+  expect(replay.getTranscript().at(-1)).toBe(EXIT_TEXT);
+  replay.effects = [];
+  for (let toOffsetM = 4820; toOffsetM < 5000; toOffsetM += 20) {
+    replay.driveRoute({ toOffsetM, standstillDurationS: 25 });
+  }
+  expect(replay.getTranscript().at(-1)).toBe(EXIT_TEXT);
+  expect(replay.getTranscript().length).toBeLessThanOrEqual(2);
+});
+
+test('a driver who misses an exit is not told to continue', () => {
+  const replay = startDrive(MOTORWAY_ROUTE).driveRoute({ toOffsetM: 5000, speedKmh: 110 });
+  driveStraight(replay, { headingDeg: 90, durationS: 12, speedKmh: 110 });
+  expect(replay.getTranscript().slice(-2)).toEqual([EXIT_TEXT, 'Rerouting']);
+});
+
+test('a run of forks to one side names each later fork once', () => {
+  const legs = [600, 600, 70, 900].map((distanceM) => ({ maneuver: 'keep_left', distanceM }));
+  const replay = startDrive(createSyntheticRoute(legs)).driveRoute({
+    toOffsetM: 600,
+    speedKmh: 50,
+  });
+  replay.effects = [];
+  expect(replay.driveRoute({ toOffsetM: 1300, speedKmh: 50 }).getTranscript()).toEqual([
+    'In 100 meters, keep left, then keep left again',
+  ]);
+});
+
+test.each([
+  [5, 1],
+  [80, 0],
+])(
+  "with an accuracy of %i m, a large roundabout's exit has %i prompts",
+  (accuracyM, promptCount) => {
+    const route = createSyntheticRoute([
+      { distanceM: 500 },
+      { maneuver: 'roundabout', roundaboutExitNumber: 3, distanceM: 150 },
+      { maneuver: 'roundabout_exit', distanceM: 500 },
+    ]);
+    const replay = startDrive(route).driveRoute({ speedKmh: 30 }, (fix) => ({ ...fix, accuracyM }));
+    expect(getLeadTimesS(replay, route.steps[2], 650, 30)).toHaveLength(promptCount);
+  },
+);

@@ -1,12 +1,17 @@
+import { movePoint } from '@virage/geo';
 import { describe, expect, test } from 'vitest';
 
+import { GuidanceReplay } from '../../../../dev/drive-simulator/guidance-replay.ts';
 import {
   ARRIVAL_TEXT,
   createRouteFromVehicle,
+  createSyntheticRoute,
   displaceFixes,
   driveStraight,
+  EXIT_TEXT,
   getPoint,
   missFirstTurn,
+  MOTORWAY_ROUTE,
   startDrive,
   TOWN_ROUTE,
 } from './fixtures.ts';
@@ -55,6 +60,20 @@ describe('off-route detection', () => {
       displaceFixes(0, 46 * Math.sin((Math.PI * replay.offsetM) / 300), { accuracyM: 15 })(fix),
     );
     expect(replay.getEffects('request_route')).toEqual([]);
+  });
+
+  test('fixes that return after 5 s at 110 km/h are on the route at once', () => {
+    const replay = startDrive(MOTORWAY_ROUTE).driveRoute({ toOffsetM: 4700, speedKmh: 110 });
+    replay.effects = [];
+    replay.driveRoute({ toOffsetM: 4850, speedKmh: 110 }, displaceFixes(0, 55));
+    replay.driveRoute({ toOffsetM: 4880, speedKmh: 110 });
+    expect(replay.getTranscript()).toEqual([EXIT_TEXT]);
+  });
+
+  test("setting the phone's clock back by an hour delays no reroute", () => {
+    const replay = startDrive();
+    replay.timeMs -= 3_600_000;
+    expect(missFirstTurn(replay).getEffects('request_route')).toHaveLength(1);
   });
 
   test('driving backwards along the route reroutes', () => {
@@ -185,6 +204,14 @@ describe('offline', () => {
     expect(replay.getTranscript().at(-1)).toMatch(expectedPrompt);
   });
 
+  test('on a 30 km detour, the way back leads to the nearest part of the route', () => {
+    const route = createSyntheticRoute([{ distanceM: 40_000 }]);
+    const replay = startDrive(route, { conditions: { isOnline: false } });
+    replay.driveRoute({ toOffsetM: 30_000, speedKmh: 110 }, displaceFixes(0, 500));
+    expect(replay.view.progress.pathToRoute.distanceM).toBeCloseTo(500, -1);
+    expect(replay.view.progress.pathToRoute.bearingDeg).toBeCloseTo(180, -1);
+  });
+
   test('crossing the route is not rejoining it', () => {
     const replay = missFirstTurn(startOfflineDrive());
     replay.timeMs += 60_000;
@@ -192,4 +219,22 @@ describe('offline', () => {
     driveStraight(replay, { from, headingDeg: 270, durationS: 40, speedKmh: 20 });
     expect(replay.view.progress.offsetM).toBeCloseTo(1000, -1);
   });
+});
+
+test('a car that starts 100 m from the road is led to the route before its first turn', () => {
+  const route = createSyntheticRoute([{ distanceM: 60 }, { maneuver: 'left', distanceM: 900 }]);
+  const replay = new GuidanceReplay();
+  replay.sendFix({ ...movePoint(getPoint(route, 0), 180, 100), accuracyM: 5, speedKmh: 0 });
+  replay.sendEvent({
+    type: 'drive_started',
+    trip: startDrive(route).view.trip,
+    route,
+    alternatives: [],
+  });
+  expect(replay.getTranscript()).toEqual(['Proceed to the route']);
+  expect(replay.view.progress.pathToRoute.distanceM).toBeCloseTo(100, 0);
+
+  driveStraight(replay, { headingDeg: 1, durationS: 40, speedKmh: 9 });
+  expect(replay.getTranscript()).toEqual(['Proceed to the route', 'Turn left']);
+  expect(replay.view.progress.pathToRoute).toBeUndefined();
 });

@@ -5,6 +5,7 @@ import {
   createIncident,
   createRouteFromVehicle,
   createSyntheticRoute,
+  driveStraight,
   startDrive,
 } from './fixtures.ts';
 
@@ -110,3 +111,35 @@ test.each([
     expect(driveFor(replay, 60).getEffects('request_refresh')).toHaveLength(expectedCount);
   },
 );
+
+test('a closure with no way around is announced once, and again after it has been lifted', () => {
+  const replay = startDrive(ROUTE);
+  const timing = { durationsS: [], trafficSegments: [], hasLiveTraffic: true, incidents: [] };
+  const transcripts = [true, true, false, true].map((hasClosureAhead) => {
+    replay.effects = [];
+    answerRefresh(driveFor(replay, 120), { current: { ...timing, hasClosureAhead } });
+    return replay.getTranscript();
+  });
+  const expectedText = 'The road ahead is closed. No way around was found';
+  expect(transcripts).toEqual([[expectedText], [], [], [expectedText]]);
+});
+
+test('a new route that starts against the heading is not guided until the car has turned', () => {
+  const replay = driveFor(startDrive(ROUTE), 120);
+  const createReverseRoute = () => createRouteFromVehicle(replay, { bearingDeg: 270 });
+  answerRefresh(replay, { replacement: { route: createReverseRoute(), reason: 'closure' } });
+  for (let count = 0; count < 4; count++) {
+    driveStraight(replay, { headingDeg: 90, durationS: 10 });
+    const { routeRevision } = replay.getEffects('request_route').at(-1);
+    replay.sendEvent({ type: 'reroute_succeeded', routeRevision, route: createReverseRoute() });
+  }
+  driveStraight(replay, { headingDeg: 90, durationS: 10, speedKmh: 0 });
+  expect(replay.getTranscript().slice(1)).toEqual([
+    'The road ahead is closed. Taking another route',
+    'Turn around when possible',
+    'Turn around when possible',
+  ]);
+
+  driveStraight(replay, { headingDeg: 270, durationS: 15 });
+  expect(replay.getTranscript().at(-1)).toMatch(/turn right onto New Street/);
+});

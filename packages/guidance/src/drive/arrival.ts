@@ -8,16 +8,17 @@ import { findNextStepIndex } from '../route/measured-route.ts';
 import { summarizeTrip } from '../trip.ts';
 import { clearWarnings } from '../warnings/warnings.ts';
 import { getArrivalDetails } from './prompts.ts';
+import { isParkedNear } from './stops.ts';
 
 /** With more route left, the car is on an overpass or a loop that only passes the destination. */
 const MAX_REMAINING_DISTANCE_M = 100;
 
-function hasArrived({ drive, positioning }: DriveState): boolean {
-  const { path, tracking, trip, prompts } = drive;
+function hasReachedRouteEnd({ drive, positioning }: DriveState): boolean {
+  const { path, tracking, prompts } = drive;
   const { vehicle } = positioning;
   const remainingDistanceM = path.line.lengthM - tracking.offsetM;
   const isRerouting = drive.phase === 'rerouting';
-  if (!vehicle || trip.stops.length > 0) return false;
+  if (!vehicle) return false;
   if (remainingDistanceM > MAX_REMAINING_DISTANCE_M && !isRerouting) return false;
 
   const { polyline, steps } = path.route;
@@ -42,13 +43,15 @@ function hasArrived({ drive, positioning }: DriveState): boolean {
 }
 
 export function updateArrival(state: DriveState, effects: GuidanceEffect[]): DriveState {
-  if (!hasArrived(state)) return state;
   const { drive, timeMs } = state;
+  if (drive.trip.stops.length > 0) return state;
+  const isParked = isParkedNear(state, drive.path.route.destination, ARRIVAL_RADIUS_M);
+  if (!isParked && !hasReachedRouteEnd(state)) return state;
   const { steps } = drive.path.route;
   const step = steps[steps.length - 1]!;
   const announcement: Announcement = { kind: 'maneuver', step, ...getArrivalDetails(drive) };
   // A car that came by its own way may face the other way, so the route's side does not apply.
-  if (drive.phase === 'rerouting') {
+  if (isParked || drive.phase === 'rerouting') {
     announcement.step = { ...step, arrivalSide: undefined };
     announcement.entranceLabel = undefined;
   }

@@ -7,6 +7,7 @@ import {
   type DriveState,
   type GuidanceState,
   INITIAL_GUIDANCE_STATE,
+  isAwayFromStart,
   updateDrive,
 } from '../guidance-state.ts';
 import { measureRoute } from '../route/measured-route.ts';
@@ -18,6 +19,7 @@ import { declineAlternatives } from './declined-routes.ts';
 import type { DriveSnapshot } from './drive-snapshot.ts';
 import { updatePrompts } from './prompts.ts';
 import { toDirectedPoint } from './route-tracking.ts';
+import { isFacingAway, requireTurnAround } from './turn-around.ts';
 
 /** The limit of a parking loop request's `visitedEdgeIds`. */
 const MAX_PARKING_LOOP_EDGE_COUNT = 1000;
@@ -43,6 +45,7 @@ function createDrive(state: GuidanceState, trip: Trip, route: Route): Drive {
       updatedAtMs: state.timeMs,
     },
     hasJoinedRoute: match !== undefined,
+    hasClosureAhead: false,
     drivenDistanceM: 0,
     refreshedAtMs: state.timeMs,
     isRefreshUrgent: false,
@@ -65,7 +68,11 @@ export function startDrive(
   const idleState = { ...endDrive(state), incidentWarnings };
   const declinedRoutes = declineAlternatives(route, alternatives);
   const drive = { ...createDrive(idleState, trip, route), declinedRoutes };
-  return updatePrompts(setDrive(idleState, drive), effects);
+  const nextState = setDrive(idleState, drive);
+  if (!isAwayFromStart(nextState)) return updatePrompts(nextState, effects);
+  // The first manoeuvre would be taken for the way out of the yard.
+  effects.push(createSpeakEffect({ kind: 'status', status: 'join_route' }, state.timeMs));
+  return nextState;
 }
 
 /** The first prompt waits for a fix, since the car may have moved while the app was not running. */
@@ -79,7 +86,12 @@ export function resumeDrive(
     { ...state, incidentWarnings: { warnedIds: warnedIncidentIds } },
     {
       ...createDrive(state, trip, route),
-      tracking: { offsetM, status: 'unknown', updatedAtMs: state.timeMs },
+      tracking: {
+        offsetM,
+        status: 'unknown',
+        updatedAtMs: state.timeMs,
+        unknownSinceMs: snapshot.savedAtMs,
+      },
       isRefreshUrgent: true,
       drivenDistanceM,
       declinedRoutes,
@@ -104,7 +116,9 @@ export function replaceRoute(
   if (status) effects.push(createSpeakEffect({ kind: 'status', status }, state.timeMs));
 
   const { drivenDistanceM, nextRerouteAtMs, declinedRoutes } = state.drive;
-  const drive = createDrive(state, recordParkingLoop(trip, route), route);
+  const vehicle = getDisplayedVehicle(state);
+  let drive = createDrive(state, recordParkingLoop(trip, route), route);
+  if (vehicle && isFacingAway(drive, vehicle)) drive = requireTurnAround(state, drive, effects);
   const nextState = updateDrive(setDrive(state, drive), {
     drivenDistanceM,
     nextRerouteAtMs,

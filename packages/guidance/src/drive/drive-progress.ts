@@ -5,10 +5,10 @@ import { updatePositioning } from '../positioning/positioning.ts';
 import { clearWarnings, updateWarnings } from '../warnings/warnings.ts';
 import { updateArrival } from './arrival.ts';
 import { updateProbes } from './probes.ts';
-import { updatePrompts } from './prompts.ts';
+import { isLastPromptPremature, updatePrompts } from './prompts.ts';
 import { requestRerouteIfDue, updatePhase } from './rerouting.ts';
 import { requestRefreshIfDue } from './route-refresh.ts';
-import { trackVehicle } from './route-tracking.ts';
+import { isOnReachableRoute, trackVehicle } from './route-tracking.ts';
 import { estimateTunnelProgress, expireTracking } from './signal-gaps.ts';
 import { updateStops } from './stops.ts';
 
@@ -33,7 +33,9 @@ export function trackFix(
     const positioning = { ...state.positioning, isSignalWeak: true };
     return trackWithoutFix({ ...state, positioning }, effects);
   }
-  const positioning = updatePositioning(state.positioning, fix, true);
+  const positioning = updatePositioning(state.positioning, fix, () =>
+    isOnReachableRoute(state, fix),
+  );
   if (positioning.jump) return trackWithoutFix({ ...state, positioning }, effects);
   // In a tunnel, an inaccurate fix is worse than the estimate.
   if (positioning.isSignalWeak && estimateTunnelProgress(state)) {
@@ -46,6 +48,7 @@ export function trackFix(
   const tracking = trackVehicle(nextState, positioning.vehicle!);
   nextState = updateDrive(nextState, {
     tracking,
+    prompts: isLastPromptPremature(nextState.drive, tracking) ? undefined : drive.prompts,
     hasJoinedRoute: drive.hasJoinedRoute || tracking.status === 'matched',
     drivenDistanceM: drive.drivenDistanceM + positioning.movedDistanceM,
   });

@@ -23,6 +23,10 @@ const MIN_FOLLOW_ROAD_DISTANCE_M = 1000;
 /** The car must be this far past a manoeuvre to have made it, and not merely to have reached it. */
 const MANEUVER_COMPLETION_M = 15;
 
+/** The branches of a fork run side by side, so a car on the wrong one matches the route this far. */
+const FORK_COMPLETION_M = 250;
+const FORK_MANEUVER_PATTERN = /^(exit|ramp|keep)_/;
+
 /** Within this distance after a manoeuvre, the car is still gathering speed. */
 const ACCELERATION_DISTANCE_M = 150;
 
@@ -38,6 +42,10 @@ export interface Approach {
   step: Step;
   distanceM: number;
   speedKmh: number;
+  /** The distance between the last two fixes. */
+  fixSpacingM: number;
+  /** How wrong `distanceM` may be. It is 0 unless fixes are weak. */
+  offsetErrorM: number;
 }
 
 export function isArrivalStep({ maneuver }: Step): boolean {
@@ -55,14 +63,38 @@ function getPromptDistanceM(stage: PromptStage, approach: Approach): number {
   // "Turn right" means the next street, so it never anticipates a speed that the car does not have.
   const speedMps =
     stage === 'final' ? approach.speedKmh / KMH_PER_MPS : getExpectedSpeedMps(approach);
+  // For the same reason, a turn's final prompt does not allow for the error of the offset.
+  const isFinalTurn = stage === 'final' && !FORK_MANEUVER_PATTERN.test(approach.step.maneuver);
+  const marginM = isFinalTurn ? 0 : approach.offsetErrorM;
   // Half of the interval between fixes centres the prompt on its lead time.
-  return Math.max(minDistanceM, (leadTimeS + 0.5) * speedMps);
+  return Math.max(minDistanceM, (leadTimeS + 0.5) * speedMps) + marginM;
 }
 
 /** An early prompt leaves time to change lanes at speed, which going straight does not need. */
 function needsEarlyPrompt({ previousStep, step, speedKmh }: Approach): boolean {
   if (['continue', 'keep_straight', 'merge'].includes(step.maneuver)) return false;
   return previousStep.isMotorway || speedKmh >= MOTORWAY_SPEED_KMH;
+}
+
+/** With sparse or weak fixes, the next usable one may come after the manoeuvre. */
+function canMissFinalPrompt({ distanceM, fixSpacingM, offsetErrorM }: Approach): boolean {
+  return offsetErrorM > 0 || distanceM - fixSpacingM < MANEUVER_COMPLETION_M;
+}
+
+/** True for a fork that soon follows one to the same side, so that the car is in its lane already. */
+export function isRepeatedFork({ previousStep, step }: Approach): boolean {
+  return (
+    step.maneuver.startsWith('keep_') &&
+    step.maneuver === previousStep.maneuver &&
+    previousStep.distanceM < MIN_FOLLOW_ROAD_DISTANCE_M
+  );
+}
+
+function isFollowRoadPromptDue({ previousStep, distanceM }: Approach): boolean {
+  const completionM = FORK_MANEUVER_PATTERN.test(previousStep.maneuver) ? FORK_COMPLETION_M : 0;
+  return (
+    distanceM >= MIN_FOLLOW_ROAD_DISTANCE_M && previousStep.distanceM - distanceM >= completionM
+  );
 }
 
 /** A route's first prompt is never left out; the next one is brought forward instead. */
@@ -73,7 +105,8 @@ export function selectDueStage(
   const { step, previousStep, distanceM } = approach;
   if (step.maneuver === 'roundabout_exit' && previousStep.maneuver === 'roundabout') {
     const isLarge = previousStep.distanceM >= MIN_PROMPTED_ROUNDABOUT_LENGTH_M;
-    return isLarge && distanceM <= ROUNDABOUT_EXIT_PROMPT_DISTANCE_M ? 'final' : undefined;
+    const isAtExit = distanceM <= ROUNDABOUT_EXIT_PROMPT_DISTANCE_M && approach.offsetErrorM === 0;
+    return isLarge && isAtExit ? 'final' : undefined;
   }
 
   const stages = PROMPT_STAGES.filter((stage) => stage !== 'early' || needsEarlyPrompt(approach));
@@ -86,8 +119,12 @@ export function selectDueStage(
 
   const intervalS =
     (distanceM - getPromptDistanceM(nextStage, approach)) / getExpectedSpeedMps(approach);
-  if (intervalS < PROMPT_TIMINGS[stage].minIntervalS) return isFirstPrompt ? nextStage : undefined;
+  if (intervalS < PROMPT_TIMINGS[stage].minIntervalS) {
+    if (isFirstPrompt) return nextStage;
+    return stage === 'advance' && canMissFinalPrompt(approach) ? stage : undefined;
+  }
   if (isFirstPrompt) return stage;
   if (previousStep.distanceM - distanceM < MANEUVER_COMPLETION_M) return undefined;
-  return stage === 'follow_road' && distanceM < MIN_FOLLOW_ROAD_DISTANCE_M ? undefined : stage;
+  if (stage === 'follow_road') return isFollowRoadPromptDue(approach) ? stage : undefined;
+  return isRepeatedFork(approach) && !canMissFinalPrompt(approach) ? undefined : stage;
 }

@@ -1,12 +1,20 @@
 import type { Announcement, ArrivalDetails, Step } from '@virage/contracts';
 
 import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
-import { type Drive, type DriveState, updateDrive } from '../guidance-state.ts';
+import {
+  type Drive,
+  type DriveState,
+  isOnRoute,
+  type RouteTracking,
+  updateDrive,
+} from '../guidance-state.ts';
+import { getWeakFixErrorM } from '../positioning/positioning.ts';
 import { KMH_PER_MPS, STANDSTILL_SPEED_KMH } from '../positioning/velocity.ts';
 import { findNextStepIndex, getStepOffsetM } from '../route/measured-route.ts';
 import {
   type Approach,
   isArrivalStep,
+  isRepeatedFork,
   PROMPT_STAGES,
   type PromptStage,
   selectDueStage,
@@ -24,11 +32,21 @@ const MIN_EARLY_PROMPT_DELAY_MS = 30_000;
 /** A spoken distance is wrong by a quarter after this time. */
 const DISTANCE_PROMPT_LIFETIME_S = 6;
 
+/** A smaller correction of the offset leaves a prompt true enough. */
+const MIN_OFFSET_CORRECTION_M = 75;
+
+/** A prompt that was timed for a speed which the car then lost is given again after both of these. */
+const REMINDER_DELAY_MS = 60_000;
+const MIN_REMINDER_ADVANCE_M = 120;
+
 export interface PromptHistory {
-  /** The step of the last prompt, and that prompt's stage and time. */
+  /** The step of the last prompt, and that prompt's stage, time and distance from the step. */
   stepIndex: number;
   stage: PromptStage;
   timeMs: number;
+  distanceM: number;
+  /** It was timed by the estimate in a tunnel. */
+  isEstimated: boolean;
   /** The furthest step that a prompt has named. */
   announcedStepIndex: number;
 }
@@ -58,30 +76,72 @@ function isSameRoad({ previousStep, step }: Approach): boolean {
   return name !== undefined && name === previousStep.road.name && !step.signDestinations?.length;
 }
 
+/** True if `tracking` shows that the car had not come as far as the last prompt assumed. */
+export function isLastPromptPremature(drive: Drive, tracking: RouteTracking): boolean {
+  const { prompts, path, tracking: lastTracking } = drive;
+  if (!prompts || prompts.stage === 'follow_road' || tracking.status !== 'matched') return false;
+  // An estimate waits at the far portal until it expires, so its error shows as time, not offset.
+  const hasEstimateExpired = prompts.isEstimated && !isOnRoute(lastTracking);
+  const isCorrected = lastTracking.offsetM - tracking.offsetM > MIN_OFFSET_CORRECTION_M;
+  return (
+    (hasEstimateExpired || isCorrected) &&
+    findNextStepIndex(path, tracking.offsetM) <= prompts.stepIndex
+  );
+}
+
+/** Returns the stage of the last prompt for `stepIndex`, unless a queue has made it outdated. */
+function getSpokenStage(
+  { drive: { prompts }, timeMs }: DriveState,
+  stepIndex: number,
+  dueStage: PromptStage,
+  distanceM: number,
+): PromptStage | undefined {
+  if (prompts?.stepIndex !== stepIndex) return undefined;
+  const isOutdated =
+    (dueStage === 'advance' || dueStage === 'final') &&
+    timeMs - prompts.timeMs > REMINDER_DELAY_MS &&
+    prompts.distanceM - distanceM > Math.max(MIN_REMINDER_ADVANCE_M, distanceM);
+  return isOutdated ? undefined : prompts.stage;
+}
+
 /** Speaks the prompt that is due for the next manoeuvre, if it has not been spoken. */
 export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): DriveState {
   const { drive, timeMs } = state;
   const { path, tracking, prompts } = drive;
-  const speedKmh = state.positioning.vehicle?.speedKmh ?? 0;
-  if (prompts && speedKmh < STANDSTILL_SPEED_KMH && tracking.status !== 'estimated') return state;
+  const { vehicle, isSignalWeak, movedDistanceM: fixSpacingM } = state.positioning;
+  const speedKmh = vehicle?.speedKmh ?? 0;
+  const isEstimated = tracking.status === 'estimated';
+  // Weak fixes cannot tell a slow car from a standing one.
+  if (prompts && speedKmh < STANDSTILL_SPEED_KMH && !isEstimated && !isSignalWeak) return state;
 
   const { steps } = path.route;
   const stepIndex = findNextStepIndex(path, tracking.offsetM);
   const step = steps[stepIndex]!;
   const previousStep = steps[stepIndex - 1]!;
-  const distanceM = getStepOffsetM(path, stepIndex) - tracking.offsetM;
-  const approach = { previousStep, step, distanceM, speedKmh };
+  // Between fixes the car drives on, so that a short dropout does not cost the final prompt.
+  const unobservedDistanceM =
+    (Math.max(0, timeMs - tracking.updatedAtMs) / 1000) * (speedKmh / KMH_PER_MPS);
+  const distanceM = getStepOffsetM(path, stepIndex) - tracking.offsetM - unobservedDistanceM;
+  if (distanceM < 0) return state;
+  const offsetErrorM = getWeakFixErrorM(state.positioning);
+  const approach = { previousStep, step, distanceM, speedKmh, fixSpacingM, offsetErrorM };
   const stage = selectDueStage(approach, !prompts);
-  const lastStage = prompts?.stepIndex === stepIndex ? prompts.stage : undefined;
-  if (!stage || (lastStage && PROMPT_STAGES.indexOf(stage) <= PROMPT_STAGES.indexOf(lastStage))) {
-    return state;
-  }
+  if (!stage) return state;
+  const lastStage = getSpokenStage(state, stepIndex, stage, distanceM);
+  if (lastStage && PROMPT_STAGES.indexOf(stage) <= PROMPT_STAGES.indexOf(lastStage)) return state;
 
   if (stage === 'early' && lastStage && timeMs - prompts!.timeMs < MIN_EARLY_PROMPT_DELAY_MS) {
     return state;
   }
 
-  const history = { stepIndex, stage, timeMs, announcedStepIndex: stepIndex - 1 };
+  const history = {
+    stepIndex,
+    stage,
+    timeMs,
+    distanceM,
+    isEstimated,
+    announcedStepIndex: stepIndex - 1,
+  };
   if (stage === 'follow_road') {
     // After a manoeuvre, its prompt has just named the road.
     const announcement = { kind: stage, road: prompts ? {} : previousStep.road, distanceM };
@@ -97,6 +157,11 @@ export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): Dri
 
   const chainedStepIndex = stage === 'early' ? undefined : findChainedStepIndex(steps, stepIndex);
   const chainedStep = chainedStepIndex === undefined ? undefined : steps[chainedStepIndex];
+  // "Keep left, then keep left again" has said all that there is to say.
+  const isAnnounced =
+    prompts?.stepIndex === stepIndex - 1 && prompts.announcedStepIndex === stepIndex;
+  if (isAnnounced && isRepeatedFork(approach) && !chainedStep) return state;
+
   const announcement: Announcement = {
     kind: 'maneuver',
     step,

@@ -9,7 +9,7 @@ import {
   type RouteTiming,
 } from '@virage/contracts';
 
-import type { GuidanceEffect } from '../guidance-events.ts';
+import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
 import { type DriveState, updateDrive } from '../guidance-state.ts';
 import { findEdgeIndex, getEdgeEndTimesS, getEdgeFraction } from '../route/measured-route.ts';
 import { locateIncidents, mergeIncidents } from '../route/route-incidents.ts';
@@ -94,7 +94,13 @@ export function applyRefresh(
   effects: GuidanceEffect[],
 ): DriveState {
   const retimedState = current ? applyTiming(state, current) : state;
-  return replacement ? applyReplacement(retimedState, replacement, effects) : retimedState;
+  if (replacement) return applyReplacement(retimedState, replacement, effects);
+
+  const hasClosureAhead = current?.hasClosureAhead ?? false;
+  if (hasClosureAhead && !state.drive.hasClosureAhead) {
+    effects.push(createSpeakEffect({ kind: 'status', status: 'closure_ahead' }, state.timeMs));
+  }
+  return updateDrive(retimedState, { hasClosureAhead });
 }
 
 /** A confirmed closure ahead brings the next refresh forward, which then finds a way around it. */

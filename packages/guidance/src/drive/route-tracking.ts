@@ -2,10 +2,18 @@ import { OFF_ROUTE_DISTANCE_M, OFF_ROUTE_MIN_SPEED_KMH } from '@virage/contracts
 import { getDistanceM, projectOntoPolyline, toPoint } from '@virage/geo';
 
 import type { Drive, DriveState, RouteTracking } from '../guidance-state.ts';
-import { isVehicleMoving, type VehiclePosition } from '../positioning/positioning.ts';
+import type { LocationFix } from '../location-fix.ts';
+import { MAX_LOCAL_JUMP_M, MAX_PLAUSIBLE_SPEED_MPS } from '../positioning/position-jump.ts';
+import {
+  getWeakFixErrorM,
+  isVehicleMoving,
+  type Positioning,
+  type VehiclePosition,
+} from '../positioning/positioning.ts';
 import { findRange } from '../route/measured-route.ts';
 import { type DirectedPoint, locateOnRoute, matchFixToRoute } from '../route/route-matching.ts';
 import { getCurrentLeg } from './stops.ts';
+import { isTurnAroundPending } from './turn-around.ts';
 
 /** At a standstill, a match that is ahead by less than this is noise and not progress. */
 const STANDSTILL_TOLERANCE_M = 45;
@@ -15,7 +23,12 @@ const WRONG_WAY_DISTANCE_M = 25;
 
 /** Narrower than the off-route distance, so that a parallel street does not alternate the phases. */
 const REJOIN_DISTANCE_M = 25;
-const REJOIN_FIX_COUNT = 3;
+
+/** Three fixes at the usual rate, or two sparse ones. */
+const REJOIN_DURATION_MS = 1500;
+
+/** The first fix after a tunnel can be this much further from the road than its accuracy says. */
+const REACQUISITION_ERROR_M = 150;
 
 const FERRY_BOARDING_DISTANCE_M = 100;
 const FERRY_LANDING_DISTANCE_M = 150;
@@ -29,22 +42,50 @@ export function toDirectedPoint(vehicle: VehiclePosition): DirectedPoint {
   return isVehicleMoving(vehicle) ? vehicle : { lat: vehicle.lat, lng: vehicle.lng };
 }
 
+/** A third of all fixes lie outside their reported accuracy, and hardly any outside twice that. */
+function getMatchRadiusM(positioning: Positioning): number {
+  return Math.max(OFF_ROUTE_DISTANCE_M, 2 * getWeakFixErrorM(positioning));
+}
+
+function getMaxDrivenDistanceM(sinceMs: number, timeMs: number): number {
+  return (MAX_PLAUSIBLE_SPEED_MPS * Math.max(0, timeMs - sinceMs)) / 1000;
+}
+
+/** True if `fix` is on a part of the route that the car can have reached since it was last on it. */
+export function isOnReachableRoute({ drive, timeMs }: DriveState, fix: LocationFix): boolean {
+  const { offsetM, offRouteSinceMs, unknownSinceMs, updatedAtMs } = drive.tracking;
+  const matchedAtMs = offRouteSinceMs ?? unknownSinceMs ?? updatedAtMs;
+  const rangeM = MAX_LOCAL_JUMP_M + getMaxDrivenDistanceM(matchedAtMs, timeMs);
+  const point = { lat: fix.lat, lng: fix.lng };
+  const match = locateOnRoute(drive.path.line, point, {
+    lastOffsetM: offsetM,
+    maxDistanceM: REACQUISITION_ERROR_M + (fix.accuracyM ?? 0),
+    fromOffsetM: offsetM - MAX_LOCAL_JUMP_M,
+    toOffsetM: offsetM + rangeM,
+  });
+  return match !== undefined;
+}
+
 function matchNearLastOffset(state: DriveState, vehicle: VehiclePosition): number | undefined {
   const { path, tracking } = state.drive;
-  const { movedDistanceM, recentFixes, isSignalWeak } = state.positioning;
-  const accuracyM = recentFixes[recentFixes.length - 1]?.accuracyM ?? 0;
+  const { movedDistanceM, isSignalWeak } = state.positioning;
+  const offsetErrorM = getWeakFixErrorM(state.positioning);
   const match = matchFixToRoute(path.line, toDirectedPoint(vehicle), {
     lastOffsetM: tracking.offsetM,
     movedDistanceM,
-    maxDistanceM: isSignalWeak ? accuracyM : OFF_ROUTE_DISTANCE_M,
+    maxDistanceM: getMatchRadiusM(state.positioning),
+    offsetErrorM,
   });
   if (!match) return undefined;
 
   const advanceM = match.offsetM - tracking.offsetM;
+  if (isSignalWeak) {
+    // Progress cannot be taken back, so it outruns the car's speed only to stay within the accuracy.
+    const limitedAdvanceM = Math.min(advanceM, 1.5 * movedDistanceM);
+    return tracking.offsetM + Math.max(0, limitedAdvanceM, advanceM - offsetErrorM);
+  }
   const isReversed = match.headingErrorDeg > WRONG_WAY_HEADING_ERROR_DEG;
   if (isReversed && advanceM < -WRONG_WAY_DISTANCE_M) return undefined;
-  // Progress cannot be taken back, so an inaccurate fix may not move it faster than the car.
-  if (isSignalWeak) return tracking.offsetM + Math.max(0, Math.min(advanceM, 1.5 * movedDistanceM));
   const minAdvanceM = isVehicleMoving(vehicle) ? 0 : STANDSTILL_TOLERANCE_M;
   return advanceM > minAdvanceM ? match.offsetM : tracking.offsetM;
 }
@@ -68,41 +109,69 @@ function matchOnFerry({ path, tracking }: Drive, vehicle: VehiclePosition): numb
   return Math.max(tracking.offsetM, Math.min(offsetM, endOffsetM - landingDistanceM));
 }
 
-/** Searches past the next stop only when no new route can lead back to that stop. */
-function locateVehicle(drive: Drive, vehicle: VehiclePosition, maxDistanceM: number) {
+/**
+ * Searches the current leg first. The car is taken to be past the next stop only if it can have
+ * driven there during a gap in the fixes, or if no new route can lead back to that stop.
+ */
+function locateVehicle(
+  { drive, timeMs }: DriveState,
+  vehicle: VehiclePosition,
+  maxDistanceM: number,
+) {
+  const { offsetM: lastOffsetM, unknownSinceMs = timeMs } = drive.tracking;
   const { startOffsetM, endOffsetM } = getCurrentLeg(drive);
-  return locateOnRoute(drive.path.line, toDirectedPoint(vehicle), {
-    lastOffsetM: drive.tracking.offsetM,
-    maxDistanceM,
-    fromOffsetM: startOffsetM,
-    toOffsetM: drive.hasRerouteFailed ? undefined : endOffsetM,
-  })?.offsetM;
+  const locateBetween = (fromOffsetM: number, toOffsetM: number) =>
+    locateOnRoute(drive.path.line, toDirectedPoint(vehicle), {
+      lastOffsetM,
+      maxDistanceM,
+      fromOffsetM,
+      toOffsetM,
+    })?.offsetM;
+  const rangeM = drive.hasRerouteFailed ? Infinity : getMaxDrivenDistanceM(unknownSinceMs, timeMs);
+  return locateBetween(startOffsetM, endOffsetM) ?? locateBetween(endOffsetM, lastOffsetM + rangeM);
+}
+
+/** True if the car would be at `offsetM` had it stayed on the route while its fixes left it. */
+function continuesProgress({ drive, timeMs }: DriveState, offsetM: number): boolean {
+  const { offsetM: lastOffsetM, offRouteSinceMs } = drive.tracking;
+  if (drive.phase !== 'guiding' || offRouteSinceMs === undefined) return false;
+  return (
+    offsetM > lastOffsetM && offsetM - lastOffsetM <= getMaxDrivenDistanceM(offRouteSinceMs, timeMs)
+  );
 }
 
 /** Returns the tracking after a trusted fix. */
 export function trackVehicle(state: DriveState, vehicle: VehiclePosition): RouteTracking {
   const { drive, timeMs, positioning } = state;
   const { tracking } = drive;
+  const radiusM = getMatchRadiusM(positioning);
 
-  if (drive.phase === 'guiding') {
+  if (drive.phase === 'guiding' && !isTurnAroundPending(drive, vehicle)) {
     const isOffsetUncertain = tracking.status === 'estimated' || tracking.status === 'unknown';
     const offsetM = isOffsetUncertain
-      ? locateVehicle(drive, vehicle, OFF_ROUTE_DISTANCE_M)
+      ? locateVehicle(state, vehicle, radiusM)
       : matchNearLastOffset(state, vehicle);
     if (offsetM !== undefined) return { offsetM, status: 'matched', updatedAtMs: timeMs };
   }
 
+  // A car that is known to have left the route is not brought back by the width of a weak fix.
+  const rejoinDistanceM =
+    positioning.isSignalWeak && drive.phase === 'guiding' ? radiusM : REJOIN_DISTANCE_M;
   const rejoinOffsetM = isVehicleMoving(vehicle)
-    ? locateVehicle(drive, vehicle, REJOIN_DISTANCE_M)
+    ? locateVehicle(state, vehicle, rejoinDistanceM)
     : undefined;
-  const rejoinFixCount = rejoinOffsetM === undefined ? 0 : (tracking.rejoinFixCount ?? 0) + 1;
-  if (rejoinOffsetM !== undefined && rejoinFixCount >= REJOIN_FIX_COUNT) {
+  const rejoinSinceMs =
+    rejoinOffsetM === undefined ? undefined : (tracking.rejoinSinceMs ?? timeMs);
+  if (
+    rejoinOffsetM !== undefined &&
+    (timeMs - rejoinSinceMs! >= REJOIN_DURATION_MS || continuesProgress(state, rejoinOffsetM))
+  ) {
     return { offsetM: rejoinOffsetM, status: 'matched', updatedAtMs: timeMs };
   }
 
   const ferryOffsetM = drive.phase === 'guiding' ? matchOnFerry(drive, vehicle) : undefined;
   if (ferryOffsetM !== undefined) {
-    return { offsetM: ferryOffsetM, status: 'matched', updatedAtMs: timeMs, rejoinFixCount };
+    return { offsetM: ferryOffsetM, status: 'matched', updatedAtMs: timeMs, rejoinSinceMs };
   }
 
   const isOffRouteTimed =
@@ -113,6 +182,6 @@ export function trackVehicle(state: DriveState, vehicle: VehiclePosition): Route
     status: 'unmatched',
     updatedAtMs: timeMs,
     offRouteSinceMs: isOffRouteTimed ? (tracking.offRouteSinceMs ?? timeMs) : undefined,
-    rejoinFixCount,
+    rejoinSinceMs,
   };
 }

@@ -42,5 +42,5 @@ export function expireTracking(tracking: RouteTracking, timeMs: number): RouteTr
   if (tracking.status === 'unknown' || timeMs - tracking.updatedAtMs <= SIGNAL_LOSS_TIMEOUT_MS) {
     return tracking;
   }
-  return { offsetM: tracking.offsetM, status: 'unknown', updatedAtMs: tracking.updatedAtMs };
+  return { ...tracking, status: 'unknown', unknownSinceMs: tracking.updatedAtMs };
 }

@@ -1,11 +1,16 @@
 import { getBearingDeg, getDistanceM } from '@virage/geo';
 
-import type { LocationFix } from '../location-fix.ts';
+import { isFixWeak, type LocationFix } from '../location-fix.ts';
 
 export const KMH_PER_MPS = 3.6;
 
 /** Under this speed, the change between two fixes is mostly noise. */
 export const STANDSTILL_SPEED_KMH = 3;
+
+const VELOCITY_WINDOW_MS = 5000;
+
+/** A car in town needs this long to move further than the errors of two weak fixes. */
+export const WEAK_VELOCITY_WINDOW_MS = 30_000;
 
 const MIN_DISPLACEMENT_M = 12;
 
@@ -14,6 +19,26 @@ const MIN_STRAIGHTNESS = 0.7;
 
 /** Android reports an unknown speed as 0, so clear movement overrules a reported 0. */
 const MIN_SPEED_OVERRULING_ZERO_KMH = 20;
+
+function getAverageSpeedKmh(from: LocationFix, to: LocationFix): number {
+  return (getDistanceM(from, to) / ((to.timestampMs - from.timestampMs) / 1000)) * KMH_PER_MPS;
+}
+
+/** Returns the fixes of the last `VELOCITY_WINDOW_MS`, and at least the last two. */
+function selectVelocityWindow(fixes: readonly LocationFix[]): readonly LocationFix[] {
+  const startMs = fixes[fixes.length - 1]!.timestampMs - VELOCITY_WINDOW_MS;
+  let startIndex = Math.max(0, fixes.length - 2);
+  while (startIndex > 0 && fixes[startIndex - 1]!.timestampMs >= startMs) startIndex--;
+  return fixes.slice(startIndex);
+}
+
+/** Weak fixes scatter too widely to form a path, so only a displacement beyond both errors counts. */
+function exceedsErrors(from: LocationFix, to: LocationFix): boolean {
+  return (
+    to.timestampMs - from.timestampMs >= VELOCITY_WINDOW_MS &&
+    getDistanceM(from, to) > (from.accuracyM ?? 0) + (to.accuracyM ?? 0)
+  );
+}
 
 function deriveSpeedKmh(fixes: readonly LocationFix[]): number {
   const first = fixes[0]!;
@@ -26,13 +51,18 @@ function deriveSpeedKmh(fixes: readonly LocationFix[]): number {
     pathLengthM += getDistanceM(fixes[index - 1]!, fixes[index]!);
   }
   if (displacementM < MIN_STRAIGHTNESS * pathLengthM) return 0;
-  return (displacementM / ((last.timestampMs - first.timestampMs) / 1000)) * KMH_PER_MPS;
+  return getAverageSpeedKmh(first, last);
 }
 
-/** Returns the speed at the last of `fixes`: the reported one, or else one from the positions. */
-export function getSpeedKmh(fixes: readonly LocationFix[]): number {
-  const { speedKmh } = fixes[fixes.length - 1]!;
+/** Returns the speed at the last of `recentFixes`: the reported one, or else one from the positions. */
+export function getSpeedKmh(recentFixes: readonly LocationFix[]): number {
+  const first = recentFixes[0]!;
+  const last = recentFixes[recentFixes.length - 1]!;
+  const { speedKmh } = last;
   if (speedKmh !== undefined && speedKmh > 0) return speedKmh;
+  if (isFixWeak(last)) return exceedsErrors(first, last) ? getAverageSpeedKmh(first, last) : 0;
+
+  const fixes = selectVelocityWindow(recentFixes);
   if (speedKmh !== 0) return deriveSpeedKmh(fixes);
   if (fixes.some((fix) => fix.speedKmh)) return 0;
   const derivedSpeedKmh = deriveSpeedKmh(fixes);
@@ -45,7 +75,10 @@ export function getHeadingDeg(fixes: readonly LocationFix[]): number | undefined
   if (last.headingDeg !== undefined && last.headingDeg > 0) return last.headingDeg;
   for (let index = fixes.length - 2; index >= 0; index--) {
     const fix = fixes[index]!;
-    if (getDistanceM(fix, last) >= MIN_DISPLACEMENT_M) return getBearingDeg(fix, last);
+    const hasMoved = isFixWeak(last)
+      ? exceedsErrors(fix, last)
+      : getDistanceM(fix, last) >= MIN_DISPLACEMENT_M;
+    if (hasMoved) return getBearingDeg(fix, last);
   }
   return last.headingDeg === 0 ? 0 : undefined;
 }

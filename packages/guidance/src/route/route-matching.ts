@@ -2,9 +2,11 @@ import type { Point } from '@virage/contracts';
 import {
   findSegmentIndex,
   getDistanceM,
+  getPositionAtOffset,
   getPositionOnSegment,
   getTurnAngleDeg,
   type MeasuredPolyline,
+  projectOntoPolyline,
   projectOntoSegment,
   toPoint,
 } from '@virage/geo';
@@ -17,6 +19,9 @@ const HEADING_ERROR_COST = 0.2;
 
 /** In a search of the whole route, the offset only chooses between two passes over one road. */
 const DISTANT_OFFSET_ERROR_COST = 0.001;
+
+/** The spacing of samples along a route, as a part of their distance from the car. */
+const SAMPLE_SPACING_RATIO = 0.2;
 
 const MAX_ALIGNED_HEADING_ERROR_DEG = 50;
 
@@ -87,11 +92,16 @@ function selectBestMatch(
 export function matchFixToRoute(
   line: MeasuredPolyline,
   position: DirectedPoint,
-  search: { lastOffsetM: number; movedDistanceM: number; maxDistanceM: number },
+  search: {
+    lastOffsetM: number;
+    movedDistanceM: number;
+    maxDistanceM: number;
+    offsetErrorM?: number;
+  },
 ): RouteMatch | undefined {
-  const { lastOffsetM, movedDistanceM, maxDistanceM } = search;
+  const { lastOffsetM, movedDistanceM, maxDistanceM, offsetErrorM = 0 } = search;
   const fromOffsetM = lastOffsetM - SEARCH_WINDOW_M;
-  const toOffsetM = lastOffsetM + SEARCH_WINDOW_M + 2 * movedDistanceM;
+  const toOffsetM = lastOffsetM + SEARCH_WINDOW_M + 2 * (movedDistanceM + offsetErrorM);
   const candidates = findCandidates(line, position, fromOffsetM, toOffsetM, maxDistanceM);
   return selectBestMatch(candidates, lastOffsetM + movedDistanceM, OFFSET_ERROR_COST);
 }
@@ -107,4 +117,26 @@ export function locateOnRoute(
     ({ headingErrorDeg }) => headingErrorDeg <= MAX_ALIGNED_HEADING_ERROR_DEG,
   );
   return selectBestMatch(candidates, lastOffsetM, DISTANT_OFFSET_ERROR_COST);
+}
+
+/**
+ * Returns a point between two offsets that is about the nearest to `point`. Distant parts of the
+ * line are sampled sparsely, so the cost grows only with the logarithm of its length.
+ */
+export function findNearbyPoint(
+  line: MeasuredPolyline,
+  point: Point,
+  fromOffsetM: number,
+  toOffsetM: number,
+): Point {
+  let nearest = { offsetM: fromOffsetM, distanceM: Infinity, spacingM: 0 };
+  for (let offsetM = fromOffsetM; offsetM <= toOffsetM;) {
+    const distanceM = getDistanceM(point, getPositionAtOffset(line, offsetM).point);
+    const spacingM = Math.max(SEARCH_WINDOW_M, SAMPLE_SPACING_RATIO * distanceM);
+    if (distanceM < nearest.distanceM) nearest = { offsetM, distanceM, spacingM };
+    offsetM += spacingM;
+  }
+  const startOffsetM = Math.max(fromOffsetM, nearest.offsetM - nearest.spacingM);
+  const endOffsetM = Math.min(toOffsetM, nearest.offsetM + nearest.spacingM);
+  return projectOntoPolyline(line, point, startOffsetM, endOffsetM).point;
 }

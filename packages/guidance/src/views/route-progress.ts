@@ -1,16 +1,15 @@
 import { type ArrivalDetails, PARKING_RADIUS_M, type Point, type Step } from '@virage/contracts';
-import { getBearingDeg, getDistanceM, projectOntoPolyline } from '@virage/geo';
+import { getBearingDeg, getDistanceM } from '@virage/geo';
 
 import { findChainedStepIndex, getArrivalDetails } from '../drive/prompts.ts';
-import type { Drive, DriveState } from '../guidance-state.ts';
+import { getCurrentLeg } from '../drive/stops.ts';
+import { type Drive, type DriveState, isAwayFromStart } from '../guidance-state.ts';
 import {
   findNextStepIndex,
   getRemainingDurationS,
   getStepOffsetM,
 } from '../route/measured-route.ts';
-
-/** The way back points at the route within this distance after the point where the car left it. */
-const REJOIN_LOOKAHEAD_M = 5000;
+import { findNearbyPoint } from '../route/route-matching.ts';
 
 /** With more route left than this, the car only passes the destination's neighbourhood. */
 const MAX_PARKING_ROUTE_DISTANCE_M = 2000;
@@ -43,9 +42,13 @@ function getDirectPath(from: Point, to: Point): DirectPath {
   return { distanceM: getDistanceM(from, to), bearingDeg: getBearingDeg(from, to) };
 }
 
-function getPathToRoute({ path, tracking: { offsetM } }: Drive, vehicle: Point): DirectPath {
-  const { point } = projectOntoPolyline(path.line, vehicle, offsetM, offsetM + REJOIN_LOOKAHEAD_M);
-  return getDirectPath(vehicle, point);
+/** Points at the nearest part of the current leg that the car has not driven yet. */
+function getPathToRoute(drive: Drive, vehicle: Point): DirectPath {
+  const { endOffsetM } = getCurrentLeg(drive);
+  return getDirectPath(
+    vehicle,
+    findNearbyPoint(drive.path.line, vehicle, drive.tracking.offsetM, endOffsetM),
+  );
 }
 
 function isParkingAvailable(drive: Drive, remainingDistanceM: number, vehicle?: Point): boolean {
@@ -70,6 +73,7 @@ export function getRouteProgress(state: DriveState): RouteProgress {
   const chainedStepIndex = findChainedStepIndex(steps, stepIndex);
   const remainingDistanceM = path.line.lengthM - offsetM;
   const remainingDurationS = getRemainingDurationS(path, offsetM);
+  const isOffRoute = phase === 'rerouting' || isAwayFromStart(state);
   const door = trip.parkingTarget ? trip.destination : path.route.destination;
   return {
     offsetM,
@@ -81,7 +85,7 @@ export function getRouteProgress(state: DriveState): RouteProgress {
     remainingDurationS,
     arrivalTimeMs: state.timeMs + remainingDurationS * 1000,
     isParkingAvailable: isParkingAvailable(drive, remainingDistanceM, vehicle),
-    pathToRoute: vehicle && phase === 'rerouting' ? getPathToRoute(drive, vehicle) : undefined,
+    pathToRoute: vehicle && isOffRoute ? getPathToRoute(drive, vehicle) : undefined,
     pathToDestination: vehicle && phase === 'arrived' ? getDirectPath(vehicle, door) : undefined,
   };
 }

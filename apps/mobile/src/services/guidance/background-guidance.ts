@@ -93,6 +93,7 @@ export function createBackgroundGuidance(
     if (isInForeground.getValue() || isRequestingPermission) return;
     if (isGuiding(engine.getState()) && !isRunning) {
       store.dispatch(addGuidanceNotice('background_paused'));
+      engine.sendEvent({ type: 'location_paused' });
     }
   });
 

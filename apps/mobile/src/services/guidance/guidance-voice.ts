@@ -1,4 +1,4 @@
-import type { Announcement } from '@virage/contracts';
+import type { AnnouncedStatus, Announcement } from '@virage/contracts';
 import type { SpeakEffect } from '@virage/guidance';
 import { formatAnnouncement } from '@virage/i18n';
 
@@ -16,9 +16,11 @@ import type { GuidanceEngine } from './guidance-engine.ts';
 import { createSpeechQueue, isWarning } from './speech-queue.ts';
 
 /** A driver who knows the way still needs to hear that the route has changed under them. */
+const ALERT_STATUSES: AnnouncedStatus[] = ['faster_route', 'closure_ahead', 'closure_avoided'];
+
 function isAlert(announcement: Announcement): boolean {
   if (announcement.kind !== 'status') return isWarning(announcement);
-  return announcement.status === 'faster_route' || announcement.status === 'closure_avoided';
+  return ALERT_STATUSES.includes(announcement.status);
 }
 
 function isPrompt({ kind }: Announcement): boolean {

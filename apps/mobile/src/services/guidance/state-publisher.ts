@@ -1,4 +1,4 @@
-import { getGuidanceView, type GuidanceEffect } from '@virage/guidance';
+import { getGuidanceView, type GuidanceEffect, type GuidanceState } from '@virage/guidance';
 
 import {
   addGuidanceNotice,
@@ -11,20 +11,52 @@ import type { GuidanceEngine } from './guidance-engine.ts';
 
 const FASTER_ROUTE_NOTICE_DURATION_MS = 15_000;
 
+/** The subscriptions to incidents and chats follow the car in larger steps than this. */
+const BACKGROUND_PUBLISH_DISTANCE_M = 1000;
+
+/** True if a service that reads the store, and not only a screen, needs the change. */
+function isSignificantChange(
+  published: GuidanceState,
+  { drive, freeDrive, tripSummary }: GuidanceState,
+): boolean {
+  const advanceM = (drive?.tracking.offsetM ?? 0) - (published.drive?.tracking.offsetM ?? 0);
+  return (
+    drive?.phase !== published.drive?.phase ||
+    drive?.trip !== published.drive?.trip ||
+    drive?.path.line !== published.drive?.path.line ||
+    Boolean(freeDrive) !== Boolean(published.freeDrive) ||
+    tripSummary !== published.tripSummary ||
+    Math.abs(advanceM) >= BACKGROUND_PUBLISH_DISTANCE_M
+  );
+}
+
 function isFasterRouteAnnouncement(effect: GuidanceEffect): boolean {
   if (effect.type !== 'speak') return false;
   return effect.announcement.kind === 'status' && effect.announcement.status === 'faster_route';
 }
 
-/** Copies what the screens show from the engine to the store. */
-export function publishGuidanceState({ store }: ServiceContext, engine: GuidanceEngine): void {
+/**
+ * Copies what the screens show from the engine to the store. In the background it skips most fixes:
+ * Android queues the view updates of every render there, and applies them all on return.
+ */
+export function publishGuidanceState(
+  { store, dependencies: { isInForeground } }: ServiceContext,
+  engine: GuidanceEngine,
+): void {
   let fasterRouteNoticeExpiresAtMs = Infinity;
+  let publishedState = engine.getState();
 
-  engine.addListener(({ state, previousState, effects }) => {
+  function publishView(state: GuidanceState): void {
     const { vehicle } = state.positioning;
-    if (vehicle && vehicle !== previousState.positioning.vehicle)
-      store.dispatch(setPosition(vehicle));
+    const hasMoved = vehicle !== publishedState.positioning.vehicle;
+    publishedState = state;
+    if (vehicle && hasMoved) store.dispatch(setPosition(vehicle));
     store.dispatch(setGuidanceView(getGuidanceView(state)));
+  }
+
+  // A return to the foreground changes the engine's conditions, so it is published at once.
+  engine.addListener(({ state, previousState, effects }) => {
+    if (isInForeground.getValue() || isSignificantChange(publishedState, state)) publishView(state);
 
     const hasRerouteFailed = state.drive?.hasRerouteFailed;
     if (hasRerouteFailed !== previousState.drive?.hasRerouteFailed) {

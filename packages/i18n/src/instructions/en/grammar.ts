@@ -83,8 +83,11 @@ export const englishGrammar: Grammar = {
   },
   statuses: {
     rerouting: 'rerouting',
+    join_route: 'proceed to the route',
     off_route: 'you have left the route',
     faster_route: 'faster route found',
+    turn_around: 'turn around when possible',
+    closure_ahead: 'the road ahead is closed. No way around was found',
     closure_avoided: 'the road ahead is closed. Taking another route',
     parking_loop: 'looking for another spot nearby',
   },

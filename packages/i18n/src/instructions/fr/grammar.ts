@@ -58,8 +58,11 @@ export const frenchGrammar: Grammar = {
   },
   statuses: {
     rerouting: "recalcul de l'itinéraire",
+    join_route: "rejoignez l'itinéraire",
     off_route: "vous avez quitté l'itinéraire",
     faster_route: 'itinéraire plus rapide trouvé',
+    turn_around: 'faites demi-tour dès que possible',
+    closure_ahead: 'la route est fermée plus loin. Aucune déviation trouvée',
     closure_avoided: "la route est fermée plus loin. Changement d'itinéraire",
     parking_loop: 'cherchons une autre place à proximité',
   },

@@ -99,12 +99,25 @@ function findStreetTypeIndex(words: string[]): number {
   return index >= 0 ? index : words.findIndex((word) => STREET_TYPES.has(word.toLowerCase()));
 }
 
+/** «Петровка» and «Большая Ордынка»: a feminine noun that takes the place of the street type. */
+function findImpliedStreetType(words: string[]): StreetType | undefined {
+  const noun = words[words.length - 1]!;
+  const hasOnlyAdjectives = words.slice(0, -1).every((word) => /[ая-]я$/.test(word));
+  // Without an adjective, any other ending may be that of a name in the genitive: «Ленина».
+  const nounPattern = words.length > 1 ? /[а-яё]а$/ : /[бвдлмнртхчшйь]ка$/;
+  if (!hasOnlyAdjectives || !nounPattern.test(noun) || isAdjective(noun, feminine))
+    return undefined;
+  return [feminine, noun.replace(/а$/, 'у'), noun.replace(/а$/, 'е')];
+}
+
 /** Declines the street type and the adjectives that agree with it. Other names are unchanged. */
 export function declineStreetName(name: string, grammaticalCase: GrammaticalCase): string {
   const formIndex = grammaticalCase === 'accusative' ? 1 : 2;
   const words = name.split(' ');
-  const typeIndex = findStreetTypeIndex(words);
-  const streetType = STREET_TYPES.get(words[typeIndex]?.toLowerCase() ?? '');
+  const explicitTypeIndex = findStreetTypeIndex(words);
+  const impliedType = explicitTypeIndex < 0 ? findImpliedStreetType(words) : undefined;
+  const typeIndex = impliedType ? words.length - 1 : explicitTypeIndex;
+  const streetType = impliedType ?? STREET_TYPES.get(words[typeIndex]?.toLowerCase() ?? '');
   const rules = streetType?.[0] ?? (name.endsWith('я') ? feminine : masculine);
   // «Героев Крут аллея» is sorted for an index, and is spoken with its type first.
   const leadingWords = words.slice(0, -1);

@@ -69,8 +69,11 @@ export const russianGrammar: Grammar = {
   },
   statuses: {
     rerouting: 'перестраиваю маршрут',
+    join_route: 'выезжайте на маршрут',
     off_route: 'вы ушли с маршрута',
     faster_route: 'найден более быстрый маршрут',
+    turn_around: 'развернитесь при первой возможности',
+    closure_ahead: 'дорога впереди перекрыта. Объезд не найден',
     closure_avoided: 'дорога впереди перекрыта. Маршрут изменён',
     parking_loop: 'поищем другое место поблизости',
   },

@@ -67,8 +67,11 @@ export const turkishGrammar: Grammar = {
   },
   statuses: {
     rerouting: 'rota yeniden hesaplanıyor',
+    join_route: 'rotaya doğru ilerleyin',
     off_route: 'rotadan çıktınız',
     faster_route: 'daha hızlı bir rota bulundu',
+    turn_around: 'uygun bir yerden geri dönün',
+    closure_ahead: 'ileride yol kapalı. Başka yol bulunamadı',
     closure_avoided: 'ileride yol kapalı. Rota değiştirildi',
     parking_loop: 'yakında başka bir park yeri arıyoruz',
   },

@@ -27,7 +27,14 @@ const TURKISH_TRANSLITERATION = { ж: 'j', х: 'h', ч: 'ç', ш: 'ş', щ: 'ş�
 
 /** Street types that end in the possessive suffix, which takes "n" before a case suffix. */
 const POSSESSIVE_TYPE_PATTERN =
-  /(caddesi|sokağı|bulvarı|yolu|çıkmazı|kavşağı|köprüsü|tüneli|bağlantısı|viyadüğü|geçidi|meydanı|yokuşu|asfaltı|mahallesi|otoparkı|terminali|girişi|çıkışı)$/i;
+  /(caddesi|sokağı|bulvarı|yolu|çıkmazı|kavşağı|köprüsü|tüneli|bağlantısı|viyadüğü|geçidi|meydanı|yokuşu|asfaltı|mahallesi|otoparkı|terminali|girişi|çıkışı)$/;
+
+const ACRONYM_PATTERN = /(^| )(?!YOL)[A-ZÇĞİÖŞÜ]{1,3}$/;
+
+/** Turkish pairs "İ" with "i" and "I" with "ı", which neither `toLowerCase` nor the `i` flag does. */
+function toTurkishLowerCase(text: string): string {
+  return text.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
+}
 
 export function formatSpokenName(name: string): string {
   return (
@@ -46,12 +53,13 @@ export function formatSpokenName(name: string): string {
 /** "Bağdat Caddesi'ne", "Moda Sokak'a", "D-100 yoluna". */
 export function addDativeSuffix({ text, isNumber }: RoadLabel): string {
   const name = expandAbbreviations(text).replace(/ ?\(.*\)$/, '');
-  const ending = /([aıouâûAIOU]|[eiöüîEİÖÜ])([b-df-hj-np-tv-zçğş]*)$/.exec(name);
-  // The suffix of a number or of a foreign word depends on how it is read, so a noun carries it.
-  if (isNumber || !ending) return `${name} yoluna`;
+  const lowerCaseName = toTurkishLowerCase(name);
+  const ending = /([aıouâûeiöüî])([b-df-hj-np-tv-zçğş]*)$/.exec(lowerCaseName);
+  // The suffix of a number, an acronym or a foreign word depends on how it is read, so a noun carries it.
+  if (isNumber || !ending || ACRONYM_PATTERN.test(name)) return `${name} yoluna`;
 
   const [, lastVowel = '', finalConsonants] = ending;
-  const suffixVowel = /[aıouâûAIOU]/.test(lastVowel) ? 'a' : 'e';
+  const suffixVowel = /[aıouâû]/.test(lastVowel) ? 'a' : 'e';
   if (finalConsonants) return `${name}'${suffixVowel}`;
-  return `${name}'${POSSESSIVE_TYPE_PATTERN.test(name) ? 'n' : 'y'}${suffixVowel}`;
+  return `${name}'${POSSESSIVE_TYPE_PATTERN.test(lowerCaseName) ? 'n' : 'y'}${suffixVowel}`;
 }

@@ -1,12 +1,19 @@
 import { expect, jest, test } from '@jest/globals';
+import { movePoint } from '@virage/geo';
 
-import { selectGuidanceNotices, selectSessionState } from '../../../store/guidance-slice.ts';
+import {
+  selectDrivingStatus,
+  selectGuidanceNotices,
+  selectRouteProgress,
+  selectSessionState,
+} from '../../../store/guidance-slice.ts';
 import { selectSettings } from '../../../store/settings-slice.ts';
 import {
   ARRIVAL_TEXT,
   createSyntheticRoute,
   flushPromises,
   startHeadlessPhone,
+  TOWN_ROUTE,
 } from './headless-phone.ts';
 
 const BACKGROUND_ALLOWED = {
@@ -123,4 +130,34 @@ test('when the system refuses background updates, the notice appears too', async
   phone.isInForeground.setValue(false);
   expect(phone.selectState(selectGuidanceNotices)).toEqual(['background_paused']);
   warn.mockRestore();
+});
+
+test('in the background the store changes once a kilometre, and is current on return', async () => {
+  const phone = await startHeadlessPhone(BACKGROUND_ALLOWED);
+  await phone.startGuidance();
+  phone.isInForeground.setValue(false);
+  const listener = jest.fn();
+  phone.runtime.store.subscribe(listener);
+
+  await phone.driveRoute({ toOffsetM: 900 });
+  expect(listener).not.toHaveBeenCalled();
+  await phone.driveRoute({ fromOffsetM: 900, toOffsetM: 1400 });
+  expect(phone.selectState(selectRouteProgress).offsetM).toBeCloseTo(1000, -2);
+
+  phone.isInForeground.setValue(true);
+  expect(phone.selectState(selectRouteProgress).offsetM).toBeCloseTo(1400, -1);
+});
+
+test('after a pause in the background, a distant position is not taken for spoofing', async () => {
+  const phone = await startHeadlessPhone();
+  await phone.startGuidance();
+  await phone.driveRoute({ toOffsetM: 100 });
+  phone.isInForeground.setValue(false);
+  phone.clock.setTime(phone.clock.getTimeMs() + 600_000);
+  phone.isInForeground.setValue(true);
+  await flushPromises();
+
+  const point = movePoint(TOWN_ROUTE.destination, 0, 8000);
+  await phone.sendFix({ ...point, speedKmh: 0, accuracyM: 5 });
+  expect(phone.selectState(selectDrivingStatus)).toMatchObject({ signal: 'good', vehicle: point });
 });
