@@ -1,17 +1,19 @@
 import { getRouteAhead } from '@virage/contracts';
 import { getDistanceM } from '@virage/geo';
 import { groupBy } from 'es-toolkit';
-import { expect, onTestFinished, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { getMedian, getPercentile } from '../../bench/support/timing.ts';
 import { readReferenceCases, startReferenceServer } from '../../dev/reference-data.ts';
 
-const getPassRate = (results) => results.filter(({ isFound }) => isFound).length / results.length;
+const getPassRate = (list) => list.filter(({ isFound }) => isFound).length / list.length;
 
-test('97% of the search cases pass, and 90% of each kind', async () => {
-  const results = [];
-  const casesByMap = groupBy(readReferenceCases('search'), ({ map }) => map);
-  for (const [mapName, cases] of Object.entries(casesByMap)) {
+const results = [];
+
+// A map's first use imports it, so each map has a hook, and a timeout, of its own.
+const casesByMap = groupBy(readReferenceCases('search'), ({ map }) => map);
+for (const [mapName, cases] of Object.entries(casesByMap)) {
+  beforeAll(async () => {
     const server = await startReferenceServer(mapName);
     try {
       for (const { kind, query, position, expected } of cases) {
@@ -25,7 +27,10 @@ test('97% of the search cases pass, and 90% of each kind', async () => {
     } finally {
       await server.stop();
     }
-  }
+  });
+}
+
+test('97% of the search cases pass, and 90% of each kind', () => {
   console.log(`${(100 * getPassRate(results)).toFixed(1)}% of ${results.length} search cases pass`);
   expect(getPassRate(results)).toBeGreaterThanOrEqual(0.97);
   for (const [kind, kindResults] of Object.entries(groupBy(results, (result) => result.kind))) {
