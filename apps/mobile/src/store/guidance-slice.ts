@@ -10,7 +10,7 @@ export interface GuidanceSession {
 }
 
 export type GuidanceNotice =
-  'voice_missing' | 'background_paused' | 'faster_route' | 'reroute_failed';
+  'voice_missing' | 'background_paused' | 'faster_route' | 'reroute_failed' | 'closure_ahead';
 
 interface GuidanceSliceState {
   view: GuidanceView;

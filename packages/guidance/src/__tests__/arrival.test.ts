@@ -181,6 +181,15 @@ describe('parking', () => {
     expect(replay.getEffects('request_route')).toHaveLength(1);
   });
 
+  test('a loop that starts in the yard of the destination does not end there', () => {
+    const destination = movePoint(TOWN_ROUTE.destination, 0, 70);
+    const replay = startLoop();
+    const { trip, route } = replay.view;
+    replay.sendEvent({ type: 'trip_changed', trip, route: { ...route, destination } });
+    replay.sendFix({ ...destination, speedKmh: 0, accuracyM: 5 });
+    expect(replay.view.phase).toBe('guiding');
+  });
+
   test('End during a loop leaves the trip completed', () => {
     const replay = startLoop().driveRoute({ toOffsetM: 300, speedKmh: 30 });
     replay.sendEvent({ type: 'drive_ended' });

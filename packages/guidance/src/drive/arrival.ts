@@ -45,9 +45,10 @@ function hasReachedRouteEnd({ drive, positioning }: DriveState): boolean {
 export function updateArrival(state: DriveState, effects: GuidanceEffect[]): DriveState {
   const { drive, timeMs } = state;
   if (drive.trip.stops.length > 0) return state;
-  const isParked = isParkedNear(state, drive.path.route.destination, ARRIVAL_RADIUS_M);
+  const { kind, destination, steps } = drive.path.route;
+  // A parking loop may start from a spot right at the destination.
+  const isParked = kind !== 'parking_loop' && isParkedNear(state, destination, ARRIVAL_RADIUS_M);
   if (!isParked && !hasReachedRouteEnd(state)) return state;
-  const { steps } = drive.path.route;
   const step = steps[steps.length - 1]!;
   const announcement: Announcement = { kind: 'maneuver', step, ...getArrivalDetails(drive) };
   // A car that came by its own way may face the other way, so the route's side does not apply.

@@ -9,6 +9,12 @@ import { setPosition } from '../../store/location-slice.ts';
 import type { ServiceContext } from '../service-context.ts';
 import type { GuidanceEngine } from './guidance-engine.ts';
 
+/** Notices that show for as long as a flag of the drive is set. */
+const DRIVE_FLAG_NOTICES = [
+  ['reroute_failed', 'hasRerouteFailed'],
+  ['closure_ahead', 'hasClosureAhead'],
+] as const;
+
 const FASTER_ROUTE_NOTICE_DURATION_MS = 15_000;
 
 /** The subscriptions to incidents and chats follow the car in larger steps than this. */
@@ -58,11 +64,10 @@ export function publishGuidanceState(
   engine.addListener(({ state, previousState, effects }) => {
     if (isInForeground.getValue() || isSignificantChange(publishedState, state)) publishView(state);
 
-    const hasRerouteFailed = state.drive?.hasRerouteFailed;
-    if (hasRerouteFailed !== previousState.drive?.hasRerouteFailed) {
-      store.dispatch(
-        (hasRerouteFailed ? addGuidanceNotice : removeGuidanceNotice)('reroute_failed'),
-      );
+    for (const [notice, flag] of DRIVE_FLAG_NOTICES) {
+      const isSet = state.drive?.[flag];
+      if (isSet === previousState.drive?.[flag]) continue;
+      store.dispatch((isSet ? addGuidanceNotice : removeGuidanceNotice)(notice));
     }
 
     if (effects.some(isFasterRouteAnnouncement)) {

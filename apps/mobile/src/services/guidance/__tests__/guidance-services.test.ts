@@ -222,3 +222,19 @@ test('driving without a destination keeps the screen awake, and never runs in th
   expect(phone.selectState(selectIsFreeDriving)).toBe(false);
   expect([phone.wakeLocks.size, phone.getWatchedAccuracies()]).toEqual([0, []]);
 });
+
+test('a closure with no way around is shown while it lasts, and spoken with alerts only', async () => {
+  const current = { durationsS: [], trafficSegments: [], incidents: [], hasClosureAhead: true };
+  const phone = await startHeadlessPhone({
+    settings: { alertsOnly: true },
+    api: { routing: { refreshRoute: async () => ({ current }) } },
+  });
+  await phone.startGuidance();
+  await phone.driveRoute({ toOffsetM: 650, speedKmh: 18 });
+  expect(phone.spokenTexts).toEqual(['The road ahead is closed. No way around was found']);
+  expect(phone.selectState(selectGuidanceNotices)).toEqual(['closure_ahead']);
+
+  current.hasClosureAhead = false;
+  await phone.driveRoute({ fromOffsetM: 650, toOffsetM: 1300, speedKmh: 18 });
+  expect(phone.selectState(selectGuidanceNotices)).toEqual([]);
+});
