@@ -6,7 +6,9 @@ import { signInOnPhone } from '../support/account-steps.ts';
 import { setUpAppSuite } from '../support/app-suite.ts';
 import { getManeuverPanel, openTripMenu, startDriveToPin } from '../support/driving.ts';
 
-const { pharmacy, cameraApproach, cameraExit, townHall } = SAMPLE_LOCATIONS;
+const { cameraApproach, cameraExit, townHall } = SAMPLE_LOCATIONS;
+/** On the south side of the D 751, so that the route follows the D 12 through the town. */
+const DESTINATION = getPlanPoint([270, 410]);
 const app = setUpAppSuite();
 
 async function countStops({ simulator }) {
@@ -26,7 +28,7 @@ async function addStopAlongRoute(phone, categoryName) {
 
 test('three taps add a place along the route as a stop, which is announced', async () => {
   const phone = await app.openPhone();
-  await startDriveToPin(phone, pharmacy);
+  await startDriveToPin(phone, DESTINATION);
 
   await addStopAlongRoute(phone, 'Fuel');
   expect(await countStops(phone)).toBe(1);
@@ -39,7 +41,7 @@ test('three taps add a place along the route as a stop, which is announced', asy
 
 test('a stop can be skipped, and the destination replaced, without ending guidance', async () => {
   const phone = await app.openPhone();
-  await startDriveToPin(phone, pharmacy);
+  await startDriveToPin(phone, DESTINATION);
   await addStopAlongRoute(phone, 'Food');
 
   await openTripMenu(phone);
@@ -71,7 +73,7 @@ test('alerts only speaks a speed alert, but no manoeuvre', async () => {
 
 test('Share ETA passes the arrival time to the share sheet', async () => {
   const phone = await app.openPhone();
-  await startDriveToPin(phone, pharmacy);
+  await startDriveToPin(phone, DESTINATION);
   await phone.simulator.driveRoute({ durationS: 2, shouldFreezeTime: true });
   const arrivalTime = await phone.getText(/^\d\d:\d\d$/).textContent();
 
@@ -85,7 +87,7 @@ test('Share ETA passes the arrival time to the share sheet', async () => {
 test("the road's chat opens from Guidance, which keeps speaking behind it", async () => {
   const phone = await app.openPhone();
   await signInOnPhone(phone, app.server, { email: 'driver@example.com', nickname: 'driver' });
-  await startDriveToPin(phone, pharmacy);
+  await startDriveToPin(phone, DESTINATION);
 
   await openTripMenu(phone);
   await phone.getButton(/^Road chat/).click();
@@ -93,7 +95,7 @@ test("the road's chat opens from Guidance, which keeps speaking behind it", asyn
   await phone.simulator.driveRoute({ remainingDistanceM: 250 });
 
   expect((await phone.getSpokenTexts()).join(' ')).toMatch(
-    /turn (left|right) onto Boulevard de la Liberté/i,
+    /turn right onto Boulevard de la Liberté/i,
   );
   await phone.getButton('Back').click();
   await getManeuverPanel(phone).waitFor();
