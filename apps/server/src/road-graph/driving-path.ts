@@ -71,7 +71,8 @@ function joinLegs({ reader, datasetId }: RoadGraph, legs: PathLeg[]): ManeuverPa
 }
 
 function simplifyShape(shape: Polyline): Polyline {
-  const points = shape.map((coordinate) => ({ x: coordinate[1], y: coordinate[0] }));
+  if (shape.length <= 2) return shape;
+  const points = shape.map(([y, x]) => ({ x, y }));
   return simplify(points, SIMPLIFICATION_TOLERANCE_M / METERS_PER_DEGREE, true).map(({ x, y }) => [
     y,
     x,

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { ParsedRouteRequest, Route, RouteOrigin } from '@virage/contracts';
-import { getBearingDeg, getTurnAngleDeg, normalizeBearingDeg } from '@virage/geo';
+import { getBearingDeg, getDistanceM, getTurnAngleDeg, normalizeBearingDeg } from '@virage/geo';
 
 import { ApiException } from '../common/api-exception.ts';
 import type { DrivingPath } from '../road-graph/driving-path.ts';
@@ -19,6 +19,8 @@ import { type ResolvedTarget, TargetResolver } from './target-resolver.ts';
 
 /** The most time that a route spends on arriving with the entrance on the driver's right. */
 const MAX_RIGHT_SIDE_DETOUR_S = 120;
+/** A longer trip gets two routes at most, because each costs time and data in proportion to its length. */
+const LONG_TRIP_DISTANCE_M = 700_000;
 
 export interface RouteSearchOptions {
   /** Searches as if no road were slow or closed. */
@@ -67,11 +69,12 @@ export class RoutingService {
         this.targetResolver.resolveTarget(graph.reader, target),
       ),
     );
+    const isLongTrip = getDistanceM(origin, destination) > LONG_TRIP_DISTANCE_M;
     const query: PathQuery = {
       locations: [originLocation, ...targets.map(({ position }) => ({ position }))],
       avoidTolls: request.avoidTolls,
       avoidUnpaved: request.avoidUnpaved,
-      maxPathCount: request.maxRouteCount,
+      maxPathCount: isLongTrip ? Math.min(2, request.maxRouteCount) : request.maxRouteCount,
       ignoreTraffic,
     };
     const paths = await this.findPathsToTarget(graph, query, priority, targets.at(-1)!);
