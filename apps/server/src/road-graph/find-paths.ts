@@ -37,7 +37,7 @@ export async function findPaths(
   const [idealPath] = quickPaths;
   let paths = quickPaths.filter(isOpen);
   if (idealPath && isOpen(idealPath)) {
-    if (!hasDelayNearEnds(idealPath)) return paths;
+    if (query.isSinglePass || !hasDelayNearEnds(idealPath)) return paths;
   } else if (idealPath) {
     const locations = addDetourLocations(graph, query.locations, idealPath);
     const detours = locations

@@ -10,7 +10,11 @@ import { Counter, Registry } from 'prom-client';
 
 import { ApiException } from '../common/api-exception.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
-import { type RoutePlan, RoutingService } from '../routing/routing.service.ts';
+import {
+  type RoutePlan,
+  type RouteSearchOptions,
+  RoutingService,
+} from '../routing/routing.service.ts';
 import { TrafficService } from '../traffic/traffic.service.ts';
 import { CLOSURE_DELAY_S } from '../traffic/traffic-state.ts';
 import { entersClosure } from './closures-ahead.ts';
@@ -23,15 +27,16 @@ import {
   getMaxSavingSinceSearchS,
 } from './saving-bounds.ts';
 
-const SEARCH_OPTIONS_BY_KIND = {
-  live: { maxRouteCount: 1, ignoreTraffic: false },
-  live_alternatives: { maxRouteCount: MAX_ROUTE_COUNT, ignoreTraffic: false },
-  free_flow: { maxRouteCount: 1, ignoreTraffic: true },
-  map_update: { maxRouteCount: MAX_ROUTE_COUNT, ignoreTraffic: false },
-};
-type SearchKind = keyof typeof SEARCH_OPTIONS_BY_KIND;
+type SearchKind = 'live' | 'live_alternatives' | 'free_flow' | 'map_update';
 
-/** Where Valhalla's first choice saves this much, one of its alternatives may reach the threshold. */
+const SEARCH_OPTIONS_BY_KIND: Record<SearchKind, RouteSearchOptions & { maxRouteCount: number }> = {
+  live: { maxRouteCount: 1, isSinglePass: true },
+  live_alternatives: { maxRouteCount: MAX_ROUTE_COUNT },
+  free_flow: { maxRouteCount: 1, ignoreTraffic: true },
+  map_update: { maxRouteCount: MAX_ROUTE_COUNT },
+};
+
+/** Where the single-pass search saves this much, the full search may reach the threshold. */
 const MIN_PROMISING_SAVING_S = 90;
 
 export interface Refresh {
@@ -121,7 +126,11 @@ export class ReplacementFinder {
 
   /** A trip that starts or ends inside a closure cannot avoid all of it, so closed edges are counted. */
   private async findBestPlan({ graph, request, remaining }: Refresh, kind: SearchKind) {
-    const plan = (await this.planRoutes(request, kind))[0]!;
+    const maxDurationS =
+      remaining.closedEdgeCount > 0
+        ? Infinity
+        : Math.round(remaining.durationS) - FASTER_ROUTE_MIN_SAVING_S;
+    const plan = (await this.planRoutes(request, kind, maxDurationS))[0]!;
     const edgeIds = plan.path.edges.map(({ id }) => id);
     const pathAhead = { ...request, edgeIds };
     const closedEdges = edgeIds.filter((_id, index) => entersClosure(graph, pathAhead, index));
@@ -131,12 +140,16 @@ export class ReplacementFinder {
     return { plan, savingS, avoidsClosure: avoidedEdgeCount > 0 };
   }
 
-  private planRoutes(request: ParsedRouteRefreshRequest, kind: SearchKind): Promise<RoutePlan[]> {
+  private planRoutes(
+    request: ParsedRouteRefreshRequest,
+    kind: SearchKind,
+    maxDurationS?: number,
+  ): Promise<RoutePlan[]> {
     this.searchCounter.inc({ kind });
-    const { maxRouteCount, ignoreTraffic } = SEARCH_OPTIONS_BY_KIND[kind];
+    const { maxRouteCount, ...options } = SEARCH_OPTIONS_BY_KIND[kind];
     return this.routing.planRoutes(
       { ...request, maxRouteCount, purpose: 'reroute' },
-      { ignoreTraffic, priority: 'refresh' },
+      { ...options, maxDurationS, priority: 'refresh' },
     );
   }
 

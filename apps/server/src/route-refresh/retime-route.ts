@@ -15,7 +15,10 @@ export interface RemainingRoute {
   durationS: number;
   /** Of each whole edge from the car's edge on. */
   durationsS: number[];
-  /** Of what is left of each delayed edge. A closed edge ahead counts as `CLOSURE_DELAY_S`. */
+  /**
+   * The delays that another route could avoid, which excludes a jam on the car's own edge. A closure
+   * ahead counts as `CLOSURE_DELAY_S`.
+   */
   delaySByEdgeIndex: Map<number, number>;
   /** Without closures behind the car or beyond the destination. */
   closedEdgeCount: number;
@@ -48,7 +51,7 @@ export function retimeRoute(
       const drivenFraction = Math.min(1, durationS / getTravelTimeS(edge.lengthM, edge.speedKmh));
       const delayS = liveSpeeds.getDelayS(edge) * drivenFraction;
       durationS += delayS;
-      remaining.delaySByEdgeIndex.set(index, delayS * remainingFraction);
+      if (index > edgeIndex) remaining.delaySByEdgeIndex.set(index, delayS);
     }
     remaining.durationsS.push(Math.round(durationS * 100) / 100);
     remaining.durationS += durationS * remainingFraction;

@@ -22,9 +22,11 @@ const MAX_RIGHT_SIDE_DETOUR_S = 120;
 /** A longer trip gets two routes at most, because each costs time and data in proportion to its length. */
 const LONG_TRIP_DISTANCE_M = 700_000;
 
-export interface RouteSearchOptions {
+export interface RouteSearchOptions extends Pick<PathQuery, 'isSinglePass'> {
   /** Searches as if no road were slow or closed. */
   ignoreTraffic?: boolean;
+  /** The caller will discard a slower route, so the search does not improve its arrival side. */
+  maxDurationS?: number;
   /** Defaults to the request's `purpose`. */
   priority?: SearchPriority;
 }
@@ -58,7 +60,12 @@ export class RoutingService {
   /** Returns one plan or more, fastest first. */
   async planRoutes(
     request: ParsedRouteRequest,
-    { ignoreTraffic, priority = request.purpose }: RouteSearchOptions = {},
+    {
+      ignoreTraffic,
+      isSinglePass,
+      maxDurationS = Infinity,
+      priority = request.purpose,
+    }: RouteSearchOptions = {},
   ): Promise<RoutePlan[]> {
     const { origin, waypoints, destination, language } = request;
     assertPointsCovered([origin, ...waypoints, destination]);
@@ -76,8 +83,15 @@ export class RoutingService {
       avoidUnpaved: request.avoidUnpaved,
       maxPathCount: isLongTrip ? Math.min(2, request.maxRouteCount) : request.maxRouteCount,
       ignoreTraffic,
+      isSinglePass,
     };
-    const paths = await this.findPathsToTarget(graph, query, priority, targets.at(-1)!);
+    const paths = await this.findPathsToTarget(
+      graph,
+      query,
+      priority,
+      targets.at(-1)!,
+      maxDurationS,
+    );
     return this.createPlans(graph, paths, { kind: 'trip', targets, language });
   }
 
@@ -119,12 +133,14 @@ export class RoutingService {
     query: PathQuery,
     priority: SearchPriority,
     target: ResolvedTarget,
+    maxDurationS: number,
   ): Promise<DrivingPath[]> {
     const paths = await this.findAllowedPaths(graph, query, priority);
     const [fastestPath] = paths;
     if (!fastestPath) {
       throw new ApiException('ROUTE_NOT_FOUND', 'No open road connects the requested points.');
     }
+    if (fastestPath.durationS > maxDurationS) return paths;
     const isOnRight = ({ line }: DrivingPath) => getArrivalSide(line, target.point) === 'right';
     const isTwoWay = graph.reader.getOpposingEdge(target.position.edge).isDrivable;
     if (!target.entrance || !isTwoWay || paths.every(isOnRight)) return paths;

@@ -5,6 +5,9 @@ import type { EdgeProjection } from '../tiles/find-edges-near.ts';
 /** By default, Valhalla uses minor streets up to this far from either end of a trip. */
 export const MINOR_STREET_RANGE_M = 5000;
 const NARROW_HIERARCHY_LIMITS = { 2: { max_up_transitions: 40, expand_within_distance: 500 } };
+const SINGLE_PASS_HIERARCHY_LIMITS = {
+  2: { max_up_transitions: 40, expand_within_distance: 2000 },
+};
 const HEADING_TOLERANCE_DEG = 85;
 /** How far Valhalla may move a position whose road is cut off from the network. Its default is 35 km. */
 const SEARCH_CUTOFF_M = 1000;
@@ -25,6 +28,8 @@ export interface PathQuery extends AvoidOptions {
   locations: PathLocation[];
   maxPathCount: number;
   ignoreTraffic?: boolean;
+  /** Widens the quick search a little, and does not follow it with a wide one for a delay near an end. */
+  isSinglePass?: boolean;
   /** Lines that no path crosses. */
   barriers?: Polyline[];
 }
@@ -57,7 +62,9 @@ export function createRouteQuery(query: PathQuery, attempt: SearchAttempt): obje
         exclude_tolls: attempt.excludeTolls,
         exclude_unpaved: attempt.excludeUnpaved,
         ...(attempt.isQuick && {
-          hierarchy_limits: NARROW_HIERARCHY_LIMITS,
+          hierarchy_limits: query.isSinglePass
+            ? SINGLE_PASS_HIERARCHY_LIMITS
+            : NARROW_HIERARCHY_LIMITS,
           ignore_closures: true,
         }),
         ...(query.avoidTolls && { use_tolls: 0 }),

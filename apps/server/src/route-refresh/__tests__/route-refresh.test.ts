@@ -1,9 +1,19 @@
 import { interpolatePoint, toCoordinate } from '@virage/geo';
 import { Registry } from 'prom-client';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 
 import { SimulatedTrip } from '../../../../../dev/simulated-drivers/simulated-trip.ts';
 import { startTestServer } from '../../../test/test-server.ts';
+import { RoadGraphService } from '../../road-graph/road-graph.service.ts';
 import {
   createMapCollection,
   fetchRoutes,
@@ -131,6 +141,24 @@ test('compares an undelayed route with free flow once, however traffic changes n
     await refreshRoute(server, route, 0);
   }
   expect(await countSearches()).toEqual({ free_flow: 1 });
+});
+
+test('does not search for a jam on the edge under the car, which every route shares', async () => {
+  const route = await fetchRoute(town);
+  await setSpeed(town, 'AB', 2);
+  const { current } = await refreshRoute(server, route, 100);
+  expect(current.remainingDurationS - route.durationS).toBeGreaterThan(600);
+  expect(await countSearches()).toEqual({});
+});
+
+test('calls Valhalla once for a jam near the destination that has no way round', async () => {
+  const route = await fetchRoute(town);
+  await setSpeed(town, 'EF', 4);
+  const { valhalla } = server.application.get(RoadGraphService).getGraph();
+  const requestRoute = vi.spyOn(valhalla, 'requestRoute');
+  onTestFinished(() => requestRoute.mockRestore());
+  await refreshRoute(server, route, 100);
+  expect(requestRoute).toHaveBeenCalledOnce();
 });
 
 test('ignores a jam behind the car', async () => {
