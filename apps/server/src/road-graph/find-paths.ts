@@ -30,8 +30,14 @@ export async function findPaths(
 ): Promise<DrivingPath[]> {
   const attempts = listAttempts(query);
   const strictAttempt = attempts[0]!;
+  const narrowAttempt = { ...strictAttempt, isNarrow: true };
   // Ignoring closures shows whether one is in the way, and only then is a detour worth a wide search.
-  const quickPaths = await searchPaths(graph, query, { ...strictAttempt, isQuick: true }, priority);
+  const quickPaths = await searchPaths(
+    graph,
+    query,
+    { ...narrowAttempt, ignoreClosures: true },
+    priority,
+  );
   const isOpen = ({ edges }: DrivingPath) =>
     query.ignoreTraffic || !edges.some(({ id }) => graph.liveSpeeds.isClosed(id));
   const [idealPath] = quickPaths;
@@ -41,7 +47,7 @@ export async function findPaths(
   } else if (idealPath) {
     const locations = addDetourLocations(graph, query.locations, idealPath);
     const detours = locations
-      ? await searchPaths(graph, { ...query, locations }, strictAttempt, priority)
+      ? await searchPaths(graph, { ...query, locations }, narrowAttempt, priority)
       : [];
     paths = sortBy([...detours, ...paths], ['durationS']);
     if (detours[0] && detours[0].durationS <= idealPath.durationS * MAX_LOCAL_DETOUR_RATIO)

@@ -38,8 +38,9 @@ export interface PathQuery extends AvoidOptions {
 export interface SearchAttempt {
   excludeTolls: boolean;
   excludeUnpaved: boolean;
-  /** Ignores closures, and uses minor streets only near the ends of the trip. */
-  isQuick?: boolean;
+  /** Uses minor streets only near the locations. */
+  isNarrow?: boolean;
+  ignoreClosures?: boolean;
   /** Ends on any road near the destination, for one whose own road is closed or cut off. */
   isDestinationRelaxed?: boolean;
 }
@@ -47,7 +48,7 @@ export interface SearchAttempt {
 export function createRouteQuery(query: PathQuery, attempt: SearchAttempt): object {
   const locations = query.locations.map((location, index) => {
     // A car on a closed road needs a way out. Valhalla rejects this filter beside `ignore_closures`.
-    const excludeClosures = attempt.isQuick
+    const excludeClosures = attempt.ignoreClosures
       ? undefined
       : index > 0 && !attempt.isDestinationRelaxed;
     return formatLocation(location, excludeClosures);
@@ -61,11 +62,11 @@ export function createRouteQuery(query: PathQuery, attempt: SearchAttempt): obje
       auto: {
         exclude_tolls: attempt.excludeTolls,
         exclude_unpaved: attempt.excludeUnpaved,
-        ...(attempt.isQuick && {
+        ...(attempt.ignoreClosures && { ignore_closures: true }),
+        ...(attempt.isNarrow && {
           hierarchy_limits: query.isSinglePass
             ? SINGLE_PASS_HIERARCHY_LIMITS
             : NARROW_HIERARCHY_LIMITS,
-          ignore_closures: true,
         }),
         ...(query.avoidTolls && { use_tolls: 0 }),
         ...(query.ignoreTraffic && { speed_types: ['freeflow'] }),
