@@ -23,6 +23,7 @@ import type { RemainingRoute } from './retime-route.ts';
 import {
   compareWithFreeFlowPath,
   createSearchSnapshot,
+  getLostTimeS,
   getMaxSavingOverFreeFlowS,
   getMaxSavingSinceSearchS,
 } from './saving-bounds.ts';
@@ -38,12 +39,24 @@ const SEARCH_OPTIONS_BY_KIND: Record<SearchKind, RouteSearchOptions & { maxRoute
 
 /** Where the single-pass search saves this much, the full search may reach the threshold. */
 const MIN_PROMISING_SAVING_S = 90;
+/** Two searches in the same traffic differ by less than this, through rounding and turn times. */
+const SAVING_TOLERANCE_S = 5;
 
 export interface Refresh {
   graph: RoadGraph;
   request: ParsedRouteRefreshRequest;
   route: KnownRoute;
   remaining: RemainingRoute;
+}
+
+/** Returns whether traffic has changed so that the full search may succeed where the single pass did not. */
+function isFullSearchNeeded({ route, remaining }: Refresh, singlePassSavingS: number): boolean {
+  if (singlePassSavingS >= FASTER_ROUTE_MIN_SAVING_S) return false;
+  const lastSavingS = route.lastSearch?.savingS ?? 0;
+  return (
+    singlePassSavingS >= Math.max(MIN_PROMISING_SAVING_S, lastSavingS + SAVING_TOLERANCE_S) ||
+    lastSavingS + getLostTimeS(remaining, route.lastSearch) >= FASTER_ROUTE_MIN_SAVING_S
+  );
 }
 
 /** Looks for a route that should replace the current one, and searches only when one can exist. */
@@ -114,7 +127,7 @@ export class ReplacementFinder {
     });
 
     let best = await this.findBestPlan(refresh, 'live');
-    if (best.savingS >= MIN_PROMISING_SAVING_S && best.savingS < FASTER_ROUTE_MIN_SAVING_S) {
+    if (isFullSearchNeeded(refresh, best.savingS)) {
       best = await this.findBestPlan(refresh, 'live_alternatives');
     }
     const { plan, savingS, avoidsClosure } = best;

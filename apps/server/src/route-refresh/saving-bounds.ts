@@ -27,15 +27,23 @@ export function createSearchSnapshot(
 /** Since a search, the saving has grown by at most what this route lost and all other roads regained. */
 export function getMaxSavingSinceSearchS(
   traffic: TrafficState,
-  { delaySByEdgeIndex }: RemainingRoute,
+  remaining: RemainingRoute,
   snapshot: SearchSnapshot,
+): number {
+  const regainedS = traffic.getRecoveredTimeS(snapshot.area) - snapshot.recoveredTimeS;
+  return snapshot.savingS + getLostTimeS(remaining, snapshot) + regainedS;
+}
+
+/** Returns the delay that the route has gained since `snapshot`, or all of its delay without one. */
+export function getLostTimeS(
+  { delaySByEdgeIndex }: RemainingRoute,
+  snapshot?: SearchSnapshot,
 ): number {
   let lostS = 0;
   for (const [index, delayS] of delaySByEdgeIndex) {
-    lostS += Math.max(0, delayS - (snapshot.delaySByEdgeIndex.get(index) ?? 0));
+    lostS += Math.max(0, delayS - (snapshot?.delaySByEdgeIndex.get(index) ?? 0));
   }
-  const regainedS = traffic.getRecoveredTimeS(snapshot.area) - snapshot.recoveredTimeS;
-  return snapshot.savingS + lostS + regainedS;
+  return lostS;
 }
 
 export function compareWithFreeFlowPath(

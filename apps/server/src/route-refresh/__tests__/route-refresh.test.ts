@@ -130,7 +130,7 @@ test('searches once for an unavoidable jam, whatever changes in another region',
     await setSpeed(distantTown, 'BCDE', speedKmh);
     expect((await refreshRoute(server, route, 100)).replacement).toBeUndefined();
   }
-  expect(await countSearches()).toEqual({ live: 1 });
+  expect(await countSearches()).toEqual({ live: 1, live_alternatives: 1 });
 });
 
 test('compares an undelayed route with free flow once, however traffic changes nearby', async () => {
@@ -151,9 +151,11 @@ test('does not search for a jam on the edge under the car, which every route sha
   expect(await countSearches()).toEqual({});
 });
 
-test('calls Valhalla once for a jam near the destination that has no way round', async () => {
-  const route = await fetchRoute(town);
+test('calls Valhalla once when a road nearby clears and the jam on the route is unchanged', async () => {
   await setSpeed(town, 'EF', 4);
+  await setSpeed(town, 'GH', 2);
+  const route = await fetchRoute(town);
+  await setSpeed(town, 'GH', 70);
   const { valhalla } = server.application.get(RoadGraphService).getGraph();
   const requestRoute = vi.spyOn(valhalla, 'requestRoute');
   onTestFinished(() => requestRoute.mockRestore());

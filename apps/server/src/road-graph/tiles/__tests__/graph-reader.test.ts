@@ -175,7 +175,7 @@ test('a written speed delays a route in Valhalla as getDelayS predicts', async (
   const innerEdges = tracePolyline(reader, polyline)
     .map(({ edge }) => edge)
     .slice(1, -1);
-  liveSpeeds.writeEdgeSpeeds(innerEdges.map((edge) => [edge, 5]));
+  liveSpeeds.writeEdgeSpeeds(innerEdges.map((edge) => [edge, { speedKmh: 5 }]));
   const expectedDelayS = innerEdges.reduce((sumS, edge) => sumS + liveSpeeds.getDelayS(edge), 0);
   expect(((await findRoute(points)).durationS - durationS) / expectedDelayS).toBeCloseTo(1, 1);
 
