@@ -37,6 +37,7 @@ export class LiveSpeedFile {
   private readonly offsetByTileId: Map<number, number>;
   /** Mirrors the file, and holds only the edges and shortcuts that are slower than free flow. */
   private readonly speedKmhByEdgeId = new Map<number, number>();
+  /** Valhalla closes whole edges, but a car that is already on one may be before or past the blockage. */
   private readonly closedExtentsByEdgeId = new Map<number, EdgeExtent[]>();
 
   constructor(
@@ -69,14 +70,9 @@ export class LiveSpeedFile {
     return this.speedKmhByEdgeId.get(edgeId) === CLOSED_SPEED_KMH;
   }
 
-  /** Valhalla closes whole edges, but a car that is already on one may be before or past the blockage. */
-  getClosedExtents(edgeId: number): readonly EdgeExtent[] {
-    return this.closedExtentsByEdgeId.get(edgeId) ?? [];
-  }
-
   /** Returns whether a car would enter a closure between two fractions of an edge's length. */
   hasClosureAhead(edgeId: number, fromFraction: number, toFraction = 1): boolean {
-    return this.getClosedExtents(edgeId).some(
+    return (this.closedExtentsByEdgeId.get(edgeId) ?? []).some(
       ([startFraction]) => fromFraction < startFraction && startFraction <= toFraction,
     );
   }
