@@ -58,7 +58,13 @@ const SERVER_DOMAINS = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'apps/mobile/{android,ios}/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.data/',
+    'dev/preview/public/',
+    'apps/mobile/{android,ios}/',
+  ]),
   javascript.configs.recommended,
   {
     files: REACT_FILES,

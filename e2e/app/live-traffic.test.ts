@@ -1,4 +1,5 @@
-import { getDistanceM, toPoint } from '@virage/geo';
+import { PROBE_TRIP_MARGIN_M } from '@virage/contracts';
+import { measurePolyline, projectOntoPolyline, toPoint } from '@virage/geo';
 import { COLORS } from '@virage/theme';
 import { expect, test } from 'vitest';
 
@@ -30,8 +31,12 @@ test('a driver who shares speeds puts the middle of the trip on the traffic laye
   expect(Object.keys(batches[0])).toEqual(['datasetId', 'samples']);
   const segments = await fetchTraffic(app.server, centralBridge);
   expect(new Set(listLevels(segments))).toEqual(new Set(['free']));
-  const points = segments.flatMap(({ polyline }) => polyline.map(toPoint));
-  expect(Math.min(...points.map((point) => getDistanceM(point, centralBridge)))).toBeLessThan(100);
+  const routeLine = measurePolyline((await phone.simulator.getActiveRoute()).polyline);
+  for (const coordinate of segments.flatMap(({ polyline }) => polyline)) {
+    const { distanceM, offsetM } = projectOntoPolyline(routeLine, toPoint(coordinate));
+    expect(distanceM).toBeLessThan(5);
+    expect(offsetM).toBeGreaterThanOrEqual(PROBE_TRIP_MARGIN_M);
+  }
 });
 
 test('simulated drivers cause a jam that makes a guided driver hear "Faster route found"', async () => {

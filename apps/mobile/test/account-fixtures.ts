@@ -12,7 +12,7 @@ export const USER = {
   createdAt: '2026-06-01T10:00:00.000Z',
 };
 
-export const toStoredEntry = (data) => JSON.stringify({ version: 1, data });
+const toStoredEntry = (data) => JSON.stringify({ version: 1, data });
 
 /** A simulated phone that starts with a stored session. */
 export function createSignedInDevice({ user = USER, ...options } = {}) {

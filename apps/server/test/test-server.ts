@@ -10,7 +10,7 @@ import { importMap } from '../src/map-import/import-map.ts';
 import { startServer } from '../src/start-server.ts';
 
 /** Runs with real time, plus an offset that a test advances. */
-export class TestClock extends Clock {
+class TestClock extends Clock {
   offsetMs = 0;
 
   getTimeMs() {

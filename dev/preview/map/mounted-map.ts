@@ -36,10 +36,7 @@ export function getCamera(map: MapLibreMap): MapCamera {
 
 export function getViewport(map: MapLibreMap): MapViewport {
   const { center, zoom } = getCamera(map);
-  const [[west, south], [east, north]] = map.getBounds().toArray() as [
-    [number, number],
-    [number, number],
-  ];
+  const [[west, south], [east, north]] = map.getBounds().toArray();
   return {
     center,
     zoom,

@@ -10,7 +10,7 @@ import { SEARCH_QUERY_MAX_LENGTH } from './limits.ts';
 import { languageSchema, timestampSchema } from './locale.ts';
 
 export const SEARCH_DEFAULT_RESULT_COUNT = 20;
-export const SEARCH_MAX_RESULT_COUNT = 100;
+const SEARCH_MAX_RESULT_COUNT = 100;
 
 /** The app draws local places from this zoom level on. */
 export const LOCAL_PLACES_MIN_ZOOM = 16;
@@ -28,7 +28,7 @@ export const gridCategorySchema = z.enum(GRID_CATEGORIES);
 export type GridCategory = z.infer<typeof gridCategorySchema>;
 
 /** The categories of businesses and other points of interest. Each can be searched for. */
-export const POI_CATEGORIES = [
+const POI_CATEGORIES = [
   ...GRID_CATEGORIES,
   'charging_station',
   'supermarket',

@@ -13,7 +13,7 @@ import { createReportService } from './report-service.ts';
 export function createRoadServices(context: ServiceContext, { socket }: { socket: SocketService }) {
   const { submitReport, startReportQueue } = createReportService(context);
 
-  async function start(): Promise<void> {
+  async function startServices(): Promise<void> {
     startIncidentSubscriptions(context, socket);
     await Promise.all([
       startReportQueue(),
@@ -27,5 +27,5 @@ export function createRoadServices(context: ServiceContext, { socket }: { socket
     ]);
   }
 
-  return { services: { incidentReports: { submitReport } }, start };
+  return { services: { incidentReports: { submitReport } }, start: startServices };
 }
