@@ -52,6 +52,17 @@ export function selectManeuvers(graph: RoadGraph, path: DrivingPath): PathManeuv
     while (edgeIndex < edges.length && edges[edgeIndex]!.fromIdx < maneuver.polylineIndex)
       edgeIndex++;
     if (!maneuver.type) continue;
+    const previous = selected.at(-1)!;
+    if (maneuver.type === 'roundabout_exit' && isOpenArc(graph, path, previous, offsetM)) {
+      selected.pop();
+      const angleDeg = getOverallTurnAngleDeg(
+        line,
+        line.offsetsM[previous.polylineIndex]!,
+        offsetM,
+      );
+      if (Math.abs(angleDeg) <= MAX_STRAIGHT_ANGLE_DEG) continue;
+      selected.push({ ...previous, roundaboutExitNumber: undefined });
+    }
     if (!OPTIONAL_TYPE_PATTERN.test(maneuver.type)) {
       selected.push(maneuver);
       continue;
@@ -60,7 +71,6 @@ export function selectManeuvers(graph: RoadGraph, path: DrivingPath): PathManeuv
     const decision = junctions.find((junction) => !isExitObvious(graph, junction, maneuver));
     if (!decision) continue;
     const type = correctType(maneuver.type, decision);
-    const previous = selected.at(-1)!;
     const isSameMovement =
       offsetM - line.offsetsM[previous.polylineIndex]! <= MAX_MERGE_DISTANCE_M &&
       ['left', 'right'].some((side) => type.endsWith(side) && previous.type!.endsWith(side));
@@ -68,6 +78,23 @@ export function selectManeuvers(graph: RoadGraph, path: DrivingPath): PathManeuv
     else selected.push({ ...maneuver, type });
   }
   return selected.map((_, index) => promoteRoundedTurn(path, selected, index));
+}
+
+/**
+ * Returns whether `entry` starts a roundabout without any branch, not even the rest of its ring. It
+ * is either a mistagged bend or an incompletely mapped roundabout, so its exit count is unreliable.
+ */
+function isOpenArc(
+  graph: RoadGraph,
+  path: DrivingPath,
+  entry: PathManeuver,
+  exitOffsetM: number,
+): boolean {
+  if (entry.type !== 'roundabout' || entry.roundaboutExitNumber !== 1) return false;
+  const firstEdgeIndex = path.edges.findIndex(({ fromIdx }) => fromIdx >= entry.polylineIndex);
+  return listJunctions(graph, path, firstEdgeIndex, exitOffsetM).every(
+    ({ otherBranches }) => otherBranches.length === 0,
+  );
 }
 
 /** Valhalla measures at the node, where a rounded corner looks like a slight turn. */

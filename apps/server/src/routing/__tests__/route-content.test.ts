@@ -62,6 +62,28 @@ const roundaboutMap = addMap(
     cellSizeM: 10,
   },
 );
+
+function addTwoArmRoundaboutMap(ringNodes, exitNodes) {
+  const road = { highway: 'primary', oneway: 'yes' };
+  return addMap(
+    `
+                n
+                |
+                |
+                |
+                |
+                d
+    w---------a   c---------e
+                b`,
+    {
+      ways: { wa: road, [ringNodes]: { ...road, junction: 'roundabout' }, [exitNodes]: road },
+      cellSizeM: 10,
+    },
+  );
+}
+const straightArcMap = addTwoArmRoundaboutMap('abc', 'ce');
+const turningArcMap = addTwoArmRoundaboutMap('abcd', 'dn');
+const closedRingMap = addTwoArmRoundaboutMap('abcda', 'ce');
 const motorwayMap = addMap(
   `
   a-------------------x-------------------b
@@ -184,6 +206,22 @@ test.each([
   const route = await fetchMainRoute(roundaboutMap, 'w', to);
   expect(listManeuvers(route)).toEqual(['depart', 'roundabout', 'roundabout_exit', 'arrive']);
   expect(route.steps[1]).toMatchObject({ ...expectedFields, road: { name } });
+});
+
+test('going straight along a roundabout arc without a branch is no step', async () => {
+  const route = await fetchMainRoute(straightArcMap, 'w', 'e');
+  expect(listManeuvers(route)).toEqual(['depart', 'arrive']);
+});
+
+test('turning along a roundabout arc without a branch names no exit number', async () => {
+  const { steps } = await fetchMainRoute(turningArcMap, 'w', 'n');
+  expect(steps[1]).toMatchObject({ maneuver: 'roundabout', turnAngleDeg: -90 });
+  expect(steps[1].roundaboutExitNumber).toBeUndefined();
+});
+
+test('a closed ring with two arms keeps its exit number', async () => {
+  const { steps } = await fetchMainRoute(closedRingMap, 'w', 'e');
+  expect(steps[1]).toMatchObject({ maneuver: 'roundabout', roundaboutExitNumber: 1 });
 });
 
 test.each(forkCases)(
