@@ -1,3 +1,6 @@
+import { readdir, rename } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { createAsciiMap } from '../../../test/ascii-map.ts';
@@ -46,6 +49,27 @@ test('an idle Valhalla process is restarted without waiting for a request', asyn
   const { processId } = getValhalla();
   process.kill(processId, 'SIGKILL');
   await expect.poll(() => getValhalla().processId ?? processId, POLL_OPTIONS).not.toBe(processId);
+});
+
+test('/health answers 503 while Valhalla cannot restart, and then restarts it', async () => {
+  const { directory } = server.application.get(DatasetService).findActiveDataset();
+  const fileNames = await readdir(directory, { recursive: true });
+  const configPath = join(
+    directory,
+    fileNames.find((name) => name.endsWith('valhalla.json')),
+  );
+  const fetchHealthStatus = async () => (await server.client.sendRequest('GET', '/health')).status;
+
+  await rename(configPath, `${configPath}.moved`);
+  try {
+    process.kill(getValhalla().processId, 'SIGKILL');
+    await expect.poll(fetchHealthStatus, POLL_OPTIONS).toBe(503);
+  } finally {
+    await rename(`${configPath}.moved`, configPath);
+  }
+
+  await expect.poll(fetchHealthStatus, POLL_OPTIONS).toBe(200);
+  expect((await requestRoutes()).status).toBe(200);
 });
 
 test('an overloaded server refuses previews at once, and puts a reroute ahead of the queue', async () => {
