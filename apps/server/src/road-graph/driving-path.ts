@@ -4,7 +4,7 @@ import { sum } from 'es-toolkit';
 import simplify from 'simplify-js';
 
 import type { RoadGraph } from './road-graph.ts';
-import { getRangeLengthM, type PathEdge, type RoadPath } from './road-path.ts';
+import { createPathEdge, getRangeLengthM, type PathEdge, type RoadPath } from './road-path.ts';
 import { getTravelTimeS } from './tiles/graph-edge.ts';
 import { tracePolyline } from './tiles/trace-polyline.ts';
 import type { PathQuery } from './valhalla/route-query.ts';
@@ -60,10 +60,11 @@ function joinLegs({ reader, datasetId }: RoadGraph, legs: PathLeg[]): ManeuverPa
     };
     for (const { edge, fromIdx, toIdx } of tracedEdges) {
       addManeuversUpTo(fromIdx);
-      const shape = leg.polyline.slice(fromIdx, toIdx + 1);
+      const fullShape = leg.polyline.slice(fromIdx, toIdx + 1);
+      const shape = isSimplified ? simplifyShape(fullShape) : fullShape;
       const startIdx = polyline.length - 1;
-      polyline.push(...(isSimplified ? simplifyShape(shape) : shape).slice(1));
-      edges.push({ fromIdx: startIdx, toIdx: polyline.length - 1, ...edge });
+      for (let index = 1; index < shape.length; index++) polyline.push(shape[index]!);
+      edges.push(createPathEdge(edge, startIdx, polyline.length - 1));
     }
     addManeuversUpTo(leg.polyline.length - 1);
   }

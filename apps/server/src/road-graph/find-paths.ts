@@ -2,6 +2,7 @@ import { Logger } from '@nestjs/common';
 import { compact, sortBy, sum } from 'es-toolkit';
 
 import { createDrivingPath, type DrivingPath } from './driving-path.ts';
+import { addLocalDetours } from './local-detours.ts';
 import type { RoadGraph } from './road-graph.ts';
 import {
   createRouteQuery,
@@ -9,16 +10,17 @@ import {
   type PathQuery,
   type SearchAttempt,
 } from './valhalla/route-query.ts';
-import { parseRouteResponse } from './valhalla/route-response.ts';
+import { parseRouteResponse, type PathLeg } from './valhalla/route-response.ts';
 import type { SearchPriority } from './valhalla/valhalla-client.ts';
 import { ValhallaError } from './valhalla/valhalla-process.ts';
-import { addDetourLocations } from './via-locations.ts';
 
 export type { DrivingPath };
 
 const MIN_AVOIDABLE_DELAY_S = 90;
 /** No other corridor can beat by much a detour that lengthens the trip this little. */
 const MAX_LOCAL_DETOUR_RATIO = 1.03;
+/** Splicing redistributes junction times, so a single search may time the same path this much slower. */
+const SPLICE_TOLERANCE_S = 15;
 
 const logger = new Logger('findPaths');
 
@@ -42,22 +44,30 @@ export async function findPaths(
     query.ignoreTraffic || !edges.some(({ id }) => graph.liveSpeeds.isClosed(id));
   const [idealPath] = quickPaths;
   let paths = quickPaths.filter(isOpen);
+  let maxDurationS = paths[0]?.durationS ?? Infinity;
   if (idealPath && isOpen(idealPath)) {
     if (query.isSinglePass || !hasDelayNearEnds(idealPath)) return paths;
   } else if (idealPath) {
-    const locations = addDetourLocations(graph, query.locations, idealPath);
-    const detours = locations
-      ? await searchPaths(graph, { ...query, locations }, narrowAttempt, priority)
-      : [];
-    paths = sortBy([...detours, ...paths], ['durationS']);
-    if (detours[0] && detours[0].durationS <= idealPath.durationS * MAX_LOCAL_DETOUR_RATIO)
-      return paths;
+    const detour = await addLocalDetours(graph, idealPath, query.locations, async (locations) => {
+      const sectionQuery = { ...query, locations, maxPathCount: 1 };
+      return (await searchPaths(graph, sectionQuery, narrowAttempt, priority))[0];
+    });
+    if (detour && detour.durationS <= idealPath.durationS * MAX_LOCAL_DETOUR_RATIO)
+      return sortBy([detour, ...paths], ['durationS']);
+    // A longer detour may double back, so it is offered only if no other path is faster.
+    if (detour && detour.durationS + SPLICE_TOLERANCE_S < maxDurationS) {
+      paths = [detour, ...paths];
+      maxDurationS = detour.durationS + SPLICE_TOLERANCE_S;
+      const isFastest =
+        !hasDelayNearEnds(detour) &&
+        maxDurationS < (await searchDurationS(graph, query, narrowAttempt, priority));
+      if (isFastest) return paths;
+    }
   }
 
   for (const attempt of paths.length > 0 ? [strictAttempt] : attempts) {
     const widePaths = await searchPaths(graph, query, attempt, priority);
-    if (widePaths[0] && widePaths[0].durationS <= (paths[0]?.durationS ?? Infinity))
-      return widePaths;
+    if (widePaths[0] && widePaths[0].durationS <= maxDurationS) return widePaths;
   }
   return paths;
 }
@@ -90,15 +100,37 @@ async function searchPaths(
   attempt: SearchAttempt,
   priority: SearchPriority,
 ): Promise<DrivingPath[]> {
+  const paths = (await searchLegs(graph, query, attempt, priority)).map((legs) =>
+    createDrivingPath(graph, legs, query),
+  );
+  if (paths.includes(undefined))
+    logger.warn("Dropped a path that does not follow the graph's edges");
+  // Valhalla orders by a cost that is not time, so one of its alternatives may be the fastest.
+  return sortBy(compact(paths), ['durationS']);
+}
+
+/** Returns Infinity if there is no path. It skips alternatives and tracing, most of a long search's time. */
+async function searchDurationS(
+  graph: RoadGraph,
+  query: PathQuery,
+  attempt: SearchAttempt,
+  priority: SearchPriority,
+): Promise<number> {
+  const [legs] = await searchLegs(graph, { ...query, maxPathCount: 1 }, attempt, priority);
+  if (!legs) return Infinity;
+  return sum(legs.flatMap(({ maneuvers }) => maneuvers.map(({ durationS }) => durationS)));
+}
+
+/** Returns the legs of each path. */
+async function searchLegs(
+  { valhalla }: RoadGraph,
+  query: PathQuery,
+  attempt: SearchAttempt,
+  priority: SearchPriority,
+): Promise<PathLeg[][]> {
   try {
-    const response = await graph.valhalla.requestRoute(createRouteQuery(query, attempt), priority);
-    const paths = parseRouteResponse(response, query).map((legs) =>
-      createDrivingPath(graph, legs, query),
-    );
-    if (paths.includes(undefined))
-      logger.warn("Dropped a path that does not follow the graph's edges");
-    // Valhalla orders by a cost that is not time, so one of its alternatives may be the fastest.
-    return sortBy(compact(paths), ['durationS']);
+    const response = await valhalla.requestRoute(createRouteQuery(query, attempt), priority);
+    return parseRouteResponse(response, query);
   } catch (error) {
     if (error instanceof ValhallaError && error.isPathMissing) return [];
     throw error;

@@ -14,6 +14,36 @@ export interface RoadPath {
   edges: PathEdge[];
 }
 
+/** Lists the fields because V8 copies a spread of this size many times more slowly. */
+export function createPathEdge(edge: GraphEdge, fromIdx: number, toIdx: number): PathEdge {
+  return {
+    fromIdx,
+    toIdx,
+    id: edge.id,
+    wayId: edge.wayId,
+    isForward: edge.isForward,
+    lengthM: edge.lengthM,
+    speedKmh: edge.speedKmh,
+    roadClass: edge.roadClass,
+    use: edge.use,
+    isDrivable: edge.isDrivable,
+    isDestinationOnly: edge.isDestinationOnly,
+    isTunnel: edge.isTunnel,
+    isBridge: edge.isBridge,
+    isToll: edge.isToll,
+    isUnpaved: edge.isUnpaved,
+    isRoundabout: edge.isRoundabout,
+    isShortcut: edge.isShortcut,
+    shortcutMask: edge.shortcutMask,
+    endNodeId: edge.endNodeId,
+    opposingIndex: edge.opposingIndex,
+    localIndex: edge.localIndex,
+    restrictionMask: edge.restrictionMask,
+    shapeFileOffset: edge.shapeFileOffset,
+    shapeByteCount: edge.shapeByteCount,
+  };
+}
+
 export function getRangeLengthM({ offsetsM }: MeasuredPolyline, range: PolylineRange): number {
   return offsetsM[range.toIdx]! - offsetsM[range.fromIdx]!;
 }

@@ -1,9 +1,10 @@
 import { interpolatePoint, movePoint } from '@virage/geo';
-import { range, windowed } from 'es-toolkit';
+import { intersection, partition, range, sumBy, windowed } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { OsmBuilder } from '../../../../../dev/osm/osm-builder.ts';
 import { startTestServer } from '../../../test/test-server.ts';
+import { RoadGraphService } from '../../road-graph/road-graph.service.ts';
 import { closeEdge, fetchRoutes, listManeuvers } from './route-helpers.ts';
 
 const CITIES = {
@@ -62,12 +63,13 @@ function createCountryMap() {
 
 const CORRIDOR_START = { lat: 47, lng: 1 };
 const CORRIDOR_NODE_COUNT = 3000;
+const BYPASS_NODE_INDEXES = [1500, 2300];
 const getCorridorPoint = (index) => ({
   lat: CORRIDOR_START.lat,
   lng: CORRIDOR_START.lng + index * 0.001,
 });
 
-/** A 230 km trunk road with a secondary bypass in its middle. Its side roads make the search prune. */
+/** A 230 km trunk road with two secondary bypasses. Its side roads make the search prune. */
 function createCorridorMap() {
   const builder = new OsmBuilder(100_000);
   const nodeIds = range(CORRIDOR_NODE_COUNT + 1).map((index) =>
@@ -82,10 +84,20 @@ function createCorridorMap() {
       highway: 'tertiary',
     });
   }
-  builder.addWay([nodeIds[1450], addSideNode(1500, 0), nodeIds[1550]], {
-    highway: 'secondary',
-    ref: 'D 2',
-  });
+  for (const index of BYPASS_NODE_INDEXES) {
+    builder.addWay(
+      [
+        nodeIds[index - 50],
+        addSideNode(index - 49, 0),
+        addSideNode(index + 49, 0),
+        nodeIds[index + 50],
+      ],
+      {
+        highway: 'secondary',
+        ref: `D ${index}`,
+      },
+    );
+  }
   return builder;
 }
 
@@ -98,6 +110,16 @@ afterAll(() => server.stop());
 
 async function fetchMainRoute(from, to) {
   return (await fetchRoutes(server, CITIES[from], CITIES[to]))[0];
+}
+
+/** A stop splits its edge, whose id then appears twice. */
+function findDisconnectedEdgeIds(edgeIds) {
+  const { reader } = server.application.get(RoadGraphService).getGraph();
+  return windowed(edgeIds, 2).filter(
+    ([edgeId, nextId]) =>
+      edgeId !== nextId &&
+      !reader.getNextEdges(reader.getEdge(edgeId)).some(({ id }) => id === nextId),
+  );
 }
 
 function listCrossings({ borderCrossings }) {
@@ -120,14 +142,37 @@ describe('a closure far from both ends', () => {
     expect(routes.flatMap(listManeuvers)).not.toContain('uturn');
   });
 
-  test('is bypassed on a secondary road, also on a trip with a stop', async () => {
-    const [origin, stop, destination] = [0, 100, CORRIDOR_NODE_COUNT].map(getCorridorPoint);
+  test.each([
+    { description: 'no stop', stopIndexes: [] },
+    { description: 'a stop far from the closures', stopIndexes: [100] },
+    { description: 'stops next to the closures', stopIndexes: [1340, 2400] },
+  ])('is bypassed on a secondary road, on a trip with $description', async ({ stopIndexes }) => {
+    const [origin, destination] = [0, CORRIDOR_NODE_COUNT].map(getCorridorPoint);
+    const waypoints = stopIndexes.map((index) => getCorridorPoint(index + 1.5));
     const [openRoute] = await fetchRoutes(server, origin, destination);
-    closeEdge(server, openRoute.edges.ids[1501]);
-    const [route] = await fetchRoutes(server, origin, destination, { waypoints: [stop] });
-    expect(route.edges.ids).not.toContain(openRoute.edges.ids[1501]);
-    expect(route.distanceM - openRoute.distanceM).toBeLessThan(1000);
-    expect(listManeuvers(route).filter((maneuver) => maneuver === 'waypoint')).toHaveLength(1);
+    const closedEdgeIds = BYPASS_NODE_INDEXES.map((index) => openRoute.edges.ids[index + 1]);
+    for (const edgeId of closedEdgeIds) closeEdge(server, edgeId);
+
+    const [route] = await fetchRoutes(server, origin, destination, { waypoints });
+    const { edges, steps } = route;
+    expect(intersection(edges.ids, closedEdgeIds)).toEqual([]);
+    expect(findDisconnectedEdgeIds(edges.ids)).toEqual([]);
+    expect(edges.endIndexes.at(-1)).toBe(route.polyline.length - 1);
+    expect(route.distanceM - openRoute.distanceM).toBeCloseTo(930, -2);
+    expect(sumBy(steps, ({ durationS }) => durationS)).toBe(route.durationS);
+
+    const [stopSteps, roadSteps] = partition(steps, ({ maneuver }) => maneuver === 'waypoint');
+    expect(stopSteps.map(({ lng }) => lng)).toEqual(
+      waypoints.map(({ lng }) => expect.closeTo(lng, 5)),
+    );
+    expect(roadSteps.map(({ maneuver, lng, road }) => [maneuver, lng, ...road.numbers])).toEqual([
+      ['depart', 1, 'N 1'],
+      ['left', 2.45, 'D 1500'],
+      ['left', 2.55, 'N 1'],
+      ['left', 3.25, 'D 2300'],
+      ['left', 3.35, 'N 1'],
+      ['arrive', 4, 'N 1'],
+    ]);
   });
 });
 
