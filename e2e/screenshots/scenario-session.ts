@@ -105,6 +105,12 @@ export class ScenarioSession {
   async captureScreen(screenName: string, expectedText?: string): Promise<void> {
     if (expectedText) await this.phone.getText(expectedText).waitFor();
     await this.phone.page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+    // A sheet is mounted below the viewport, and moves into it once its content is measured.
+    await this.phone.page.waitForFunction(() =>
+      [...document.querySelectorAll('[role="region"]')].every(
+        (sheet) => sheet.getBoundingClientRect().bottom <= window.innerHeight + 1,
+      ),
+    );
     await this.visitScreen(screenName, this.phone);
   }
 

@@ -7,14 +7,14 @@ import { openTripMenu, startDriveToPin } from '../../support/driving.ts';
 import type { ScenarioSession } from '../scenario-session.ts';
 
 const CHAT_MESSAGES = {
-  Margaux: 'Voie de droite fermée après le rond-point.',
-  Timur: 'Ça roule de nouveau, environ 30 km/h jusqu’au pont.',
+  driver_one: 'Voie de droite fermée après le rond-point.',
+  driver_two: 'Ça roule de nouveau, environ 30 km/h jusqu’au pont.',
 };
 
 /** Posts a short conversation in the town's channel, and flags it for the moderation queue. */
 export async function addChatMessages(server: TemporaryServer): Promise<void> {
   const { client } = server;
-  const flagger = await server.signIn('flagger@example.com', 'Deniz');
+  const flagger = await server.signIn('flagger@example.com', 'driver_three');
   const { channels } = await client.fetchBody<{ channels: { id: string }[] }>(
     'GET',
     '/chat/channels',
@@ -26,7 +26,7 @@ export async function addChatMessages(server: TemporaryServer): Promise<void> {
   const channelId = channels[0]!.id;
   for (const [nickname, text] of Object.entries(CHAT_MESSAGES)) {
     const socket = await client.connectSocket(
-      await server.signIn(`${nickname.toLowerCase()}@example.com`, nickname),
+      await server.signIn(`${nickname}@example.com`, nickname),
     );
     await socket.emitWithAck('join', { channelId });
     const result = await socket.emitWithAck('message:send', { channelId, text });
@@ -73,15 +73,15 @@ export async function runCommunityScenario(session: ScenarioSession): Promise<vo
   await signInAsModerator(session);
 
   await session.captureScreen('chats', t('chat.kinds.region'));
-  await phone.getButton(new RegExp(CHAT_MESSAGES.Timur)).click();
-  await session.captureScreen('channel', CHAT_MESSAGES.Margaux);
+  await phone.getButton(new RegExp(CHAT_MESSAGES.driver_two)).click();
+  await session.captureScreen('channel', CHAT_MESSAGES.driver_one);
   await session.fillField(t('chat.message'), t('chat.phrases.thanks'));
   await session.captureWithKeyboard('channel-keyboard');
   await session.fillField(t('chat.message'), 'www.example.com');
   await session.pressControl(t('chat.send'));
   await session.captureScreen('channel-refused', t('common.errors.LINK_BLOCKED'));
   await session.fillField(t('chat.message'), '');
-  await session.pressControl('Timur');
+  await session.pressControl('driver_two');
   await session.captureScreen('message-actions', t('chat.blockNote'));
   await session.pressControl(t('common.close'));
   await phone.simulator.setOnline(false);
@@ -95,7 +95,7 @@ export async function runCommunityScenario(session: ScenarioSession): Promise<vo
   await session.captureScreen('account', t('account.signOut'));
   await session.pressControl(t('common.back'));
   await session.pressControl(t('moderation.title'));
-  await session.captureScreen('moderation', CHAT_MESSAGES.Margaux);
+  await session.captureScreen('moderation', CHAT_MESSAGES.driver_one);
   await session.pressControl(t('moderation.ban'));
   await session.captureScreen('ban', t('moderation.banNote'));
   await session.pressControl(t('common.close'));
@@ -115,4 +115,10 @@ export async function runCommunityScenario(session: ScenarioSession): Promise<vo
   await openTripMenu(phone, t);
   await session.pressControl(t('guidance.menu.chat'));
   await session.captureScreen('corridor-channel', t('chat.phrases.clear'));
+  await session.pressControl(t('common.back'));
+  await phone.simulator.driveRoute({ speedKmh: 30, distanceM: 150, shouldFreezeTime: true });
+  await session.captureScreen(
+    'incident-passed',
+    t('incidents.stillThere', { type: t('incidents.types.construction') }),
+  );
 }

@@ -6,7 +6,7 @@ import type { ScenarioSession } from '../scenario-session.ts';
 
 export async function runGuidanceScenario(session: ScenarioSession): Promise<void> {
   const { t } = session;
-  const { simulator } = await session.openPhone();
+  const { page, simulator } = await session.openPhone();
   // The route to the south side of the D 751 uses the junction with turn lanes.
   await session.openRoutePreview(getPlanPoint([270, 410]));
   await session.pressControl(t('routePreview.go'));
@@ -23,12 +23,9 @@ export async function runGuidanceScenario(session: ScenarioSession): Promise<voi
   await session.pressControl(t('search.categories.fuel'));
   await session.captureScreen('along-route', 'Station du Berry');
   await session.pressControl('Station du Berry');
-  await session.captureScreen(
-    'stop-added',
-    t('guidance.alongRoute.stopAdded', { name: 'Station du Berry' }),
-  );
-  await simulator.driveRoute({ speedKmh: 30, distanceM: 130, shouldFreezeTime: true });
-  await session.captureScreen('incident-passed');
+  const toastText = t('guidance.alongRoute.stopAdded', { name: 'Station du Berry' });
+  await session.captureScreen('stop-added', toastText);
+  await page.getByText(toastText).waitFor({ state: 'detached' });
 
   await simulator.driveRoute({ speedKmh: 46, remainingDistanceM: 400, shouldFreezeTime: true });
   await session.captureScreen('lanes');

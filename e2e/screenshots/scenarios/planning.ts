@@ -62,6 +62,12 @@ export async function runPreviewScenario(session: ScenarioSession): Promise<void
   await session.pressControl(t('common.close'));
   await session.openRoutePreview({ lat: 52.52, lng: 13.405 });
   await session.captureScreen('outside-coverage', t('common.errors.OUTSIDE_COVERAGE'));
+  await session.pressControl(t('common.back'));
+  await session.pressControl(t('common.close'));
+  await phone.dropPin(SAMPLE_LOCATIONS.pharmacy);
+  await phone.simulator.setOnline(false);
+  await session.pressControl(t('place.route'));
+  await session.captureScreen('offline', t('common.retry'));
 }
 
 export async function runLocationScenario(session: ScenarioSession): Promise<void> {
