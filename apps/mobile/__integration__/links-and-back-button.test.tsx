@@ -3,8 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { selectActiveRoute } from '../src/store/guidance-slice.ts';
+import { createSignedInDevice, USER } from '../test/account-fixtures.ts';
+import { renderApp } from '../test/render-app.tsx';
 import {
   advanceTimers,
+  CAR_POSITION,
   dropPin,
   PHARMACY,
   pressControl,
@@ -36,6 +39,47 @@ async function startDrive() {
   await advanceTimers(100);
   // The first drive asks its questions in modal sheets.
   while (findOpenModal()) await pressBack(app);
+  return app;
+}
+
+async function renderModeratorApp() {
+  const channel = {
+    id: 'region-1',
+    kind: 'region',
+    name: 'Rennes',
+    centerLat: 48.11,
+    centerLng: -1.68,
+  };
+  const author = { id: 'user-2', nickname: 'driver_one', hiddenCount: 0, banCount: 0 };
+  const { createdAt } = USER;
+  const message = {
+    id: '1',
+    channelId: channel.id,
+    authorId: author.id,
+    authorNickname: author.nickname,
+    text: 'Right lane closed',
+    createdAt,
+    hidden: false,
+    flagCount: 0,
+  };
+  const entranceEdit = {
+    id: '7',
+    action: 'label',
+    before: { ...CAR_POSITION, label: '1' },
+    after: { ...CAR_POSITION, label: '2' },
+    author,
+    createdAt,
+  };
+  const api = {
+    chat: {
+      findChannels: async () => [channel],
+      getMessagePage: async () => ({ messages: [message], hasOlderMessages: false }),
+      listBlockedUsers: async () => [],
+    },
+    moderation: { getQueue: async () => ({ cases: [], entranceEdits: [entranceEdit] }) },
+  };
+  const app = await renderApp(createSignedInDevice({ user: { ...USER, role: 'moderator' }, api }));
+  await act(async () => app.location.emitFix({ ...CAR_POSITION, speedKmh: 0 }));
   return app;
 }
 
@@ -129,6 +173,34 @@ describe("Android's back button", () => {
       expect(await pressBack(app)).toBe(true);
     }
     expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+  });
+
+  test("closes a message's sheet, then the Channel", async () => {
+    const app = await renderModeratorApp();
+    for (const name of [/^Chats/, /^Rennes, /, /^driver_one, /]) await pressControl(name);
+    expect(findOpenModal()).toBeDefined();
+    await pressBack(app);
+    expect(findOpenModal()).toBeUndefined();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeOnTheScreen();
+
+    expect(await pressBack(app)).toBe(true);
+    expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
+    expect(screen.getByRole('button', { name: /^Rennes, / })).toBeOnTheScreen();
+  });
+
+  test('closes a confirmation, then Moderation', async () => {
+    const app = await renderModeratorApp();
+    for (const name of ['Menu', /^Moderation/]) await pressControl(name);
+    await pressControl('Edits', 'tab');
+    await pressControl('Revert all by this author');
+    expect(findOpenModal()).toBeDefined();
+    await pressBack(app);
+    expect(findOpenModal()).toBeUndefined();
+    expect(screen.getByRole('tab', { name: 'Edits' })).toBeOnTheScreen();
+
+    expect(await pressBack(app)).toBe(true);
+    expect(screen.queryByRole('tab', { name: 'Edits' })).toBeNull();
+    expect(screen.getByRole('button', { name: /^Moderation/ })).toBeOnTheScreen();
   });
 
   test('closes each sheet of Guidance and keeps the drive', async () => {
