@@ -46,7 +46,7 @@ function ModalSheet(props: SheetProps) {
           <SheetPanel key={props.title} maxHeightFraction={0.95} {...props} />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
-      <Toast />
+      <Toast isInModal />
     </Modal>
   );
 }

@@ -23,6 +23,7 @@ interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +36,7 @@ export function Button({
   icon,
   isDisabled,
   isLoading,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -65,6 +67,7 @@ export function Button({
         weight="medium"
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

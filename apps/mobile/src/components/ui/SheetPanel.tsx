@@ -13,6 +13,9 @@ import { Typography } from './Typography.tsx';
 
 const HANDLE_HEIGHT = SPACING.gutter;
 
+/** The title does not scroll, so each of its lines takes height from the content. */
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 export interface SheetProps {
   title: string;
   subtitle?: string;
@@ -95,7 +98,12 @@ export function SheetPanel({
             {!isTitleHidden && (
               <View style={styles.header}>
                 <View style={styles.titles}>
-                  <Typography role="heading" variant="title" numberOfLines={3}>
+                  <Typography
+                    role="heading"
+                    variant="title"
+                    numberOfLines={3}
+                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                  >
                     {title}
                   </Typography>
                   {!!subtitle && (

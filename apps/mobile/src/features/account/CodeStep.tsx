@@ -45,8 +45,11 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
     });
   }
 
+  // The zero-width space lets a long address wrap before the @, and not inside a word.
+  const message = t('account.codeSent', { email: email.replace('@', '\u200B@') });
+
   return (
-    <SignInLayout title={t('account.codeTitle')} message={t('account.codeSent', { email })}>
+    <SignInLayout title={t('account.codeTitle')} message={message}>
       <TextField
         label={t('account.code')}
         icon="key-outline"

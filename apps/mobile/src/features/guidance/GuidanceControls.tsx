@@ -1,4 +1,4 @@
-import { BORDER_WIDTH, RADIUS, SPACING } from '@virage/theme';
+import { BORDER_WIDTH, DRIVING_MAX_FONT_SCALE, RADIUS, SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -51,6 +51,7 @@ export function GuidanceControls({
               label={t('guidance.recenter')}
               variant="text"
               size="driving"
+              maxFontSizeMultiplier={DRIVING_MAX_FONT_SCALE}
               onPress={onRecenter}
               style={styles.recenterButton}
             />
@@ -99,7 +100,7 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: 'box-none',
   },
   recenterButton: {
-    paddingHorizontal: SPACING.gutter,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.round,
     borderWidth: BORDER_WIDTH.hairline,
     borderColor: colors.dividerLine,

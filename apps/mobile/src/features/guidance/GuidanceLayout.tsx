@@ -1,10 +1,11 @@
-import { SIDE_PANEL_WIDTH, SPACING, TOUCH_TARGET } from '@virage/theme';
+import { SPACING, TOUCH_TARGET } from '@virage/theme';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getSidePanelWidth } from '../../components/ui/side-panel.ts';
 import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
 
 /** The height between the panels that a warning, a notice and the buttons need one above another. */
@@ -33,7 +34,7 @@ export function GuidanceLayout({
   const [bottomPanelHeight, setBottomPanelHeight] = useState(0);
 
   const isLandscape = width > height;
-  const panelWidth = Math.min(SIDE_PANEL_WIDTH + insets.left, width / 2);
+  const panelWidth = getSidePanelWidth(width, insets.left);
   const coveredArea = isLandscape
     ? { ...insets, left: panelWidth }
     : { ...insets, top: topPanelHeight, bottom: bottomPanelHeight };

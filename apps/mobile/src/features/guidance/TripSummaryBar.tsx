@@ -1,4 +1,4 @@
-import { SPACING, TOUCH_TARGET } from '@virage/theme';
+import { DRIVING_MAX_FONT_SCALE, SPACING, TOUCH_TARGET } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,6 +40,7 @@ export function TripSummaryBar({ onOpenMenu, onEnd }: TripSummaryBarProps) {
           label={t('guidance.end')}
           variant="destructive"
           size="driving"
+          maxFontSizeMultiplier={DRIVING_MAX_FONT_SCALE}
           onPress={onEnd}
           style={styles.endButton}
         />

@@ -1,6 +1,9 @@
 import type { OpeningHours } from '@virage/contracts';
 import type { i18n } from 'i18next';
 
+/** The word joiner keeps a time range on one line. */
+const NO_BREAK_DASH = '–\u2060';
+
 const MINUTES_PER_DAY = 1440;
 const REFERENCE_MONDAY = { year: 2024, monthIndex: 0, day: 1 };
 
@@ -23,7 +26,7 @@ function formatIntervals(intervals: DayIntervals, { t }: i18n): string {
     .map(({ fromMinute, toMinute }) =>
       fromMinute === 0 && toMinute >= MINUTES_PER_DAY
         ? t('place.hours.allDay')
-        : `${formatMinute(fromMinute)}–${formatMinute(toMinute)}`,
+        : `${formatMinute(fromMinute)}${NO_BREAK_DASH}${formatMinute(toMinute)}`,
     )
     .join(', ');
 }

@@ -37,7 +37,7 @@ export const en = {
     earlier: 'Synced {{age}} ago',
   },
   signOut: 'Sign out',
-  signOutNote: 'Your places stay in your account and leave this phone',
+  signOutNote: 'Your places stay in your account and are removed from this phone',
   unsyncedTitle: 'Sign out and lose changes?',
   unsyncedMessage:
     "Some changes haven't reached your account yet. If you sign out now, they are lost.",

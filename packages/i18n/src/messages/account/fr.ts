@@ -3,7 +3,7 @@ export const fr = {
   signIn: 'Se connecter',
   signInTitle: 'Connexion',
   signedOut: 'Non connecté',
-  benefits: 'Synchronisez vos lieux, signalez des incidents et échangez entre conducteurs',
+  benefits: 'Synchronisez vos lieux, signalez des incidents et discutez du trafic',
   email: 'E-mail',
   emailInvalid: 'Saisissez une adresse comme nom@example.com',
   emailNote: 'Sans mot de passe. Si vous n’avez pas de compte, il sera créé.',
@@ -38,7 +38,7 @@ export const fr = {
     earlier: 'Synchronisé il y a {{age}}',
   },
   signOut: 'Se déconnecter',
-  signOutNote: 'Vos lieux restent dans votre compte et quittent ce téléphone',
+  signOutNote: 'Vos lieux restent dans votre compte et sont effacés de ce téléphone',
   unsyncedTitle: 'Perdre vos modifications ?',
   unsyncedMessage:
     'Certaines modifications ne sont pas encore dans votre compte. Si vous vous déconnectez, elles seront perdues.',

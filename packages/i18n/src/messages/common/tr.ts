@@ -30,7 +30,7 @@ export const tr = {
     CODE_INVALID: 'Kod yanlış veya süresi dolmuş',
     TEXT_EMPTY: 'Önce bir şeyler yazın',
     TEXT_TOO_LONG: 'Metin çok uzun',
-    LINK_BLOCKED: 'Bağlantı paylaşılamaz',
+    LINK_BLOCKED: 'Link paylaşılamaz',
     UNAUTHORIZED: 'Devam etmek için giriş yapın',
     FORBIDDEN: 'Hesabınızın bu işlem için yetkisi yok',
     USER_BANNED: 'Şimdilik mesaj ve bildirim gönderemezsiniz',

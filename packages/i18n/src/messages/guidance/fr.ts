@@ -8,7 +8,7 @@ export const fr = {
   unmute: 'Remettre le son',
   overview: 'Aperçu',
   recenter: 'Recentrer',
-  end: 'Arrêter',
+  end: 'Fin',
   dismiss: 'Compris',
   entrance: 'Entrée',
   labelledEntrance: 'Entrée {{label}}',
@@ -48,7 +48,7 @@ export const fr = {
     cancel: 'Continuer',
   },
   backgroundOffer: {
-    title: 'Vous guider aussi écran éteint ?',
+    title: 'Continuer le guidage en arrière-plan ?',
     message:
       'Virage peut continuer à parler quand le téléphone est verrouillé ou qu’une autre app est ouverte. Votre téléphone vous demandera de toujours autoriser la localisation. Le GPS en continu peut vider rapidement la batterie.',
     confirm: 'Activer',

@@ -18,7 +18,7 @@ export const ru = {
     overLimit: 'Скорость {{speed}} {{unit}}, превышение',
     limit: 'Ограничение {{speed}} {{unit}}',
   },
-  summary: { arrival: 'прибытие', minutes: 'мин', hours: 'ч' },
+  summary: { arrival: 'приезд', minutes: 'мин', hours: 'ч' },
   zones: {
     school: 'Рядом школа',
     crossing: 'Пешеходный переход',

@@ -1,6 +1,6 @@
 export const ru = {
   searchPrompt: 'Куда едем?',
-  myLocation: 'Моё местоположение',
+  myLocation: 'Моя геопозиция',
   showMyLocation: 'Показать, где я',
   credit: '© Участники OpenStreetMap',
   shortCredit: '© OpenStreetMap',
@@ -11,6 +11,6 @@ export const ru = {
     denied: 'Нет доступа к геопозиции, поэтому навигация не работает.',
     approximate: 'Доступна только примерная геопозиция. Для навигации включите точную.',
     services_off: 'На телефоне выключена геолокация, поэтому навигация не работает.',
-    searching: 'Определяем местоположение…',
+    searching: 'Определяем геопозицию…',
   },
 };

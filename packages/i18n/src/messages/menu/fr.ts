@@ -46,7 +46,7 @@ export const fr = {
       routes: 'Vos trajets apparaîtront ici',
     },
     search: 'Rechercher un lieu',
-    clearAll: 'Tout effacer',
+    clearAll: 'Effacer',
     clearTitle: {
       searches: 'Effacer toutes les recherches ?',
       routes: 'Effacer tous les trajets ?',
@@ -79,7 +79,7 @@ export const fr = {
       day: 'Jour',
       night: 'Nuit',
     },
-    themeNote: 'Auto suit le lever et le coucher du soleil',
+    themeNote: 'Le mode Auto suit le lever et le coucher du soleil',
     units: 'Unités',
     unitNames: {
       km: 'Kilomètres',
@@ -93,7 +93,7 @@ export const fr = {
       km: '+{{speed}} km/h',
       mi: '+{{speed}} mph',
     },
-    warnTypes: 'Me prévenir en cas de',
+    warnTypes: 'Incidents à annoncer',
     backgroundGuidance: 'Guidage en arrière-plan',
     backgroundGuidanceNote:
       'Continue de guider écran éteint. L’usage continu du GPS peut vite vider la batterie.',

@@ -111,7 +111,7 @@ export const tr = {
     coverage:
       'Yönlendirme Rusya, Belarus, Kazakistan, Ukrayna, Türkiye ve Fransa’da çalışır. Trafik işaretleri her zaman önceliklidir.',
     credits: 'Veriler ve lisanslar',
-    openStreetMap: '© OpenStreetMap’e katkıda bulunanlar',
+    openStreetMap: '© OpenStreetMap katılımcıları',
     mapData: 'Yollar, yerler ve sınırlar · ODbL',
     mapView: 'Harita görünümü',
     routing: 'Rota motoru · MIT',

@@ -28,7 +28,7 @@ export const ru = {
   messageIn: 'Сообщение в чате «{{channel}}»',
   votes: 'Подтверждений: {{confirmations}} · Опровержений: {{dismissals}}',
   offences: 'Скрыто раньше: {{hiddenCount}} · Блокировок: {{banCount}}',
-  noOffences: 'Раньше нарушений не было',
+  noOffences: 'Без нарушений',
   deletedAccount: 'Удалённый аккаунт',
   bannedUntil: 'Заблокирован до {{date}}',
   showOnMap: 'Показать на карте',

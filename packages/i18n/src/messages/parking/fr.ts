@@ -1,6 +1,6 @@
 export const fr = {
   open: 'Se garer',
-  title: 'Stationnement à proximité',
+  title: 'Se garer à proximité',
   unnamed: 'Parking',
   kinds: {
     surface: 'En plein air',

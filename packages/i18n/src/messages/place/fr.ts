@@ -11,7 +11,7 @@ export const fr = {
   replaceDestination: 'Aller plutôt ici',
   entrances: 'Entrée',
   entrance: 'Entrée {{label}}',
-  nearestEntrance: 'La plus proche',
+  nearestEntrance: 'Au plus près',
   hours: {
     title: 'Horaires',
     open: 'Ouvert',

@@ -3,7 +3,7 @@ export const en = {
   placeholder: 'Name, address or category',
   clear: 'Clear search',
   recent: 'Recent',
-  emptyHistory: 'Search for a place, and it will be here next time',
+  emptyHistory: 'Your recent searches will appear here',
   noResults: 'Nothing found. Check the spelling or add the town.',
   noCategoryResults: 'Nothing in this category nearby',
   searchThisArea: 'Search this area',

@@ -1,6 +1,6 @@
 export const fr = {
   label: 'Rechercher',
-  placeholder: 'Nom, adresse ou catégorie',
+  placeholder: 'Lieu ou adresse',
   clear: 'Effacer la recherche',
   recent: 'Recherches récentes',
   emptyHistory: 'Cherchez un lieu : vous le retrouverez ici',

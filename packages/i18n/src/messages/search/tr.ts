@@ -1,9 +1,9 @@
 export const tr = {
   label: 'Ara',
-  placeholder: 'Ad, adres veya kategori',
+  placeholder: 'Yer veya adres',
   clear: 'Aramayı temizle',
   recent: 'Son aramalar',
-  emptyHistory: 'Bir yer arayın, bir dahaki sefere burada görünsün',
+  emptyHistory: 'Son aramalarınız burada görünür',
   noResults: 'Sonuç bulunamadı. Yazımı kontrol edin veya şehri ekleyin.',
   noCategoryResults: 'Yakında bu kategoride bir yer yok',
   searchThisArea: 'Bu bölgede ara',

@@ -2,6 +2,7 @@ import { getBoundingBox, slicePolyline, toCoordinate } from '@virage/geo';
 import { useMemo } from 'react';
 
 import { useRoundedRouteOffsetM, useRouteLine } from '../../../hooks/driving/useRouteLine.ts';
+import { useIsParkingAvailable } from '../../../hooks/guidance/useIsParkingAvailable.ts';
 import { useTrip } from '../../../hooks/guidance/useTrip.ts';
 import { useCameraFit } from '../../../hooks/map/useCameraFit.ts';
 import { useMapLayout } from '../../../hooks/map/useMapLayout.ts';
@@ -17,6 +18,7 @@ export function OverviewCamera({ hasArrived }: { hasArrived: boolean }) {
   const line = useRouteLine();
   const destination = useTrip()?.destination;
   const offsetM = useRoundedRouteOffsetM(Math.max(1, (line?.lengthM ?? 0) / REFIT_COUNT));
+  const isParkingAvailable = useIsParkingAvailable();
   const { data: parkingSpots } = useParkingSpots();
 
   const bounds = useMemo(() => {
@@ -26,7 +28,9 @@ export function OverviewCamera({ hasArrived }: { hasArrived: boolean }) {
       remainder.concat([destination, ...(parkingSpots ?? [])].map(toCoordinate)),
     );
   }, [line, destination, hasArrived, offsetM, parkingSpots]);
-  useCameraFit(bounds && !hasArrived ? addControlsMargin(bounds, layout) : bounds);
+  useCameraFit(
+    bounds && !hasArrived ? addControlsMargin(bounds, layout, isParkingAvailable) : bounds,
+  );
 
   return null;
 }

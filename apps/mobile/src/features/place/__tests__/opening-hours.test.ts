@@ -23,11 +23,11 @@ test('joins consecutive days with the same hours, and omits closed days', () => 
   const workday = [createInterval(9, 12.5), createInterval(14, 19)];
   const hours = { week: [workday, workday, [], workday, workday, [createInterval(18, 26)], []] };
   expect(formatWeeklyHours(hours, english)).toEqual([
-    'Mon–Tue 09:00–12:30, 14:00–19:00',
-    'Thu–Fri 09:00–12:30, 14:00–19:00',
-    'Sat 18:00–02:00',
+    'Mon–Tue 09:00–\u206012:30, 14:00–\u206019:00',
+    'Thu–Fri 09:00–\u206012:30, 14:00–\u206019:00',
+    'Sat 18:00–\u206002:00',
   ]);
-  expect(formatWeeklyHours(hours, createI18n('ru')).at(-1)).toBe('сб 18:00–02:00');
+  expect(formatWeeklyHours(hours, createI18n('ru')).at(-1)).toBe('сб 18:00–\u206002:00');
 });
 
 test('a place that never closes', () => {
