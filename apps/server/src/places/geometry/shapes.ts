@@ -1,4 +1,4 @@
-import polylineCodec from '@googlemaps/polyline-codec';
+import polylineCodec from '@mapbox/polyline';
 import type { BoundingBox, Coordinate, Point, Polyline } from '@virage/contracts';
 import { getBoundingBox, interpolatePoint, projectOntoSegment, toPoint } from '@virage/geo';
 import { maxBy } from 'es-toolkit';

@@ -1,4 +1,4 @@
-import polylineCodec from '@googlemaps/polyline-codec';
+import polylineCodec from '@mapbox/polyline';
 import type { Lane, LaneDirection, ManeuverType, Point, Polyline, Step } from '@virage/contracts';
 import { getTurnAngleDeg } from '@virage/geo';
 

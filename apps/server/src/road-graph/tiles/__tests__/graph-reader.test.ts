@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import polylineCodec from '@googlemaps/polyline-codec';
+import polylineCodec from '@mapbox/polyline';
 import { Actor } from '@valhallajs/valhallajs';
 import {
   getPositionAtOffset,
