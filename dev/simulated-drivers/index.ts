@@ -25,7 +25,6 @@ export function startSimulatedDrivers({
         simulation ??= await TrafficSimulation.create(client, origin);
         await simulation.runStep();
       } catch (error) {
-        // The development server restarts on every change to its source.
         if (isRunning) console.warn(`Simulated drivers skipped a step: ${String(error)}`);
       }
       await setTimeout(STEP_DURATION_S * 1000, undefined, { ref: false });
