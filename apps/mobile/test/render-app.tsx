@@ -13,11 +13,9 @@ afterEach(() => void jest.clearAllTimers());
 /** Starts the whole app on a simulated phone, and resolves once the Map is shown. */
 export async function renderApp(device = createFakeDependencies()) {
   // React Navigation subscribes to the back button itself.
-  jest
-    .spyOn(BackHandler, 'addEventListener')
-    .mockImplementation((_eventName, handler) => ({
-      remove: device.subscribeToBackPress(handler),
-    }));
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => ({
+    remove: device.subscribeToBackPress(handler),
+  }));
   const runtime = createAppRuntime(device.dependencies);
   render(<App runtime={runtime} />);
   await act(() => runtime.ready);
