@@ -1,5 +1,5 @@
 import { PROBE_TRIP_MARGIN_M } from '@virage/contracts';
-import { measurePolyline, projectOntoPolyline, toPoint } from '@virage/geo';
+import { projectOntoPolyline, toPoint } from '@virage/geo';
 import { COLORS } from '@virage/theme';
 import { expect, test } from 'vitest';
 
@@ -8,6 +8,7 @@ import {
   listLevels,
 } from '../../apps/server/src/traffic/__tests__/traffic-helpers.ts';
 import { SAMPLE_LOCATIONS } from '../../dev/sample-map/town-plan.ts';
+import { SimulatedTrip } from '../../dev/simulated-drivers/simulated-trip.ts';
 import { jamRouteAhead } from '../../dev/simulated-drivers/traffic-jam.ts';
 import { TrafficSimulation } from '../../dev/simulated-drivers/traffic-simulation.ts';
 import { setUpAppSuite } from '../support/app-suite.ts';
@@ -31,11 +32,18 @@ test('a driver who shares speeds puts the middle of the trip on the traffic laye
   expect(Object.keys(batches[0])).toEqual(['datasetId', 'samples']);
   const segments = await fetchTraffic(app.server, centralBridge);
   expect(new Set(listLevels(segments))).toEqual(new Set(['free']));
-  const routeLine = measurePolyline((await phone.simulator.getActiveRoute()).polyline);
-  for (const coordinate of segments.flatMap(({ polyline }) => polyline)) {
-    const { distanceM, offsetM } = projectOntoPolyline(routeLine, toPoint(coordinate));
-    expect(distanceM).toBeLessThan(5);
-    expect(offsetM).toBeGreaterThanOrEqual(PROBE_TRIP_MARGIN_M);
+  const trip = new SimulatedTrip(await phone.simulator.getActiveRoute());
+  for (const { polyline } of segments) {
+    const projections = polyline.map((coordinate) =>
+      projectOntoPolyline(trip.line, toPoint(coordinate)),
+    );
+    expect(Math.max(...projections.map(({ distanceM }) => distanceM))).toBeLessThan(5);
+  }
+  // The layer draws whole edges, so the margin is checked on what the phone sent.
+  for (const { edgeId } of batches.flatMap(({ samples }) => samples)) {
+    expect(trip.edges.find(({ id }) => id === edgeId).toOffsetM).toBeGreaterThan(
+      PROBE_TRIP_MARGIN_M,
+    );
   }
 });
 
