@@ -47,7 +47,7 @@ export async function addLocalDetours(
     const detour = await searchPath(
       compact([
         entry && createViaLocation(graph.reader, entry),
-        ...locations.filter((_, index) => containsPoint(section, stopIndexes[index]!)),
+        ...locations.filter((_, index) => containsPolylineIndex(section, stopIndexes[index]!)),
         exit && createViaLocation(graph.reader, exit),
       ]),
     );
@@ -110,7 +110,7 @@ function getPolylineRange({ path: { edges }, startIndex, endIndex }: PathSection
   return { fromIdx: edges[startIndex]!.fromIdx, toIdx: edges[endIndex - 1]!.toIdx };
 }
 
-function containsPoint(section: PathSection, polylineIndex: number): boolean {
+function containsPolylineIndex(section: PathSection, polylineIndex: number): boolean {
   const { fromIdx, toIdx } = getPolylineRange(section);
   return fromIdx <= polylineIndex && polylineIndex <= toIdx;
 }
@@ -139,7 +139,7 @@ function joinSections(
     if (sectionIndex > 0) appendEdge(basePath, boundaryIndexes[sectionIndex - 1]!);
     const indexShift = polyline.length - 1 - getPolylineRange(section).fromIdx;
     for (const maneuver of path.maneuvers) {
-      if (containsPoint(section, maneuver.polylineIndex))
+      if (containsPolylineIndex(section, maneuver.polylineIndex))
         maneuvers.push({ ...maneuver, polylineIndex: maneuver.polylineIndex + indexShift });
     }
     for (let index = startIndex; index < endIndex; index++) appendEdge(path, index);
