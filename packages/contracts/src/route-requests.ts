@@ -17,6 +17,11 @@ export const routeTargetSchema = pointSchema.extend({
 });
 export type RouteTarget = z.infer<typeof routeTargetSchema>;
 
+/** Keeps only the fields that a request carries, without a target's name and address. */
+export function toRouteTarget({ lat, lng, placeId, entranceId }: RouteTarget): RouteTarget {
+  return { lat, lng, placeId, entranceId };
+}
+
 /** A route target with the text that the app shows for it. */
 export const namedTargetSchema = routeTargetSchema.extend({
   name: z.string(),

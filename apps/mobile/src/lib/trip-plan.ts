@@ -51,11 +51,6 @@ export function toPlaceSelection(place: ListedPlace): PlaceSelection {
   return { ...toNamedTarget(place), place, isApproximate: place.isApproximate };
 }
 
-/** Omits the name, which can be the user's own text and which the server does not need. */
-export function toRouteTarget({ lat, lng, placeId, entranceId }: RouteTarget): RouteTarget {
-  return { lat, lng, placeId, entranceId };
-}
-
 export function createRouteChoice(route: Route, routes: Route[]): RouteChoice {
   const otherEdgeIds = new Set(routes.flatMap((other) => (other === route ? [] : other.edges.ids)));
   const distinctEdgeIds = route.edges.ids.filter((id) => !otherEdgeIds.has(id));

@@ -1,13 +1,8 @@
-import type { ParkingLoopRequest, RouteOrigin, RouteTarget } from '@virage/contracts';
+import { type ParkingLoopRequest, type RouteOrigin, toRouteTarget } from '@virage/contracts';
 
 import type { GuidanceState } from '../guidance-state.ts';
 import type { Trip } from '../trip.ts';
 import { getDisplayedVehicle } from '../views/driving-status.ts';
-
-/** Leaves out the name and address, which the server has no need to know. */
-function toRouteTarget({ lat, lng, placeId, entranceId }: RouteTarget): RouteTarget {
-  return { lat, lng, placeId, entranceId };
-}
 
 /** On the route the matched position is used, since the raw one may be nearer to another road. */
 function getRouteOrigin(state: GuidanceState, trip: Trip): RouteOrigin {

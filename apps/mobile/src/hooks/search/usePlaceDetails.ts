@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import type { NamedTarget, Place } from '@virage/contracts';
+import { type NamedTarget, type Place, toRouteTarget } from '@virage/contracts';
 import { useTranslation } from 'react-i18next';
 
-import { type PlaceSelection, toRouteTarget } from '../../lib/trip-plan.ts';
+import type { PlaceSelection } from '../../lib/trip-plan.ts';
 import { useApi } from '../app/useRuntime.ts';
 import { useLanguage } from '../settings/useSettings.ts';
 

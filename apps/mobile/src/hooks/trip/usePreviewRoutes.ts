@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import type { Route, RouteOrigin } from '@virage/contracts';
+import { type Route, type RouteOrigin, toRouteTarget } from '@virage/contracts';
 import { getDistanceM, isPointCovered } from '@virage/geo';
 import { useEffect, useMemo, useRef } from 'react';
 
 import { ApiError } from '../../lib/api-error.ts';
-import { findChosenRoute, toRouteTarget, type TripPlan } from '../../lib/trip-plan.ts';
+import { findChosenRoute, type TripPlan } from '../../lib/trip-plan.ts';
 import { useApi } from '../app/useRuntime.ts';
 import { useCoarsePosition } from '../location/useCoarsePosition.ts';
 import { useGetPosition } from '../location/useGetPosition.ts';
