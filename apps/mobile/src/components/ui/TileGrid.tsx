@@ -1,7 +1,9 @@
 import { BORDER_WIDTH, RADIUS, SPACING, type Tone } from '@virage/theme';
+import { use } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
+import { MaxFontScaleContext } from './font-scale.ts';
 import type { IconName } from './Icon.tsx';
 import { IconTile } from './IconTile.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -19,8 +21,9 @@ export function TileGrid<Value extends string>({
   isDisabled,
 }: TileGridProps<Value>) {
   const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext));
   // Three tiles fill a line, or two in large text.
-  const flexBasis = useWindowDimensions().fontScale > 1.15 ? '45%' : '30%';
+  const flexBasis = fontScale > 1.15 ? '45%' : '30%';
   return (
     <View style={styles.grid}>
       {tiles.map(({ value, label, icon, tone }) => (

@@ -1,7 +1,9 @@
 import { type ColorName, FONT_FAMILIES, TEXT_SIZES } from '@virage/theme';
+import { use } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useTheme } from '../../hooks/theme/useTheme.ts';
+import { MaxFontScaleContext } from './font-scale.ts';
 
 type Variant = keyof typeof TEXT_SIZES;
 
@@ -24,10 +26,12 @@ export function Typography({
   weight = HEADING_VARIANTS.includes(variant) ? 'medium' : 'regular',
   align,
   style,
-  maxFontSizeMultiplier = variant === 'headline' ? MAX_HEADLINE_FONT_SCALE : undefined,
+  maxFontSizeMultiplier: ownMaxScale = variant === 'headline' ? MAX_HEADLINE_FONT_SCALE : undefined,
   ...textProps
 }: TypographyProps) {
   const { colors } = useTheme();
+  const maxScale = Math.min(use(MaxFontScaleContext), ownMaxScale ?? Infinity);
+  const maxFontSizeMultiplier = Number.isFinite(maxScale) ? maxScale : undefined;
   const textStyle = { color: colors[color], fontFamily: FONT_FAMILIES[weight], textAlign: align };
   return (
     <Text
