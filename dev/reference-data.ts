@@ -3,6 +3,8 @@ import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promis
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
+import type { Point } from '@virage/contracts';
+
 import { OperatorError } from '../apps/server/src/common/operator-error.ts';
 import { createTemporaryDatabase, dropDatabase } from './database.ts';
 import { buildServer, runServerCommand } from './server-process.ts';
@@ -62,6 +64,17 @@ export function readReferenceCases<Case>(casesName: string): Case[] {
     .split('\n')
     .filter((line) => line.trim())
     .map((line) => JSON.parse(line) as Case);
+}
+
+export interface Trip {
+  origin: Point;
+  destination: Point;
+}
+
+export function readReferenceTrips(mapName: string): Trip[] {
+  return readReferenceCases<Trip & { map: string }>('routes')
+    .filter(({ map }) => map === mapName)
+    .map(({ origin, destination }) => ({ origin, destination }));
 }
 
 /** Writes a generated map into `outputDirectory`, and returns its path. */

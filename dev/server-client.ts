@@ -1,4 +1,10 @@
-import type { ClientToServerEvents, ServerToClientEvents } from '@virage/contracts';
+import type {
+  ClientToServerEvents,
+  Route,
+  RouteRequest,
+  RoutesResponse,
+  ServerToClientEvents,
+} from '@virage/contracts';
 import { io, type Socket } from 'socket.io-client';
 
 import type { MailServer } from './mail-server.ts';
@@ -66,6 +72,14 @@ export class ServerClient {
     if (status >= 300)
       throw new Error(`${method} ${path} answered ${status}: ${JSON.stringify(body)}`);
     return body;
+  }
+
+  async fetchRoutes(body: RouteRequest): Promise<Route[]> {
+    return (await this.fetchBody<RoutesResponse>('POST', '/routes', { body })).routes;
+  }
+
+  async fetchMainRoute(body: RouteRequest): Promise<Route> {
+    return (await this.fetchRoutes(body))[0]!;
   }
 
   /** Signs in with the code that `mailServer` receives, and sets `nickname` if given. */

@@ -1,9 +1,8 @@
 import { routesResponseSchema } from '@virage/contracts';
 import { getDistanceM, isPointCovered, toPoint } from '@virage/geo';
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, median, sumBy } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { getMedian } from '../../bench/support/timing.ts';
 import { readReferenceCases, startReferenceServer } from '../../dev/reference-data.ts';
 
 const tripsByMap = groupBy(readReferenceCases('routes'), (trip) => trip.map);
@@ -47,7 +46,7 @@ describe.each(Object.entries(tripsByMap))('routes in %s', (mapName, trips) => {
   });
 
   test('the median duration is 0.9 to 1.4 of the reference', () => {
-    const ratio = getMedian(
+    const ratio = median(
       results.map(({ routes, reference }) => routes[0].durationS / reference.durationS),
     );
     console.log(`${mapName}: median duration ${ratio.toFixed(2)} of the reference`);

@@ -1,10 +1,13 @@
 import { getRouteAhead } from '@virage/contracts';
 import { getDistanceM } from '@virage/geo';
-import { groupBy } from 'es-toolkit';
+import { groupBy, median, percentile } from 'es-toolkit';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
-import { getMedian, getPercentile } from '../../bench/support/timing.ts';
-import { readReferenceCases, startReferenceServer } from '../../dev/reference-data.ts';
+import {
+  readReferenceCases,
+  readReferenceTrips,
+  startReferenceServer,
+} from '../../dev/reference-data.ts';
 
 const getPassRate = (list) => list.filter(({ isFound }) => isFound).length / list.length;
 
@@ -41,26 +44,24 @@ test('97% of the search cases pass, and 90% of each kind', () => {
 test('detours in Kyiv agree with the routes that add the stop', async () => {
   const server = await startReferenceServer('ua-kyiv');
   onTestFinished(() => server.stop());
-  const planRoute = async (body) =>
-    (await server.client.fetchBody('POST', '/routes', { body })).routes[0];
-  const trips = readReferenceCases('routes').filter(({ map }) => map === 'ua-kyiv');
+  const trips = readReferenceTrips('ua-kyiv');
   const errorsS = [];
   for (const [index, { origin, destination }] of trips.slice(0, 16).entries()) {
-    const route = await planRoute({ origin, destination });
+    const route = await server.client.fetchMainRoute({ origin, destination });
     const category = index % 2 === 0 ? 'fuel' : 'food';
     const { places } = await server.client.fetchBody('POST', '/places/along-route', {
       body: { category, position: origin, route: getRouteAhead(route, 0) },
     });
     for (const { lat, lng, providerId: placeId, detourS } of places) {
       const waypoints = [{ lat, lng, placeId }];
-      const { durationS } = await planRoute({ origin, destination, waypoints });
+      const { durationS } = await server.client.fetchMainRoute({ origin, destination, waypoints });
       errorsS.push(Math.abs(Math.max(0, durationS - route.durationS) - detourS));
     }
   }
   console.log(
-    `${errorsS.length} detours: median error ${getMedian(errorsS)} s, p90 ${getPercentile(errorsS, 90)} s`,
+    `${errorsS.length} detours: median error ${median(errorsS)} s, p90 ${percentile(errorsS, 90)} s`,
   );
   expect(errorsS.length).toBeGreaterThan(100);
-  expect(getMedian(errorsS)).toBeLessThanOrEqual(30);
-  expect(getPercentile(errorsS, 90)).toBeLessThanOrEqual(120);
+  expect(median(errorsS)).toBeLessThanOrEqual(30);
+  expect(percentile(errorsS, 90)).toBeLessThanOrEqual(120);
 });

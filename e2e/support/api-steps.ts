@@ -1,4 +1,4 @@
-import type { ChannelsResponse, Route, RoutesResponse } from '@virage/contracts';
+import type { ChannelsResponse, Route } from '@virage/contracts';
 
 import { SAMPLE_LOCATIONS } from '../../dev/sample-map/index.ts';
 import type { ServerClient } from '../../dev/server-client.ts';
@@ -9,9 +9,8 @@ export const SAMPLE_TRIP = {
   destination: SAMPLE_LOCATIONS.turnLaneJunction,
 };
 
-export async function fetchSampleRoute(client: ServerClient): Promise<Route> {
-  return (await client.fetchBody<RoutesResponse>('POST', '/routes', { body: SAMPLE_TRIP }))
-    .routes[0]!;
+export function fetchSampleRoute(client: ServerClient): Promise<Route> {
+  return client.fetchMainRoute(SAMPLE_TRIP);
 }
 
 export function searchPharmacies(client: ServerClient) {
