@@ -1,22 +1,36 @@
-import { combineReducers, configureStore, type Middleware } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, type Middleware } from '@reduxjs/toolkit';
 
-import { accountReducers } from './account-reducers.ts';
-import { guidanceReducers } from './guidance-reducers.ts';
+import { authSessionSlice } from './auth-session-slice.ts';
+import { chatSlice } from './chat-slice.ts';
+import { favoritesSlice } from './favorites-slice.ts';
+import { guidanceSlice } from './guidance-slice.ts';
+import { guidanceSheetSlice } from './guidance-sheet-slice.ts';
+import { historySlice } from './history-slice.ts';
+import { incidentsSlice } from './incidents-slice.ts';
+import { locationSlice } from './location-slice.ts';
 import { mapSlice } from './map-slice.ts';
-import { roadReducers } from './road-reducers.ts';
 import { settingsSlice } from './settings-slice.ts';
+import { syncSlice } from './sync-slice.ts';
 import { toastSlice } from './toast-slice.ts';
+import { trafficSlice } from './traffic-slice.ts';
 import { tripPlanningSlice } from './trip-planning-slice.ts';
 
-const reducer = combineReducers({
-  map: mapSlice.reducer,
-  settings: settingsSlice.reducer,
-  toast: toastSlice.reducer,
-  tripPlanning: tripPlanningSlice.reducer,
-  ...accountReducers,
-  ...guidanceReducers,
-  ...roadReducers,
-});
+const reducer = combineSlices(
+  authSessionSlice,
+  chatSlice,
+  favoritesSlice,
+  guidanceSlice,
+  guidanceSheetSlice,
+  historySlice,
+  incidentsSlice,
+  locationSlice,
+  mapSlice,
+  settingsSlice,
+  syncSlice,
+  toastSlice,
+  trafficSlice,
+  tripPlanningSlice,
+);
 
 export function createStore(listenerMiddleware: Middleware) {
   return configureStore({

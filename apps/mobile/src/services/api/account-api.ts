@@ -5,7 +5,7 @@ import {
   syncResponseSchema,
 } from '@virage/contracts';
 
-import type { AccountApi } from '../../ports/account-api-clients.ts';
+import type { AccountApi } from '../../ports/api-clients.ts';
 import { createValidItemsSchema } from '../storage/stored-value.ts';
 import type { Transport } from './transport.ts';
 

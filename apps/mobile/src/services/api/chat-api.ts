@@ -5,7 +5,7 @@ import {
   messagePageSchema,
 } from '@virage/contracts';
 
-import type { ChatApi } from '../../ports/account-api-clients.ts';
+import type { ChatApi } from '../../ports/api-clients.ts';
 import type { Transport } from './transport.ts';
 
 export function createChatApi(transport: Transport): ChatApi {

@@ -1,6 +1,6 @@
 import { bansResponseSchema, moderationLogSchema, moderationQueueSchema } from '@virage/contracts';
 
-import type { ModerationApi } from '../../ports/account-api-clients.ts';
+import type { ModerationApi } from '../../ports/api-clients.ts';
 import type { Transport } from './transport.ts';
 
 export function createModerationApi(transport: Transport): ModerationApi {

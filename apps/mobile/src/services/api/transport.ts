@@ -6,16 +6,11 @@ import { ApiError } from '../../lib/api-error.ts';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface RequestOptions extends AxiosRequestConfig {
-  /** Omits the token, so that the server cannot link the request to an account. */
-  isAnonymous?: boolean;
-}
-
 /** Both methods reject with an `ApiError`. */
 export interface Transport {
-  fetchValidated<Body>(schema: z.ZodType<Body>, options: RequestOptions): Promise<Body>;
+  fetchValidated<Body>(schema: z.ZodType<Body>, options: AxiosRequestConfig): Promise<Body>;
   /** Ignores the response body. */
-  sendRequest(options: RequestOptions): Promise<void>;
+  sendRequest(options: AxiosRequestConfig): Promise<void>;
 }
 
 export function createTransport(baseUrl: string, getToken: () => string | undefined): Transport {
@@ -25,14 +20,12 @@ export function createTransport(baseUrl: string, getToken: () => string | undefi
     validateStatus: null,
   });
 
-  async function fetchBody({ isAnonymous, headers, ...config }: RequestOptions): Promise<unknown> {
-    const token = isAnonymous ? undefined : getToken();
-    const authorization = token ? { Authorization: `Bearer ${token}` } : {};
-    const response = await client
-      .request<unknown>({ ...config, headers: { ...authorization, ...headers } })
-      .catch(() => {
-        throw new ApiError('NO_CONNECTION');
-      });
+  async function fetchBody(options: AxiosRequestConfig): Promise<unknown> {
+    const token = getToken();
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const response = await client.request<unknown>({ ...options, headers }).catch(() => {
+      throw new ApiError('NO_CONNECTION');
+    });
     if (response.status >= 300) throw toApiError(response);
     return response.data;
   }

@@ -42,16 +42,20 @@ test.each([
   expect(formatErrorMessage(error, createI18n('en'))).toMatch(expectedMessage);
 });
 
-test('the token is sent, except in anonymous requests and searches', async () => {
-  const calls = stubResponses([204], [204], [200, { places: [] }]);
-  const transport = createTransport(BASE_URL, () => 'token');
-  await transport.sendRequest({ url: '/account' });
-  await transport.sendRequest({ url: '/traffic/probes', isAnonymous: true });
-  await createApiClients(BASE_URL, () => 'token').search.searchPlaces({ query: 'gare' });
-  expect(calls.map(([{ headers }]) => headers.Authorization)).toEqual([
-    'Bearer token',
-    undefined,
-    undefined,
+test('the token is sent, except with probes, searches and routes', async () => {
+  const calls = stubResponses();
+  const api = createApiClients(BASE_URL, () => 'token');
+  await Promise.allSettled([
+    api.account.deleteAccount(),
+    api.traffic.sendProbes({}),
+    api.search.searchPlaces({}),
+    api.routing.findRoutes({}),
+  ]);
+  expect(calls.map(([{ url, headers }]) => [url, headers.Authorization])).toEqual([
+    ['/account', 'Bearer token'],
+    ['/traffic/probes', undefined],
+    ['/places', undefined],
+    ['/routes', undefined],
   ]);
 });
 
