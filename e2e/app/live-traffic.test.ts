@@ -26,7 +26,7 @@ test('a driver who shares speeds puts the middle of the trip on the traffic laye
   phone.page.on('request', (request) => {
     if (request.url().endsWith('/traffic/probes')) batches.push(request.postDataJSON());
   });
-  await phone.simulator.driveRoute({ speedKmh: 50, durationS: 70 });
+  await phone.simulator.driveRoute({ speedKmh: 50, durationS: 85 });
 
   await expect.poll(() => fetchTraffic(app.server, centralBridge)).not.toEqual([]);
   expect(Object.keys(batches[0])).toEqual(['datasetId', 'samples']);

@@ -15,6 +15,8 @@ export const PROBE_TRIP_MARGIN_M = 300;
 export const MAX_PROBE_SAMPLE_COUNT = 100;
 /** Time under this speed counts toward a sample's `stoppedS`. */
 export const PROBE_STOPPED_SPEED_KMH = 2;
+/** Standing for this long is a red light. It applies to every street, as many signals are unmapped. */
+export const PROBE_MAX_SIGNAL_WAIT_S = 120;
 
 const MAX_FEED_SEGMENT_COUNT = 5000;
 const MAX_FEED_TTL_S = 30 * 86_400;

@@ -1,4 +1,4 @@
-import type { ProbeSample } from '@virage/contracts';
+import { PROBE_MAX_SIGNAL_WAIT_S, type ProbeSample } from '@virage/contracts';
 import { clamp } from 'es-toolkit';
 
 import { SPEED_STEP_KMH } from '../road-graph/live-speeds/live-speed-file.ts';
@@ -10,8 +10,6 @@ import {
 
 const MAX_PLAUSIBLE_SPEED_KMH = 220;
 const MAX_DISTANCE_EXCESS_M = 50;
-/** Standing for this long is a red light. It applies to every street, as many signals are unmapped. */
-const MAX_SIGNAL_WAIT_S = 120;
 const MIN_MEASURED_DISTANCE_M = 20;
 /** A measured speed is assumed to hold this far ahead of the car, and free flow beyond. */
 const EXTRAPOLATION_DISTANCE_M = 500;
@@ -22,7 +20,7 @@ export function getProbeSpeedKmh(edge: GraphEdge, sample: ProbeSample): number |
   if (!edge.isDrivable || edge.use === 'ferry') return undefined;
   if (distanceM > edge.lengthM * 1.1 + MAX_DISTANCE_EXCESS_M) return undefined;
 
-  const isQueueing = stoppedS > MAX_SIGNAL_WAIT_S;
+  const isQueueing = stoppedS > PROBE_MAX_SIGNAL_WAIT_S;
   if (!isQueueing && distanceM < Math.min(MIN_MEASURED_DISTANCE_M, edge.lengthM / 2))
     return undefined;
   const countsStops = isQueueing || (edge.roadClass === 'motorway' && edge.use === 'road');

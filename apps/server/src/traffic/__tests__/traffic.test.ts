@@ -2,6 +2,7 @@ import { MAX_TRAFFIC_SEGMENT_COUNT } from '@virage/contracts';
 import { getDistanceM, interpolatePoint, movePoint, toCoordinate, toPoint } from '@virage/geo';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { GuidanceReplay } from '../../../../../dev/drive-simulator/guidance-replay.ts';
 import { OsmBuilder } from '../../../../../dev/osm/osm-builder.ts';
 import { SimulatedTrip } from '../../../../../dev/simulated-drivers/simulated-trip.ts';
 import { startTestServer } from '../../../test/test-server.ts';
@@ -97,6 +98,20 @@ describe('probes', () => {
     advanceTime(60);
     expect(await fetchPath()).toBe('ABCDEF');
     expect(server.application.get(TrafficService).getReplica().state.getEdgeCount()).toBe(0);
+  });
+
+  test('two guided cars that stand in a queue jam the road behind them', async () => {
+    for (const [index, toOffsetM] of [1940, 2000].entries()) {
+      const replay = new GuidanceReplay();
+      replay.sendEvent({ type: 'conditions_changed', conditions: { shareSpeeds: true } });
+      replay.startDrive(await fetchRoute(A, F)).driveRoute({ toOffsetM, speedKmh: 72 });
+      const { vehicle } = replay.state.positioning;
+      for (let second = 0; second < 150; second++) replay.sendFix({ ...vehicle, speedKmh: 0 });
+      for (const { batch } of replay.getEffects('send_probes'))
+        await sendProbes(`192.0.2.${index + 1}`, batch);
+    }
+    expect(listLevels(await fetchTraffic(server, C))).toEqual(['free', 'jam']);
+    expect(await fetchPath()).toBe('ABGHEF');
   });
 
   test('one client is one source, whatever identities it claims', async () => {
