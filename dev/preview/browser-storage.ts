@@ -15,7 +15,7 @@ export const keyValueStorage: KeyValueStorage = {
 export const fileStorage: FileStorage = { readFile: get, writeFile: set, deleteFile: del };
 
 export const tokenStorage: TokenStorage = {
-  readToken: () => get('token'),
-  writeToken: (token) => set('token', token),
-  deleteToken: () => del('token'),
+  readToken: () => Promise.resolve(localStorage.getItem('token') ?? undefined),
+  writeToken: (token) => keyValueStorage.setItem('token', token),
+  deleteToken: () => keyValueStorage.removeItem('token'),
 };

@@ -4,6 +4,8 @@ import './panel/preview.css';
 import { App } from '@virage/mobile/src/app/App.tsx';
 import { registerRootComponent } from 'expo';
 
+import { applyFontScale } from './font-scale.ts';
+import { disableAutomaticDrawing } from './map/manual-drawing.ts';
 import { PreviewPage } from './panel/PreviewPage.tsx';
 import { createSimulatedPhone } from './simulator/simulated-phone.ts';
 import type { PreviewParameters } from './simulator/simulator-api.ts';
@@ -13,6 +15,8 @@ const parameters: PreviewParameters = Object.fromEntries(
 );
 
 if (parameters.view === 'phone') {
+  if (parameters.fontScale) applyFontScale(Number(parameters.fontScale));
+  if (parameters.mapDrawing === 'manual') disableAutomaticDrawing();
   const { runtime, simulator } = createSimulatedPhone({
     server: process.env.EXPO_PUBLIC_API_URL,
     position: process.env.EXPO_PUBLIC_START_POSITION,

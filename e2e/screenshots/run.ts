@@ -1,80 +1,97 @@
 import { rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+
+import type { ThemeName } from '@virage/theme';
+import { groupBy, uniq } from 'es-toolkit';
+import PQueue from 'p-queue';
 
 import { buildServer, REPOSITORY_DIRECTORY } from '../../dev/server-process.ts';
 import { type AppEnvironment, startAppEnvironment } from '../support/app-environment.ts';
 import { ScenarioSession } from './scenario-session.ts';
-import { SCENARIOS, seedScenarioData } from './scenarios/index.ts';
-import { assertScreenTranslated } from './screen-checks.ts';
-import { getVariantName, type Variant, VARIANTS } from './variants.ts';
+import { DESKTOP_SCENARIOS, SCENARIOS, seedScenarioData } from './scenarios/index.ts';
+import {
+  DESKTOP_VARIANTS,
+  getVariantName,
+  PHONE_VARIANTS,
+  THEMES,
+  type Variant,
+} from './variants.ts';
 
 const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, '.data/screenshots');
 
 type Job = Variant & { scenario: string };
 
-const JOB_FIELDS_BY_OPTION: Record<string, keyof Job> = {
-  scenario: 'scenario',
-  theme: 'theme',
-  language: 'language',
-  size: 'size',
-  'font-scale': 'fontScale',
-};
+const { values: options } = parseArgs({
+  options: {
+    scenario: { type: 'string' },
+    theme: { type: 'string' },
+    language: { type: 'string' },
+    size: { type: 'string' },
+    'font-scale': { type: 'string' },
+    jobs: { type: 'string', default: String(availableParallelism()) },
+  },
+});
 
-/** Each option takes a comma-separated list, and keeps the jobs that have one of its values. */
-function selectJobs(): Job[] {
-  const allJobs = VARIANTS.flatMap((variant) =>
-    Object.keys(SCENARIOS).map((scenario) => ({ ...variant, scenario })),
-  );
-  const options = Object.fromEntries(
-    Object.keys(JOB_FIELDS_BY_OPTION).map((name) => [name, { type: 'string' as const }]),
-  );
-  let jobs = allJobs;
-  for (const [name, list] of Object.entries(parseArgs({ options }).values)) {
-    const getValue = (job: Job) => String(job[JOB_FIELDS_BY_OPTION[name]!]);
-    const knownValues = [...new Set(allJobs.map(getValue))];
-    const values = String(list).split(',');
-    if (!values.every((value) => knownValues.includes(value))) {
-      throw new Error(`--${name} takes ${knownValues.join(', ')}; got "${list}"`);
-    }
-    jobs = jobs.filter((job) => values.includes(getValue(job)));
-  }
-  if (jobs.length === 0) throw new Error('No variant has this --size and --font-scale');
-  return jobs;
+/** Keeps the items that have one of the values in the comma-separated option `optionName`. */
+function filterByOption<Item>(
+  items: readonly Item[],
+  optionName: keyof typeof options,
+  getValue: (item: Item) => string,
+): Item[] {
+  const knownValues = uniq(items.map(getValue));
+  const values = options[optionName]?.split(',') ?? knownValues;
+  if (!values.every((value) => knownValues.includes(value)))
+    throw new Error(`--${optionName} takes ${knownValues.join(', ')}; got "${values.join()}"`);
+  return items.filter((item) => values.includes(getValue(item)));
 }
 
-async function runJob(app: AppEnvironment, job: Job): Promise<void> {
-  const directory = join(OUTPUT_DIRECTORY, getVariantName(job), job.scenario);
-  await rm(directory, { recursive: true, force: true });
-  let screenCount = 0;
-  const session = new ScenarioSession(app, job, async (screenName, phone) => {
-    await phone.takeScreenshot(
-      join(directory, `${String(++screenCount).padStart(2, '0')}-${screenName}.png`),
+function selectJobs(): Job[] {
+  const createJobs = (scenarios: object, variants: Variant[]) =>
+    Object.keys(scenarios).flatMap((scenario) =>
+      variants.map((variant) => ({ ...variant, scenario })),
     );
-    await assertScreenTranslated(phone.page);
-  });
-  try {
-    await SCENARIOS[job.scenario]!(session);
-  } catch (error) {
-    await session.phone?.page.screenshot({ path: join(directory, 'failure.png') });
-    throw error;
-  } finally {
-    await app.closePhones();
-  }
-  console.log(`${screenCount} screenshots in ${directory}`);
+  let jobs = [
+    ...createJobs(SCENARIOS, PHONE_VARIANTS),
+    ...createJobs(DESKTOP_SCENARIOS, DESKTOP_VARIANTS),
+  ];
+  for (const name of ['scenario', 'language', 'size'] as const)
+    jobs = filterByOption(jobs, name, (job) => job[name]);
+  return filterByOption(jobs, 'font-scale', ({ fontScale }) => String(fontScale));
+}
+
+/** Writes the screenshots of `job`, and returns the faults that it found. */
+async function runJob(app: AppEnvironment, job: Job, themes: ThemeName[]): Promise<string[]> {
+  const getDirectory = (theme: ThemeName) =>
+    join(OUTPUT_DIRECTORY, `${theme}-${getVariantName(job)}`, job.scenario);
+  for (const theme of themes) await rm(getDirectory(theme), { recursive: true, force: true });
+  const session = new ScenarioSession(app, job, { themes, getDirectory });
+  const faults = await session.runScenario({ ...SCENARIOS, ...DESKTOP_SCENARIOS }[job.scenario]!);
+  console.log(
+    `${job.scenario} ${getVariantName(job)}: ${session.screenCount} screens, ${faults.length} faults`,
+  );
+  return faults;
 }
 
 const jobs = selectJobs();
+const themes = filterByOption(THEMES, 'theme', String);
+const queue = new PQueue({ concurrency: Number(options.jobs) });
 await buildServer();
 const app = await startAppEnvironment();
 try {
   await seedScenarioData(app.server);
-  for (const job of jobs) {
-    await runJob(app, job).catch((error: unknown) => {
-      console.error(`${getVariantName(job)} ${job.scenario} failed: ${String(error)}`);
-      process.exitCode = 1;
-    });
+  const results = await queue.addAll(
+    jobs.map(
+      (job) => async () => (await runJob(app, job, themes)).map((fault) => ({ job, fault })),
+    ),
+  );
+  const resultsByFault = groupBy(results.flat(), ({ job, fault }) => `${job.scenario}/${fault}`);
+  for (const [fault, group] of Object.entries(resultsByFault)) {
+    console.error(`${fault}\n    in ${group.map(({ job }) => getVariantName(job)).join(', ')}`);
+    process.exitCode = 1;
   }
+  console.log(`The screenshots are in ${OUTPUT_DIRECTORY}`);
 } finally {
   await app.stop();
 }

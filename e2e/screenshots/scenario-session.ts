@@ -1,86 +1,125 @@
-import type { Point } from '@virage/contracts';
+import { randomInt } from 'node:crypto';
+import { join } from 'node:path';
+
+import type { Point, User } from '@virage/contracts';
 import { createTranslator } from '@virage/i18n';
-import { TEXT_SIZES } from '@virage/theme';
+import { type ThemeName, TOUCH_TARGET } from '@virage/theme';
+import { escapeRegExp, uniq } from 'es-toolkit';
 import type { CDPSession, Page } from 'playwright-core';
 
+import { runServerCommand } from '../../dev/server-process.ts';
 import { openTab } from '../support/account-steps.ts';
 import type { AppEnvironment, PhoneOptions } from '../support/app-environment.ts';
+import { getManeuverPanel } from '../support/driving.ts';
 import type { Phone } from '../support/phone.ts';
+import { findLayoutFaults, type LayoutRules } from './layout-faults.ts';
+import { findAxeViolations, findUntranslatedTexts, getAppWords } from './screen-checks.ts';
 import { DEVICES, type Variant } from './variants.ts';
 
 export type Scenario = (session: ScenarioSession) => Promise<void>;
 
-/** Called with each screen that a scenario reaches. */
-type ScreenVisitor = (screenName: string, phone: Phone) => Promise<void>;
+interface CaptureOptions {
+  themes: readonly ThemeName[];
+  /** Without it, the screens are checked and no screenshot is written. */
+  getDirectory?: (theme: ThemeName) => string;
+}
+
+/** The app on a phone, or the website. */
+interface CaptureTarget {
+  page: Page;
+  setTheme(theme: ThemeName): Promise<void>;
+  takeScreenshot(filePath: string): Promise<void>;
+}
 
 type Role = Parameters<Page['getByRole']>[0];
 
-/**
- * A browser has no system font scale, so this enlarges each text size, up to the maximum scale in the
- * text's test id. Layouts that read the scale itself do not adapt, as they do on a phone.
- */
-function getFontScaleCss(fontScale: number): string {
-  const limitRules = ['1.0', '1.1', '1.2', '1.3', '1.4'].map(
-    (limit) =>
-      `[data-testid="max-font-scale-${limit}"] { --font-scale: min(${limit}, ${fontScale}) }`,
-  );
-  const sizeRules = Object.values(TEXT_SIZES).map(
-    ({ fontSize, lineHeight }) =>
-      `[style*="font-size: ${fontSize}px"][style*="Inter_"] {
-        font-size: calc(${fontSize}px * var(--font-scale, ${fontScale})) !important;
-        line-height: calc(${lineHeight}px * var(--font-scale, ${fontScale})) !important;
-      }`,
-  );
-  const fieldRule = `input, textarea { font-size: ${TEXT_SIZES.paragraph.fontSize * fontScale}px !important }`;
-  return [...limitRules, ...sizeRules, fieldRule].join('\n');
+/** The phone keeps the server's time, so the time zone is what makes its clock show the afternoon. */
+function getAfternoonTimeZone(): string {
+  const hoursWest = new Date().getUTCHours() - 14;
+  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
 }
 
-/** Operates the app in one variant, for the screenshot command and the accessibility test. */
+/** Operates the app in one variant, and checks and photographs the screens that a scenario reaches. */
 export class ScenarioSession {
   readonly t;
   phone!: Phone;
+  screenCount = 0;
   private devTools!: CDPSession;
+  private insets: LayoutRules['insets'] = {};
+  private readonly faults: string[] = [];
   private readonly device;
 
   constructor(
     readonly app: AppEnvironment,
-    private readonly variant: Variant,
-    private readonly visitScreen: ScreenVisitor,
+    readonly variant: Variant,
+    private readonly options: CaptureOptions,
   ) {
     this.t = createTranslator(variant.language);
     this.device = DEVICES[variant.size];
   }
 
+  /** Returns the faults of the screens, the app's console errors, and the error of a failed step. */
+  async runScenario(scenario: Scenario): Promise<string[]> {
+    const { themes, getDirectory } = this.options;
+    try {
+      await scenario(this);
+    } catch (error) {
+      this.faults.push(`failure after screen ${this.screenCount}: ${String(error)}`);
+      if (getDirectory)
+        await this.phone?.page.screenshot({ path: join(getDirectory(themes[0]!), 'failure.png') });
+    }
+    await this.closePhone();
+    return uniq(this.faults);
+  }
+
+  /** Replaces the open phone, if any, with a fresh install. */
   async openPhone(options: PhoneOptions = {}): Promise<Phone> {
-    const { theme, language } = this.variant;
+    const { language, fontScale } = this.variant;
     const { width, height, insets } = this.device;
-    const settings = { name: 'settings', value: JSON.stringify({ version: 1, data: { theme } }) };
+    await this.closePhone();
     this.phone = await this.app.openPhone({
       viewport: { width, height },
       locale: language,
-      storageState: {
-        cookies: [],
-        origins: [{ origin: this.app.previewUrl, localStorage: [settings] }],
-      },
+      timezoneId: getAfternoonTimeZone(),
+      fontScale,
       ...options,
     });
     const { page } = this.phone;
     this.devTools = await page.context().newCDPSession(page);
     await this.resizeScreen(width, height, insets);
-    await this.applyFontScale();
     return this.phone;
   }
 
-  async restartApp(): Promise<void> {
-    await this.phone.restartApp();
-    await this.applyFontScale();
+  /** Opens a phone that is signed in to a new account, whose data no other run shares. */
+  async openSignedInPhone({
+    role = 'driver',
+    ...options
+  }: PhoneOptions & { role?: User['role'] } = {}): Promise<Phone> {
+    const { server, previewUrl } = this.app;
+    const nickname = `driver_${randomInt(1e6)}`;
+    const email = `${nickname}@example.com`;
+    const { token, user } = await server.signIn(email, nickname);
+    if (role !== 'driver')
+      await runServerCommand('set-user-role', [email, role], server.environment.variables);
+    const localStorage = [
+      { name: 'token', value: token },
+      { name: 'user', value: JSON.stringify({ version: 1, data: { ...user, role } }) },
+    ];
+    return this.openPhone({
+      storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
+      ...options,
+    });
+  }
+
+  restartApp(): Promise<void> {
+    return this.phone.restartApp();
   }
 
   /** Matches a name that is `name`, or that starts with it and goes on after a comma or a colon. */
   getControl(name: string, role: Role = 'button') {
-    const escapedName = name.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&').replace(/\s/g, '\\s');
+    const namePattern = escapeRegExp(name).replace(/\s/g, '\\s');
     return this.phone.page
-      .getByRole(role, { name: new RegExp(`^${escapedName}($|[,:.] )`) })
+      .getByRole(role, { name: new RegExp(`^${namePattern}($|[,:.] )`) })
       .last();
   }
 
@@ -101,20 +140,14 @@ export class ScenarioSession {
     await this.pressControl(this.t('place.route'));
   }
 
-  /** Waits for `expectedText` and for the end of loading, then visits the screen. */
+  /** Waits for `expectedText` and for the end of loading, then captures the screen. */
   async captureScreen(screenName: string, expectedText?: string): Promise<void> {
     if (expectedText) await this.phone.getText(expectedText).waitFor();
     await this.phone.page.getByRole('progressbar').first().waitFor({ state: 'detached' });
-    // A sheet is mounted below the viewport, and moves into it once its content is measured.
-    await this.phone.page.waitForFunction(() =>
-      [...document.querySelectorAll('[role="region"]')].every(
-        (sheet) => sheet.getBoundingClientRect().bottom <= window.innerHeight + 1,
-      ),
-    );
-    await this.visitScreen(screenName, this.phone);
+    await this.capturePhone(screenName);
   }
 
-  /** Visits the screen while the requests to `path` that `startLoading` causes are unanswered. */
+  /** Captures the screen while the requests to `path` that `startLoading` causes are unanswered. */
   async captureLoadingScreen(
     screenName: string,
     path: string,
@@ -129,12 +162,28 @@ export class ScenarioSession {
     );
     await startLoading();
     await page.getByRole('progressbar').first().waitFor();
-    await this.visitScreen(screenName, this.phone);
+    await this.capturePhone(screenName);
     releaseRequests();
     await page.unrouteAll({ behavior: 'wait' });
   }
 
-  /** Visits the screen at the height that an open keyboard leaves. */
+  /** Captures the screen after the requests to `path` that `startLoading` causes have answered 500. */
+  async captureErrorScreen(
+    screenName: string,
+    path: string,
+    startLoading: () => Promise<void>,
+  ): Promise<void> {
+    const { page } = this.phone;
+    await page.route(
+      ({ pathname }) => pathname === path,
+      (route) => route.fulfill({ status: 500, json: { code: 'INTERNAL_ERROR', message: '' } }),
+    );
+    await startLoading();
+    await this.captureScreen(screenName, this.t('common.errors.INTERNAL_ERROR'));
+    await page.unrouteAll({ behavior: 'wait' });
+  }
+
+  /** Captures the screen at the height that an open keyboard leaves. */
   captureWithKeyboard(screenName: string): Promise<void> {
     const { width, height, insets, keyboardHeight } = this.device;
     return this.captureResized(screenName, width, height - keyboardHeight, { top: insets.top });
@@ -149,32 +198,69 @@ export class ScenarioSession {
     });
   }
 
-  private async applyFontScale() {
-    await this.phone.page.addStyleTag({ content: getFontScaleCss(this.variant.fontScale) });
+  /** Photographs `target` in each theme, and runs axe on it. */
+  async captureThemes(screenName: string, target: CaptureTarget): Promise<void> {
+    const { themes, getDirectory } = this.options;
+    const fileName = `${String(++this.screenCount).padStart(2, '0')}-${screenName}.png`;
+    // Each screen starts in the theme that the previous one ended in, which halves the switches.
+    const orderedThemes = this.screenCount % 2 ? themes : themes.toReversed();
+    for (const theme of orderedThemes) {
+      await target.setTheme(theme);
+      if (getDirectory) await target.takeScreenshot(join(getDirectory(theme), fileName));
+      // The themes differ only in colour, so the other rules run once.
+      const ruleIds = theme === orderedThemes.at(-1) ? undefined : ['color-contrast'];
+      this.addFaults(`${screenName} (${theme})`, await findAxeViolations(target.page, ruleIds));
+    }
+  }
+
+  private async capturePhone(screenName: string) {
+    const { page } = this.phone;
+    // A sheet is mounted below the viewport, and moves into it once its content is measured.
+    await page.waitForFunction(() =>
+      [...document.querySelectorAll('[role="region"]')].every(
+        (sheet) => sheet.getBoundingClientRect().bottom <= window.innerHeight + 1,
+      ),
+    );
+    await this.phone.waitForLayout();
+    const isDriving = await getManeuverPanel(this.phone, this.t).isVisible();
+    const rules = {
+      insets: this.insets,
+      minTargetSize: TOUCH_TARGET[isDriving ? 'driving' : 'standard'],
+      appWords: getAppWords(this.variant.language),
+    };
+    // tsx wraps each named function in a call to `__name`, which the page lacks.
+    await page.evaluate('window.__name = (value) => value');
+    this.addFaults(screenName, await page.evaluate(findLayoutFaults, rules));
+    await this.captureThemes(screenName, this.phone);
+    this.addFaults(screenName, await findUntranslatedTexts(page));
+  }
+
+  private addFaults(source: string, messages: string[]) {
+    this.faults.push(...messages.map((message) => `${source}: ${message}`));
+  }
+
+  private async closePhone() {
+    this.addFaults('console', this.phone?.consoleErrors ?? []);
+    await this.phone?.close();
   }
 
   private async captureResized(
     screenName: string,
     width: number,
     height: number,
-    insets: Record<string, number>,
+    insets: LayoutRules['insets'],
   ) {
     await this.resizeScreen(width, height, insets);
     await this.captureScreen(screenName);
     await this.resizeScreen(this.device.width, this.device.height, this.device.insets);
   }
 
-  private async resizeScreen(width: number, height: number, insets: Record<string, number>) {
+  private async resizeScreen(width: number, height: number, insets: LayoutRules['insets']) {
+    this.insets = insets;
     await this.devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: { top: 0, right: 0, bottom: 0, left: 0, ...insets },
     });
     await this.phone.page.setViewportSize({ width, height });
-    // The app learns of new insets at the end of a CSS transition, and lays out over the next frames.
-    await this.phone.page.evaluate(async () => {
-      const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
-      await Promise.allSettled(transitions.map(({ finished }) => finished));
-      for (let frameCount = 0; frameCount < 4; frameCount++)
-        await new Promise(requestAnimationFrame);
-    });
+    await this.phone.waitForLayout();
   }
 }

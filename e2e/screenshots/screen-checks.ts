@@ -1,14 +1,47 @@
+import type { Language } from '@virage/contracts';
 import { createI18n } from '@virage/i18n';
+import axe from 'axe-core';
+import { flattenObject, memoize, uniq } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 
-const AREA_NAMES = Object.keys(createI18n('en').getResourceBundle('en', 'translation') as object);
+declare const window: { axe?: typeof axe };
+
+function getMessages(language: Language): object {
+  return createI18n(language).getResourceBundle(language, 'translation') as object;
+}
+
 const UNTRANSLATED_PATTERN = new RegExp(
-  `\\b(${AREA_NAMES.join('|')})\\.[a-z]\\w+|\\{\\{|\\bundefined\\b|\\bNaN\\b`,
+  `\\b(${Object.keys(getMessages('en')).join('|')})\\.[a-z]\\w+|\\{\\{|\\bundefined\\b|\\bNaN\\b`,
 );
 
-/** Throws if a text or an accessibility label holds a message key or an unfilled value. */
-export async function assertScreenTranslated(page: Page): Promise<void> {
+/** Returns the lower-case words of all messages in `language`. */
+export const getAppWords = memoize((language: Language): string[] => {
+  const text = Object.values(flattenObject(getMessages(language))).join(' ');
+  return uniq(text.toLowerCase().match(/\p{L}+/gu)!);
+});
+
+/** Finds the texts and accessibility labels that hold a message key or an unfilled value. */
+export async function findUntranslatedTexts(page: Page): Promise<string[]> {
   const lines = (await page.locator('body').ariaSnapshot()).split('\n');
-  const line = lines.find((text) => UNTRANSLATED_PATTERN.test(text));
-  if (line) throw new Error(`Untranslated text: ${line.trim()}`);
+  return lines
+    .filter((line) => UNTRANSLATED_PATTERN.test(line))
+    .map((line) => `untranslated ${line.trim()}`);
+}
+
+/** Finds axe's serious and critical violations of all its rules, or of those in `ruleIds`. */
+export async function findAxeViolations(page: Page, ruleIds?: string[]): Promise<string[]> {
+  if (!(await page.evaluate(() => !!window.axe))) await page.evaluate(axe.source);
+  return page.evaluate(async (runOnly) => {
+    const { violations } = await window.axe!.run({
+      runOnly,
+      resultTypes: ['violations'],
+      selectors: false,
+      preload: false,
+    });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(
+        ({ id, nodes }) => `axe ${id}: ${nodes[0]!.html.replace(/ (class|style)="[^"]*"/g, '')}`,
+      );
+  }, ruleIds);
 }

@@ -16,6 +16,7 @@ export interface PhoneOptions
   headingDeg?: number;
   /** The phone's clock at launch, which also decides the automatic theme. */
   timeMs?: number;
+  fontScale?: number;
 }
 
 export interface AppEnvironment {
@@ -52,6 +53,7 @@ export async function startAppEnvironment(
       position = SAMPLE_LOCATIONS.southApproach,
       headingDeg = 0,
       timeMs = Date.now(),
+      fontScale = 1,
       api,
       permission = 'granted',
       ...contextOptions
@@ -71,6 +73,8 @@ export async function startAppEnvironment(
         position: [position.lat, position.lng, headingDeg].join(),
         timeMs: String(timeMs),
         permission,
+        fontScale: String(fontScale),
+        mapDrawing: 'manual',
         ...(api && { api }),
       } satisfies PreviewParameters;
       await phone.page.goto(`${preview.url}/?${new URLSearchParams(parameters)}`);

@@ -1,4 +1,5 @@
 import type { Point } from '@virage/contracts';
+import type { ThemeName } from '@virage/theme';
 import type { Locator, Page } from 'playwright-core';
 
 import type { SimulatorApi } from '../../dev/preview/simulator/simulator-api.ts';
@@ -76,8 +77,28 @@ export class Phone {
     await this.waitForApp();
   }
 
+  /** Waits until no CSS transition runs, and no text has moved for three frames. */
+  waitForLayout(): Promise<void> {
+    return this.page.evaluate(async () => {
+      // The app learns of new safe-area insets at the end of a transition.
+      const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+      await Promise.allSettled(transitions.map(({ finished }) => finished));
+      const layouts: string[] = [];
+      while (layouts.length < 3 || new Set(layouts.slice(-3)).size > 1) {
+        await new Promise(requestAnimationFrame);
+        const texts = [...document.querySelectorAll('[dir=auto]')];
+        layouts.push(JSON.stringify(texts.map((text) => text.getBoundingClientRect())));
+      }
+    });
+  }
+
+  setTheme(theme: ThemeName): Promise<void> {
+    return this.simulator.setTheme(theme);
+  }
+
   async takeScreenshot(filePath: string): Promise<void> {
     await this.page.waitForFunction(() => window.simulator!.isMapIdle());
+    await this.simulator.drawMap();
     await this.page.screenshot({ path: filePath });
   }
 

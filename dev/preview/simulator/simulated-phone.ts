@@ -5,6 +5,7 @@ import {
   selectActiveRoute,
   selectGuidanceSession,
 } from '@virage/mobile/src/store/guidance-slice.ts';
+import { restoreSettings } from '@virage/mobile/src/store/settings-slice.ts';
 
 import { version } from '../../../package.json';
 import { SAMPLE_LOCATIONS } from '../../sample-map/town-plan.ts';
@@ -13,6 +14,7 @@ import { fileStorage, keyValueStorage, tokenStorage } from '../browser-storage.t
 import { fakeRoutingApi } from '../fakes/fake-routing-api.ts';
 import { fakeSearchApi } from '../fakes/fake-search-api.ts';
 import { createMapComponents } from '../map/create-map-components.tsx';
+import { drawMap } from '../map/manual-drawing.ts';
 import { getCamera, type MountedMap, toCameraOptions } from '../map/mounted-map.ts';
 import { DriveController } from './drive-controller.ts';
 import { Observable } from './observable.ts';
@@ -113,6 +115,7 @@ export function createSimulatedPhone({
     },
     setOnline: (isOnline) => network.isOnline.setValue(isOnline),
     setInForeground: (isVisible) => isInForeground.setValue(isVisible),
+    setTheme: (theme) => void runtime.store.dispatch(restoreSettings({ theme })),
     setVoiceInstalled: (isInstalled) => void (outputs.isVoiceInstalled = isInstalled),
     pressBack: () =>
       // On Android an open Modal takes the press. Its web counterpart listens for Escape.
@@ -134,6 +137,7 @@ export function createSimulatedPhone({
     },
     getMapCamera: () => getCamera(getMap()),
     isMapIdle: () => getMap().loaded() && !getMap().isMoving(),
+    drawMap: () => drawMap(getMap()),
   };
 
   return { runtime, simulator };

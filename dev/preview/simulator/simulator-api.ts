@@ -1,4 +1,5 @@
 import type { Coordinate, Point, Route } from '@virage/contracts';
+import type { ThemeName } from '@virage/theme';
 
 export type GpsQuality = 'good' | 'weak' | 'none';
 
@@ -76,6 +77,8 @@ export interface SimulatorApi {
   setLocationAccess(change: LocationAccessChange): void;
   setOnline(isOnline: boolean): void;
   setInForeground(isInForeground: boolean): void;
+  /** Changes the theme setting as another device's sync would. */
+  setTheme(theme: ThemeName): void;
   setVoiceInstalled(isVoiceInstalled: boolean): void;
   /** Presses Android's back button. Returns false if the app let the system handle it. */
   pressBack(): boolean;
@@ -90,6 +93,7 @@ export interface SimulatorApi {
   getMapCamera(): { center: Point; zoom: number; headingDeg: number; pitchDeg: number };
   /** The camera is still, and every tile in view has loaded or failed. */
   isMapIdle(): boolean;
+  drawMap(): void;
 }
 
 /** The parameters of the preview's URL. */
@@ -104,6 +108,10 @@ export interface PreviewParameters {
   /** The clock's start, in milliseconds since the Unix epoch. */
   timeMs?: string;
   permission?: LocationAccessChange['foregroundPermission'];
+  /** The system font scale, such as `1.5`. */
+  fontScale?: string;
+  /** `manual` draws the basemap and its lines only on `drawMap`. */
+  mapDrawing?: 'manual';
 }
 
 declare global {

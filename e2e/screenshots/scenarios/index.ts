@@ -17,6 +17,9 @@ export const SCENARIOS: Record<string, Scenario> = {
   community: runCommunityScenario,
 };
 
+/** These open the website instead of a phone, and run once for each language. */
+export const DESKTOP_SCENARIOS: Record<string, Scenario> = {};
+
 /** Adds the traffic, incident and messages that the scenarios expect. */
 export async function seedScenarioData(server: TemporaryServer): Promise<void> {
   await addJamAndIncident(server);

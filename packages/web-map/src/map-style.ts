@@ -16,6 +16,8 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
   const colors = MAP_COLORS[options.theme];
   return {
     version: 8,
+    // A theme change recolours the map at once, with the rest of the page.
+    transition: { duration: 0 },
     sources: {
       [BASEMAP_SOURCE_ID]: {
         type: 'vector',

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { FONT_FAMILIES, SPACING, TAB_BAR_HEIGHT, TEXT_SIZES } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/ui/Icon.tsx';
@@ -20,6 +21,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const labelGrowth = TEXT_SIZES.footnote.lineHeight * (useWindowDimensions().fontScale - 1);
   const mapMode = useMapMode();
   const unreadCount = useUnreadMessageCount();
 
@@ -42,7 +44,7 @@ export function TabNavigator() {
         tabBarStyle:
           route.name === 'Map' && mapMode !== 'browse'
             ? { display: 'none' }
-            : { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: SPACING.xxs },
+            : { height: TAB_BAR_HEIGHT + labelGrowth + insets.bottom, paddingTop: SPACING.xxs },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={focused ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}

@@ -114,6 +114,7 @@ export function SheetPanel({
                 </View>
                 <IconButton
                   icon="close"
+                  size="driving"
                   color="supportingText"
                   label={t('common.close')}
                   onPress={onClose}
@@ -174,10 +175,9 @@ const useStyles = createStylesHook((colors) => ({
   header: {
     flexDirection: 'row',
     paddingLeft: SPACING.gutter,
-    paddingRight: SPACING.xs,
-    paddingBottom: SPACING.xs,
+    paddingRight: SPACING.xxs,
   },
-  titles: { flex: 1, justifyContent: 'center' },
+  titles: { flex: 1, justifyContent: 'center', paddingTop: SPACING.xxs, paddingBottom: SPACING.xs },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
   // It takes no height, so that showing it cannot change whether the content overflows.
   footerEdge: { height: 0 },

@@ -80,7 +80,6 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    minHeight: FIELD_HEIGHT,
     paddingLeft: SPACING.sm,
     borderRadius: RADIUS.control,
     borderWidth: BORDER_WIDTH.hairline,
@@ -92,6 +91,7 @@ const useStyles = createStylesHook((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: FIELD_HEIGHT - 2 * BORDER_WIDTH.hairline,
     paddingVertical: SPACING.sm,
     color: colors.bodyText,
     fontFamily: FONT_FAMILIES.regular,
