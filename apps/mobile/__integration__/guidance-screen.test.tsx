@@ -130,17 +130,22 @@ test('the first drive asks about the background and about sharing speeds, and no
   expect(screen.queryByText(/drain the battery|share your speed/)).toBeNull();
 });
 
-test('shows a weak signal, and the notice on return from the background', async () => {
+test('shows a weak signal, and the notice on return from the background for a limited time', async () => {
   const app = await renderGuidance();
   await driveEast(app, 100, 160, { accuracyM: 80 });
   expect(screen.getByText('Weak GPS signal')).toBeOnTheScreen();
   await driveEast(app, 160, 220);
 
   await act(async () => app.isInForeground.setValue(false));
+  await act(async () => app.clock.advanceTime(20_000));
   await act(async () => app.isInForeground.setValue(true));
-  await screen.findByText(/paused while Virage was in the background/);
-  await pressControl('Got it');
+  await act(async () => app.isOnline.setValue(false));
+  await driveEast(app, 220, 280);
+  expect(screen.getByText(/paused while Virage was in the background/)).toBeOnTheScreen();
+
+  await driveEast(app, 280, 600);
   expect(screen.queryByText(/paused while Virage/)).toBeNull();
+  expect(screen.getByText('No connection. Guidance continues')).toBeOnTheScreen();
 });
 
 test('offline and off the route, shows the distance back to it', async () => {

@@ -6,7 +6,7 @@ import type { ScenarioSession } from '../scenario-session.ts';
 
 export async function runGuidanceScenario(session: ScenarioSession): Promise<void> {
   const { t } = session;
-  const { page, simulator } = await session.openPhone();
+  const { simulator } = await session.openPhone();
   // The route to the south side of the D 751 uses the junction with turn lanes.
   await session.openRoutePreview(getPlanPoint([270, 410]));
   await session.pressControl(t('routePreview.go'));
@@ -25,7 +25,6 @@ export async function runGuidanceScenario(session: ScenarioSession): Promise<voi
   await session.pressControl('Station du Berry');
   const toastText = t('guidance.alongRoute.stopAdded', { name: 'Station du Berry' });
   await session.captureScreen('stop-added', toastText);
-  await page.getByText(toastText).waitFor({ state: 'detached' });
 
   await simulator.driveRoute({ speedKmh: 46, remainingDistanceM: 400, shouldFreezeTime: true });
   await session.captureScreen('lanes');
@@ -58,7 +57,7 @@ export async function runAlertsScenario(session: ScenarioSession): Promise<void>
 
   await simulator.setGpsQuality('weak');
   await simulator.advanceSeconds(5);
-  await session.captureScreen('weak-gps', t('guidance.status.weakSignal'));
+  await session.captureScreen('weak-gps', t('guidance.status.weak_signal'));
   await simulator.setGpsQuality('good');
   await simulator.setOnline(false);
   await simulator.advanceSeconds(5);

@@ -1,4 +1,4 @@
-export const MANEUVER_ICON_SIZE = { next: 64, following: 28 } as const;
+export const MANEUVER_ICON_SIZE = { next: 64, compact: 48, following: 28 } as const;
 
 export const LANE_ICON_SIZE = 36;
 
@@ -13,3 +13,6 @@ export const TURN_ARROWHEAD_SIZE = 28;
 
 /** Text over the map grows only this much with the system font scale, so that the road stays in view. */
 export const DRIVING_MAX_FONT_SCALE = 1.25;
+
+/** The same limit where larger text would add a line: figures in a row, tiles and banners. */
+export const DENSE_MAX_FONT_SCALE = 1.1;

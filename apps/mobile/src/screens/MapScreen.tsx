@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FreeDriveLayers } from '../features/free-drive/FreeDriveLayers.tsx';
 import { FreeDriveOverlay } from '../features/free-drive/FreeDriveOverlay.tsx';
 import { GuidanceLayers } from '../features/guidance/GuidanceLayers.tsx';
 import { GuidanceOverlay } from '../features/guidance/GuidanceOverlay.tsx';
 import { GuidancePrompts } from '../features/guidance/GuidancePrompts.tsx';
+import { VehicleMarker } from '../features/guidance/map/VehicleMarker.tsx';
 import { IncidentLayer } from '../features/incidents/IncidentLayer.tsx';
 import { IncidentSheets } from '../features/incidents/IncidentSheets.tsx';
 import { IncomingLinkHandler } from '../features/links/IncomingLinkHandler.tsx';
@@ -20,14 +20,15 @@ import { RoutePreviewLayer } from '../features/route-preview/RoutePreviewLayer.t
 import { CategoryLayer } from '../features/search/CategoryLayer.tsx';
 import { CategoryResults } from '../features/search/CategoryResults.tsx';
 import { TrafficLayer } from '../features/traffic/TrafficLayer.tsx';
-import { useIsFreeDriving } from '../hooks/free-drive/useIsFreeDriving.ts';
+import { useFreeDriveActivation, useIsFreeDriving } from '../hooks/driving/useFreeDrive.ts';
 import { useMapMode } from '../hooks/map/useMapMode.ts';
 import { useTripPlanning } from '../hooks/trip/useTripPlanning.ts';
 
 export function MapScreen() {
   const mode = useMapMode();
   const { categorySearch, selection, plan } = useTripPlanning();
-  const isFreeDriving = useIsFreeDriving() && mode === 'browse';
+  useFreeDriveActivation();
+  const isFreeDriving = useIsFreeDriving();
   const isDriving = isFreeDriving || mode === 'guidance';
   // A route has traffic colours of its own, which other coloured roads and pins would obscure.
   const hasRoute = mode === 'preview' || mode === 'guidance';
@@ -41,19 +42,17 @@ export function MapScreen() {
         {mode === 'place' && selection && <PlaceLayer selection={selection} />}
         {mode === 'preview' && plan && <RoutePreviewLayer plan={plan} />}
         {mode === 'guidance' && <GuidanceLayers />}
-        {isFreeDriving && <FreeDriveLayers />}
+        {isFreeDriving && <VehicleMarker />}
         {!isDriving && <PositionMarker />}
         <IncidentLayer />
       </MapCanvas>
 
-      {mode === 'browse' && <BrowseOverlay />}
-      {mode === 'browse' && (isFreeDriving ? <FreeDriveOverlay /> : <BrowseCamera />)}
+      {mode === 'browse' && (isFreeDriving ? <FreeDriveOverlay /> : <BrowseOverlay />)}
+      {mode === 'browse' && !isFreeDriving && <BrowseCamera />}
       {mode === 'category' && categorySearch && <CategoryResults search={categorySearch} />}
       {mode === 'preview' && plan && <RoutePreview plan={plan} />}
       {mode === 'guidance' && <GuidanceOverlay />}
-      {mode !== 'preview' && selection && (
-        <PlaceCard selection={selection} isGuiding={mode === 'guidance'} />
-      )}
+      {mode === 'place' && selection && <PlaceCard selection={selection} />}
       <IncidentSheets />
       <GuidancePrompts />
       <IncomingLinkHandler />

@@ -1,19 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { GridCategory } from '@virage/contracts';
 
-export type GuidanceSheet = 'parking' | 'menu' | 'end';
+export interface GuidanceSheetState {
+  sheet?: 'parking' | 'menu' | 'end';
+  /** The `menu` sheet shows the places of this category along the route. */
+  category?: GridCategory;
+}
 
-const initialState: { openSheet?: GuidanceSheet } = {};
+const initialState: GuidanceSheetState = {};
 
 /** The open sheet is in the store because the map's layers depend on it too. */
 export const guidanceSheetSlice = createSlice({
   name: 'guidanceSheet',
   initialState,
   reducers: {
-    setGuidanceSheet(state, { payload }: PayloadAction<GuidanceSheet | undefined>) {
-      state.openSheet = payload;
-    },
+    setGuidanceSheet: (_state, { payload }: PayloadAction<GuidanceSheetState>) => payload,
   },
-  selectors: { selectGuidanceSheet: ({ openSheet }) => openSheet },
+  selectors: { selectGuidanceSheet: (state) => state },
 });
 
 export const { setGuidanceSheet } = guidanceSheetSlice.actions;

@@ -64,6 +64,7 @@ export const incidentsSlice = createSlice({
     selectVotedIncidentIds: ({ votedIncidentIds }) => votedIncidentIds,
     selectSelectedIncidentId: ({ selectedIncidentId }) => selectedIncidentId,
     selectReportSheet: ({ reportSheet }) => reportSheet,
+    selectIsIncidentSheetOpen: (state) => !!(state.reportSheet ?? state.selectedIncidentId),
     selectQueuedReports: ({ queuedReports }) => queuedReports,
   },
 });
@@ -83,5 +84,6 @@ export const {
   selectVotedIncidentIds,
   selectSelectedIncidentId,
   selectReportSheet,
+  selectIsIncidentSheetOpen,
   selectQueuedReports,
 } = incidentsSlice.selectors;

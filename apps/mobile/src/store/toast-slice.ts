@@ -8,7 +8,7 @@ interface Toast {
 
 interface ToastState {
   current?: Toast;
-  /** The mounted `Toast` views: the app's, then one for each modal above it. The last one draws. */
+  /** The mounted views that draw toasts instead of the app's own view. The last one draws. */
   hostIds: string[];
 }
 
@@ -21,17 +21,22 @@ export const toastSlice = createSlice({
     setToast(state, { payload }: PayloadAction<Toast | undefined>) {
       state.current = payload;
     },
-    addToastHost(state, { payload: hostId }: PayloadAction<string>) {
-      // An earlier message would cover the sheet that has just opened.
-      if (state.hostIds.length > 0) delete state.current;
-      state.hostIds.push(hostId);
+    addToastHost(state, { payload }: PayloadAction<{ hostId: string; isModal: boolean }>) {
+      if (payload.isModal) {
+        // An earlier message would cover the sheet that has just opened.
+        delete state.current;
+        state.hostIds.push(payload.hostId);
+      } else {
+        state.hostIds.unshift(payload.hostId);
+      }
     },
     removeToastHost(state, { payload: hostId }: PayloadAction<string>) {
       state.hostIds = state.hostIds.filter((id) => id !== hostId);
     },
   },
   selectors: {
-    selectToast: ({ current, hostIds }, hostId: string) =>
+    /** The app's own view has no `hostId`. */
+    selectToast: ({ current, hostIds }, hostId?: string) =>
       hostIds.at(-1) === hostId ? current : undefined,
   },
 });

@@ -1,7 +1,9 @@
 import { OPACITY, PRESS_FEEDBACK_MS } from '@virage/theme';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { MinTouchTargetContext } from './touch-target.ts';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -15,6 +17,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
 export function Touchable({ style, onPress, ...pressableProps }: TouchableProps) {
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
+  const minSize = use(MinTouchTargetContext);
   const enabledOpacity = isPressed ? OPACITY.pressed : 1;
 
   return (
@@ -25,6 +28,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
       onPressOut={() => setIsPressed(false)}
       style={[
         style,
+        minSize !== undefined && { minWidth: minSize, minHeight: minSize },
         {
           opacity: pressableProps.disabled ? OPACITY.disabled : enabledOpacity,
           transitionProperty: 'opacity',

@@ -7,7 +7,7 @@ import { ErrorMessage } from '../../components/ui/ErrorMessage.tsx';
 import { ListItem } from '../../components/ui/ListItem.tsx';
 import { LoadingPlaceholder } from '../../components/ui/LoadingPlaceholder.tsx';
 import { usePlacesAlongRoute } from '../../hooks/along-route/usePlacesAlongRoute.ts';
-import { useStopMutations } from '../../hooks/driving/useStopMutations.ts';
+import { useStopAddition } from '../../hooks/driving/useStopMutations.ts';
 import { useDistanceFormatter } from '../../hooks/settings/useDistanceFormatter.ts';
 import { formatDuration } from '../../lib/format-time.ts';
 import { CATEGORY_ICONS } from '../place/category-icons.ts';
@@ -23,11 +23,11 @@ interface AlongRouteResultsProps {
 export function AlongRouteResults({ category, onBack }: AlongRouteResultsProps) {
   const { t } = useTranslation();
   const formatDistance = useDistanceFormatter();
-  const { data: places, error, refetch } = usePlacesAlongRoute(category);
-  const { addition } = useStopMutations();
+  const { data: places, error, refetch } = usePlacesAlongRoute();
+  const { addPlaceAsStop, isAddingStop } = useStopAddition();
 
   if (!places && error) return <ErrorMessage error={error} onRetry={() => void refetch()} />;
-  if (!places || addition.isPending) return <LoadingPlaceholder rowCount={3} />;
+  if (!places || isAddingStop) return <LoadingPlaceholder rowCount={3} />;
   if (places.length === 0) {
     return (
       <EmptyListPlaceholder
@@ -40,18 +40,20 @@ export function AlongRouteResults({ category, onBack }: AlongRouteResultsProps) 
   }
   return (
     <DividedRows>
-      {places.map(({ providerId, name, address, lat, lng, distanceM, detourS }) => (
+      {places.map((place) => (
         <ListItem
-          key={providerId}
+          key={place.providerId}
           icon={CATEGORY_ICONS[category]}
-          title={name}
-          subtitle={t('guidance.alongRoute.distanceAhead', { distance: formatDistance(distanceM) })}
+          title={place.name}
+          subtitle={t('guidance.alongRoute.distanceAhead', {
+            distance: formatDistance(place.distanceM),
+          })}
           trailing={
-            detourS < MIN_DETOUR_S
+            place.detourS < MIN_DETOUR_S
               ? t('guidance.alongRoute.noDetour')
-              : t('guidance.alongRoute.detour', { duration: formatDuration(detourS, t) })
+              : t('guidance.alongRoute.detour', { duration: formatDuration(place.detourS, t) })
           }
-          onPress={() => addition.mutate({ lat, lng, name, address, placeId: providerId })}
+          onPress={() => addPlaceAsStop(place)}
         />
       ))}
     </DividedRows>

@@ -2,12 +2,13 @@ import { formatStepLabel } from '@virage/i18n';
 import { ICON_SIZE, RADIUS, SPACING } from '@virage/theme';
 import { View } from 'react-native';
 
+import { Typography } from '../../components/ui/Typography.tsx';
 import { useRouteProgress } from '../../hooks/guidance/useRouteProgress.ts';
 import { useSessionState } from '../../hooks/guidance/useSessionState.ts';
 import { useDistanceFormatter } from '../../hooks/settings/useDistanceFormatter.ts';
 import { useLanguage } from '../../hooks/settings/useSettings.ts';
 import { createStylesHook, useTheme } from '../../hooks/theme/useTheme.ts';
-import { DrivingText } from '../guidance/DrivingText.tsx';
+import { DrivingSizes } from '../guidance/DrivingSizes.tsx';
 import { ManeuverIcon } from '../guidance/icons/ManeuverIcon.tsx';
 
 /** Keeps the next manoeuvre in view while a chat covers Guidance. Draws nothing off a route. */
@@ -21,15 +22,17 @@ export function NextManeuverBar() {
   if (!isGuiding || !progress || progress.pathToRoute) return null;
 
   return (
-    <View accessible style={styles.bar}>
-      <ManeuverIcon step={progress.nextStep} size={ICON_SIZE.huge} color={colors.headerText} />
-      <DrivingText variant="title" color="headerText">
-        {formatLength(progress.distanceToStepM)}
-      </DrivingText>
-      <DrivingText color="headerSupportingText" numberOfLines={1} style={styles.label}>
-        {formatStepLabel(progress.nextStep, language, progress.arrivalDetails)}
-      </DrivingText>
-    </View>
+    <DrivingSizes>
+      <View accessible style={styles.bar}>
+        <ManeuverIcon step={progress.nextStep} size={ICON_SIZE.huge} color={colors.headerText} />
+        <Typography variant="title" color="headerText">
+          {formatLength(progress.distanceToStepM)}
+        </Typography>
+        <Typography color="headerSupportingText" numberOfLines={1} style={styles.label}>
+          {formatStepLabel(progress.nextStep, language, progress.arrivalDetails)}
+        </Typography>
+      </View>
+    </DrivingSizes>
   );
 }
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
+import { Typography } from '../../components/ui/Typography.tsx';
 import { useTripSummary } from '../../hooks/guidance/useTripSummary.ts';
 import { useDistanceFormatter } from '../../hooks/settings/useDistanceFormatter.ts';
 import { useSetting } from '../../hooks/settings/useSettings.ts';
 import { formatDuration } from '../../lib/format-time.ts';
 import { BottomPanel } from './BottomPanel.tsx';
-import { DrivingText } from './DrivingText.tsx';
 import { TripFigure } from './TripFigure.tsx';
 
 interface ArrivalSummaryProps {
@@ -29,9 +29,9 @@ export function ArrivalSummary({ onOpenParking, onDone }: ArrivalSummaryProps) {
 
   return (
     <BottomPanel>
-      <DrivingText role="heading" variant="subtitle" numberOfLines={2}>
+      <Typography role="heading" variant="subtitle" numberOfLines={2}>
         {destination.name}
-      </DrivingText>
+      </Typography>
       <View style={styles.figures}>
         <TripFigure value={formatDistance(distanceM)} caption={t('guidance.arrival.distance')} />
         <TripFigure value={formatDuration(durationS, t)} caption={t('guidance.arrival.duration')} />
@@ -45,11 +45,10 @@ export function ArrivalSummary({ onOpenParking, onDone }: ArrivalSummaryProps) {
           label={t('parking.open')}
           icon="parking"
           variant="secondary"
-          size="driving"
           onPress={onOpenParking}
           style={styles.action}
         />
-        <Button label={t('common.done')} size="driving" onPress={onDone} style={styles.action} />
+        <Button label={t('common.done')} onPress={onDone} style={styles.action} />
       </View>
     </BottomPanel>
   );

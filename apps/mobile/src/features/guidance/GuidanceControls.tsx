@@ -1,4 +1,4 @@
-import { BORDER_WIDTH, DRIVING_MAX_FONT_SCALE, RADIUS, SPACING } from '@virage/theme';
+import { BORDER_WIDTH, RADIUS, SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -50,8 +50,6 @@ export function GuidanceControls({
             <Button
               label={t('guidance.recenter')}
               variant="text"
-              size="driving"
-              maxFontSizeMultiplier={DRIVING_MAX_FONT_SCALE}
               onPress={onRecenter}
               style={styles.recenterButton}
             />
@@ -83,13 +81,13 @@ export function GuidanceControls({
 const useStyles = createStylesHook((colors) => ({
   controls: {
     // The map's credits are in its bottom corners, and must stay visible.
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.xl,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  column: { alignItems: 'flex-start', gap: SPACING.sm, pointerEvents: 'box-none' },
+  column: { alignItems: 'flex-start', gap: SPACING.xs, pointerEvents: 'box-none' },
   leftColumn: { flex: 1 },
   bottomRow: {
     alignSelf: 'stretch',

@@ -1,3 +1,5 @@
+import { AlongRoutePins } from '../along-route/AlongRoutePins.tsx';
+import { LinkedPlacePin } from '../links/LinkedPlacePin.tsx';
 import { ParkingPins } from '../parking/ParkingPins.tsx';
 import { ActiveRouteLayer } from './map/ActiveRouteLayer.tsx';
 import { DangerZonePins } from './map/DangerZonePins.tsx';
@@ -12,6 +14,8 @@ export function GuidanceLayers() {
       <DirectPathLayer />
       <DangerZonePins />
       <ParkingPins />
+      <AlongRoutePins />
+      <LinkedPlacePin />
       <TripPins />
       <VehicleMarker />
     </>

@@ -1,88 +1,102 @@
-import { SPACING, TOUCH_TARGET } from '@virage/theme';
 import { useIsFocused } from '@react-navigation/native';
+import { SIDE_PANEL_WIDTH, SPACING } from '@virage/theme';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getSidePanelWidth } from '../../components/ui/side-panel.ts';
+import { useMapLayout } from '../../hooks/map/useMapLayout.ts';
 import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
+import { DrivingSizes } from './DrivingSizes.tsx';
+import { GuidanceStatusNotice } from './GuidanceStatusNotice.tsx';
+import { ManeuverPanel } from './ManeuverPanel.tsx';
+import { RoadBanners } from './RoadBanners.tsx';
 
-/** The height between the panels that a warning, a notice and the buttons need one above another. */
-const MIN_STACKED_HEIGHT = 400;
+/** The window heights that fit the car with two banners, and with a sheet under the whole panel. */
+const MIN_HEIGHT = { twoBanners: 400, fullPanelAndSheet: 850 };
 
 interface GuidanceLayoutProps {
-  topPanel: ReactNode;
-  warning: ReactNode;
-  notice: ReactNode;
+  hasArrived: boolean;
+  /** A sheet replaces `controls` and `bottomPanel`. */
+  isSheetOpen: boolean;
   controls: ReactNode;
   bottomPanel: ReactNode;
 }
 
+/** Keeps the last height of a view that is emptied, or that a navigator collapses. */
+function useMeasuredHeight() {
+  const [height, setHeight] = useState(0);
+  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.height > 0) setHeight(layout.height);
+  };
+  return [height, handleLayout] as const;
+}
+
 /** Puts the panels above and below the road in portrait, and to its left in landscape. */
 export function GuidanceLayout({
-  topPanel,
-  warning,
-  notice,
+  hasArrived,
+  isSheetOpen,
   controls,
   bottomPanel,
 }: GuidanceLayoutProps) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isFocused = useIsFocused();
-  const [topPanelHeight, setTopPanelHeight] = useState(0);
-  const [bottomPanelHeight, setBottomPanelHeight] = useState(0);
+  const [topPanelHeight, handleTopPanelLayout] = useMeasuredHeight();
+  const [bottomPanelHeight, handleBottomPanelLayout] = useMeasuredHeight();
+  const [controlsHeight, handleControlsLayout] = useMeasuredHeight();
+  const [bannersHeight, setBannersHeight] = useState(0);
 
   const isLandscape = width > height;
-  const panelWidth = getSidePanelWidth(width, insets.left);
-  const coveredArea = isLandscape
+  // In landscape a sheet or the arrival summary needs the whole side.
+  const isPanelOverRoad = isLandscape && (isSheetOpen || hasArrived);
+  const panelWidth = isLandscape ? Math.min(SIDE_PANEL_WIDTH + insets.left, width / 2) : width;
+  const roadArea = isLandscape
     ? { ...insets, left: panelWidth }
     : { ...insets, top: topPanelHeight, bottom: bottomPanelHeight };
-  const isNoticeBesideButtons =
-    !isLandscape && height - topPanelHeight - bottomPanelHeight < MIN_STACKED_HEIGHT;
-  useMapPadding(coveredArea);
+  useMapPadding({ ...roadArea, top: roadArea.top + bannersHeight });
+  const { left } = useMapLayout().padding;
+  const paddingHorizontal = isLandscape ? SPACING.xs : SPACING.md;
 
   return (
-    <>
+    <DrivingSizes>
       {isFocused && <StatusBar style="light" hidden={isLandscape} />}
-      <View style={[styles.mapArea, coveredArea]}>
-        {isLandscape && <View style={[styles.banners, styles.mapAreaTop]}>{warning}</View>}
-        {controls}
-      </View>
-      <View style={[styles.panels, { width: isLandscape ? panelWidth : '100%' }]}>
-        <View onLayout={({ nativeEvent }) => setTopPanelHeight(nativeEvent.layout.height)}>
-          {topPanel}
-        </View>
-        <View style={[styles.banners, { paddingLeft: Math.max(insets.left, SPACING.md) }]}>
-          {!isLandscape && warning}
-          <View style={isNoticeBesideButtons && styles.narrowNotice}>{notice}</View>
+      <View style={[styles.layer, roadArea, { left }]}>
+        <View
+          style={[styles.layer, styles.bottomEdge, { paddingHorizontal }]}
+          onLayout={handleControlsLayout}
+        >
+          {!isSheetOpen && !hasArrived && controls}
         </View>
         <View
-          style={styles.bottomPanel}
-          onLayout={({ nativeEvent }) => setBottomPanelHeight(nativeEvent.layout.height)}
+          style={[styles.banners, { paddingHorizontal }]}
+          onLayout={({ nativeEvent }) => setBannersHeight(nativeEvent.layout.height)}
         >
-          {bottomPanel}
+          {isPanelOverRoad && <ManeuverPanel isCompact />}
+          <RoadBanners
+            notice={!hasArrived && <GuidanceStatusNotice />}
+            isSingle={isSheetOpen || height < MIN_HEIGHT.twoBanners}
+            freeHeight={height - roadArea.top - roadArea.bottom - controlsHeight}
+          />
         </View>
       </View>
-    </>
+      <View style={[styles.layer, styles.panels, { width: panelWidth }]}>
+        <View onLayout={handleTopPanelLayout}>
+          {!isPanelOverRoad && (
+            <ManeuverPanel isCompact={isSheetOpen && height < MIN_HEIGHT.fullPanelAndSheet} />
+          )}
+        </View>
+        <View style={[styles.layer, styles.bottomEdge]} onLayout={handleBottomPanelLayout}>
+          {!isSheetOpen && bottomPanel}
+        </View>
+      </View>
+    </DrivingSizes>
   );
 }
 
 const styles = StyleSheet.create({
-  mapArea: {
-    position: 'absolute',
-    justifyContent: 'flex-end',
-    padding: SPACING.md,
-    pointerEvents: 'box-none',
-  },
-  mapAreaTop: { position: 'absolute', top: 0, left: 0, right: 0 },
-  panels: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
-  banners: {
-    gap: SPACING.xs,
-    paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    pointerEvents: 'box-none',
-  },
-  narrowNotice: { marginRight: TOUCH_TARGET.driving + SPACING.xs },
-  bottomPanel: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  layer: { position: 'absolute', pointerEvents: 'box-none' },
+  bottomEdge: { left: 0, right: 0, bottom: 0 },
+  panels: { top: 0, bottom: 0 },
+  banners: { pointerEvents: 'box-none' },
 });

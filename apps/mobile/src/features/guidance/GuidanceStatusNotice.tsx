@@ -1,56 +1,61 @@
+import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/ui/Notice.tsx';
 import { useIsOnline } from '../../hooks/app/useIsOnline.ts';
+import { useDependencies } from '../../hooks/app/useRuntime.ts';
 import { useDrivingStatus } from '../../hooks/guidance/useDrivingStatus.ts';
 import { useGuidanceActions } from '../../hooks/guidance/useGuidanceActions.ts';
 import { useGuidanceNotices } from '../../hooks/guidance/useGuidanceNotices.ts';
 import { useSessionState } from '../../hooks/guidance/useSessionState.ts';
+import { WarningBanner } from './WarningBanner.tsx';
 
-const NOTICE_STYLES = {
-  voice_missing: { icon: 'volume-mute-outline', tone: 'warning' },
-  background_paused: { icon: 'pause-circle-outline', tone: 'accent' },
-  faster_route: { icon: 'flash-outline', tone: 'success' },
-  closure_ahead: { icon: 'remove-circle-outline', tone: 'error' },
+const STATUS_STYLES = {
+  weak_signal: { icon: 'locate-outline', tone: 'warning' },
+  estimated_position: { icon: 'locate-outline', tone: 'accent' },
   reroute_failed: { icon: 'alert-circle-outline', tone: 'warning' },
+  rerouting: { icon: 'sync-outline', tone: 'accent' },
+  closure_ahead: { icon: 'remove-circle-outline', tone: 'error' },
+  faster_route: { icon: 'flash-outline', tone: 'success' },
+  background_paused: { icon: 'pause-circle-outline', tone: 'accent' },
+  voice_missing: { icon: 'volume-mute-outline', tone: 'warning' },
+  offline: { icon: 'cloud-offline-outline', tone: 'warning' },
 } as const;
 
-/** Shows one line about the state of guidance itself. The faults that affect it most come first. */
+/** These stay in the store until they have been shown. The others end with their cause. */
+const ONE_TIME_NOTICES = ['background_paused', 'voice_missing'] as const;
+const ONE_TIME_NOTICE_DURATION_MS = 15_000;
+
+function useGuidanceStatus(): keyof typeof STATUS_STYLES | undefined {
+  const signal = useDrivingStatus()?.signal;
+  const isRerouting = useSessionState() === 'rerouting';
+  const isOnline = useIsOnline();
+  const notices = useGuidanceNotices();
+
+  if (signal === 'weak') return 'weak_signal';
+  if (signal === 'estimated') return 'estimated_position';
+  // Offline, the missing connection is the reason that a reroute fails, and is shown instead.
+  if (isRerouting && !isOnline) return 'offline';
+  if (isRerouting) return notices.includes('reroute_failed') ? 'reroute_failed' : 'rerouting';
+  const notice = notices.findLast((name) => name !== 'reroute_failed');
+  return notice ?? (isOnline ? undefined : 'offline');
+}
+
+/** Shows one line about the state of guidance itself. None needs a tap. */
 export function GuidanceStatusNotice() {
   const { t } = useTranslation();
-  const signal = useDrivingStatus()?.signal;
-  const sessionState = useSessionState();
-  const isOnline = useIsOnline();
-  // Offline, the missing connection is the reason that a reroute fails, and is shown instead.
-  const notice = useGuidanceNotices().findLast((name) => isOnline || name !== 'reroute_failed');
+  const { clock, isInForeground } = useDependencies();
+  const isVisible = useSyncExternalStore(isInForeground.subscribe, isInForeground.getValue);
   const { dismissNotice } = useGuidanceActions();
+  const status = useGuidanceStatus();
 
-  if (sessionState === 'arrived') return null;
-  if (signal === 'weak')
-    return <Notice icon="locate-outline" message={t('guidance.status.weakSignal')} />;
-  if (signal === 'estimated') {
-    return (
-      <Notice
-        icon="locate-outline"
-        tone="accent"
-        message={t('guidance.status.estimatedPosition')}
-      />
-    );
-  }
-  if (notice) {
-    return (
-      <Notice
-        {...NOTICE_STYLES[notice]}
-        message={t(`guidance.notices.${notice}`)}
-        actionLabel={t('guidance.dismiss')}
-        onAction={() => dismissNotice(notice)}
-      />
-    );
-  }
-  if (!isOnline)
-    return <Notice icon="cloud-offline-outline" message={t('guidance.status.offline')} />;
-  if (sessionState === 'rerouting') {
-    return <Notice icon="sync-outline" tone="accent" message={t('guidance.status.rerouting')} />;
-  }
-  return null;
+  useEffect(() => {
+    const notice = ONE_TIME_NOTICES.find((name) => name === status);
+    if (!notice || !isVisible) return;
+    return clock.startTimeout(() => dismissNotice(notice), ONE_TIME_NOTICE_DURATION_MS);
+  }, [clock, dismissNotice, isVisible, status]);
+
+  if (!status) return null;
+  return (
+    <WarningBanner isMinor {...STATUS_STYLES[status]} message={t(`guidance.status.${status}`)} />
+  );
 }

@@ -34,7 +34,7 @@ const useStyles = createStylesHook((colors) => ({
   lanes: {
     flexDirection: 'row',
     justifyContent: 'center',
-    padding: SPACING.xs,
+    padding: SPACING.xxs,
     borderRadius: RADIUS.card,
     backgroundColor: colors.headerInsetBackground,
   },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Typography } from '../../components/ui/Typography.tsx';
 import { useActiveRoute } from '../../hooks/guidance/useActiveRoute.ts';
 import { useDrivingStatus } from '../../hooks/guidance/useDrivingStatus.ts';
 import { useRouteProgress } from '../../hooks/guidance/useRouteProgress.ts';
@@ -10,13 +11,13 @@ import { useSessionState } from '../../hooks/guidance/useSessionState.ts';
 import { useTrip } from '../../hooks/guidance/useTrip.ts';
 import { useLanguage, useSetting } from '../../hooks/settings/useSettings.ts';
 import { createStylesHook, useTheme } from '../../hooks/theme/useTheme.ts';
-import { DrivingText } from './DrivingText.tsx';
 import { DirectionIcon } from './icons/DirectionIcon.tsx';
 import { ManeuverIcon } from './icons/ManeuverIcon.tsx';
 import { LaneIndicator } from './LaneIndicator.tsx';
 import { getPanelContent } from './panel-content.ts';
 
-export function ManeuverPanel() {
+/** With `isCompact`, it is smaller and has no lanes, to leave room for a sheet and the car. */
+export function ManeuverPanel({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { headerText } = useTheme().colors;
@@ -33,6 +34,8 @@ export function ManeuverPanel() {
     { route, trip, progress, hasArrived, vehicleHeadingDeg },
     textFormat,
   );
+  const iconSize = MANEUVER_ICON_SIZE[isCompact ? 'compact' : 'next'];
+  const isHeadlineText = hasArrived && !trip.parkingTarget;
 
   return (
     <View
@@ -40,28 +43,39 @@ export function ManeuverPanel() {
       aria-label={t('guidance.nextManeuver')}
       style={[
         styles.panel,
-        { paddingTop: insets.top + SPACING.md, paddingLeft: Math.max(insets.left, SPACING.gutter) },
+        { paddingTop: insets.top + SPACING.xs, paddingLeft: Math.max(insets.left, SPACING.gutter) },
+        isCompact && styles.compactPanel,
       ]}
     >
-      <View accessible role="group" aria-label={accessibilityLabel} style={styles.maneuver}>
+      <View
+        accessible
+        role="group"
+        aria-label={accessibilityLabel}
+        style={[styles.maneuver, isCompact && styles.compactManeuver]}
+      >
         {typeof icon === 'number' ? (
-          <DirectionIcon angleDeg={icon} size={MANEUVER_ICON_SIZE.next} color={headerText} />
+          <DirectionIcon angleDeg={icon} size={iconSize} color={headerText} />
         ) : (
-          <ManeuverIcon step={icon} size={MANEUVER_ICON_SIZE.next} color={headerText} />
+          <ManeuverIcon step={icon} size={iconSize} color={headerText} />
         )}
         <View style={styles.text}>
           <View style={styles.headline}>
-            <DrivingText
-              variant={hasArrived && !trip.parkingTarget ? 'title' : 'headline'}
+            <Typography
+              variant={isCompact || isHeadlineText ? 'title' : 'headline'}
               color="headerText"
             >
               {headline}
-            </DrivingText>
-            {followingStep && (
+            </Typography>
+            {followingStep && !isCompact && (
               <View style={styles.followingManeuver}>
-                <DrivingText variant="detail" weight="medium" color="headerSupportingText">
+                <Typography
+                  variant="detail"
+                  weight="medium"
+                  color="headerSupportingText"
+                  maxFontSizeMultiplier={1}
+                >
                   {t('guidance.then')}
-                </DrivingText>
+                </Typography>
                 <ManeuverIcon
                   step={followingStep}
                   size={MANEUVER_ICON_SIZE.following}
@@ -70,30 +84,33 @@ export function ManeuverPanel() {
               </View>
             )}
           </View>
-          <DrivingText
-            variant="subtitle"
+          <Typography
+            variant={isCompact ? 'detail' : 'subtitle'}
+            weight="medium"
             color="headerSupportingText"
-            numberOfLines={lanes ? 2 : 3}
+            numberOfLines={lanes && !isCompact ? 2 : 3}
           >
             {label}
-          </DrivingText>
+          </Typography>
         </View>
       </View>
-      {lanes && <LaneIndicator lanes={lanes} />}
+      {lanes && !isCompact && <LaneIndicator lanes={lanes} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   panel: {
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingRight: SPACING.gutter,
-    paddingBottom: SPACING.gutter,
+    paddingBottom: SPACING.md,
     borderBottomLeftRadius: RADIUS.header,
     borderBottomRightRadius: RADIUS.header,
     backgroundColor: colors.headerBackground,
   },
   maneuver: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  compactPanel: { paddingLeft: SPACING.sm, paddingRight: SPACING.xs, paddingBottom: SPACING.xs },
+  compactManeuver: { gap: SPACING.xs },
   text: { flex: 1 },
   headline: {
     flexDirection: 'row',

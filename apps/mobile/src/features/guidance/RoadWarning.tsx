@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDrivingStatus } from '../../hooks/guidance/useDrivingStatus.ts';
@@ -8,8 +9,8 @@ import { IncidentVoteButtons } from '../incidents/IncidentVoteButtons.tsx';
 import { getDisplayedZoneKind, ZONE_ICONS } from './danger-zone-icons.ts';
 import { WarningBanner } from './WarningBanner.tsx';
 
-/** Shows the most urgent of the warnings about the road. */
-export function RoadWarning() {
+/** Shows the most urgent of the warnings about the road, or `fallback` if there is none. */
+export function RoadWarning({ fallback }: { fallback?: ReactNode }) {
   const { t } = useTranslation();
   const formatDistance = useDistanceFormatter();
   const { incidentWarning, passedIncident, dangerZone, isSpeeding } = useDrivingStatus() ?? {};
@@ -43,7 +44,7 @@ export function RoadWarning() {
       </WarningBanner>
     );
   }
-  if (!dangerZone) return null;
+  if (!dangerZone) return fallback;
 
   const kind = getDisplayedZoneKind(dangerZone);
   return (

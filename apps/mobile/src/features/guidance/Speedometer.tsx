@@ -1,13 +1,14 @@
 import { convertSpeed } from '@virage/i18n';
-import { BORDER_WIDTH, RADIUS, SPACING, SPEED_SIGN } from '@virage/theme';
+import { BORDER_WIDTH, DENSE_MAX_FONT_SCALE, RADIUS, SPACING, SPEED_SIGN } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MaxFontScaleContext } from '../../components/ui/font-scale.ts';
 import { Icon } from '../../components/ui/Icon.tsx';
+import { Typography } from '../../components/ui/Typography.tsx';
 import { useDrivingStatus } from '../../hooks/guidance/useDrivingStatus.ts';
 import { useSetting } from '../../hooks/settings/useSettings.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
-import { DrivingText } from './DrivingText.tsx';
 
 export function Speedometer() {
   const { t } = useTranslation();
@@ -32,16 +33,18 @@ export function Speedometer() {
         })}
         style={styles.speed}
       >
-        <DrivingText variant="title" color={isSpeeding ? 'errorForeground' : 'bodyText'}>
-          {speed}
-        </DrivingText>
-        {isSpeeding ? (
-          <Icon name="warning" size="small" color="errorForeground" />
-        ) : (
-          <DrivingText variant="footnote" color="supportingText">
-            {unit}
-          </DrivingText>
-        )}
+        <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+          <Typography variant="title" color={isSpeeding ? 'errorForeground' : 'bodyText'}>
+            {speed}
+          </Typography>
+          {isSpeeding ? (
+            <Icon name="warning" size="small" color="errorForeground" />
+          ) : (
+            <Typography variant="footnote" color="supportingText">
+              {unit}
+            </Typography>
+          )}
+        </MaxFontScaleContext>
       </View>
       {speedLimit !== undefined && (
         <View
@@ -50,9 +53,9 @@ export function Speedometer() {
           aria-label={t('guidance.speed.limit', { speed: speedLimit, unit })}
           style={styles.sign}
         >
-          <DrivingText variant="subtitle" color="speedSignText" maxFontSizeMultiplier={1}>
+          <Typography variant="subtitle" color="speedSignText" maxFontSizeMultiplier={1}>
             {speedLimit}
-          </DrivingText>
+          </Typography>
         </View>
       )}
     </View>

@@ -1,9 +1,14 @@
+import { DENSE_MAX_FONT_SCALE } from '@virage/theme';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '../../components/ui/Typography.tsx';
 
 /** Three figures share one line, since a second line would take its height from the road. */
-const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.1 };
+const SINGLE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: DENSE_MAX_FONT_SCALE,
+};
 
 export function TripFigure({ value, caption }: { value: string; caption: string }) {
   return (

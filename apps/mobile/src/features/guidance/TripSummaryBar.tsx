@@ -1,4 +1,4 @@
-import { DRIVING_MAX_FONT_SCALE, SPACING, TOUCH_TARGET } from '@virage/theme';
+import { DENSE_MAX_FONT_SCALE, SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -39,8 +39,7 @@ export function TripSummaryBar({ onOpenMenu, onEnd }: TripSummaryBarProps) {
         <Button
           label={t('guidance.end')}
           variant="destructive"
-          size="driving"
-          maxFontSizeMultiplier={DRIVING_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
           onPress={onEnd}
           style={styles.endButton}
         />
@@ -57,7 +56,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.xs,
-    minHeight: TOUCH_TARGET.driving,
   },
-  endButton: { minWidth: TOUCH_TARGET.go, paddingHorizontal: SPACING.sm },
+  endButton: { paddingHorizontal: SPACING.sm },
 });

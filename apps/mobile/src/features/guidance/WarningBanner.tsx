@@ -1,33 +1,47 @@
-import { RADIUS, SPACING, TONE_COLORS, TOUCH_TARGET } from '@virage/theme';
+import { RADIUS, SPACING, type Tone, TONE_COLORS, TOUCH_TARGET } from '@virage/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '../../components/ui/Icon.tsx';
+import { Typography } from '../../components/ui/Typography.tsx';
 import { useTheme } from '../../hooks/theme/useTheme.ts';
-import { DrivingText } from './DrivingText.tsx';
 
 interface WarningBannerProps {
   icon: IconName;
   message: string;
-  tone?: 'warning' | 'error';
+  tone?: Tone;
+  /** For a message about the app, which must not compete with one about the road. */
+  isMinor?: boolean;
   /** Controls after the message. */
   children?: ReactNode;
 }
 
-export function WarningBanner({ icon, message, tone = 'warning', children }: WarningBannerProps) {
+export function WarningBanner({
+  icon,
+  message,
+  tone = 'warning',
+  isMinor,
+  children,
+}: WarningBannerProps) {
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
+  const minHeight = TOUCH_TARGET[isMinor ? 'standard' : 'driving'];
   return (
     <Animated.View
       role="alert"
       entering={FadeInUp.springify()}
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[styles.banner, { minHeight, backgroundColor: colors[background] }]}
     >
-      <Icon name={icon} size="large" color={foreground} />
-      <DrivingText weight="medium" color={foreground} style={styles.message}>
+      <Icon name={icon} size={isMinor ? 'medium' : 'large'} color={foreground} />
+      <Typography
+        variant={isMinor ? 'detail' : 'paragraph'}
+        weight="medium"
+        color={foreground}
+        style={styles.message}
+      >
         {message}
-      </DrivingText>
+      </Typography>
       {children}
     </Animated.View>
   );
@@ -40,15 +54,14 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'flex-end',
     alignItems: 'center',
-    minHeight: TOUCH_TARGET.driving,
-    paddingLeft: SPACING.md,
+    marginTop: SPACING.xs,
+    paddingLeft: SPACING.sm,
     borderRadius: RADIUS.card,
   },
   message: {
     flex: 1,
-    minWidth: '40%',
-    paddingLeft: SPACING.sm,
-    paddingRight: SPACING.xxs,
+    minWidth: '45%',
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xxs,
   },
 });

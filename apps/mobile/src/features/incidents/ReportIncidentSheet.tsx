@@ -7,13 +7,14 @@ import {
   type IncidentType,
   normalizeUserText,
 } from '@virage/contracts';
-import { SPACING } from '@virage/theme';
+import { DENSE_MAX_FONT_SCALE, SPACING } from '@virage/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
 import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
+import { MaxFontScaleContext } from '../../components/ui/font-scale.ts';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
 import { TileGrid } from '../../components/ui/TileGrid.tsx';
@@ -121,17 +122,19 @@ export function ReportIncidentSheet() {
           onChangeText={setComment}
         />
       )}
-      <TileGrid
-        tiles={INCIDENT_TYPES.map((type) => ({
-          value: type,
-          icon: INCIDENT_ICONS[type],
-          tone: INCIDENT_TONES[type],
-          // A label on one line would widen its tile.
-          label: t(`incidents.types.${type}`).replace(' ', '\n'),
-        }))}
-        isDisabled={submission.isPending || commentViolation !== undefined}
-        onSelect={submitReport}
-      />
+      <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+        <TileGrid
+          tiles={INCIDENT_TYPES.map((type) => ({
+            value: type,
+            icon: INCIDENT_ICONS[type],
+            tone: INCIDENT_TONES[type],
+            // A label on one line would widen its tile.
+            label: t(`incidents.types.${type}`).replace(' ', '\n'),
+          }))}
+          isDisabled={submission.isPending || commentViolation !== undefined}
+          onSelect={submitReport}
+        />
+      </MaxFontScaleContext>
       {comment === undefined && (
         <Button
           label={t('incidents.report.addComment')}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { BORDER_WIDTH, FIELD_HEIGHT, RADIUS, SPACING } from '@virage/theme';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,8 +17,15 @@ import { TrafficToggle } from '../traffic/TrafficToggle.tsx';
 import { LocateButton } from './LocateButton.tsx';
 import { LocationNotice } from './LocationNotice.tsx';
 
+interface BrowseOverlayProps {
+  /** Without them, only the notices and `children` are drawn. */
+  hasControls?: boolean;
+  /** Drawn under the notices. */
+  children?: ReactNode;
+}
+
 /** The controls of the Map when nothing is open on it. */
-export function BrowseOverlay() {
+export function BrowseOverlay({ hasControls = true, children }: BrowseOverlayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -34,25 +41,32 @@ export function BrowseOverlay() {
         style={[styles.top, { paddingTop: insets.top + SPACING.xs }]}
         onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
       >
-        <Touchable
-          aria-label={t('map.searchPrompt')}
-          onPress={() => navigation.navigate('Search')}
-          style={styles.searchBar}
-        >
-          <Icon name="search" />
-          <Typography color="supportingText">{t('map.searchPrompt')}</Typography>
-        </Touchable>
-        <FavoriteChips />
+        {hasControls && (
+          <>
+            <Touchable
+              aria-label={t('map.searchPrompt')}
+              onPress={() => navigation.navigate('Search')}
+              style={styles.searchBar}
+            >
+              <Icon name="search" />
+              <Typography color="supportingText">{t('map.searchPrompt')}</Typography>
+            </Touchable>
+            <FavoriteChips />
+          </>
+        )}
         <View style={styles.notices}>
           <LocationNotice />
           <ConnectivityNotice />
+          {children}
         </View>
       </View>
-      <View style={styles.buttons}>
-        <LocateButton />
-        <TrafficToggle />
-        <ReportIncidentButton size="driving" />
-      </View>
+      {hasControls && (
+        <View style={styles.buttons}>
+          <LocateButton />
+          <TrafficToggle />
+          <ReportIncidentButton size="driving" />
+        </View>
+      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ import { DrivingSheet } from '../guidance/DrivingSheet.tsx';
 import { ParkingSpotRow } from './ParkingSpotRow.tsx';
 
 /** Leaves room for the car and the pins between the sheet and the manoeuvre panel. */
-const MAX_HEIGHT_FRACTION = 0.45;
+const MAX_HEIGHT_FRACTION = 0.5;
 
 export function ParkingSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -75,7 +75,6 @@ export function ParkingSheet({ onClose }: { onClose: () => void }) {
         <Button
           label={t('parking.tooTight')}
           icon="sync-outline"
-          size="driving"
           isLoading={loopMutation.isPending}
           isDisabled={isRoutingToSpot}
           onPress={() => loopMutation.mutate()}

@@ -14,18 +14,11 @@ import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import { isRetryableError } from '../../lib/api-error.ts';
 import type { PlaceSelection } from '../../lib/trip-plan.ts';
 import { EntrancePicker } from './EntrancePicker.tsx';
-import { GuidingPlaceActions } from './GuidingPlaceActions.tsx';
 import { OpeningHoursRow } from './OpeningHoursRow.tsx';
 import { formatCoordinates, getAddressDetail, getLabelledEntrances } from '../../lib/place-text.ts';
 import { PlaceActions } from './PlaceActions.tsx';
 
-interface PlaceCardProps {
-  selection: PlaceSelection;
-  /** A link opened the card during a drive, which it can extend or redirect. */
-  isGuiding: boolean;
-}
-
-export function PlaceCard({ selection, isGuiding }: PlaceCardProps) {
+export function PlaceCard({ selection }: { selection: PlaceSelection }) {
   const { t } = useTranslation();
   const formatDistance = useDistanceFormatter();
   const getErrorMessage = useErrorMessage();
@@ -45,18 +38,13 @@ export function PlaceCard({ selection, isGuiding }: PlaceCardProps) {
     <BottomSheet
       title={target.name}
       subtitle={[kind !== target.name && kind, distance].filter(Boolean).join(' · ')}
-      isModal={isGuiding}
       onClose={() => closePlace()}
       footer={
-        isGuiding ? (
-          <GuidingPlaceActions target={target} />
-        ) : (
-          <PlaceActions
-            key={coordinates}
-            target={target}
-            isResolved={!isLoading || !!selection.placeId}
-          />
-        )
+        <PlaceActions
+          key={coordinates}
+          target={target}
+          isResolved={!isLoading || !!selection.placeId}
+        />
       }
     >
       {selection.isApproximate && <Notice message={t('place.approximate')} />}

@@ -1,7 +1,8 @@
+import type { GridCategory } from '@virage/contracts';
 import { useCallback } from 'react';
 
 import {
-  type GuidanceSheet,
+  type GuidanceSheetState,
   selectGuidanceSheet,
   setGuidanceSheet,
 } from '../../store/guidance-sheet-slice.ts';
@@ -10,8 +11,9 @@ import { useAppDispatch, useAppSelector } from '../app/useAppStore.ts';
 export function useGuidanceSheet() {
   const dispatch = useAppDispatch();
   return {
-    sheet: useAppSelector(selectGuidanceSheet),
-    openSheet: (sheet: GuidanceSheet) => void dispatch(setGuidanceSheet(sheet)),
-    closeSheet: useCallback(() => void dispatch(setGuidanceSheet(undefined)), [dispatch]),
+    ...useAppSelector(selectGuidanceSheet),
+    openSheet: (sheet: GuidanceSheetState['sheet'], category?: GridCategory) =>
+      void dispatch(setGuidanceSheet({ sheet, category })),
+    closeSheet: useCallback(() => void dispatch(setGuidanceSheet({})), [dispatch]),
   };
 }

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { formatClockTime } from '../../lib/format-time.ts';
 import { selectRouteProgress } from '../../store/guidance-slice.ts';
-import { useErrorMessage } from '../app/useErrorMessage.ts';
 import { useRuntime } from '../app/useRuntime.ts';
+import { useErrorToast } from '../app/useToast.ts';
 import { useTrip } from '../guidance/useTrip.ts';
 import { useDistanceFormatter } from '../settings/useDistanceFormatter.ts';
 
 export function useShareEta(): () => void {
   const { t } = useTranslation();
-  const { store, dependencies, showToast } = useRuntime();
-  const getErrorMessage = useErrorMessage();
+  const { store, dependencies } = useRuntime();
+  const showErrorToast = useErrorToast();
   const trip = useTrip();
   const formatDistance = useDistanceFormatter();
 
@@ -22,8 +22,6 @@ export function useShareEta(): () => void {
       time: formatClockTime(progress.arrivalTimeMs),
       distance: formatDistance(progress.remainingDistanceM),
     });
-    dependencies.sharing
-      .shareText(text)
-      .catch((error) => showToast(getErrorMessage(error), 'error'));
+    dependencies.sharing.shareText(text).catch(showErrorToast);
   };
 }

@@ -1,34 +1,40 @@
-import { useMutation } from '@tanstack/react-query';
-import type { NamedTarget } from '@virage/contracts';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import type { Place } from '@virage/contracts';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../app/useErrorMessage.ts';
-import { useToast } from '../app/useToast.ts';
+import { useErrorToast, useToast } from '../app/useToast.ts';
 import { useGuidanceActions } from '../guidance/useGuidanceActions.ts';
 import { useGuidanceSheet } from './useGuidanceSheet.ts';
 
+/** Shared by the sheet's rows and the map's pins. */
+const ADD_STOP = { mutationKey: ['add-stop'] };
+
 /** A success returns the driver to the road. After a failure the old route keeps guiding. */
-export function useStopMutations() {
+export function useStopAddition() {
   const { t } = useTranslation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const { closeSheet } = useGuidanceSheet();
-  const { addStop, removeStop } = useGuidanceActions();
-  const onError = (error: Error) => showToast(getErrorMessage(error), 'error');
+  const { addStop } = useGuidanceActions();
 
-  return {
-    addition: useMutation({
-      mutationFn: (stop: NamedTarget) => addStop(stop),
-      onSuccess: (_result, { name }) => {
-        closeSheet();
-        showToast(t('guidance.alongRoute.stopAdded', { name }), 'success');
-      },
-      onError,
-    }),
-    removal: useMutation({
-      mutationFn: (stopIndex: number) => removeStop(stopIndex),
-      onSuccess: closeSheet,
-      onError,
-    }),
-  };
+  const { mutate: addPlaceAsStop } = useMutation({
+    ...ADD_STOP,
+    mutationFn: ({ lat, lng, name, address, providerId }: Place) =>
+      addStop({ lat, lng, name, address, placeId: providerId }),
+    onSuccess: (_result, { name }) => {
+      closeSheet();
+      showToast(t('guidance.alongRoute.stopAdded', { name }), 'success');
+    },
+    onError: useErrorToast(),
+  });
+  return { addPlaceAsStop, isAddingStop: useIsMutating(ADD_STOP) > 0 };
+}
+
+export function useStopRemoval() {
+  const { closeSheet } = useGuidanceSheet();
+  const { removeStop } = useGuidanceActions();
+  return useMutation({
+    mutationFn: (stopIndex: number) => removeStop(stopIndex),
+    onSuccess: closeSheet,
+    onError: useErrorToast(),
+  });
 }

@@ -8,10 +8,10 @@ import {
   selectQueuedReports,
   selectReportSheet,
 } from '../../store/incidents-slice.ts';
+import { selectLocationStatus, selectPosition } from '../../store/location-slice.ts';
 import { useAppDispatch, useAppSelector } from '../app/useAppStore.ts';
-import { useErrorMessage } from '../app/useErrorMessage.ts';
 import { useDependencies, useRuntime } from '../app/useRuntime.ts';
-import { useGetPosition } from '../location/useGetPosition.ts';
+import { useErrorToast } from '../app/useToast.ts';
 
 export const useQueuedReportCount = () => useAppSelector(selectQueuedReports).length;
 
@@ -19,14 +19,14 @@ export function useReportSheet() {
   const dispatch = useAppDispatch();
   const { store } = useRuntime();
   const { clock, createUuid } = useDependencies();
-  const getPosition = useGetPosition();
   const sheet = useAppSelector(selectReportSheet);
 
   /** Fixes the position now: the car is hundreds of metres further on when a type is picked. */
   function openSheet() {
+    const state = store.getState();
     // Guidance knows the road's direction also for a standing car, whose fixes have no heading.
-    const status = selectDrivingStatus(store.getState());
-    const position = status?.vehicle ?? getPosition();
+    const status = selectDrivingStatus(state);
+    const position = status?.vehicle ?? selectPosition(state);
     const draft = position && {
       id: createUuid(),
       lat: position.lat,
@@ -34,8 +34,9 @@ export function useReportSheet() {
       heading: position.headingDeg ?? 0,
       createdAt: new Date(clock.getTimeMs()).toISOString(),
     };
-    // With a weak signal the position is the last trusted one, which may be kilometres behind.
-    dispatch(openReportSheet(status?.signal === 'weak' ? undefined : draft));
+    // The last trusted position before a weak signal, or an approximate one, may be kilometres away.
+    const isPositionExact = status?.signal !== 'weak' && selectLocationStatus(state) === 'granted';
+    dispatch(openReportSheet(isPositionExact ? draft : undefined));
   }
 
   return {
@@ -49,7 +50,7 @@ export function useReportSheet() {
 export function useReportSubmission() {
   const { t } = useTranslation();
   const { services, store, showToast } = useRuntime();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isDraftOpen = (id: string) => selectReportSheet(store.getState())?.draft?.id === id;
 
   return useMutation({
@@ -60,7 +61,7 @@ export function useReportSubmission() {
     },
     // An open sheet shows the refusal itself, and keeps the comment.
     onError: (error, { id }) => {
-      if (!isDraftOpen(id)) showToast(getErrorMessage(error), 'error');
+      if (!isDraftOpen(id)) showErrorToast(error);
     },
   });
 }

@@ -11,8 +11,8 @@ import {
 } from '../../store/incidents-slice.ts';
 import { useCurrentUser } from '../account/useCurrentUser.ts';
 import { useAppSelector } from '../app/useAppStore.ts';
-import { useErrorMessage } from '../app/useErrorMessage.ts';
 import { useRuntime } from '../app/useRuntime.ts';
+import { useErrorToast } from '../app/useToast.ts';
 
 /** A signed-in driver has one vote on each incident that someone else reported. */
 export function useCanVote(incident: Incident | undefined): boolean {
@@ -25,7 +25,6 @@ export function useIncidentVote(incident: Incident) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { api, store, showToast } = runtime;
-  const getErrorMessage = useErrorMessage();
 
   return useMutation({
     mutationFn: (vote: IncidentVote) =>
@@ -40,6 +39,6 @@ export function useIncidentVote(incident: Incident) {
       store.dispatch(receiveIncidents([updatedIncident]));
       showToast(t('incidents.votes.thanks'), 'success');
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: useErrorToast(),
   });
 }

@@ -10,6 +10,7 @@ import {
   closeIncidentSheets,
   openIncidentDetails,
   selectIncidents,
+  selectIsIncidentSheetOpen,
   selectSelectedIncidentId,
 } from '../../store/incidents-slice.ts';
 import { useAppDispatch, useAppSelector } from '../app/useAppStore.ts';
@@ -33,6 +34,9 @@ const selectViewportIncidents = createSelector(
     );
   },
 );
+
+/** True while the report sheet or an incident's sheet is open. */
+export const useIsIncidentSheetOpen = () => useAppSelector(selectIsIncidentSheetOpen);
 
 export function useMapIncidents() {
   const dispatch = useAppDispatch();

@@ -2,8 +2,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import type { ParkingSpot } from '@virage/contracts';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../app/useErrorMessage.ts';
-import { useToast } from '../app/useToast.ts';
+import { useErrorToast, useToast } from '../app/useToast.ts';
 import { useGuidanceSheet } from '../driving/useGuidanceSheet.ts';
 import { useGuidanceActions } from '../guidance/useGuidanceActions.ts';
 
@@ -14,7 +13,6 @@ const DRIVE_TO_SPOT = { mutationKey: ['drive-to-parking-spot'] };
 export function useParkingActions() {
   const { t } = useTranslation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const { closeSheet } = useGuidanceSheet();
   const { driveToParking, startParkingLoop } = useGuidanceActions();
 
@@ -23,7 +21,7 @@ export function useParkingActions() {
     mutationFn: ({ lat, lng, placeId, name = t('parking.unnamed') }: ParkingSpot) =>
       driveToParking({ lat, lng, placeId, name }),
     onSuccess: closeSheet,
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: useErrorToast(),
   });
   const loopMutation = useMutation({
     mutationFn: () => startParkingLoop(),

@@ -9,7 +9,6 @@ export const en = {
   overview: 'Overview',
   recenter: 'Recenter',
   end: 'End',
-  dismiss: 'Got it',
   entrance: 'Entrance',
   labelledEntrance: 'Entrance {{label}}',
   speed: {
@@ -29,11 +28,9 @@ export const en = {
   status: {
     rerouting: 'Finding a new route',
     offRoute: 'Head to the route',
-    weakSignal: 'Weak GPS signal',
-    estimatedPosition: 'No GPS. Your position is estimated',
+    weak_signal: 'Weak GPS signal',
+    estimated_position: 'No GPS. Your position is estimated',
     offline: 'No connection. Guidance continues',
-  },
-  notices: {
     voice_missing: 'This phone has no English voice. Add one in its text-to-speech settings.',
     background_paused: 'Voice guidance was paused while Virage was in the background.',
     faster_route: 'Faster route found',
@@ -80,6 +77,7 @@ export const en = {
     stopNumber: 'Stop {{number}}',
     skip: 'Skip',
     skipStop: 'Skip {{name}}',
+    skipOffline: 'No connection. To skip a stop, rejoin the route beyond it.',
     changeDestination: 'Change destination',
     shareEta: 'Share ETA',
     etaMessage: 'I’m on my way to {{destination}}, arriving at about {{time}}. {{distance}} to go.',

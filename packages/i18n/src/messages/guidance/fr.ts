@@ -9,7 +9,6 @@ export const fr = {
   overview: 'Aperçu',
   recenter: 'Recentrer',
   end: 'Fin',
-  dismiss: 'Compris',
   entrance: 'Entrée',
   labelledEntrance: 'Entrée {{label}}',
   speed: {
@@ -29,16 +28,14 @@ export const fr = {
   status: {
     rerouting: 'Recalcul de l’itinéraire',
     offRoute: 'Rejoignez l’itinéraire',
-    weakSignal: 'Signal GPS faible',
-    estimatedPosition: 'Pas de GPS. Position estimée',
+    weak_signal: 'Signal GPS faible',
+    estimated_position: 'Pas de GPS. Position estimée',
     offline: 'Pas de connexion. Le guidage continue',
-  },
-  notices: {
     voice_missing:
       'Ce téléphone n’a pas de voix française. Ajoutez-en une dans ses réglages de synthèse vocale.',
     background_paused: 'Le guidage vocal était en pause pendant que Virage était en arrière-plan.',
     faster_route: 'Itinéraire plus rapide trouvé',
-    closure_ahead: 'Route fermée plus loin. Aucune déviation trouvée',
+    closure_ahead: 'Route barrée plus loin. Aucune déviation trouvée',
     reroute_failed: 'Recalcul impossible. Nouvel essai en cours',
   },
   endDialog: {
@@ -79,15 +76,16 @@ export const fr = {
     stopLimit: 'Un trajet compte au plus {{maxCount}} étapes',
     nextStop: 'Prochaine étape',
     stopNumber: 'Étape {{number}}',
-    skip: 'Passer',
-    skipStop: 'Passer {{name}}',
+    skip: 'Ignorer',
+    skipStop: 'Ignorer l’étape {{name}}',
+    skipOffline: 'Pas de connexion. Pour ignorer une étape, rejoignez l’itinéraire plus loin.',
     changeDestination: 'Changer de destination',
     shareEta: 'Partager l’heure d’arrivée',
     etaMessage:
       'Je suis en route vers {{destination}}. J’arrive vers {{time}}, il me reste {{distance}}.',
-    chat: 'Discussion de la route',
+    chat: 'Discussion sur cette route',
     voice: 'Voix',
-    voiceModes: { on: 'Activée', alertsOnly: 'Alertes seules', off: 'Coupée' },
+    voiceModes: { on: 'Activée', alertsOnly: 'Alertes uniquement', off: 'Coupée' },
   },
   alongRoute: {
     title: 'Chercher sur le trajet',
@@ -95,7 +93,7 @@ export const fr = {
     distanceAhead: 'Dans {{distance}}',
     detour: '+{{duration}}',
     noDetour: 'Sans détour',
-    empty: 'Rien de tel sur la suite du trajet',
+    empty: 'Aucun résultat sur la suite du trajet',
     chooseCategory: 'Choisir une autre catégorie',
     stopAdded: 'Étape ajoutée : {{name}}',
   },

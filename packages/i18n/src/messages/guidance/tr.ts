@@ -9,7 +9,6 @@ export const tr = {
   overview: 'Genel bakış',
   recenter: 'Ortala',
   end: 'Bitir',
-  dismiss: 'Anladım',
   entrance: 'Giriş',
   labelledEntrance: 'Giriş {{label}}',
   speed: {
@@ -29,11 +28,9 @@ export const tr = {
   status: {
     rerouting: 'Yeni rota aranıyor',
     offRoute: 'Rotaya doğru ilerleyin',
-    weakSignal: 'GPS sinyali zayıf',
-    estimatedPosition: 'GPS yok. Konumunuz tahmin ediliyor',
+    weak_signal: 'GPS sinyali zayıf',
+    estimated_position: 'GPS yok. Konumunuz tahmin ediliyor',
     offline: 'Bağlantı yok. Yol tarifi sürüyor',
-  },
-  notices: {
     voice_missing: 'Bu telefonda Türkçe ses yok. Metin okuma ayarlarından ekleyin.',
     background_paused: 'Virage arka plandayken sesli yol tarifi duraklatıldı.',
     faster_route: 'Daha hızlı rota bulundu',
@@ -47,7 +44,7 @@ export const tr = {
     cancel: 'Devam et',
   },
   backgroundOffer: {
-    title: 'Ekran kapalıyken tarif sürsün mü?',
+    title: 'Ekran kapalıyken yol tarifi sürsün mü?',
     message:
       'Virage, telefon kilitliyken veya başka bir uygulama açıkken de yol tarif edebilir. Telefonunuz konuma her zaman erişim izni isteyecek. GPS’in sürekli çalışması pili hızla tüketebilir.',
     confirm: 'Aç',
@@ -80,6 +77,7 @@ export const tr = {
     stopNumber: '{{number}}. durak',
     skip: 'Atla',
     skipStop: 'Atla: {{name}}',
+    skipOffline: 'Bağlantı yok. Durağı atlamak için rotaya duraktan sonra katılın.',
     changeDestination: 'Hedefi değiştir',
     shareEta: 'Varış saatini paylaş',
     etaMessage: 'Yoldayım: {{destination}}. Tahmini varış saatim {{time}}, {{distance}} kaldı.',
@@ -92,7 +90,7 @@ export const tr = {
     resultsTitle: 'Rota üzerinde: {{category}}',
     distanceAhead: '{{distance}} sonra',
     detour: '+{{duration}}',
-    noDetour: 'Yol üstü',
+    noDetour: 'Yol üstünde',
     empty: 'Rotanın devamında böyle bir yer yok',
     chooseCategory: 'Başka kategori seç',
     stopAdded: 'Durak eklendi: {{name}}',

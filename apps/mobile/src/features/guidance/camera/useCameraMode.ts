@@ -5,18 +5,18 @@ import { useMapFollowing } from '../../../hooks/map/useMapFollowing.ts';
 /** `manual` means that the driver has moved the map. */
 export type CameraMode = 'following' | 'overview' | 'manual';
 
-export function useCameraMode(hasArrived: boolean) {
+export function useCameraMode(isOverviewRequired: boolean) {
   const { isFollowing, setFollowing } = useMapFollowing();
   const [isOverview, setIsOverview] = useState(false);
   if (isFollowing && isOverview) setIsOverview(false);
 
-  // Guidance starts by following the car, also when a parking search resumes it after arrival.
+  // The camera follows the car at the start, and again once no overview is required.
   useEffect(() => {
-    setFollowing(!hasArrived);
+    setFollowing(!isOverviewRequired);
     return () => setFollowing(true);
-  }, [hasArrived, setFollowing]);
+  }, [isOverviewRequired, setFollowing]);
 
-  const detachedMode = isOverview || hasArrived ? 'overview' : 'manual';
+  const detachedMode = isOverview || isOverviewRequired ? 'overview' : 'manual';
   const cameraMode: CameraMode = isFollowing ? 'following' : detachedMode;
   return {
     cameraMode,

@@ -1,10 +1,12 @@
-import { type GridCategory, MAX_WAYPOINT_COUNT } from '@virage/contracts';
-import { useState } from 'react';
+import { MAX_WAYPOINT_COUNT } from '@virage/contracts';
+import { DENSE_MAX_FONT_SCALE } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
 
+import { MaxFontScaleContext } from '../../../components/ui/font-scale.ts';
 import { Notice } from '../../../components/ui/Notice.tsx';
 import { Typography } from '../../../components/ui/Typography.tsx';
 import { useBackHandler } from '../../../hooks/app/useBackHandler.ts';
+import { useGuidanceSheet } from '../../../hooks/driving/useGuidanceSheet.ts';
 import { useTrip } from '../../../hooks/guidance/useTrip.ts';
 import { AlongRouteResults } from '../../along-route/AlongRouteResults.tsx';
 import { CategoryGrid } from '../../search/CategoryGrid.tsx';
@@ -17,8 +19,8 @@ import { VoiceModeSelector } from './VoiceModeSelector.tsx';
 export function TripMenuSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const stops = useTrip()?.stops ?? [];
-  const [category, setCategory] = useState<GridCategory>();
-  const clearCategory = () => setCategory(undefined);
+  const { category, openSheet } = useGuidanceSheet();
+  const clearCategory = () => openSheet('menu');
   const canAddStop = stops.length < MAX_WAYPOINT_COUNT;
   useBackHandler(clearCategory, category !== undefined);
 
@@ -42,7 +44,9 @@ export function TripMenuSheet({ onClose }: { onClose: () => void }) {
           <Typography role="heading" weight="medium">
             {t('guidance.alongRoute.title')}
           </Typography>
-          <CategoryGrid onSelect={setCategory} />
+          <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+            <CategoryGrid onSelect={(selectedCategory) => openSheet('menu', selectedCategory)} />
+          </MaxFontScaleContext>
         </>
       ) : (
         <Notice

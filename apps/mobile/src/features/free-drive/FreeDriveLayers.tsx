@@ -1,5 +1,0 @@
-import { VehicleMarker } from '../guidance/map/VehicleMarker.tsx';
-
-export function FreeDriveLayers() {
-  return <VehicleMarker />;
-}
