@@ -36,9 +36,7 @@ export function Typography({
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      testID={
-        maxFontSizeMultiplier ? `max-font-scale-${maxFontSizeMultiplier.toFixed(1)}` : undefined
-      }
+      testID={maxFontSizeMultiplier ? `max-font-scale-${maxFontSizeMultiplier}` : undefined}
       style={[TEXT_SIZES[variant], textStyle, style]}
       {...textProps}
     />
