@@ -49,9 +49,48 @@ test('a moderator hides an incident where it is shown', async () => {
   const app = await renderWithRole('moderator');
   const target = await openIncident(app);
   await pressControl('Hide report');
-  await screen.findByText('Hidden');
+  await screen.findByText('Report hidden');
   expect(app.moderation.performAction).toHaveBeenCalledWith({ type: 'hide', target });
 });
+
+test.each([
+  ['open', false, { Hide: 'hide', Keep: 'restore' }, 'Still visible to drivers'],
+  ['open', true, { 'Keep hidden': 'hide', Restore: 'restore' }, 'Hidden until you review it'],
+  ['hidden', true, { Restore: 'restore' }, 'Hidden'],
+  ['restored', false, { Hide: 'hide' }, 'Approved'],
+])(
+  'a case with status %s and hidden %s offers %j',
+  async (status, hidden, typesByLabel, expectedText) => {
+    const { moderation } = await renderWithRole('moderator');
+    const target = { kind: 'message', id: '5' };
+    const message = { text: 'Learn to drive', hidden, createdAt: USER.createdAt };
+    moderation.getQueue.mockResolvedValue({
+      cases: [
+        {
+          ...target,
+          status,
+          flagCount: 1,
+          author: AUTHOR,
+          message,
+          channelName: 'Rennes',
+          precedingMessages: [],
+        },
+      ],
+      entranceEdits: [],
+    });
+    await openMenuItem('Moderation');
+    await screen.findByText(expectedText);
+    const labels = screen
+      .getAllByText(/^(Hide|Keep|Keep hidden|Restore)$/)
+      .map(({ props }) => props.children);
+    expect(labels).toEqual(Object.keys(typesByLabel));
+    for (const [label, type] of Object.entries(typesByLabel)) {
+      await pressControl(label);
+      await advanceTimers(100);
+      expect(moderation.performAction).toHaveBeenLastCalledWith({ type, target });
+    }
+  },
+);
 
 test('after a retry, a moderator reverts one entrance edit, and all of its author’s', async () => {
   const { moderation } = await renderWithRole('moderator');

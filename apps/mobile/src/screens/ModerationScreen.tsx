@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConnectivityNotice } from '../components/ui/ConnectivityNotice.tsx';
 import { EmptyListPlaceholder } from '../components/ui/EmptyListPlaceholder.tsx';
 import { NavigationHeader } from '../components/ui/NavigationHeader.tsx';
 import { ScreenLayout } from '../components/ui/ScreenLayout.tsx';
@@ -33,7 +32,6 @@ export function ModerationScreen() {
             getOptionLabel={(name) => t(`moderation.tabs.${name}`)}
             onChange={setTabName}
           />
-          <ConnectivityNotice />
           <SelectedTab />
         </>
       ) : (

@@ -7,28 +7,46 @@ import { Typography } from '../../components/ui/Typography.tsx';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { ReviewCard } from './ReviewCard.tsx';
 
+const DECISIONS_BY_STATUS = {
+  open: ['hide', 'restore'],
+  hidden: ['restore'],
+  restored: ['hide'],
+} as const;
+
+function getVisibility(moderationCase: ModerationCase) {
+  if (moderationCase.kind === 'incident') return moderationCase.incident.status;
+  return moderationCase.message.hidden ? 'hidden' : 'active';
+}
+
 export function CaseCard({ moderationCase }: { moderationCase: ModerationCase }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { kind, id, status, flagCount, author } = moderationCase;
-  const appliedDecision = ({ open: undefined, hidden: 'hide', restored: 'restore' } as const)[
-    status
-  ];
+  const visibility = getVisibility(moderationCase);
+  const isHidden = visibility === 'hidden';
   const cardProps = {
     author,
     bulkType: 'hide_all' as const,
-    badge: appliedDecision ? (
-      <Badge
-        tone={status === 'restored' ? 'success' : 'neutral'}
-        label={t(`moderation.results.${appliedDecision}`)}
-      />
-    ) : (
-      <Badge tone="warning" label={t('moderation.flagCount', { count: flagCount })} />
-    ),
-    decisions: (['hide', 'restore'] as const)
-      .filter((type) => type !== appliedDecision)
-      .map((type) => ({ label: t(`moderation.${type}`), action: { type, target: { kind, id } } })),
+    badge:
+      status === 'open' ? (
+        <Badge tone="warning" label={t('moderation.flagCount', { count: flagCount })} />
+      ) : (
+        <Badge
+          tone={status === 'restored' ? 'success' : 'neutral'}
+          label={t(`moderation.statuses.${status}`)}
+        />
+      ),
+    // Each action closes the case, so the one that changes nothing else is labelled "Keep".
+    decisions: DECISIONS_BY_STATUS[status].map((type) => ({
+      label: t(`moderation.decisions.${isHidden ? 'hidden' : 'visible'}.${type}`),
+      action: { type, target: { kind, id } },
+    })),
   };
+  const visibilityNote = status === 'open' && (
+    <Typography variant="detail" color={isHidden ? 'warningForeground' : 'supportingText'}>
+      {t(`moderation.visibility.${visibility}`)}
+    </Typography>
+  );
 
   if (moderationCase.kind === 'incident') {
     const { incident } = moderationCase;
@@ -44,6 +62,7 @@ export function CaseCard({ moderationCase }: { moderationCase: ModerationCase })
         <Typography variant="detail" color="supportingText">
           {t('moderation.votes', { confirmations, dismissals })}
         </Typography>
+        {visibilityNote}
       </ReviewCard>
     );
   }
@@ -61,11 +80,7 @@ export function CaseCard({ moderationCase }: { moderationCase: ModerationCase })
         </Typography>
       ))}
       <Typography style={styles.quote}>{message.text}</Typography>
-      {status === 'open' && message.hidden && (
-        <Typography variant="detail" color="warningForeground">
-          {t('moderation.hiddenUntilReview')}
-        </Typography>
-      )}
+      {visibilityNote}
     </ReviewCard>
   );
 }

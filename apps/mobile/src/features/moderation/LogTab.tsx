@@ -7,6 +7,7 @@ import { Surface } from '../../components/ui/Surface.tsx';
 import { useCurrentTimeMs } from '../../hooks/app/useCurrentTimeMs.ts';
 import { useModerationLog } from '../../hooks/moderation/useModeration.ts';
 import { AGE_REFRESH_INTERVAL_MS, formatShortAge } from '../../lib/format-short-age.ts';
+import { formatModerationResult } from '../../lib/moderation-text.ts';
 import { ModerationList } from './ModerationList.tsx';
 
 const ACTION_ICONS: Record<ModerationAction['type'], IconName> = {
@@ -37,16 +38,16 @@ export function LogTab() {
             ({
               id,
               action,
-              moderatorNickname = deletedAccount,
-              authorNickname = deletedAccount,
+              moderatorNickname: moderator = deletedAccount,
+              authorNickname: author = deletedAccount,
               createdAt,
             }) => (
               <ListItem
                 key={id}
                 icon={ACTION_ICONS[action.type]}
                 iconTone="neutral"
-                title={t(`moderation.results.${action.type}`)}
-                subtitle={`${moderatorNickname} → ${authorNickname}`}
+                title={formatModerationResult(action, t)}
+                subtitle={t('moderation.logParticipants', { author, moderator })}
                 trailing={formatShortAge(createdAt, nowMs, t)}
               />
             ),

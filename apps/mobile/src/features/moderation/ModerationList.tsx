@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectivityNotice } from '../../components/ui/ConnectivityNotice.tsx';
 import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
 import { ErrorMessage } from '../../components/ui/ErrorMessage.tsx';
 import { LoadingPlaceholder } from '../../components/ui/LoadingPlaceholder.tsx';
@@ -14,7 +15,7 @@ interface ModerationListProps<Item> {
   children: (items: Item[]) => ReactNode;
 }
 
-/** Draws the loading, error and empty states of a tab, and `children` once it has items. */
+/** Draws the loading, error, offline and empty states of a tab, and `children` once it has items. */
 export function ModerationList<Item>({
   query: { error, refetch },
   items,
@@ -30,13 +31,19 @@ export function ModerationList<Item>({
         <LoadingPlaceholder />
       </Surface>
     );
-  if (items.length > 0) return children(items);
   return (
-    <EmptyListPlaceholder
-      icon="shield-checkmark-outline"
-      message={emptyMessage}
-      actionLabel={t('moderation.refresh')}
-      onAction={() => void refetch()}
-    />
+    <>
+      <ConnectivityNotice />
+      {items.length > 0 ? (
+        children(items)
+      ) : (
+        <EmptyListPlaceholder
+          icon="shield-checkmark-outline"
+          message={emptyMessage}
+          actionLabel={t('moderation.refresh')}
+          onAction={() => void refetch()}
+        />
+      )}
+    </>
   );
 }

@@ -47,10 +47,12 @@ export function ReviewCard({
   return (
     <Surface role="group" aria-label={title} style={styles.card}>
       <View style={[styles.header, point && styles.headerWithButton]}>
-        <Typography variant="detail" weight="medium" color="supportingText" style={styles.title}>
-          {title}
-        </Typography>
-        {badge}
+        <View style={styles.heading}>
+          <Typography variant="detail" weight="medium" color="supportingText">
+            {title}
+          </Typography>
+          {badge}
+        </View>
         {point && (
           <IconButton
             icon="map-outline"
@@ -101,7 +103,14 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   headerWithButton: { marginTop: -SPACING.sm, marginRight: -SPACING.sm, marginBottom: -SPACING.xs },
-  title: { flex: 1 },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xxs,
+  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   bulkAction: { marginBottom: -SPACING.xs },

@@ -26,6 +26,7 @@ export function getAuthorSheetProps(
     : {
         onClose,
         title: t(`moderation.bulk.${action}.label`),
+        subtitle: author.nickname,
         children: <BulkActionConfirmation type={action} author={author} onClose={onClose} />,
       };
 }

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ModerationAction, ModerationTarget } from '@virage/contracts';
 import { useTranslation } from 'react-i18next';
 
+import { formatModerationResult } from '../../lib/moderation-text.ts';
 import { useErrorMessage } from '../app/useErrorMessage.ts';
 import { useApi, useRuntime } from '../app/useRuntime.ts';
 
@@ -39,7 +40,7 @@ export function useModerationAction() {
   const getErrorMessage = useErrorMessage();
   const { mutate, isPending } = useMutation({
     mutationFn: (action: ModerationAction) => api.moderation.performAction(action),
-    onSuccess: (_result, { type }) => showToast(t(`moderation.results.${type}`), 'success'),
+    onSuccess: (_result, action) => showToast(formatModerationResult(action, t), 'success'),
     onError: (error) => showToast(getErrorMessage(error), 'error'),
     onSettled: () => queryClient.invalidateQueries({ queryKey: MODERATION_QUERY_KEY }),
   });

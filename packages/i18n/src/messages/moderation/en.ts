@@ -30,12 +30,29 @@ export const en = {
   deletedAccount: 'Deleted account',
   bannedUntil: 'Banned until {{date}}',
   showOnMap: 'Show on the map',
-  hide: 'Hide',
+  visibility: {
+    active: 'Still visible to drivers',
+    hidden: 'Hidden until you review it',
+    expired: 'No longer on the map',
+  },
+  statuses: {
+    hidden: 'Hidden',
+    restored: 'Approved',
+  },
+  decisions: {
+    visible: {
+      hide: 'Hide',
+      restore: 'Keep',
+    },
+    hidden: {
+      hide: 'Keep hidden',
+      restore: 'Restore',
+    },
+  },
   hideTarget: {
     message: 'Hide message',
     incident: 'Hide report',
   },
-  restore: 'Restore',
   revert: 'Revert',
   ban: 'Ban user',
   banTitle: 'Ban {{nickname}}',
@@ -68,14 +85,20 @@ export const en = {
     remove: 'Entrance removed',
   },
   results: {
-    hide: 'Hidden',
-    restore: 'Restored',
+    hide: {
+      message: 'Message hidden',
+      incident: 'Report hidden',
+    },
+    restore: {
+      message: 'Message approved',
+      incident: 'Report approved',
+    },
     revert_edit: 'Edit reverted',
     hide_all: 'All messages and reports hidden',
     revert_all: 'All edits reverted',
     ban: 'User banned',
     lift_ban: 'Ban lifted',
   },
-  hiddenUntilReview: 'Hidden until you review it',
+  logParticipants: 'Author: {{author}}\nModerator: {{moderator}}',
   entranceLabel: 'Label: {{label}}',
 };

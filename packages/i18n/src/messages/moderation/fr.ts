@@ -3,7 +3,7 @@ export const fr = {
   summary: 'Messages et incidents signalés',
   refresh: 'Actualiser',
   tabs: {
-    queue: 'File',
+    queue: 'À traiter',
     edits: 'Entrées',
     bans: 'Bannis',
     log: 'Journal',
@@ -30,13 +30,30 @@ export const fr = {
   deletedAccount: 'Compte supprimé',
   bannedUntil: 'Banni jusqu’au {{date}}',
   showOnMap: 'Voir sur la carte',
-  hide: 'Masquer',
+  visibility: {
+    active: 'Encore visible des conducteurs',
+    hidden: 'Masqué en attendant votre décision',
+    expired: 'N’est plus sur la carte',
+  },
+  statuses: {
+    hidden: 'Masqué',
+    restored: 'Approuvé',
+  },
+  decisions: {
+    visible: {
+      hide: 'Masquer',
+      restore: 'Conserver',
+    },
+    hidden: {
+      hide: 'Laisser masqué',
+      restore: 'Rétablir',
+    },
+  },
   hideTarget: {
     message: 'Masquer le message',
     incident: 'Masquer l’incident',
   },
-  restore: 'Rétablir',
-  revert: 'Annuler',
+  revert: 'Révoquer',
   ban: 'Bannir',
   banTitle: 'Bannir {{nickname}}',
   banNote: 'La navigation reste possible, mais pas les messages, signalements ni modifications.',
@@ -51,14 +68,14 @@ export const fr = {
   liftUserBan: 'Lever le bannissement de {{nickname}}',
   bulk: {
     hide_all: {
-      label: 'Tout masquer de cet auteur',
+      label: 'Masquer tout son contenu',
       message: 'Tous ses messages et signalements seront masqués pour tout le monde.',
       confirm: 'Tout masquer',
     },
     revert_all: {
-      label: 'Tout annuler de cet auteur',
-      message: 'Toutes ses modifications d’entrées seront annulées.',
-      confirm: 'Tout annuler',
+      label: 'Révoquer toutes ses modifications',
+      message: 'Toutes ses modifications d’entrées seront révoquées.',
+      confirm: 'Tout révoquer',
     },
   },
   edits: {
@@ -68,14 +85,20 @@ export const fr = {
     remove: 'Entrée supprimée',
   },
   results: {
-    hide: 'Masqué',
-    restore: 'Rétabli',
-    revert_edit: 'Modification annulée',
+    hide: {
+      message: 'Message masqué',
+      incident: 'Incident masqué',
+    },
+    restore: {
+      message: 'Message approuvé',
+      incident: 'Incident approuvé',
+    },
+    revert_edit: 'Modification révoquée',
     hide_all: 'Tous les messages et signalements masqués',
-    revert_all: 'Toutes les modifications annulées',
+    revert_all: 'Toutes les modifications révoquées',
     ban: 'Utilisateur banni',
     lift_ban: 'Bannissement levé',
   },
-  hiddenUntilReview: 'Masqué en attendant votre décision',
+  logParticipants: 'Auteur : {{author}}\nModérateur : {{moderator}}',
   entranceLabel: 'Nom : {{label}}',
 };

@@ -32,12 +32,29 @@ export const ru = {
   deletedAccount: 'Удалённый аккаунт',
   bannedUntil: 'Заблокирован до {{date}}',
   showOnMap: 'Показать на карте',
-  hide: 'Скрыть',
+  visibility: {
+    active: 'Пока видно водителям',
+    hidden: 'Скрыто до вашей проверки',
+    expired: 'Уже исчезло с карты',
+  },
+  statuses: {
+    hidden: 'Скрыто',
+    restored: 'Одобрено',
+  },
+  decisions: {
+    visible: {
+      hide: 'Скрыть',
+      restore: 'Оставить',
+    },
+    hidden: {
+      hide: 'Оставить скрытым',
+      restore: 'Вернуть',
+    },
+  },
   hideTarget: {
     message: 'Скрыть сообщение',
     incident: 'Скрыть событие',
   },
-  restore: 'Вернуть',
   revert: 'Откатить',
   ban: 'Заблокировать',
   banTitle: 'Заблокировать {{nickname}}',
@@ -53,7 +70,7 @@ export const ru = {
   liftUserBan: 'Снять блокировку с {{nickname}}',
   bulk: {
     hide_all: {
-      label: 'Скрыть всё от автора',
+      label: 'Скрыть все записи автора',
       message: 'Все сообщения и события этого автора будут скрыты для всех.',
       confirm: 'Скрыть всё',
     },
@@ -70,14 +87,20 @@ export const ru = {
     remove: 'Вход удалён',
   },
   results: {
-    hide: 'Скрыто',
-    restore: 'Возвращено',
+    hide: {
+      message: 'Сообщение скрыто',
+      incident: 'Событие скрыто',
+    },
+    restore: {
+      message: 'Сообщение одобрено',
+      incident: 'Событие одобрено',
+    },
     revert_edit: 'Правка отменена',
     hide_all: 'Все сообщения и события скрыты',
     revert_all: 'Все правки отменены',
     ban: 'Пользователь заблокирован',
     lift_ban: 'Блокировка снята',
   },
-  hiddenUntilReview: 'Скрыто до вашей проверки',
+  logParticipants: 'Автор: {{author}}\nМодератор: {{moderator}}',
   entranceLabel: 'Подпись: {{label}}',
 };

@@ -3,10 +3,10 @@ export const tr = {
   summary: 'Şikâyet edilen mesaj ve bildirimler',
   refresh: 'Yenile',
   tabs: {
-    queue: 'Kuyruk',
+    queue: 'Şikâyetler',
     edits: 'Girişler',
     bans: 'Yasaklar',
-    log: 'Kayıt',
+    log: 'Günlük',
   },
   empty: {
     queue: 'İncelenecek bir şey yok',
@@ -30,12 +30,29 @@ export const tr = {
   deletedAccount: 'Silinmiş hesap',
   bannedUntil: '{{date}} tarihine kadar yasaklı',
   showOnMap: 'Haritada göster',
-  hide: 'Gizle',
+  visibility: {
+    active: 'Sürücüler hâlâ görebiliyor',
+    hidden: 'Siz inceleyene kadar gizli',
+    expired: 'Artık haritada değil',
+  },
+  statuses: {
+    hidden: 'Gizlendi',
+    restored: 'Onaylandı',
+  },
+  decisions: {
+    visible: {
+      hide: 'Gizle',
+      restore: 'Kalsın',
+    },
+    hidden: {
+      hide: 'Gizli kalsın',
+      restore: 'Geri getir',
+    },
+  },
   hideTarget: {
     message: 'Mesajı gizle',
     incident: 'Bildirimi gizle',
   },
-  restore: 'Geri yükle',
   revert: 'Geri al',
   ban: 'Yasakla',
   banTitle: 'Yasakla: {{nickname}}',
@@ -68,14 +85,20 @@ export const tr = {
     remove: 'Giriş kaldırıldı',
   },
   results: {
-    hide: 'Gizlendi',
-    restore: 'Geri yüklendi',
+    hide: {
+      message: 'Mesaj gizlendi',
+      incident: 'Bildirim gizlendi',
+    },
+    restore: {
+      message: 'Mesaj onaylandı',
+      incident: 'Bildirim onaylandı',
+    },
     revert_edit: 'Düzenleme geri alındı',
     hide_all: 'Tüm mesaj ve bildirimler gizlendi',
     revert_all: 'Tüm düzenlemeler geri alındı',
     ban: 'Kullanıcı yasaklandı',
     lift_ban: 'Yasak kaldırıldı',
   },
-  hiddenUntilReview: 'Siz inceleyene kadar gizli',
+  logParticipants: 'Yazar: {{author}}\nModeratör: {{moderator}}',
   entranceLabel: 'Etiket: {{label}}',
 };
