@@ -8,7 +8,7 @@ const app = setUpAppSuite();
 async function savePlace(phone, placeName, saveAction) {
   await openTab(phone, 'Map');
   await phone.getButton('Where to?').click();
-  await phone.page.getByPlaceholder('Name, address or category').fill(placeName);
+  await phone.page.getByPlaceholder('Place or address').fill(placeName);
   await phone.getButton(new RegExp(`^${placeName}, .*m$`)).click();
   await phone.getButton('Save to favorites').click();
   await phone.page.getByRole('dialog').getByRole('button', { name: saveAction }).click();

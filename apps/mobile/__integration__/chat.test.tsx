@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ApiError } from '../src/lib/api-error.ts';
 import { createSignedInDevice, fillField, openTab, USER } from '../test/account-fixtures.ts';
 import { createObservableValue } from '../test/observable-value.ts';
 import { renderApp } from '../test/render-app.tsx';
@@ -120,10 +121,24 @@ test('after an offline restart, cached messages are read-only and a hidden one s
   expect(screen.queryByLabelText(/^Send “/)).toBeNull();
 });
 
+test('a failure to load earlier messages gives a message', async () => {
+  const { chat } = await openChannel(toPage([3, 4], true));
+  chat.getMessagePage.mockRejectedValue(new ApiError('INTERNAL_ERROR'));
+  await pressControl('Show earlier messages');
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+});
+
+test('the character count appears near the limit, and counts an emoji once', async () => {
+  await openChannel();
+  await fillField('Message', 'a'.repeat(399));
+  expect(screen.queryByText(/ \/ 500$/)).toBeNull();
+  await fillField('Message', `${'a'.repeat(399)}👍🏽`);
+  expect(screen.getByText('400 / 500')).toBeOnTheScreen();
+});
+
 test('a refused message keeps its text, and says why with the wait', async () => {
   const { socket, clock } = await openChannel();
-  await fillField('Message', 'See t.me/x 👍🏽');
-  expect(screen.getByText('12 / 500')).toBeOnTheScreen();
+  await fillField('Message', 'See t.me/x');
   await pressControl('Send');
   await screen.findByText("Not sent. Links aren't allowed");
 

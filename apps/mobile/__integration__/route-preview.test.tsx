@@ -72,6 +72,15 @@ test('Go starts the chosen route, also after the routes were renewed in another 
   expect(selectActiveRoute(app.runtime.store.getState()).id).toBe('route-2-480');
 });
 
+test('the duration label of an alternative route selects it', async () => {
+  const app = await renderTripApp();
+  app.api.routing.findRoutes.mockResolvedValue([createRoute(1, 300), createRoute(2, 480)]);
+  await openPreview();
+  await pressControl('Alternative route, 8 min');
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^8 min/);
+  expect(screen.getByRole('button', { name: /^Alternative route/ })).toHaveTextContent('5 min');
+});
+
 test('shows "No connection", and Retry loads the routes', async () => {
   const app = await renderTripApp();
   app.api.routing.findRoutes.mockRejectedValueOnce(new ApiError('NO_CONNECTION'));

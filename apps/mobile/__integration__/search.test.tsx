@@ -105,7 +105,7 @@ describe('Search', () => {
   test('marks a street that stands in for a missing house number', async () => {
     await openSearch({ places: [createSearchResult('Rue Hoche', 100, { isApproximate: true })] });
     await typeQuery('999 rue Hoche');
-    await pressControl(/^Rue Hoche, Approximate/);
+    await pressControl(/^Rue Hoche, House not found/);
     expect(await screen.findByText(/house number isn't on the map/)).toBeOnTheScreen();
   });
 });

@@ -15,14 +15,14 @@ import { NextManeuverBar } from '../features/chat/NextManeuverBar.tsx';
 import { useCurrentUser } from '../hooks/account/useCurrentUser.ts';
 import { useCorridorChannel } from '../hooks/chat/useCorridorChannel.ts';
 import { createStylesHook } from '../hooks/theme/useTheme.ts';
-import type { AccountStackParamList } from '../navigation/account-screens.ts';
+import type { RootStackParamList } from '../navigation/param-lists.ts';
 
 /** Without a `channel` parameter, it opens the chat of the road being driven. */
 export function ChannelScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { params } = useRoute<RouteProp<AccountStackParamList, 'Channel'>>();
+  const { params } = useRoute<RouteProp<RootStackParamList, 'Channel'>>();
   const user = useCurrentUser();
   const { channel: roadChannel } = useCorridorChannel();
   // The channel changes only on request, so that a message never goes to a chat that the driver did not choose.

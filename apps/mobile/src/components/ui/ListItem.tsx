@@ -1,7 +1,8 @@
 import { SPACING, type Tone, TOUCH_TARGET } from '@virage/theme';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, use } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MaxFontScaleContext } from './font-scale.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { IconTile } from './IconTile.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -12,7 +13,7 @@ interface ListItemProps {
   subtitle?: string;
   icon?: IconName;
   iconTone?: Tone;
-  /** Part of the row. A string is drawn as supporting text. */
+  /** Ends the row, or in large text stands below the subtitle. A string is supporting text. */
   trailing?: ReactNode;
   hasChevron?: boolean;
   /** A control of its own beside the row, since controls must not nest. */
@@ -31,6 +32,15 @@ export function ListItem({
   onPress,
 }: ListItemProps) {
   const trailingText = typeof trailing === 'string' ? trailing : undefined;
+  const isStacked = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext)) > 1.3;
+  const trailingElement =
+    trailingText === undefined ? (
+      trailing
+    ) : (
+      <Typography variant="detail" color="supportingText" style={!isStacked && styles.value}>
+        {trailingText}
+      </Typography>
+    );
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={iconTone} />}
@@ -41,14 +51,9 @@ export function ListItem({
             {subtitle}
           </Typography>
         )}
+        {isStacked && !!trailing && <View style={styles.stackedValue}>{trailingElement}</View>}
       </View>
-      {trailingText === undefined ? (
-        trailing
-      ) : (
-        <Typography variant="detail" color="supportingText" align="right" style={styles.value}>
-          {trailingText}
-        </Typography>
-      )}
+      {!isStacked && trailingElement}
       {hasChevron && <Icon name="chevron-forward" color="supportingText" />}
     </>
   );
@@ -82,5 +87,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '40%', textAlign: 'right' },
+  stackedValue: { alignItems: 'flex-start', paddingTop: SPACING.xxs },
 });

@@ -56,7 +56,7 @@ function ChannelRow({ channel, nowMs }: { channel: ChannelSummary; nowMs: number
           {name}
         </Typography>
         {!!preview && (
-          <Typography variant="detail" color="supportingText" numberOfLines={1}>
+          <Typography variant="detail" color="supportingText" numberOfLines={2}>
             {preview}
           </Typography>
         )}

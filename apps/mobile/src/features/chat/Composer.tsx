@@ -2,7 +2,7 @@ import { CHAT_MESSAGE_MAX_LENGTH, countCharacters } from '@virage/contracts';
 import { BORDER_WIDTH, SPACING } from '@virage/theme';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { ConfirmationDialog } from '../../components/ui/ConfirmationDialog.tsx';
 import { IconButton } from '../../components/ui/IconButton.tsx';
@@ -18,8 +18,11 @@ import { ChatConnectionNotice } from './ChatConnectionNotice.tsx';
 import { QuickPhrases } from './QuickPhrases.tsx';
 import { SendFailureNotice } from './SendFailureNotice.tsx';
 
+/** Both hold at font scale 1. */
 const MAX_LINE_COUNT = 4;
 const CHARACTERS_PER_LINE = 22;
+/** The character count is shown from this length on. */
+const COUNTER_MIN_LENGTH = 0.8 * CHAT_MESSAGE_MAX_LENGTH;
 
 export function Composer({ channelId }: { channelId: string }) {
   const { t } = useTranslation();
@@ -31,6 +34,11 @@ export function Composer({ channelId }: { channelId: string }) {
   const [passengerStep, setPassengerStep] = useState<'asking' | 'confirmed'>();
   const inputRef = useRef<TextInput>(null);
   const characterCount = countCharacters(draft);
+  const { fontScale } = useWindowDimensions();
+  const lineCount = Math.min(
+    Math.ceil(MAX_LINE_COUNT / fontScale),
+    1 + Math.floor((draft.length * fontScale) / CHARACTERS_PER_LINE),
+  );
   const canSend = isConnected && !isSending && characterCount > 0;
 
   // The field can take the focus only once the dialog has closed.
@@ -61,7 +69,7 @@ export function Composer({ channelId }: { channelId: string }) {
       {isConnected && (!draft || isCheckRequired) && (
         <QuickPhrases isDisabled={isSending} onSend={sendText} />
       )}
-      {!!draft && (
+      {characterCount >= COUNTER_MIN_LENGTH && (
         <Typography
           variant="footnote"
           align="right"
@@ -82,10 +90,7 @@ export function Composer({ channelId }: { channelId: string }) {
             multiline
             returnKeyType="send"
             submitBehavior="submit"
-            numberOfLines={Math.min(
-              MAX_LINE_COUNT,
-              1 + Math.floor(draft.length / CHARACTERS_PER_LINE),
-            )}
+            numberOfLines={lineCount}
             onChangeText={changeDraft}
             onFocus={checkPassenger}
             onSubmitEditing={sendDraft}

@@ -9,6 +9,7 @@ import { Button } from '../../components/ui/Button.tsx';
 import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
 import { ErrorMessage } from '../../components/ui/ErrorMessage.tsx';
 import { LoadingPlaceholder } from '../../components/ui/LoadingPlaceholder.tsx';
+import { Surface } from '../../components/ui/Surface.tsx';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser.ts';
 import { useCurrentTimeMs } from '../../hooks/app/useCurrentTimeMs.ts';
 import { useChannelMessages } from '../../hooks/chat/useChannelMessages.ts';
@@ -65,7 +66,13 @@ export function MessageList({ channelId }: { channelId: string }) {
           message={t('common.noConnection')}
         />
       );
-    return error ? <ErrorMessage error={error} onRetry={refetch} /> : <LoadingPlaceholder />;
+    return error ? (
+      <ErrorMessage error={error} onRetry={refetch} />
+    ) : (
+      <Surface hasDividers>
+        <LoadingPlaceholder />
+      </Surface>
+    );
   }
 
   return (

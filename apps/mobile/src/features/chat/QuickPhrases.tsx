@@ -1,8 +1,9 @@
 import { RADIUS, SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
+import { ScrollingRow } from '../../components/ui/ScrollingRow.tsx';
 
 const PHRASES = [
   'clear',
@@ -25,13 +26,7 @@ export function QuickPhrases({
 }) {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.phrases}
-    >
+    <ScrollingRow>
       {PHRASES.map((key) => {
         const phrase = t(`chat.phrases.${key}`);
         return (
@@ -47,12 +42,10 @@ export function QuickPhrases({
           />
         );
       })}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -SPACING.gutter },
-  phrases: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter },
   phrase: { borderRadius: RADIUS.round, paddingHorizontal: SPACING.gutter },
 });

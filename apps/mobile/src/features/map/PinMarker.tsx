@@ -1,11 +1,11 @@
 import type { Point } from '@virage/contracts';
-import { BORDER_WIDTH, PIN_CAPTION_SIZE, PIN_SIZE, RADIUS } from '@virage/theme';
-import { View } from 'react-native';
+import { BORDER_WIDTH, PIN_CAPTION_SIZE, PIN_SIZE, RADIUS, SPACING } from '@virage/theme';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../components/ui/Icon.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
 import { useDependencies } from '../../hooks/app/useRuntime.ts';
-import { createStylesHook, useTheme } from '../../hooks/theme/useTheme.ts';
+import { useTheme } from '../../hooks/theme/useTheme.ts';
 import { MAP_Z_INDEX } from './map-z-index.ts';
 
 const VARIANT_COLORS = {
@@ -26,7 +26,7 @@ interface PinMarkerProps {
   point: Point;
   accessibilityLabel: string;
   icon?: IconName;
-  /** A few characters, such as the number of a stop. */
+  /** A few characters, such as the number of a stop or the duration of a route. */
   text?: string;
   /** A name below the pin. */
   caption?: string;
@@ -47,7 +47,6 @@ export function PinMarker({
 }: PinMarkerProps) {
   const { MapMarker } = useDependencies().map;
   const { name: themeName, colors } = useTheme();
-  const styles = useStyles();
   const { background, foreground, border } = VARIANT_COLORS[variant];
 
   return (
@@ -69,9 +68,10 @@ export function PinMarker({
           )}
           {text !== undefined && (
             <Typography
-              variant="detail"
+              variant={text.length > 2 ? 'footnote' : 'detail'}
               weight="medium"
               color={foreground}
+              style={text.length > 2 && styles.longText}
               maxFontSizeMultiplier={1}
             >
               {text}
@@ -95,10 +95,11 @@ export function PinMarker({
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   // The padding balances the caption, so that the pin stays on its point.
   captionedPin: { alignItems: 'center', paddingTop: PIN_CAPTION_SIZE.height },
   caption: PIN_CAPTION_SIZE,
+  longText: { paddingHorizontal: SPACING.xxs },
   pin: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -106,4 +107,4 @@ const useStyles = createStylesHook(() => ({
     borderWidth: BORDER_WIDTH.emphasis,
     paddingHorizontal: BORDER_WIDTH.emphasis,
   },
-}));
+});

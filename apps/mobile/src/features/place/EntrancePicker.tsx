@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/ui/Chip.tsx';
+import { ScrollingRow } from '../../components/ui/ScrollingRow.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 
@@ -20,23 +21,25 @@ export function EntrancePicker({ entrances, selectedId }: EntrancePickerProps) {
       <Typography variant="detail" color="supportingText">
         {t('place.entrances')}
       </Typography>
-      <View role="radiogroup" aria-label={t('place.entrances')} style={styles.options}>
-        <Chip
-          role="radio"
-          label={t('place.nearestEntrance')}
-          isSelected={!entrances.some(({ id }) => id === selectedId)}
-          onPress={() => chooseEntrance(undefined)}
-        />
-        {entrances.map(({ id, label }) => (
+      <View role="radiogroup" aria-label={t('place.entrances')}>
+        <ScrollingRow>
           <Chip
-            key={id}
             role="radio"
-            label={label}
-            accessibilityLabel={t('place.entrance', { label })}
-            isSelected={id === selectedId}
-            onPress={() => chooseEntrance(id)}
+            label={t('place.nearestEntrance')}
+            isSelected={!entrances.some(({ id }) => id === selectedId)}
+            onPress={() => chooseEntrance(undefined)}
           />
-        ))}
+          {entrances.map(({ id, label }) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={label}
+              accessibilityLabel={t('place.entrance', { label })}
+              isSelected={id === selectedId}
+              onPress={() => chooseEntrance(id)}
+            />
+          ))}
+        </ScrollingRow>{' '}
       </View>
     </View>
   );
@@ -44,5 +47,4 @@ export function EntrancePicker({ entrances, selectedId }: EntrancePickerProps) {
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.xs, paddingVertical: SPACING.xs },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

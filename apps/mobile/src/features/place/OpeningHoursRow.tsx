@@ -12,12 +12,13 @@ export function OpeningHoursRow({ place: { hours, openingHours } }: { place: Pla
   const currentTimeMs = useCurrentTimeMs(60_000);
   if (!openingHours)
     return <ListItem icon="time-outline" title={t('place.hours.title')} subtitle={hours} />;
-  const { isOpen } = openingHours;
+  const { isOpen, nextChange } = openingHours;
+  const isAlwaysOpen = isOpen && !nextChange;
   return (
     <ListItem
       icon="time-outline"
       title={formatNextChange(openingHours, currentTimeMs, i18n)}
-      subtitle={formatWeeklyHours(openingHours, i18n).join('\n')}
+      subtitle={isAlwaysOpen ? undefined : formatWeeklyHours(openingHours, i18n).join('\n')}
       trailing={
         <Badge
           label={t(isOpen ? 'place.hours.open' : 'place.hours.closed')}

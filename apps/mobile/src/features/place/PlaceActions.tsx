@@ -11,8 +11,8 @@ import { useDependencies } from '../../hooks/app/useRuntime.ts';
 import { useToast } from '../../hooks/app/useToast.ts';
 import { useFavorites } from '../../hooks/favorites/useFavorites.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
-import { SaveFavoriteSheet } from '../favorites/SaveFavoriteSheet.tsx';
 import { formatCoordinates } from '../../lib/place-text.ts';
+import { SaveFavoriteSheet } from '../favorites/SaveFavoriteSheet.tsx';
 
 interface PlaceActionsProps {
   target: NamedTarget;

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useCameraFit } from '../../hooks/map/useCameraFit.ts';
 import { usePlaceDetails } from '../../hooks/search/usePlaceDetails.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
+import { getLabelledEntrances } from '../../lib/place-text.ts';
 import type { PlaceSelection } from '../../lib/trip-plan.ts';
 import { MAP_Z_INDEX } from '../map/map-z-index.ts';
 import { PinMarker } from '../map/PinMarker.tsx';
 import { CATEGORY_ICONS } from './category-icons.ts';
-import { getLabelledEntrances } from '../../lib/place-text.ts';
 
 const DEFAULT_VIEW_MARGIN_M = 120;
 const ENTRANCES_VIEW_MARGIN_M = 15;

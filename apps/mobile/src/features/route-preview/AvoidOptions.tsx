@@ -1,8 +1,7 @@
-import { SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/ui/Chip.tsx';
+import { ScrollingRow } from '../../components/ui/ScrollingRow.tsx';
 import { useChangeSettings, useSettings } from '../../hooks/settings/useSettings.ts';
 
 export function AvoidOptions() {
@@ -10,7 +9,7 @@ export function AvoidOptions() {
   const settings = useSettings();
   const changeSettings = useChangeSettings();
   return (
-    <View style={styles.row}>
+    <ScrollingRow>
       {(['avoidTolls', 'avoidUnpaved'] as const).map((option) => (
         <Chip
           key={option}
@@ -19,10 +18,6 @@ export function AvoidOptions() {
           onPress={() => changeSettings({ [option]: !settings[option] })}
         />
       ))}
-    </View>
+    </ScrollingRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-});

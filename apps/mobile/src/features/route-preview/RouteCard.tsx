@@ -3,7 +3,7 @@ import { formatRoadName } from '@virage/i18n';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@virage/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { Touchable } from '../../components/ui/Touchable.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
@@ -23,6 +23,7 @@ interface RouteCardProps {
   minWidth: number;
   isSelected: boolean;
   onPress: () => void;
+  onLayout: ViewProps['onLayout'];
 }
 
 export function RouteCard({
@@ -31,6 +32,7 @@ export function RouteCard({
   minWidth,
   isSelected,
   onPress,
+  onLayout,
 }: RouteCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -51,6 +53,7 @@ export function RouteCard({
       aria-checked={isSelected}
       aria-label={[duration, arrival, roadName, incidents, ...warnings].filter(Boolean).join(', ')}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.card, { minWidth }, isSelected && styles.selected]}
     >
       <View
@@ -69,14 +72,16 @@ export function RouteCard({
             {roadName}
           </Typography>
         )}
-        <Typography variant="footnote" color={count > 0 ? 'warningForeground' : 'supportingText'}>
-          {incidents}
-        </Typography>
-        {warnings.map((warning) => (
-          <Typography key={warning} variant="footnote" weight="medium" color="warningForeground">
-            {warning}
+        <View style={styles.conditions}>
+          <Typography variant="footnote" color={count > 0 ? 'warningForeground' : 'supportingText'}>
+            {incidents}
           </Typography>
-        ))}
+          {warnings.map((warning) => (
+            <Typography key={warning} variant="footnote" weight="medium" color="warningForeground">
+              {warning}
+            </Typography>
+          ))}
+        </View>{' '}
       </View>
     </Touchable>
   );
@@ -95,5 +100,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.actionBackground,
     backgroundColor: colors.selectionBackground,
   },
+  conditions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   heading: { alignSelf: 'flex-start' },
 }));

@@ -1,9 +1,10 @@
 import type { Route } from '@virage/contracts';
 import { SPACING } from '@virage/theme';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
+import { ScrollingRow } from '../../components/ui/ScrollingRow.tsx';
 import { useCurrentTimeMs } from '../../hooks/app/useCurrentTimeMs.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import { createRouteChoice } from '../../lib/trip-plan.ts';
@@ -16,6 +17,15 @@ export function RouteCards({ routes, selectedRoute }: { routes: Route[]; selecte
   const departureTimeMs = useCurrentTimeMs(15_000);
   const [rowWidth, setRowWidth] = useState(0);
   const cardWidth = Math.max(0, (rowWidth - SPACING.xs * (routes.length - 1)) / routes.length);
+  const rowRef = useRef<ScrollView>(null);
+  const cardCentersRef = useRef<number[]>([]);
+  const selectedIndex = routes.indexOf(selectedRoute);
+
+  // A route that is chosen on the map may have its card out of view.
+  useEffect(() => {
+    const cardCenter = cardCentersRef.current[selectedIndex] ?? 0;
+    rowRef.current?.scrollTo({ x: Math.max(0, cardCenter - rowWidth / 2 - SPACING.gutter) });
+  }, [selectedIndex, rowWidth]);
 
   return (
     <View
@@ -23,13 +33,7 @@ export function RouteCards({ routes, selectedRoute }: { routes: Route[]; selecte
       aria-label={t('routePreview.routes')}
       onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
     >
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.row}
-      >
+      <ScrollingRow ref={rowRef}>
         {routes.map((route, index) => (
           <RouteCard
             key={index}
@@ -38,14 +42,12 @@ export function RouteCards({ routes, selectedRoute }: { routes: Route[]; selecte
             minWidth={cardWidth}
             isSelected={route === selectedRoute}
             onPress={() => chooseRoute(createRouteChoice(route, routes))}
+            onLayout={({ nativeEvent: { layout } }) => {
+              cardCentersRef.current[index] = layout.x + layout.width / 2;
+            }}
           />
         ))}
-      </ScrollView>
+      </ScrollingRow>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACING.gutter },
-  row: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter },
-});

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/ui/BottomSheet.tsx';
 import { Button } from '../../components/ui/Button.tsx';
 import { ConnectivityNotice } from '../../components/ui/ConnectivityNotice.tsx';
 import { ErrorMessage } from '../../components/ui/ErrorMessage.tsx';
+import { MaxFontScaleContext } from '../../components/ui/font-scale.ts';
 import { LoadingPlaceholder } from '../../components/ui/LoadingPlaceholder.tsx';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { useGuidanceActions } from '../../hooks/guidance/useGuidanceActions.ts';
@@ -22,7 +23,11 @@ import { AvoidOptions } from './AvoidOptions.tsx';
 import { RouteCards } from './RouteCards.tsx';
 import { RouteNotes } from './RouteNotes.tsx';
 import { StartDriveButton } from './StartDriveButton.tsx';
+import { TripEditorSheet } from './TripEditorSheet.tsx';
 import { TripHeader } from './TripHeader.tsx';
+
+/** Larger text would leave a small phone no room for the routes on the map. */
+const MAX_FONT_SCALE = 1.3;
 
 export function RoutePreview({ plan }: { plan: TripPlan }) {
   const { t } = useTranslation();
@@ -31,6 +36,7 @@ export function RoutePreview({ plan }: { plan: TripPlan }) {
   const accessStatus = useLocationAccess().status;
   const { closePlan } = useTripActions();
   const { routes, selectedRoute, needsOrigin, error, retry } = usePreviewRoutes(plan);
+  const [isEditorOpen, setIsEditorOpen] = useState(false);
   useRouteResetOnPositionJump(plan);
   // A failed renewal leaves the routes that are already shown.
   const blockingError = selectedRoute ? null : error;
@@ -93,15 +99,18 @@ export function RoutePreview({ plan }: { plan: TripPlan }) {
 
   return (
     <>
-      <TripHeader plan={plan} />
-      <BottomSheet
-        title={t('routePreview.title')}
-        isTitleHidden
-        onClose={() => closePlan()}
-        footer={renderFooter()}
-      >
-        {renderContent()}
-      </BottomSheet>
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <TripHeader plan={plan} onEdit={() => setIsEditorOpen(true)} />
+        <BottomSheet
+          title={t('routePreview.title')}
+          isTitleHidden
+          onClose={() => closePlan()}
+          footer={renderFooter()}
+        >
+          {renderContent()}
+        </BottomSheet>
+      </MaxFontScaleContext>
+      {isEditorOpen && <TripEditorSheet plan={plan} onClose={() => setIsEditorOpen(false)} />}
     </>
   );
 }

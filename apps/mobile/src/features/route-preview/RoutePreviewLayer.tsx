@@ -12,10 +12,12 @@ import { useTranslation } from 'react-i18next';
 import { useCameraFit } from '../../hooks/map/useCameraFit.ts';
 import { usePreviewRoutes } from '../../hooks/trip/usePreviewRoutes.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
+import { formatDuration } from '../../lib/format-time.ts';
 import { createRouteChoice, type TripPlan } from '../../lib/trip-plan.ts';
 import { MAP_Z_INDEX } from '../map/map-z-index.ts';
 import { PinMarker } from '../map/PinMarker.tsx';
 import { RouteLayer } from '../map/RouteLayer.tsx';
+import { findRouteLabelPoints } from './route-labels.ts';
 import { formatBorderCrossing } from './route-summary.ts';
 
 const VIEW_MARGIN_M = 30;
@@ -40,6 +42,10 @@ export function RoutePreviewLayer({ plan }: { plan: TripPlan }) {
   if (routes.length === 0 && bounds) setBounds(undefined);
   useCameraFit(bounds);
 
+  const labelPoints = useMemo(
+    () => findRouteLabelPoints(routes.map(({ polyline }) => polyline)),
+    [routes],
+  );
   const borderCrossings = useMemo(() => {
     if (!selectedRoute?.borderCrossings.length) return [];
     const line = measurePolyline(selectedRoute.polyline);
@@ -59,6 +65,22 @@ export function RoutePreviewLayer({ plan }: { plan: TripPlan }) {
           onPress={() => chooseRoute(createRouteChoice(route, routes))}
         />
       ))}
+      {routes.map((route, index) => {
+        const duration = formatDuration(route.durationS, t);
+        return (
+          route !== selectedRoute && (
+            <PinMarker
+              key={index}
+              point={labelPoints[index]!}
+              text={duration}
+              variant="plain"
+              size="small"
+              accessibilityLabel={t('routePreview.alternative', { duration })}
+              onPress={() => chooseRoute(createRouteChoice(route, routes))}
+            />
+          )
+        );
+      })}
       {borderCrossings.map((crossing) => (
         <PinMarker
           key={crossing.offsetM}

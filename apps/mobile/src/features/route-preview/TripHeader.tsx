@@ -13,53 +13,52 @@ import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import type { TripPlan } from '../../lib/trip-plan.ts';
-import { TripEditorSheet } from './TripEditorSheet.tsx';
 
 /** Back, and a summary of the trip that opens its editor. */
-export function TripHeader({ plan }: { plan: TripPlan }) {
+export function TripHeader({ plan, onEdit }: { plan: TripPlan; onEdit: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { left, right } = useMapLayout().padding;
   const { closePlan } = useTripActions();
   const [height, setHeight] = useState(0);
-  const [isEditorOpen, setIsEditorOpen] = useState(false);
   useMapPadding({ top: height });
 
-  const origin = t('routePreview.from', { name: plan.origin?.name ?? t('map.myLocation') });
-  const count = plan.stops.length;
-  const details = count > 0 ? `${t('routePreview.stops', { count })} · ${origin}` : origin;
+  const { origin, stops, destination } = plan;
+  const details = [
+    stops.length > 0 && t('routePreview.stops', { count: stops.length }),
+    origin && t('routePreview.from', { name: origin.name }),
+  ].filter(Boolean);
 
   return (
-    <>
-      <View
-        style={[styles.header, { left, right, paddingTop: insets.top + SPACING.xs }]}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    <View
+      style={[styles.header, { left, right, paddingTop: insets.top + SPACING.xs }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <IconButton
+        icon="chevron-back"
+        variant="floating"
+        label={t('common.back')}
+        onPress={() => closePlan()}
+      />
+      <Touchable
+        aria-label={[t('routePreview.editTrip'), destination.name, ...details].join(', ')}
+        onPress={onEdit}
+        style={styles.summary}
       >
-        <IconButton
-          icon="chevron-back"
-          variant="floating"
-          label={t('common.back')}
-          onPress={() => closePlan()}
-        />
-        <Touchable
-          aria-label={[t('routePreview.editTrip'), plan.destination.name, details].join(', ')}
-          onPress={() => setIsEditorOpen(true)}
-          style={styles.summary}
-        >
-          <View style={styles.text}>
-            <Typography variant="detail" weight="medium" numberOfLines={1}>
-              {plan.destination.name}
-            </Typography>
+        <View style={styles.text}>
+          <Typography variant="detail" weight="medium" numberOfLines={details.length > 0 ? 1 : 2}>
+            {destination.name}
+          </Typography>
+          {details.length > 0 && (
             <Typography variant="footnote" color="supportingText" numberOfLines={1}>
-              {details}
+              {details.join(' · ')}
             </Typography>
-          </View>
-          <Icon name="add-circle-outline" size="large" color="selectionForeground" />
-        </Touchable>
-      </View>
-      {isEditorOpen && <TripEditorSheet plan={plan} onClose={() => setIsEditorOpen(false)} />}
-    </>
+          )}
+        </View>
+        <Icon name="add-circle-outline" size="large" color="selectionForeground" />
+      </Touchable>
+    </View>
   );
 }
 

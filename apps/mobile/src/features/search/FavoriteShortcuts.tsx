@@ -1,9 +1,8 @@
 import type { NamedTarget } from '@virage/contracts';
-import { SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/ui/Chip.tsx';
+import { ScrollingRow } from '../../components/ui/ScrollingRow.tsx';
 import { useFavorites } from '../../hooks/favorites/useFavorites.ts';
 import { FAVORITE_ICONS, toFavoriteTarget } from '../favorites/favorite-labels.ts';
 
@@ -18,12 +17,7 @@ export function FavoriteShortcuts({ onSelect }: { onSelect: (target: NamedTarget
   if (favorites.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
-    >
+    <ScrollingRow>
       {favorites.slice(0, MAX_SHORTCUT_COUNT).map((favorite) => {
         const target = toFavoriteTarget(favorite, t);
         return (
@@ -36,8 +30,6 @@ export function FavoriteShortcuts({ onSelect }: { onSelect: (target: NamedTarget
           />
         );
       })}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
-
-const styles = StyleSheet.create({ row: { gap: SPACING.xs } });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListItem } from '../../components/ui/ListItem.tsx';
 import { useDistanceFormatter } from '../../hooks/settings/useDistanceFormatter.ts';
-import { CATEGORY_ICONS } from '../place/category-icons.ts';
 import { getAddressDetail } from '../../lib/place-text.ts';
+import { CATEGORY_ICONS } from '../place/category-icons.ts';
 
 interface SearchResultRowProps {
   result: SearchResult;

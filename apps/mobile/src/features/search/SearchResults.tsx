@@ -8,6 +8,7 @@ import { ConnectivityNotice } from '../../components/ui/ConnectivityNotice.tsx';
 import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
 import { ErrorMessage } from '../../components/ui/ErrorMessage.tsx';
 import { LoadingPlaceholder } from '../../components/ui/LoadingPlaceholder.tsx';
+import { Section } from '../../components/ui/Section.tsx';
 import { Surface } from '../../components/ui/Surface.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
 import { useIsOnline } from '../../hooks/app/useIsOnline.ts';
@@ -23,7 +24,7 @@ export function SearchResults({ search, onSelect }: SearchResultsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { data: results = [], error, isFetching, refetch } = usePlaceSearch(search);
-  // The first row is already in view, and needs no second place above the list.
+  // The first row is already in view, and is not repeated above the list.
   const featuredResults = results.slice(1).filter(({ isFeatured }) => isFeatured);
   const hasHeader = featuredResults.length > 0 || (!isOnline && results.length > 0);
   const renderRow = (result: SearchResult) => (
@@ -58,7 +59,12 @@ export function SearchResults({ search, onSelect }: SearchResultsProps) {
           <>
             <ConnectivityNotice />
             {featuredResults.length > 0 && (
-              <Surface hasDividers>{featuredResults.map(renderRow)}</Surface>
+              <>
+                <Section title={t('search.exactMatch')}>{featuredResults.map(renderRow)}</Section>
+                <Typography role="heading" variant="subtitle">
+                  {t('search.nearestFirst')}
+                </Typography>
+              </>
             )}
           </>
         )

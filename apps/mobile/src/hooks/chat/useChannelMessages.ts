@@ -4,7 +4,9 @@ import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { markMessageRead } from '../../store/chat-slice.ts';
 import { useAppDispatch } from '../app/useAppStore.ts';
+import { useErrorMessage } from '../app/useErrorMessage.ts';
 import { useDependencies, useServices } from '../app/useRuntime.ts';
+import { useToast } from '../app/useToast.ts';
 import { omitBlockedMessages, useBlockedUsers } from './useBlockedUsers.ts';
 
 /** Subscribes to a channel, and marks its messages as read while the screen shows them. */
@@ -12,12 +14,17 @@ export function useChannelMessages(channelId: string) {
   const { chat } = useServices();
   const { isInForeground } = useDependencies();
   const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
   const isFocused = useIsFocused();
   const isVisible =
     useSyncExternalStore(isInForeground.subscribe, isInForeground.getValue) && isFocused;
   const blockedUsers = useBlockedUsers();
   const { data: page, error, refetch } = useQuery(chat.getMessagesQuery(channelId));
-  const olderPage = useMutation({ mutationFn: () => chat.loadOlderMessages(channelId) });
+  const olderPage = useMutation({
+    mutationFn: () => chat.loadOlderMessages(channelId),
+    onError: (cause) => showToast(getErrorMessage(cause), 'error'),
+  });
   const messages = useMemo(
     () => page && omitBlockedMessages(page.messages, blockedUsers),
     [page, blockedUsers],

@@ -20,7 +20,7 @@ export const fr = {
   offline: 'Pas de connexion. Les messages enregistrés restent lisibles.',
   reconnecting: 'Reconnexion… Les messages enregistrés restent lisibles.',
   loadOlder: 'Voir les messages précédents',
-  corridorChanged: 'Vous êtes maintenant sur {{name}}',
+  corridorChanged: 'Vous avez changé de route : {{name}}',
   switchChannel: 'Changer de discussion',
   message: 'Message',
   placeholder: 'Ça roule ?',

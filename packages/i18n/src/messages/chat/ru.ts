@@ -22,7 +22,7 @@ export const ru = {
   offline: 'Нет соединения. Можно читать сохранённые сообщения.',
   reconnecting: 'Подключаемся… Можно читать сохранённые сообщения.',
   loadOlder: 'Показать более ранние',
-  corridorChanged: 'Теперь ваша дорога — {{name}}',
+  corridorChanged: 'Вы на другой дороге: {{name}}',
   switchChannel: 'Перейти в чат',
   message: 'Сообщение',
   placeholder: 'Что на дороге?',

@@ -38,7 +38,7 @@ export const tr = {
     thanks: 'Teşekkürler!',
   },
   passenger: {
-    title: 'Yazan yolcu mu?',
+    title: 'Mesajı yolcu mu yazıyor?',
     message: 'Araç hareket hâlinde. Aracı siz kullanıyorsanız hazır ifadelerden birini seçin.',
     confirm: 'Yolcuyum',
     cancel: 'Araç kullanıyorum',

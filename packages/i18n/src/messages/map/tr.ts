@@ -7,11 +7,10 @@ export const tr = {
   invalidLink: 'Bu bağlantıda bir yer bulunamadı',
   location: {
     allow: 'Konuma izin ver',
-    undetermined:
-      'Virage, nerede olduğunuzu göstermek ve yol tarif etmek için konumunuzu kullanır.',
-    denied: 'Virage konumunuza erişemediği için yol tarif edemiyor.',
+    undetermined: 'Virage, sizi haritada göstermek ve yol tarifi vermek için konumunuzu kullanır.',
+    denied: 'Virage konumunuza erişemediği için yol tarifi veremiyor.',
     approximate: 'Yalnızca yaklaşık konumunuz biliniyor. Navigasyon için tam konumu açın.',
-    services_off: 'Telefonda konum kapalı olduğu için Virage yol tarif edemiyor.',
+    services_off: 'Telefonda konum kapalı olduğu için Virage yol tarifi veremiyor.',
     searching: 'Konumunuz bulunuyor…',
   },
 };

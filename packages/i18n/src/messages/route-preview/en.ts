@@ -1,6 +1,7 @@
 export const en = {
   title: 'Route preview',
   routes: 'Routes',
+  alternative: 'Alternative route, {{duration}}',
   go: 'Go',
   avoidTolls: 'Avoid tolls',
   avoidUnpaved: 'Avoid unpaved',

@@ -1,6 +1,7 @@
 export const fr = {
   title: 'Aperçu de l’itinéraire',
   routes: 'Itinéraires',
+  alternative: 'Autre itinéraire, {{duration}}',
   go: 'Démarrer',
   avoidTolls: 'Sans péage',
   avoidUnpaved: 'Sans route en terre',
@@ -39,7 +40,7 @@ export const fr = {
   addStop: 'Ajouter une étape',
   stopLimit: 'Un trajet compte {{limit}} étapes au maximum',
   removeStop: 'Retirer {{name}}',
-  moveUp: 'Monter {{name}}',
+  moveUp: 'Déplacer {{name}} vers le haut',
   chooseOrigin: 'Choisir un point de départ',
   startFromMyLocation: 'Partir de ma position',
 };

@@ -1,6 +1,7 @@
 export const ru = {
   title: 'Выбор маршрута',
   routes: 'Маршруты',
+  alternative: 'Другой маршрут, {{duration}}',
   go: 'Поехали',
   avoidTolls: 'Без платных',
   avoidUnpaved: 'Без грунтовых',
@@ -44,6 +45,6 @@ export const ru = {
   stopLimit: 'В поездке может быть не больше {{limit}} остановок',
   removeStop: 'Убрать: {{name}}',
   moveUp: 'Переместить выше: {{name}}',
-  chooseOrigin: 'Выбрать начало маршрута',
-  startFromMyLocation: 'Ехать от меня',
+  chooseOrigin: 'Указать точку старта',
+  startFromMyLocation: 'Маршрут от меня',
 };

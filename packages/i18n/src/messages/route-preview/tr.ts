@@ -1,6 +1,7 @@
 export const tr = {
   title: 'Rota önizlemesi',
   routes: 'Rotalar',
+  alternative: 'Alternatif rota, {{duration}}',
   go: 'Başla',
   avoidTolls: 'Ücretli yol hariç',
   avoidUnpaved: 'Toprak yol hariç',

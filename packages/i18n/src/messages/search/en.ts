@@ -1,13 +1,15 @@
 export const en = {
   label: 'Search',
-  placeholder: 'Name, address or category',
+  placeholder: 'Place or address',
   clear: 'Clear search',
   recent: 'Recent',
   emptyHistory: 'Your recent searches will appear here',
   noResults: 'Nothing found. Check the spelling or add the town.',
   noCategoryResults: 'Nothing in this category nearby',
   searchThisArea: 'Search this area',
-  approximate: 'Approximate',
+  approximate: 'House not found',
+  exactMatch: 'Exact match',
+  nearestFirst: 'Nearest first',
   purposes: {
     origin: 'Choose a starting point',
     stop: 'Add a stop',

@@ -7,7 +7,9 @@ export const fr = {
   noResults: 'Aucun résultat. Vérifiez l’orthographe ou ajoutez la ville.',
   noCategoryResults: 'Aucun lieu de cette catégorie à proximité',
   searchThisArea: 'Chercher dans cette zone',
-  approximate: 'Approximatif',
+  approximate: 'Numéro introuvable',
+  exactMatch: 'Résultat exact',
+  nearestFirst: 'Les plus proches d’abord',
   purposes: {
     origin: 'Choisissez un point de départ',
     stop: 'Ajoutez une étape',

@@ -7,7 +7,9 @@ export const ru = {
   noResults: 'Ничего не найдено. Проверьте написание или добавьте город.',
   noCategoryResults: 'Поблизости таких мест нет',
   searchThisArea: 'Искать здесь',
-  approximate: 'Примерно',
+  approximate: 'Дом не найден',
+  exactMatch: 'Точное совпадение',
+  nearestFirst: 'Сначала ближайшие',
   purposes: {
     origin: 'Откуда едем?',
     stop: 'Куда заехать?',

@@ -5,9 +5,11 @@ export const tr = {
   recent: 'Son aramalar',
   emptyHistory: 'Son aramalarınız burada görünür',
   noResults: 'Sonuç bulunamadı. Yazımı kontrol edin veya şehri ekleyin.',
-  noCategoryResults: 'Yakında bu kategoride bir yer yok',
+  noCategoryResults: 'Yakınlarda bu kategoride bir yer yok',
   searchThisArea: 'Bu bölgede ara',
-  approximate: 'Yaklaşık',
+  approximate: 'Kapı numarası bulunamadı',
+  exactMatch: 'Tam eşleşme',
+  nearestFirst: 'Yakından uzağa',
   purposes: {
     origin: 'Başlangıç noktasını seçin',
     stop: 'Durak ekleyin',
