@@ -23,8 +23,7 @@ export function applyFontScale(fontScale: number): void {
         line-height: calc(${lineHeight}px * var(--font-scale, ${fontScale})) !important;
       }`,
   );
-  const fieldRule = `input, textarea { font-size: ${TEXT_SIZES.paragraph.fontSize * fontScale}px !important }`;
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync([...limitRules, ...sizeRules, fieldRule].join('\n'));
+  styleSheet.replaceSync([...limitRules, ...sizeRules].join('\n'));
   document.adoptedStyleSheets.push(styleSheet);
 }

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { join } from 'node:path';
 
 import type { Point, User } from '@virage/contracts';
@@ -7,9 +6,9 @@ import { type ThemeName, TOUCH_TARGET } from '@virage/theme';
 import { escapeRegExp, uniq } from 'es-toolkit';
 import type { CDPSession, Page } from 'playwright-core';
 
-import { runServerCommand } from '../../dev/server-process.ts';
 import { openTab } from '../support/account-steps.ts';
 import type { AppEnvironment, PhoneOptions } from '../support/app-environment.ts';
+import { createAccount } from '../support/create-account.ts';
 import { getManeuverPanel } from '../support/driving.ts';
 import type { Phone } from '../support/phone.ts';
 import { findLayoutFaults, type LayoutRules } from './layout-faults.ts';
@@ -37,6 +36,20 @@ type Role = Parameters<Page['getByRole']>[0];
 function getAfternoonTimeZone(): string {
   const hoursWest = new Date().getUTCHours() - 14;
   return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+}
+
+/** As on a phone, the window keeps its height. The transform makes modals fill the body instead. */
+function getKeyboardCss(keyboardHeight: number): string {
+  return `html { background: #888 } body { height: calc(100% - ${keyboardHeight}px) !important; transform: scale(1) }`;
+}
+
+/** Runs in the page. Scrolls the scroll view around `element`, and returns whether it moved. */
+function scrollOnePage(element: Element): boolean {
+  let scrollView = element;
+  while (getComputedStyle(scrollView).overflowY !== 'auto') scrollView = scrollView.parentElement!;
+  const { scrollTop, clientHeight } = scrollView;
+  scrollView.scrollTop += clientHeight * 0.9;
+  return scrollView.scrollTop > scrollTop;
 }
 
 /** Operates the app in one variant, and checks and photographs the screens that a scenario reaches. */
@@ -90,25 +103,12 @@ export class ScenarioSession {
     return this.phone;
   }
 
-  /** Opens a phone that is signed in to a new account, whose data no other run shares. */
   async openSignedInPhone({
-    role = 'driver',
+    role,
     ...options
   }: PhoneOptions & { role?: User['role'] } = {}): Promise<Phone> {
-    const { server, previewUrl } = this.app;
-    const nickname = `driver_${randomInt(1e6)}`;
-    const email = `${nickname}@example.com`;
-    const { token, user } = await server.signIn(email, nickname);
-    if (role !== 'driver')
-      await runServerCommand('set-user-role', [email, role], server.environment.variables);
-    const localStorage = [
-      { name: 'token', value: token },
-      { name: 'user', value: JSON.stringify({ version: 1, data: { ...user, role } }) },
-    ];
-    return this.openPhone({
-      storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
-      ...options,
-    });
+    const { token, user } = await createAccount(this.app.server, role);
+    return this.openPhone({ ...options, token, storedData: { user, ...options.storedData } });
   }
 
   restartApp(): Promise<void> {
@@ -183,19 +183,35 @@ export class ScenarioSession {
     await page.unrouteAll({ behavior: 'wait' });
   }
 
-  /** Captures the screen at the height that an open keyboard leaves. */
-  captureWithKeyboard(screenName: string): Promise<void> {
-    const { width, height, insets, keyboardHeight } = this.device;
-    return this.captureResized(screenName, width, height - keyboardHeight, { top: insets.top });
+  /** Captures the scroll view that holds `expectedText` from top to bottom. */
+  async captureWithScrolling(screenName: string, expectedText: string): Promise<void> {
+    do await this.captureScreen(screenName, expectedText);
+    while (await this.phone.getText(expectedText).evaluate(scrollOnePage));
   }
 
-  captureInLandscape(screenName: string): Promise<void> {
+  /** Captures the screen above an open keyboard, which must not cover the button `submitLabel`. */
+  async captureWithKeyboard(screenName: string, submitLabel?: string): Promise<void> {
+    const { width, height, insets, keyboardHeight } = this.device;
+    const style = await this.phone.page.addStyleTag({ content: getKeyboardCss(keyboardHeight) });
+    await this.resizeScreen(width, height, { top: insets.top });
+    this.insets = { top: insets.top, bottom: keyboardHeight };
+    await this.captureScreen(screenName);
+    const box = submitLabel && (await this.getControl(submitLabel).boundingBox());
+    if (box && box.y + box.height > height - keyboardHeight)
+      this.addFaults(screenName, [`"${submitLabel}" is under the keyboard`]);
+    await style.evaluate((element: Element) => element.remove());
+    await this.resizeScreen(width, height, insets);
+  }
+
+  async captureInLandscape(screenName: string): Promise<void> {
     const { width, height, insets } = this.device;
-    return this.captureResized(screenName, height, width, {
+    await this.resizeScreen(height, width, {
       left: insets.top,
       right: insets.top,
       bottom: insets.bottom,
     });
+    await this.captureScreen(screenName);
+    await this.resizeScreen(width, height, insets);
   }
 
   /** Photographs `target` in each theme, and runs axe on it. */
@@ -218,7 +234,7 @@ export class ScenarioSession {
     // A sheet is mounted below the viewport, and moves into it once its content is measured.
     await page.waitForFunction(() =>
       [...document.querySelectorAll('[role="region"]')].every(
-        (sheet) => sheet.getBoundingClientRect().bottom <= window.innerHeight + 1,
+        (sheet) => sheet.getBoundingClientRect().bottom <= document.body.clientHeight + 1,
       ),
     );
     await this.phone.waitForLayout();
@@ -242,17 +258,6 @@ export class ScenarioSession {
   private async closePhone() {
     this.addFaults('console', this.phone?.consoleErrors ?? []);
     await this.phone?.close();
-  }
-
-  private async captureResized(
-    screenName: string,
-    width: number,
-    height: number,
-    insets: LayoutRules['insets'],
-  ) {
-    await this.resizeScreen(width, height, insets);
-    await this.captureScreen(screenName);
-    await this.resizeScreen(this.device.width, this.device.height, this.device.insets);
   }
 
   private async resizeScreen(width: number, height: number, insets: LayoutRules['insets']) {

@@ -17,6 +17,9 @@ export interface PhoneOptions
   /** The phone's clock at launch, which also decides the automatic theme. */
   timeMs?: number;
   fontScale?: number;
+  /** What the app has stored before this launch, by storage key. */
+  storedData?: Record<string, unknown>;
+  token?: string;
 }
 
 export interface AppEnvironment {
@@ -54,11 +57,22 @@ export async function startAppEnvironment(
       headingDeg = 0,
       timeMs = Date.now(),
       fontScale = 1,
+      storedData = {},
+      token,
       api,
       permission = 'granted',
       ...contextOptions
     } = {}) {
+      const localStorage = Object.entries(storedData).map(([name, data]) => ({
+        name,
+        value: JSON.stringify({ version: 1, data }),
+      }));
+      if (token) localStorage.push({ name: 'token', value: token });
       const context = await browser.newContext({
+        storageState: {
+          cookies: [],
+          origins: localStorage.length > 0 ? [{ origin: preview.url, localStorage }] : [],
+        },
         viewport: { width: 390, height: 780 },
         locale: 'en-GB',
         timezoneId: 'Europe/Paris',

@@ -52,6 +52,19 @@ test('sign-in explains each refusal, asks for a nickname, and stores the token s
   expect(socket.handshakeTokens).toEqual([undefined, 'secret']);
 });
 
+test('both back buttons return from the code to the typed address', async () => {
+  const account = { requestCode: async () => {} };
+  const { pressBack } = await renderApp(createFakeDependencies({ api: { account } }));
+  await openMenuItem('Sign in');
+  await fillField('Email', USER.email);
+  for (const goBack of [() => act(async () => void pressBack()), () => pressControl('Back')]) {
+    await pressControl('Send code');
+    await screen.findByLabelText('Code');
+    await goBack();
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(USER.email);
+  }
+});
+
 test('stays signed in without a server, renews the token in use, and asks again once it is refused', async () => {
   const refreshSession = refuseOnce('NO_CONNECTION', { token: 'renewed', user: USER });
   const { isInForeground, storageEntries } = await renderApp(

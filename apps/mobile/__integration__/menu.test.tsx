@@ -54,6 +54,20 @@ describe('Favorites', () => {
     });
   });
 
+  test('mounts only the first rows of a long list', async () => {
+    const { runtime } = await renderTripApp();
+    act(() => {
+      for (let index = 0; index < 100; index++)
+        runtime.services.favorites.saveFavorite('custom', {
+          lat: 48,
+          lng: index / 10,
+          name: `Client ${index}`,
+        });
+    });
+    await openMenuItem('Favorites');
+    expect((await screen.findAllByLabelText(/^Edit Client/)).length).toBeLessThan(50);
+  });
+
   test('deletes a favorite after a confirmation', async () => {
     const { runtime } = await renderTripApp();
     act(() => runtime.services.favorites.saveFavorite('home', PHARMACY_TARGET));

@@ -24,6 +24,7 @@ setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
 export function createMapComponents(
   serverUrl: string,
   mountedMap: Observable<MountedMap | undefined>,
+  isFailing: Observable<boolean>,
 ): MapComponents {
   const styleOptions = { serverUrl, fontFamily: FONT_FAMILIES.regular };
 
@@ -89,6 +90,9 @@ export function createMapComponents(
       () => mounted?.map.getCanvas().setAttribute('aria-label', accessibilityLabel),
       [mounted, accessibilityLabel],
     );
+
+    if (useSyncExternalStore(isFailing.subscribe, isFailing.getValue))
+      throw new Error('The map view failed, as setMapFailing(true) requested.');
 
     return (
       <div style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}>

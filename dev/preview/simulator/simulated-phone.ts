@@ -47,11 +47,12 @@ export function createSimulatedPhone({
   const outputs = new SimulatedOutputs(clock, () => car.position);
   const isInForeground = new Observable(true);
   const mountedMap = new Observable<MountedMap | undefined>(undefined);
+  const isMapFailing = new Observable(false);
   const backHandlers = new Set<() => boolean>();
 
   const runtime = createAppRuntime({
     appVersion: version,
-    map: createMapComponents(server, mountedMap),
+    map: createMapComponents(server, mountedMap, isMapFailing),
     location,
     clock,
     speech: outputs.speech,
@@ -116,6 +117,7 @@ export function createSimulatedPhone({
     setOnline: (isOnline) => network.isOnline.setValue(isOnline),
     setInForeground: (isVisible) => isInForeground.setValue(isVisible),
     setTheme: (theme) => void runtime.store.dispatch(restoreSettings({ theme })),
+    setMapFailing: (isFailing) => isMapFailing.setValue(isFailing),
     setVoiceInstalled: (isInstalled) => void (outputs.isVoiceInstalled = isInstalled),
     pressBack: () =>
       // On Android an open Modal takes the press. Its web counterpart listens for Escape.
@@ -136,8 +138,8 @@ export function createSimulatedPhone({
       return { x: left + x, y: top + y };
     },
     getMapCamera: () => getCamera(getMap()),
-    isMapIdle: () => getMap().loaded() && !getMap().isMoving(),
-    drawMap: () => drawMap(getMap()),
+    isMapIdle: () => !mountedMap.getValue() || (getMap().loaded() && !getMap().isMoving()),
+    drawMap: () => mountedMap.getValue() && drawMap(getMap()),
   };
 
   return { runtime, simulator };

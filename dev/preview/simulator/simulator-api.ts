@@ -79,6 +79,8 @@ export interface SimulatorApi {
   setInForeground(isInForeground: boolean): void;
   /** Changes the theme setting as another device's sync would. */
   setTheme(theme: ThemeName): void;
+  /** Makes the map view throw while it renders, which shows the crash screen. */
+  setMapFailing(isFailing: boolean): void;
   setVoiceInstalled(isVoiceInstalled: boolean): void;
   /** Presses Android's back button. Returns false if the app let the system handle it. */
   pressBack(): boolean;

@@ -13,6 +13,9 @@ export const TEXT_SIZES = {
   footnote: { fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** A title does not scroll, so each of its lines takes height from the content. */
+export const MAX_TITLE_FONT_SCALE = 1.2;
+
 export const PRESS_FEEDBACK_MS = 150;
 
 export const SHEET_SPRING = {

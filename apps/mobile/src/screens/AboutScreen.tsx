@@ -20,7 +20,7 @@ export function AboutScreen() {
       icon={icon}
       title={title}
       subtitle={subtitle}
-      trailing={<Icon name="open-outline" color="supportingText" />}
+      accessory={<Icon name="open-outline" color="supportingText" />}
       onPress={() => void systemLinks.openUrl(url).catch(() => showToast(url))}
     />
   );

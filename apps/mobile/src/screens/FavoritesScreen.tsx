@@ -3,6 +3,7 @@ import type { Favorite, FavoriteKind } from '@virage/contracts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardList } from '../components/ui/CardList.tsx';
 import { EmptyListPlaceholder } from '../components/ui/EmptyListPlaceholder.tsx';
 import { IconButton } from '../components/ui/IconButton.tsx';
 import { ListItem } from '../components/ui/ListItem.tsx';
@@ -62,37 +63,42 @@ export function FavoritesScreen() {
 
   return (
     <ScreenLayout
-      isScrollable
       header={<NavigationHeader title={t('menu.favorites.title')} trailing={addButton} />}
     >
-      <Surface hasDividers>
-        {FIXED_FAVORITE_KINDS.map((kind) => {
-          const favorite = favorites.find((candidate) => candidate.kind === kind);
-          return favorite ? (
-            renderFavorite(favorite)
-          ) : (
-            <ListItem
-              key={kind}
-              icon={FAVORITE_ICONS[kind]}
-              iconTone="neutral"
-              title={t(`menu.favorites.add.${kind}`)}
-              hasChevron
-              onPress={() => addFavorite(kind)}
+      <CardList
+        header={
+          <Surface hasDividers>
+            {FIXED_FAVORITE_KINDS.map((kind) => {
+              const favorite = favorites.find((candidate) => candidate.kind === kind);
+              return favorite ? (
+                renderFavorite(favorite)
+              ) : (
+                <ListItem
+                  key={kind}
+                  icon={FAVORITE_ICONS[kind]}
+                  iconTone="neutral"
+                  title={t(`menu.favorites.add.${kind}`)}
+                  hasChevron
+                  onPress={() => addFavorite(kind)}
+                />
+              );
+            })}
+          </Surface>
+        }
+        items={customFavorites}
+        getKey={({ id }) => id}
+        renderRow={renderFavorite}
+        placeholder={
+          favorites.length > 0 ? undefined : (
+            <EmptyListPlaceholder
+              icon="star-outline"
+              message={t('menu.favorites.empty')}
+              actionLabel={t('menu.favorites.add.custom')}
+              onAction={() => addFavorite('custom')}
             />
-          );
-        })}
-      </Surface>
-      {customFavorites.length > 0 && (
-        <Surface hasDividers>{customFavorites.map(renderFavorite)}</Surface>
-      )}
-      {favorites.length === 0 && (
-        <EmptyListPlaceholder
-          icon="star-outline"
-          message={t('menu.favorites.empty')}
-          actionLabel={t('menu.favorites.add.custom')}
-          onAction={() => addFavorite('custom')}
-        />
-      )}
+          )
+        }
+      />
       {editedFavorite && (
         <EditFavoriteSheet favorite={editedFavorite} onClose={() => setEditedId(undefined)} />
       )}

@@ -11,7 +11,7 @@ interface CardListProps<Item> {
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
   /** Takes the place of the card while there are no items. */
-  placeholder: ReactElement;
+  placeholder?: ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
 }

@@ -1,8 +1,8 @@
 import { SPACING, type Tone, TOUCH_TARGET } from '@virage/theme';
-import { type ReactNode, use } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { MaxFontScaleContext } from './font-scale.ts';
+import { useIsLargeText } from '../../hooks/theme/useIsLargeText.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { IconTile } from './IconTile.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -11,11 +11,15 @@ import { Typography } from './Typography.tsx';
 interface ListItemProps {
   title: string;
   subtitle?: string;
+  /** Omitted in large text, so it must not be the only signal. */
   icon?: IconName;
   iconTone?: Tone;
   /** Ends the row, or in large text stands below the subtitle. A string is supporting text. */
   trailing?: ReactNode;
+  /** A switch or an icon that ends the row at every text size. */
+  accessory?: ReactNode;
   hasChevron?: boolean;
+  isDestructive?: boolean;
   /** A control of its own beside the row, since controls must not nest. */
   action?: ReactNode;
   onPress?: () => void;
@@ -27,33 +31,38 @@ export function ListItem({
   icon,
   iconTone,
   trailing,
+  accessory,
   hasChevron,
+  isDestructive,
   action,
   onPress,
 }: ListItemProps) {
   const trailingText = typeof trailing === 'string' ? trailing : undefined;
-  const isStacked = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext)) > 1.3;
+  const isLargeText = useIsLargeText();
   const trailingElement =
     trailingText === undefined ? (
       trailing
     ) : (
-      <Typography variant="detail" color="supportingText" style={!isStacked && styles.value}>
+      <Typography variant="detail" color="supportingText" style={!isLargeText && styles.value}>
         {trailingText}
       </Typography>
     );
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={iconTone} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'error' : iconTone} />}
       <View style={styles.text}>
-        <Typography numberOfLines={3}>{title}</Typography>
+        <Typography numberOfLines={3} color={isDestructive ? 'errorForeground' : 'bodyText'}>
+          {title}
+        </Typography>
         {!!subtitle && (
           <Typography variant="detail" color="supportingText">
             {subtitle}
           </Typography>
         )}
-        {isStacked && !!trailing && <View style={styles.stackedValue}>{trailingElement}</View>}
+        {isLargeText && !!trailing && <View style={styles.stackedValue}>{trailingElement}</View>}
       </View>
-      {!isStacked && trailingElement}
+      {!isLargeText && trailingElement}
+      {accessory}
       {hasChevron && <Icon name="chevron-forward" color="supportingText" />}
     </>
   );

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { SPACING } from '@virage/theme';
+import { MAX_TITLE_FONT_SCALE, SPACING } from '@virage/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MaxFontScaleContext } from './font-scale.ts';
 import { IconButton } from './IconButton.tsx';
 import { Typography } from './Typography.tsx';
 
@@ -18,28 +19,30 @@ export function NavigationHeader({ title, subtitle, trailing }: NavigationHeader
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
-      <IconButton
-        icon="chevron-back"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
-      <View style={styles.titles}>
-        {typeof title === 'string' ? (
-          <Typography role="heading" variant="title" numberOfLines={2}>
-            {title}
-          </Typography>
-        ) : (
-          title
-        )}
-        {!!subtitle && (
-          <Typography variant="detail" color="supportingText">
-            {subtitle}
-          </Typography>
-        )}
+    <MaxFontScaleContext value={MAX_TITLE_FONT_SCALE}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        <View style={styles.titles}>
+          {typeof title === 'string' ? (
+            <Typography role="heading" variant="title" numberOfLines={2}>
+              {title}
+            </Typography>
+          ) : (
+            title
+          )}
+          {!!subtitle && (
+            <Typography variant="detail" color="supportingText">
+              {subtitle}
+            </Typography>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -1,5 +1,5 @@
-import { SPACING } from '@virage/theme';
-import type { ReactNode } from 'react';
+import { BORDER_WIDTH, RADIUS, SPACING } from '@virage/theme';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { type Edge, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ interface ScreenLayoutProps {
   header?: ReactNode;
   /** Scrolls the children, inside the gutter and with a gap between them. */
   isScrollable?: boolean;
-  /** The edges to keep clear of system bars and notches. */
+  /** The edges to keep clear of system bars and notches. Without `top`, `header` is a `HeaderPanel`. */
   edges?: readonly Edge[];
   children: ReactNode;
 }
@@ -23,6 +23,8 @@ export function ScreenLayout({
 }: ScreenLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hasPanel = !edges.includes('top');
   const getInset = (edge: Edge) => (edges.includes(edge) ? insets[edge] : 0);
   const safeAreaStyle = {
     paddingTop: getInset('top'),
@@ -36,7 +38,13 @@ export function ScreenLayout({
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {header}
         {isScrollable ? (
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            style={[styles.scrollView, isScrolled && !hasPanel && styles.scrolled]}
+            contentContainerStyle={[styles.content, hasPanel && styles.contentBelowPanel]}
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACING.xs)}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -50,5 +58,8 @@ export function ScreenLayout({
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
   body: { flex: 1 },
+  scrollView: { borderTopWidth: BORDER_WIDTH.hairline, borderColor: colors.screenBackground },
+  scrolled: { borderColor: colors.dividerLine },
   content: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.xs },
+  contentBelowPanel: { paddingTop: RADIUS.header + SPACING.gutter },
 }));

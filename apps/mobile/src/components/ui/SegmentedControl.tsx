@@ -15,6 +15,9 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Four labels fit one line of a small phone up to this scale. */
+const CROWDED_MAX_FONT_SCALE = 1.2;
+
 export function SegmentedControl<Value extends string>({
   label,
   role,
@@ -41,6 +44,7 @@ export function SegmentedControl<Value extends string>({
               variant="detail"
               weight="medium"
               color={isSelected ? 'selectionForeground' : 'supportingText'}
+              maxFontSizeMultiplier={options.length > 3 ? CROWDED_MAX_FONT_SCALE : undefined}
             >
               {getOptionLabel(option)}
             </Typography>
@@ -63,7 +67,8 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET.standard,
-    paddingHorizontal: SPACING.xs,
+    minWidth: TOUCH_TARGET.standard,
+    paddingHorizontal: SPACING.xxs,
     borderRadius: RADIUS.control,
     borderWidth: BORDER_WIDTH.hairline,
     borderColor: colors.inputBackground,

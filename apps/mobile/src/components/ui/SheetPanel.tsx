@@ -1,5 +1,11 @@
 import Sheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { RADIUS, SHEET_SPRING, SIDE_PANEL_WIDTH, SPACING } from '@virage/theme';
+import {
+  MAX_TITLE_FONT_SCALE,
+  RADIUS,
+  SHEET_SPRING,
+  SIDE_PANEL_WIDTH,
+  SPACING,
+} from '@virage/theme';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,9 +18,7 @@ import { IconButton } from './IconButton.tsx';
 import { Typography } from './Typography.tsx';
 
 const HANDLE_HEIGHT = SPACING.gutter;
-
-/** The title does not scroll, so each of its lines takes height from the content. */
-const MAX_TITLE_FONT_SCALE = 1.2;
+const LONG_TITLE_LENGTH = 40;
 
 export interface SheetProps {
   title: string;
@@ -100,8 +104,8 @@ export function SheetPanel({
                 <View style={styles.titles}>
                   <Typography
                     role="heading"
-                    variant="title"
-                    numberOfLines={3}
+                    variant={title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'title'}
+                    numberOfLines={4}
                     maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                   >
                     {title}

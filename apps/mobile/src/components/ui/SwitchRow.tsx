@@ -25,7 +25,7 @@ export function SwitchRow({ note, isOn, onChange, ...rowProps }: SwitchRowProps)
     <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)}>
       <ListItem
         {...rowProps}
-        trailing={
+        accessory={
           <Switch
             aria-label={rowProps.title}
             value={isOn}

@@ -18,6 +18,9 @@ interface TextFieldProps extends TextInputProps {
   /** Leaves the label to screen readers. */
   isLabelHidden?: boolean;
   icon?: IconName;
+  variant?: keyof typeof TEXT_SIZES;
+  /** Shown below the field while there is no `errorText`. */
+  hint?: string;
   errorText?: string;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -27,6 +30,8 @@ export function TextField({
   label,
   isLabelHidden,
   icon,
+  variant = 'paragraph',
+  hint,
   errorText,
   trailing,
   style,
@@ -37,6 +42,7 @@ export function TextField({
   const { name: themeName, colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const font = { fontFamily: FONT_FAMILIES.regular, fontSize: TEXT_SIZES[variant].fontSize };
 
   return (
     <View style={styles.container}>
@@ -52,7 +58,7 @@ export function TextField({
           placeholderTextColor={colors.supportingText}
           cursorColor={colors.actionBackground}
           keyboardAppearance={themeName === 'night' ? 'dark' : 'light'}
-          style={[styles.input, !trailing && styles.inputAtEdge, style]}
+          style={[styles.input, font, !trailing && styles.inputAtEdge, style]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -68,6 +74,11 @@ export function TextField({
       {!!errorText && (
         <Typography role="alert" variant="detail" color="errorForeground">
           {errorText}
+        </Typography>
+      )}
+      {!errorText && !!hint && (
+        <Typography variant="detail" color="supportingText">
+          {hint}
         </Typography>
       )}
     </View>
@@ -94,8 +105,6 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: FIELD_HEIGHT - 2 * BORDER_WIDTH.hairline,
     paddingVertical: SPACING.sm,
     color: colors.bodyText,
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: TEXT_SIZES.paragraph.fontSize,
     // The field's border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,5 +1,5 @@
 import type { User } from '@virage/contracts';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@virage/theme';
+import { MAX_TITLE_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '@virage/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +17,7 @@ import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { BlockedUsersSection } from '../chat/BlockedUsersSection.tsx';
 import { BanNotice } from './BanNotice.tsx';
 import { DeleteAccountRow } from './DeleteAccountRow.tsx';
+import { addEmailBreakPoint } from './email-text.ts';
 import { NicknameForm } from './NicknameForm.tsx';
 import { SignOutRow } from './SignOutRow.tsx';
 
@@ -36,11 +37,17 @@ export function AccountProfile({ user }: { user: User }) {
             {initial}
           </Typography>
         </View>
-        <Typography variant="title" align="center" style={styles.line}>
+        <Typography
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.line}
+        >
           {user.nickname}
         </Typography>
         <Typography variant="detail" color="supportingText" align="center" style={styles.line}>
-          {user.email}
+          {addEmailBreakPoint(user.email)}
         </Typography>
         {user.role === 'moderator' && <Badge tone="accent" label={t('account.moderator')} />}
       </View>

@@ -1,14 +1,16 @@
 import { SIGN_IN_CODE_LENGTH } from '@virage/contracts';
-import { SPACING, TEXT_SIZES } from '@virage/theme';
+import { SPACING } from '@virage/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
 import { useCodeRequest, useCodeVerification } from '../../hooks/account/useAccountMutations.ts';
+import { useBackHandler } from '../../hooks/app/useBackHandler.ts';
 import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
 import { useToast } from '../../hooks/app/useToast.ts';
+import { addEmailBreakPoint } from './email-text.ts';
 import { SignInLayout } from './SignInLayout.tsx';
 
 export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
@@ -20,6 +22,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   const [code, setCode] = useState('');
   const [errorText, setErrorText] = useState<string>();
   const showError = (error: unknown) => setErrorText(getErrorMessage(error));
+  useBackHandler(onChangeEmail);
 
   function verifyCode(digits: string) {
     const isComplete = digits.length === SIGN_IN_CODE_LENGTH;
@@ -45,14 +48,29 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
     });
   }
 
-  // The zero-width space lets a long address wrap before the @, and not inside a word.
-  const message = t('account.codeSent', { email: email.replace('@', '\u200B@') });
+  const message = t('account.codeSent', { email: addEmailBreakPoint(email) });
 
   return (
-    <SignInLayout title={t('account.codeTitle')} message={message}>
+    <SignInLayout
+      title={t('account.codeTitle')}
+      message={message}
+      onBack={onChangeEmail}
+      footer={
+        <>
+          <Button
+            variant="text"
+            label={t('account.resendCode')}
+            isLoading={codeRequest.isPending}
+            onPress={resendCode}
+          />
+          <Button variant="text" label={t('account.changeEmail')} onPress={onChangeEmail} />
+        </>
+      }
+    >
       <TextField
         label={t('account.code')}
         icon="key-outline"
+        variant="title"
         value={code}
         errorText={errorText}
         inputMode="numeric"
@@ -68,19 +86,10 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
         isLoading={verification.isPending}
         onPress={() => verifyCode(code)}
       />
-      <View>
-        <Button
-          variant="text"
-          label={t('account.resendCode')}
-          isLoading={codeRequest.isPending}
-          onPress={resendCode}
-        />
-        <Button variant="text" label={t('account.changeEmail')} onPress={onChangeEmail} />
-      </View>
     </SignInLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { fontSize: TEXT_SIZES.title.fontSize, letterSpacing: SPACING.xs },
+  code: { letterSpacing: SPACING.xs },
 });

@@ -23,7 +23,7 @@ export function DeleteAccountRow() {
     <>
       <ListItem
         icon="trash-outline"
-        iconTone="error"
+        isDestructive
         title={t('account.deleteAccount')}
         onPress={() => setIsConfirming(true)}
       />

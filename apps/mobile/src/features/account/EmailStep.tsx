@@ -11,6 +11,7 @@ import { useCodeRequest } from '../../hooks/account/useAccountMutations.ts';
 import { useExpiredUser } from '../../hooks/account/useCurrentUser.ts';
 import { useHasUnsyncedChanges } from '../../hooks/account/useSyncStatus.ts';
 import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
+import { addEmailBreakPoint } from './email-text.ts';
 import { SignInLayout } from './SignInLayout.tsx';
 import { SignOutRow } from './SignOutRow.tsx';
 
@@ -42,6 +43,17 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
     <SignInLayout
       title={t('account.signInTitle')}
       message={t(expiredUser ? 'account.sync.expired' : 'account.benefits')}
+      footer={
+        expiredUser ? (
+          <Surface hasDividers>
+            <SignOutRow />
+          </Surface>
+        ) : (
+          <Typography variant="detail" color="supportingText" align="center">
+            {t('account.emailNote')}
+          </Typography>
+        )
+      }
     >
       <TextField
         label={t('account.email')}
@@ -61,7 +73,11 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         onSubmitEditing={requestCode}
       />
       {expiredUser && hasUnsyncedChanges && !!email && email !== expiredUser.email && (
-        <Notice message={t('account.otherAccountWarning', { email: expiredUser.email })} />
+        <Notice
+          message={t('account.otherAccountWarning', {
+            email: addEmailBreakPoint(expiredUser.email),
+          })}
+        />
       )}
       <Button
         label={t('account.sendCode')}
@@ -69,15 +85,6 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         isLoading={codeRequest.isPending}
         onPress={requestCode}
       />
-      {expiredUser ? (
-        <Surface hasDividers>
-          <SignOutRow />
-        </Surface>
-      ) : (
-        <Typography variant="detail" color="supportingText" align="center">
-          {t('account.emailNote')}
-        </Typography>
-      )}
     </SignInLayout>
   );
 }

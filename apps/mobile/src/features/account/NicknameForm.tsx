@@ -24,7 +24,7 @@ export function NicknameForm({ initialNickname = '', onSaved }: NicknameFormProp
     const violation = findTextViolation(nickname, NICKNAME_LIMITS);
     if (violation)
       setErrorText(violation === 'LINK_BLOCKED' ? t('common.errors.LINK_BLOCKED') : lengthRule);
-    else
+    else if (!update.isPending)
       update.mutate(nickname, {
         onSuccess: onSaved,
         onError: (error) => setErrorText(getErrorMessage(error)),
@@ -38,7 +38,7 @@ export function NicknameForm({ initialNickname = '', onSaved }: NicknameFormProp
         icon="person-outline"
         value={nickname}
         errorText={errorText}
-        placeholder={lengthRule}
+        hint={lengthRule}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus

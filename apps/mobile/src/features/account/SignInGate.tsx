@@ -18,13 +18,18 @@ export function SignInGate({ children }: { children: (user: User) => ReactNode }
   if (!user) return <CodeSignIn />;
   if (user.hasChosenNickname || isNicknamePostponed) return children(user);
   return (
-    <SignInLayout title={t('account.nicknameTitle')} message={t('account.nicknameNote')}>
+    <SignInLayout
+      title={t('account.nicknameTitle')}
+      message={t('account.nicknameNote')}
+      footer={
+        <Button
+          variant="text"
+          label={t('common.notNow')}
+          onPress={() => setIsNicknamePostponed(true)}
+        />
+      }
+    >
       <NicknameForm />
-      <Button
-        variant="text"
-        label={t('common.notNow')}
-        onPress={() => setIsNicknamePostponed(true)}
-      />
     </SignInLayout>
   );
 }

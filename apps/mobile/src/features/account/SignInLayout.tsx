@@ -12,27 +12,22 @@ import { Typography } from '../../components/ui/Typography.tsx';
 interface SignInLayoutProps {
   title: string;
   message: string;
+  /** The field and its button, which stay above the keyboard. */
   children: ReactNode;
+  footer: ReactNode;
+  /** Defaults to leaving the screen. */
+  onBack?: () => void;
 }
 
-/** On a shorter screen the panel is one line, so that the form fits above the keyboard. */
-const TALL_SCREEN_HEIGHT = 700;
+/** On a shorter screen the panel is one line and the message follows the form. */
+const TALL_SCREEN_HEIGHT = 760;
 
-export function SignInLayout({ title, message, children }: SignInLayoutProps) {
+export function SignInLayout({ title, message, children, footer, onBack }: SignInLayoutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
   const isTall = height / fontScale >= TALL_SCREEN_HEIGHT;
-  const heading = (
-    <Typography
-      role="heading"
-      variant={isTall ? 'headline' : 'title'}
-      color="headerText"
-      style={isTall ? styles.headline : styles.title}
-    >
-      {title}
-    </Typography>
-  );
+
   const header = (
     <HeaderPanel>
       <View style={styles.backRow}>
@@ -40,30 +35,46 @@ export function SignInLayout({ title, message, children }: SignInLayoutProps) {
           icon="chevron-back"
           color="headerText"
           label={t('common.back')}
-          onPress={() => navigation.goBack()}
+          onPress={onBack ?? (() => navigation.goBack())}
         />
-        {isTall ? (
-          <Typography variant="detail" color="headerSupportingText">
-            Virage
+        {!isTall && (
+          <Typography
+            role="heading"
+            variant="title"
+            color="headerText"
+
+            style={styles.title}
+          >
+            {title}
           </Typography>
-        ) : (
-          heading
         )}
       </View>
-      {isTall && heading}
+      {isTall && (
+        <View style={styles.introduction}>
+          <Typography role="heading" variant="headline" color="headerText">
+            {title}
+          </Typography>
+          <Typography color="headerSupportingText">{message}</Typography>
+        </View>
+      )}
     </HeaderPanel>
   );
 
   return (
     <ScreenLayout isScrollable edges={['right', 'bottom', 'left']} header={header}>
-      <Typography color="supportingText">{message}</Typography>
       {children}
+      {!isTall && (
+        <Typography color="supportingText" align="center">
+          {message}
+        </Typography>
+      )}
+      <View>{footer}</View>
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { marginBottom: SPACING.sm },
-  title: { flex: 1 },
   backRow: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACING.md },
+  title: { flex: 1 },
+  introduction: { gap: SPACING.xxs, paddingBottom: SPACING.sm },
 });

@@ -98,7 +98,7 @@ export function EditFavoriteSheet({
         )}
         <ListItem
           icon="trash-outline"
-          iconTone="error"
+          isDestructive
           title={t('common.delete')}
           onPress={() => setStep('delete')}
         />

@@ -58,7 +58,7 @@ export function SaveFavoriteSheet({
         {savedFavorite && (
           <ListItem
             icon="trash-outline"
-            iconTone="error"
+            isDestructive
             title={t('menu.favorites.remove')}
             onPress={() => {
               deleteFavorite(savedFavorite.id);

@@ -21,7 +21,10 @@ export function RouteHistoryTab() {
       month: 'short',
     });
     const outcome = completed ? formatDuration(durationS, t) : t('menu.history.abandoned');
-    const figures = [date, formatLength(distanceM), outcome].join(' · ');
+    // No-break spaces keep each figure on one line.
+    const figures = [date, formatLength(distanceM), outcome]
+      .map((figure) => figure.replaceAll(' ', '\u00A0'))
+      .join('\u00A0· ');
     return origin.name ? `${t('menu.history.from', { name: origin.name })}\n${figures}` : figures;
   }
 

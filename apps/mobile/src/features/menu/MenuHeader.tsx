@@ -1,6 +1,6 @@
 import { RADIUS, SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HeaderPanel } from '../../components/ui/HeaderPanel.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
@@ -23,19 +23,25 @@ export function MenuHeader() {
   const currentUser = useCurrentUser();
   const expiredUser = useExpiredUser();
   const syncStatus = useSyncStatus();
+  const { width, height } = useWindowDimensions();
+  const isPortrait = height > width;
   const title = (currentUser ?? expiredUser)?.nickname ?? t('account.signedOut');
 
   return (
     <HeaderPanel>
-      <View style={styles.content}>
-        <Typography variant="detail" color="headerSupportingText">
-          Virage
-        </Typography>
+      <View style={[styles.content, isPortrait && styles.portraitContent]}>
+        {isPortrait && (
+          <Typography variant="detail" color="headerSupportingText">
+            Virage
+          </Typography>
+        )}
         <Typography
           role="heading"
-          variant={title.length > HEADLINE_MAX_LENGTH ? 'title' : 'headline'}
+          variant={isPortrait && title.length <= HEADLINE_MAX_LENGTH ? 'headline' : 'title'}
           color="headerText"
           maxFontSizeMultiplier={1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
         >
           {title}
         </Typography>
@@ -53,7 +59,8 @@ export function MenuHeader() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xxs, paddingVertical: SPACING.sm },
+  content: { gap: SPACING.xxs },
+  portraitContent: { paddingVertical: SPACING.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   statusText: { flex: 1 },
   dot: { width: SPACING.xs, height: SPACING.xs, borderRadius: RADIUS.round },

@@ -56,7 +56,7 @@ export function LanguageSetting() {
                 >
                   <ListItem
                     title={getName(language)}
-                    trailing={
+                    accessory={
                       language === selectedLanguage && (
                         <Icon name="checkmark" size="large" color="selectionForeground" />
                       )

@@ -48,5 +48,5 @@ export const fr = {
   deleteMessage:
     'Vos favoris, votre historique, vos réglages et vos messages seront supprimés. Cette action est définitive.',
   deleteConfirm: 'Supprimer définitivement',
-  deleted: 'Votre compte est supprimé',
+  deleted: 'Votre compte a été supprimé',
 };

@@ -5,10 +5,10 @@ export const tr = {
   signedOut: 'Giriş yapılmadı',
   benefits: 'Yerlerinizi eşitleyin, olay bildirin ve sürücülerle yazışın',
   email: 'E-posta',
-  emailInvalid: 'name@example.com biçiminde bir adres girin',
+  emailInvalid: 'ad@example.com gibi bir adres girin',
   emailNote: 'Şifre gerekmez. Hesabınız yoksa oluşturulur.',
   otherAccountWarning:
-    'Başka bir hesaba girerseniz {{email}} ile eşitlenmemiş değişiklikler kaybolur',
+    'Başka bir hesapla giriş yaparsanız {{email}} ile eşitlenmemiş değişiklikler kaybolur',
   sendCode: 'Kod gönder',
   codeTitle: 'E-postanıza bakın',
   codeSent: '{{email}} adresine 6 haneli bir kod gönderdik',

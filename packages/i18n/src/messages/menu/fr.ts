@@ -10,12 +10,12 @@ export const fr = {
     },
     add: {
       home: 'Définir le domicile',
-      work: 'Définir le travail',
+      work: 'Définir le lieu de travail',
       custom: 'Ajouter un lieu',
     },
     saveAs: {
       home: 'Définir comme domicile',
-      work: 'Définir comme travail',
+      work: 'Définir comme lieu de travail',
     },
     saved: {
       home: 'Domicile enregistré',

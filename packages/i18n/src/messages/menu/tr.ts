@@ -79,7 +79,7 @@ export const tr = {
       day: 'Gündüz',
       night: 'Gece',
     },
-    themeNote: 'Otomatik, gün doğumu ve batımını izler',
+    themeNote: 'Otomatik tema gün doğumu ve batımında değişir',
     units: 'Birimler',
     unitNames: {
       km: 'Kilometre',
@@ -93,11 +93,11 @@ export const tr = {
       km: '+{{speed}} km/sa',
       mi: '+{{speed}} mil/sa',
     },
-    warnTypes: 'Şunlar için uyar',
+    warnTypes: 'Uyarı verilecek olaylar',
     backgroundGuidance: 'Arka planda yönlendirme',
     backgroundGuidanceNote:
       'Ekran kapalıyken de yönlendirir. Sürekli GPS kullanımı pili hızla tüketebilir.',
-    backgroundDenied: 'Ekran kapalıyken yönlendirme için konuma “Her zaman” izin verin',
+    backgroundDenied: 'Ekran kapalıyken yönlendirme için konum iznini “Her zaman” olarak ayarlayın',
     shareSpeeds: 'Hızımı anonim paylaş',
     shareSpeedsNote: 'Trafiği göstermeye yardımcı olur. Hesabınızla ilişkilendirilmez.',
     language: 'Dil',
