@@ -1,5 +1,9 @@
 export const en = {
   notificationChannel: 'Navigation',
+  voiceStopped: {
+    title: 'Voice guidance is off',
+    message: 'Virage was closed. Open it and resume the drive to hear directions again.',
+  },
   nextManeuver: 'Next manoeuvre',
   then: 'Then',
   vehicle: 'Your car',

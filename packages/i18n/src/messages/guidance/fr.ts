@@ -1,5 +1,9 @@
 export const fr = {
   notificationChannel: 'Navigation',
+  voiceStopped: {
+    title: 'Guidage vocal coupé',
+    message: 'Virage a été fermé. Ouvrez-le et reprenez le trajet pour entendre à nouveau les instructions.',
+  },
   nextManeuver: 'Prochaine manœuvre',
   then: 'Puis',
   vehicle: 'Votre voiture',

@@ -1,5 +1,9 @@
 export const ru = {
   notificationChannel: 'Навигация',
+  voiceStopped: {
+    title: 'Голосовые подсказки отключены',
+    message: 'Приложение было закрыто. Откройте Virage и продолжите поездку, чтобы вернуть подсказки.',
+  },
   nextManeuver: 'Следующий манёвр',
   then: 'Затем',
   vehicle: 'Ваш автомобиль',
