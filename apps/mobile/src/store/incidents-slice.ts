@@ -2,7 +2,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Incident, IncidentReport } from '@virage/contracts';
 
 /** Where and when the driver tapped Report. */
-export type ReportDraft = Required<Omit<IncidentReport, 'type' | 'comment'>>;
+export type ReportDraft = Omit<IncidentReport, 'type' | 'comment'> & {
+  id: string;
+  createdAt: string;
+};
 
 export interface QueuedReport {
   /** A report is sent only under the account that made it. */
