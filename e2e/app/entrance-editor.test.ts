@@ -6,12 +6,12 @@ import {
   getTurnAngleDeg,
   toPoint,
 } from '@virage/geo';
-import axe from 'axe-core';
 import { devices } from 'playwright-core';
 import { afterEach, beforeAll, expect, test } from 'vitest';
 
 import { getPlanPoint, SAMPLE_LOCATIONS } from '../../dev/sample-map/index.ts';
 import { buildEntranceEditor, runServerCommand } from '../../dev/server-process.ts';
+import { findAxeViolations } from '../screenshots/screen-checks.ts';
 import { setUpAppSuite } from '../support/app-suite.ts';
 import { startFirstDrive } from '../support/driving.ts';
 import { EditorSite } from '../support/editor-site.ts';
@@ -52,14 +52,6 @@ async function fetchEntrances(point) {
   return buildingsResponseSchema.parse(body).buildings[0].entrances;
 }
 
-async function findSeriousViolations({ page }) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-}
-
 test('an entrance marked on the far side of a building becomes the arrival of the app', async () => {
   const { marketHall } = SAMPLE_LOCATIONS;
   const eastDoor = getPlanPoint([588, 150]);
@@ -98,10 +90,19 @@ test('anyone can search and look, and the URL restores the view', async () => {
   const searchField = site.page.getByRole('combobox', { name: 'Address or place' });
   await searchField.fill('zzzzzz');
   await site.waitForStatus('Nothing found');
+  await searchField.fill('halle aux grains');
+  await site.page.getByRole('option', { name: /Halle aux Grains/ }).waitFor();
+
+  // Enter before the response must not pick the earlier query's result.
+  await site.page.route(
+    '**/places?*',
+    (route) => searchField.press('Enter').then(() => route.continue()),
+    { times: 1 },
+  );
   await searchField.fill('residence tilleuls');
   const result = site.page.getByRole('option', { name: /Résidence des Tilleuls/ });
   await result.waitFor();
-  expect(await findSeriousViolations(site)).toEqual([]);
+  expect(await findAxeViolations(site.page)).toEqual([]);
   await result.click();
   await site.page.waitForURL(/\?building=\w+#map=17.5\//);
 
@@ -123,7 +124,7 @@ test('an entrance is labelled, moved along the outline and removed, and each edi
     (await fetchEntrances(residence)).find(({ id }) => id === originalEntrances[2].id);
   const site = await openBuilding(residence, { colorScheme: 'dark' });
   await site.signIn('editor@example.com');
-  expect(await findSeriousViolations(site)).toEqual([]);
+  expect(await findAxeViolations(site.page)).toEqual([]);
 
   const marker = site.getButton(/^Move entrance 3/);
   await marker.hover();
@@ -141,14 +142,18 @@ test('an entrance is labelled, moved along the outline and removed, and each edi
     .poll(async () => getDistanceM(await fetchEditedEntrance(), draggedEntrance))
     .toBeCloseTo(1, 0);
 
+  await site.submitField('Label of entrance 3', 'example.com');
+  await site.page.getByRole('alert').getByText("Links aren't allowed").waitFor();
   const label = '3 <img src=x> "b"';
   await site.submitField('Label of entrance 3', label);
   await site.waitForStatus('Label saved');
   expect(await marker.textContent()).toBe(label);
 
+  // The second click of a double click removes nothing.
+  await site.getButton('Remove entrance 1').dispatchEvent('click', { detail: 2 });
   await site.getButton('Remove entrance 3').click();
   await site.waitForStatus('Entrance removed');
-  expect(await fetchEditedEntrance()).toBeUndefined();
+  expect(await fetchEntrances(residence)).toEqual(originalEntrances.slice(0, 2));
 
   await site.getButton('Undo').click();
   await site.waitForStatus('Change undone');
@@ -208,7 +213,7 @@ test('sign-in refuses a malformed address and a wrong code', async () => {
   const code = app.server.environment.mailServer.getSignInCode('visitor@example.com');
   await site.submitField('Code', code === '000000' ? '000001' : '000000');
   await site.page.getByText('That code is wrong').waitFor();
-  expect(await findSeriousViolations(site)).toEqual([]);
+  expect(await findAxeViolations(site.page)).toEqual([]);
 });
 
 test.each(['Pixel 7', 'iPad Pro 11'])(
@@ -218,6 +223,6 @@ test.each(['Pixel 7', 'iPad Pro 11'])(
     await site.page.goto(`${app.server.url}/editor/`);
     await site.page.getByRole('heading', { name: 'Use a desktop computer' }).waitFor();
     expect(await site.page.locator('canvas, button, input').count()).toBe(0);
-    expect(await findSeriousViolations(site)).toEqual([]);
+    expect(await findAxeViolations(site.page)).toEqual([]);
   },
 );

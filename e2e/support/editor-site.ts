@@ -1,5 +1,6 @@
 import type { Point } from '@virage/contracts';
 import { toCoordinate } from '@virage/geo';
+import { createTranslator } from '@virage/i18n';
 import type { Locator, Page } from 'playwright-core';
 
 import { projectCoordinate, TILE_SIZE_PX } from '../../apps/server/src/tiles/tile-grid.ts';
@@ -13,6 +14,7 @@ export class EditorSite {
   constructor(
     readonly page: Page,
     private readonly server: TemporaryServer,
+    private readonly t = createTranslator('en'),
   ) {
     page.on('pageerror', (error) => this.consoleErrors.push(error.stack ?? error.message));
     page.on('console', (message) => {
@@ -23,7 +25,7 @@ export class EditorSite {
 
   async openView({ lat, lng }: Point, zoom: number): Promise<void> {
     await this.page.goto(`${this.server.url}/editor/#map=${zoom}/${lat}/${lng}`);
-    await this.page.getByRole('region', { name: /Enter|Entrée/ }).waitFor();
+    await this.page.getByRole('region', { name: this.t('editor.map.label') }).waitFor();
   }
 
   getButton(name: string | RegExp): Locator {

@@ -5,6 +5,7 @@ import { addChatMessages, runCommunityScenario } from './community.ts';
 import { runAlertsScenario, runGuidanceScenario } from './driving.ts';
 import { runMenuScenario } from './menu.ts';
 import { runLocationScenario, runPreviewScenario, runSearchScenario } from './planning.ts';
+import { runWebsiteScenario } from './website.ts';
 
 /** Each starts on a fresh install, and changes nothing on the server that another one shows. */
 export const SCENARIOS: Record<string, Scenario> = {
@@ -18,7 +19,7 @@ export const SCENARIOS: Record<string, Scenario> = {
 };
 
 /** These open the website instead of a phone, and run once for each language. */
-export const DESKTOP_SCENARIOS: Record<string, Scenario> = {};
+export const DESKTOP_SCENARIOS: Record<string, Scenario> = { website: runWebsiteScenario };
 
 /** Adds the traffic, incident and messages that the scenarios expect. */
 export async function seedScenarioData(server: TemporaryServer): Promise<void> {

@@ -1,9 +1,11 @@
+import type { MouseEventHandler } from 'react';
+
 import { Icon, type IconName } from './Icon.tsx';
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
-  onClick: () => void;
+  onClick: MouseEventHandler;
 }
 
 export function IconButton({ icon, label, onClick }: IconButtonProps) {

@@ -83,6 +83,8 @@
 }
 
 .edit-status {
+  /* Leaves the zoom buttons uncovered. */
+  right: calc(var(--size-control) + 1.5 * var(--spacing-gutter));
   bottom: calc(2 * var(--spacing-gutter));
 }
 

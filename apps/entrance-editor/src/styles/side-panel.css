@@ -77,6 +77,15 @@
 .entrance-row:has(input) {
   padding: var(--spacing-xs) var(--spacing-xxs) var(--spacing-xs) var(--spacing-md);
   scroll-margin-bottom: 9rem;
+
+  & > div {
+    flex: 1;
+  }
+
+  & .error-text {
+    margin-top: var(--spacing-xs);
+    font: var(--font-detail);
+  }
 }
 
 .building-actions {
@@ -99,5 +108,16 @@
   & .warning-notice {
     grid-column: 1 / -1;
     margin: var(--spacing-sm) var(--spacing-sm) var(--spacing-xxs) 0;
+  }
+}
+
+/* A small laptop or a zoomed page needs the height for the entrances. */
+@media (height < 40rem) {
+  .side-panel .site-header p {
+    display: none;
+  }
+
+  .building-actions {
+    position: static;
   }
 }

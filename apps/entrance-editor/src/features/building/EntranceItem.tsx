@@ -2,7 +2,8 @@ import {
   type Building,
   type Entrance,
   ENTRANCE_LABEL_MAX_LENGTH,
-  entranceLabelSchema,
+  findTextViolation,
+  normalizeUserText,
   type Point,
 } from '@virage/contracts';
 import type { Map as MapLibreMap } from 'maplibre-gl';
@@ -24,6 +25,7 @@ const STEP_BY_KEY_M: Record<string, number> = {
 };
 /** A series of key presses is saved as one edit. */
 const KEY_SAVE_DELAY_MS = 700;
+const LABEL_LIMITS = { minLength: 0, maxLength: ENTRANCE_LABEL_MAX_LENGTH };
 
 interface EntranceItemProps {
   map: MapLibreMap;
@@ -53,10 +55,12 @@ export function EntranceItem({
   const point = draftPoint ?? entrance;
   const savedLabel = entrance.label ?? '';
   const label = draftLabel ?? savedLabel;
+  const labelViolation = findTextViolation(draftLabel ?? '', LABEL_LIMITS);
   const isHighlighted = isHovered || isFocused;
 
   function saveEntrance({ lat, lng }: Point): Promise<boolean> {
-    return onChange({ kind: 'update', entranceId: entrance.id, request: { lat, lng, label } });
+    const request = { lat, lng, label: labelViolation ? savedLabel : label };
+    return onChange({ kind: 'update', entranceId: entrance.id, request });
   }
 
   /** After a failure, the marker returns to its saved position. */
@@ -68,8 +72,8 @@ export function EntranceItem({
 
   /** After a failure, the typed text stays in the field. */
   async function saveLabel(): Promise<void> {
-    const isSaved =
-      entranceLabelSchema.safeParse(label).data === savedLabel || (await saveEntrance(point));
+    if (labelViolation) return;
+    const isSaved = normalizeUserText(label) === savedLabel || (await saveEntrance(point));
     if (isSaved) setDraftLabel((current) => (current === label ? undefined : current));
   }
 
@@ -101,19 +105,30 @@ export function EntranceItem({
       </span>
       {canEdit ? (
         <>
-          <input
-            aria-label={t('editor.labelField', { ordinal })}
-            placeholder={t('editor.labelPlaceholder')}
-            maxLength={ENTRANCE_LABEL_MAX_LENGTH}
-            value={label}
-            onChange={(event) => setDraftLabel(event.target.value)}
-            onKeyDown={(event) => event.key === 'Enter' && event.currentTarget.blur()}
-            onBlur={() => void saveLabel()}
-          />
+          <div>
+            <input
+              aria-invalid={labelViolation !== undefined}
+              aria-label={t('editor.labelField', { ordinal })}
+              placeholder={t('editor.labelPlaceholder')}
+              maxLength={ENTRANCE_LABEL_MAX_LENGTH}
+              value={label}
+              onChange={(event) => setDraftLabel(event.target.value)}
+              onKeyDown={(event) => event.key === 'Enter' && event.currentTarget.blur()}
+              onBlur={() => void saveLabel()}
+            />
+            {labelViolation && (
+              <p className="error-text" role="alert">
+                {t(`common.errors.${labelViolation}`)}
+              </p>
+            )}
+          </div>
           <IconButton
             icon="remove"
             label={t('editor.removeEntrance', { ordinal })}
-            onClick={() => void onChange({ kind: 'remove', entranceId: entrance.id })}
+            onClick={({ detail: clickCount }) => {
+              // The second click of a double click lands on the row that has moved up.
+              if (clickCount < 2) void onChange({ kind: 'remove', entranceId: entrance.id });
+            }}
           />
         </>
       ) : (

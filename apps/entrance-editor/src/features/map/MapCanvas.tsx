@@ -56,6 +56,8 @@ export function MapCanvas({ defaultCenter, onLoad, onViewportChange }: MapCanvas
     });
     map.keyboard.disableRotation();
     map.touchZoomRotate.disableRotation();
+    map.on('dataloading', () => (map.getContainer().ariaBusy = 'true'));
+    map.on('idle', () => (map.getContainer().ariaBusy = 'false'));
     map.on('moveend', () => onViewportChange(getViewport(map)));
     void map.once('style.load', () => {
       setLoadedMap(map);
@@ -78,7 +80,7 @@ export function MapCanvas({ defaultCenter, onLoad, onViewportChange }: MapCanvas
 
   return (
     <>
-      <div ref={container} className="map-canvas" />
+      <div ref={container} className="map-canvas" aria-busy />
       <div className="zoom-buttons">
         <IconButton icon="add" label={t('editor.map.zoomIn')} onClick={() => loadedMap?.zoomIn()} />
         <IconButton

@@ -26,7 +26,7 @@ export function PlaceSearch({ near, onSelect }: PlaceSearchProps) {
   const [text, setText] = useState('');
   const [query] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
   // `near` is not in the key, so that moving the map to a result does not search again.
-  const { data, error, isFetching } = useQuery({
+  const { data, error, isFetching, isPlaceholderData } = useQuery({
     queryKey: ['places', query, i18n.language],
     queryFn: ({ signal }) => searchPlaces(query, near!, i18n.language, signal),
     select: (results) =>
@@ -36,12 +36,16 @@ export function PlaceSearch({ near, onSelect }: PlaceSearchProps) {
     gcTime: 0,
   });
   const places = (query && text.trim() && data) || [];
+  const canPickByEnter = places.length > 0 && query === text.trim() && !isPlaceholderData;
 
   const { isOpen, getInputProps, getItemProps, getLabelProps, getMenuProps } = useCombobox({
     items: places,
     selectedItem: null,
     inputValue: text,
     defaultHighlightedIndex: 0,
+    // Until the results of the typed text arrive, Enter would close the list or pick an earlier query's result.
+    stateReducer: (state, { type, changes }) =>
+      type === useCombobox.stateChangeTypes.InputKeyDownEnter && !canPickByEnter ? state : changes,
     onSelectedItemChange({ type, selectedItem }) {
       if (selectedItem && type !== useCombobox.stateChangeTypes.InputBlur) onSelect(selectedItem);
     },
@@ -61,6 +65,8 @@ export function PlaceSearch({ near, onSelect }: PlaceSearchProps) {
       </label>
       <input
         {...getInputProps({ onChange: (event) => setText(event.currentTarget.value) })}
+        // The default highlighted item does not exist in an empty list.
+        {...(places.length === 0 && { 'aria-activedescendant': undefined })}
         placeholder={t('editor.search.label')}
         maxLength={SEARCH_QUERY_MAX_LENGTH}
       />
