@@ -32,6 +32,8 @@ export const incidentSchema = pointSchema.extend({
   id: z.string(),
   type: incidentTypeSchema,
   heading: headingSchema,
+  /** The report had no heading. `heading` is then 0, and the incident applies in both directions. */
+  isHeadingUnknown: z.boolean().optional(),
   comment: z.string().optional(),
   /** Empty once the author's account is deleted. */
   authorId: z.string(),
@@ -42,9 +44,12 @@ export const incidentSchema = pointSchema.extend({
   status: z.enum(['active', 'expired', 'hidden']),
   /**
    * The directed graph edge under the incident; absent where no road is near. The incident is on a
-   * route with the same `edges.datasetId` only if the route's `edges.ids` include `id`.
+   * route with the same `edges.datasetId` only if the route's `edges.ids` include `id` or
+   * `oppositeId`, which is the road's other direction under an incident of unknown heading.
    */
-  edge: z.object({ datasetId: z.string(), id: z.number() }).optional(),
+  edge: z
+    .object({ datasetId: z.string(), id: z.number(), oppositeId: z.number().optional() })
+    .optional(),
 });
 export type Incident = z.infer<typeof incidentSchema>;
 
@@ -52,7 +57,8 @@ export const incidentIdSchema = z.string().regex(/^[\w-]{1,64}$/, 'expected an i
 
 export const incidentReportSchema = pointSchema.extend({
   type: incidentTypeSchema,
-  heading: headingSchema,
+  /** Absent if the phone does not know the car's direction. */
+  heading: headingSchema.optional(),
   comment: createUserTextSchema({
     minLength: 0,
     maxLength: INCIDENT_COMMENT_MAX_LENGTH,

@@ -126,13 +126,14 @@ export class ActiveIncidentService implements OnModuleInit {
 
   toIncident(entity: IncidentEntity, graph = this.roadGraphs.findGraph()): Incident {
     const { id, type, lat, lng, heading, confirmations, dismissals } = entity;
-    const edgeId = graph && this.edgeIndexByGraph.get(graph)!.getEdgeId(id);
+    const [edgeId, oppositeId] = graph ? this.edgeIndexByGraph.get(graph)!.getEdgeIds(id) : [];
     return {
       id,
       type,
       lat,
       lng,
-      heading,
+      heading: heading ?? 0,
+      isHeadingUnknown: heading === null || undefined,
       comment: entity.comment ?? undefined,
       authorId: entity.authorId ?? '',
       createdAt: entity.createdAt.toISOString(),
@@ -140,7 +141,10 @@ export class ActiveIncidentService implements OnModuleInit {
       confirmations,
       dismissals,
       status: getIncidentStatus(entity, this.clock.getTimeMs()),
-      edge: graph && edgeId !== undefined ? { datasetId: graph.datasetId, id: edgeId } : undefined,
+      edge:
+        graph && edgeId !== undefined
+          ? { datasetId: graph.datasetId, id: edgeId, oppositeId }
+          : undefined,
     };
   }
 

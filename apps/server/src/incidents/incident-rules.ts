@@ -2,6 +2,7 @@ import {
   type Incident,
   INCIDENT_CONFIRMATION_EXTENSION_S,
   INCIDENT_NET_DISMISSAL_LIMIT,
+  type IncidentReport,
   type IncidentType,
   type IncidentVote,
 } from '@virage/contracts';
@@ -13,7 +14,6 @@ import {
   getTravelTimeS,
   type GraphEdge,
 } from '../road-graph/tiles/graph-edge.ts';
-import type { DirectedPosition } from '../road-graph/tiles/match-position.ts';
 import type { IncidentEntity } from './incident.entity.ts';
 
 export const DUPLICATE_RADIUS_M = 100;
@@ -32,11 +32,12 @@ export function getIncidentStatus(incident: IncidentEntity, nowMs: number): Inci
   return incident.expiresAt.getTime() > nowMs ? 'active' : 'expired';
 }
 
-export function isDuplicatePosition(first: DirectedPosition, second: DirectedPosition): boolean {
-  return (
-    getDistanceM(first, second) <= DUPLICATE_RADIUS_M &&
-    Math.abs(getTurnAngleDeg(first.heading, second.heading)) <= DUPLICATE_HEADING_TOLERANCE_DEG
-  );
+/** A report without a heading confirms only an incident without one, and the reverse. */
+export function isDuplicatePosition(incident: IncidentEntity, report: IncidentReport): boolean {
+  if (getDistanceM(incident, report) > DUPLICATE_RADIUS_M) return false;
+  const { heading = null } = report;
+  if (incident.heading === null || heading === null) return incident.heading === heading;
+  return Math.abs(getTurnAngleDeg(incident.heading, heading)) <= DUPLICATE_HEADING_TOLERANCE_DEG;
 }
 
 export function getVoteChanges(
@@ -56,9 +57,10 @@ export function getVoteChanges(
 
 /** Returns the speed that an incident imposes on its edge, or undefined if it has no effect. */
 export function getIncidentSpeedKmh(
-  { type, confirmations }: IncidentEntity,
+  { type, heading, confirmations }: IncidentEntity,
   edge: GraphEdge,
 ): number | undefined {
+  if (heading === null) return undefined;
   const isConfirmed = confirmations > 0;
   if (type === 'closed') return isConfirmed ? CLOSED_SPEED_KMH : undefined;
   const delayS = DELAY_S_BY_TYPE[type];

@@ -15,8 +15,9 @@ export class IncidentEntity {
   @Column('double')
   lng!: number;
 
-  @Column('double')
-  heading!: number;
+  /** Null if the report had no heading. */
+  @Column('double', { nullable: true })
+  heading!: number | null;
 
   @Column('text', { nullable: true })
   comment!: string | null;

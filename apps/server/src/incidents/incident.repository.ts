@@ -147,7 +147,7 @@ export class IncidentRepository {
       type,
       lat,
       lng,
-      heading,
+      heading: heading ?? null,
       comment: comment || null,
       authorId,
       confirmations: 0,

@@ -17,12 +17,16 @@ function findIncidentOffsetM(
   if (incident.edge?.datasetId !== edges.datasetId) {
     return locateOnRoute(
       path.line,
-      { ...incident, headingDeg: incident.heading },
+      { ...incident, headingDeg: incident.isHeadingUnknown ? undefined : incident.heading },
       { lastOffsetM: vehicleOffsetM, maxDistanceM: MAX_DISTANCE_WITHOUT_EDGE_M },
     )?.offsetM;
   }
 
-  const edgeIndex = edges.ids.indexOf(incident.edge.id, findEdgeIndex(path, vehicleOffsetM));
+  const { id, oppositeId } = incident.edge;
+  const vehicleEdgeIndex = findEdgeIndex(path, vehicleOffsetM);
+  const edgeIndex = edges.ids.findIndex(
+    (edgeId, index) => index >= vehicleEdgeIndex && (edgeId === id || edgeId === oppositeId),
+  );
   if (edgeIndex < 0) return undefined;
   const { startOffsetM, endOffsetM } = getEdgeOffsets(path, edgeIndex);
   const projection = projectOntoPolyline(path.line, incident, startOffsetM, endOffsetM);

@@ -82,6 +82,40 @@ test('not those on the opposite carriageway, a parallel street or a bridge above
   expect(route.incidentIds).toEqual([incidents[0].id]);
 });
 
+test('a report without a heading warns both directions, and slows or closes neither', async () => {
+  const earlierRoutes = [await fetchRoute(), await fetchRoute(F, A)];
+  const report = { type: 'closed', heading: undefined };
+  await createIncident(users[0], report);
+  const incident = await createIncident(users[1], report);
+  expect(incident).toMatchObject({ heading: 0, isHeadingUnknown: true, confirmations: 1 });
+  await fixture.server.restart();
+  const routes = [await fetchRoute(), await fetchRoute(F, A)];
+  expect(routes).toMatchObject(
+    earlierRoutes.map(({ durationS }) => ({ durationS, incidentIds: [incident.id] })),
+  );
+  expect(routes.flatMap(({ edges }) => edges.ids)).toEqual(
+    expect.arrayContaining([incident.edge.id, incident.edge.oppositeId]),
+  );
+
+  expect((await createIncident(users[2], { type: 'closed' })).id).not.toBe(incident.id);
+  advanceTime(4 * 3600);
+  expect((await fetchRoute(F, A)).incidentIds).toEqual([]);
+});
+
+test('a report without a heading between two carriageways warns both, and not a parallel street', async () => {
+  const { points } = avenue;
+  const { id } = await createIncident(users[0], {
+    ...movePoint(movePoint(points.A, 90, 350), 180, 10),
+    heading: undefined,
+  });
+  const listIncidentIds = async (from, to) =>
+    (await fetchRoute(interpolatePoint(from, to, 0.1), interpolatePoint(from, to, 0.9)))
+      .incidentIds;
+  expect(await listIncidentIds(points.A, points.B)).toEqual([id]);
+  expect(await listIncidentIds(points.C, points.D)).toEqual([id]);
+  expect(await listIncidentIds(points.P, points.Q)).toEqual([]);
+});
+
 test.each(['accident', 'construction', 'hazard'])(
   'one report of type %s slows its direction, and jams nothing',
   async (type) => {

@@ -40,7 +40,7 @@ describe('reports', () => {
 
   test.each([
     ['an unknown type', { type: 'flood' }],
-    ['no heading', { heading: undefined }],
+    ['a heading over 360', { heading: 361 }],
     ['a comment of 141 characters', { comment: 'я'.repeat(141) }],
     ['a link', { comment: 'see example.com' }],
   ])('refuses %s', async (_name, fields) => {
