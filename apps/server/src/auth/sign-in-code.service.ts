@@ -25,7 +25,7 @@ const CODE_LIMITS_PER_ADDRESS: ActionLimit[] = [
   { maxCount: 15, windowS: 86_400 },
 ];
 
-/** Never reads `users`, so neither its answers nor its timing show whether an account exists. */
+/** Never reads `users`, so neither its responses nor its timing show whether an account exists. */
 @Injectable()
 export class SignInCodeService {
   constructor(
@@ -42,9 +42,10 @@ export class SignInCodeService {
   /** Replaces the address's previous code, once the email is accepted. */
   async sendCode({ email, language }: CodeRequest): Promise<void> {
     const emailHash = hashEmail(email);
-    await this.rateLimiter.recordAction(`sign-in-code:${emailHash}`, CODE_LIMITS_PER_ADDRESS);
     const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-    await this.mailer.sendCode(email, code, language);
+    await this.rateLimiter.runAction(`sign-in-code:${emailHash}`, CODE_LIMITS_PER_ADDRESS, () =>
+      this.mailer.sendCode(email, code, language),
+    );
     await this.codes.upsert(
       {
         emailHash,

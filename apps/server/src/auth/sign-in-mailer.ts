@@ -8,8 +8,7 @@ import { ServerConfig } from '../config/server-config.ts';
 
 /** Nodemailer's own timeouts are minutes long, and a driver is waiting for the answer. */
 const SMTP_TIMEOUT_MS = 8000;
-/** A failed email counts against the address's limit, which retries at this interval stay within for 45 minutes. */
-const SMTP_RETRY_AFTER_S = 180;
+const SMTP_RETRY_AFTER_S = 30;
 
 interface SmtpError {
   code?: string;

@@ -148,12 +148,14 @@ test.each([
   expect((await server.client.sendRequest(...request.split(' '))).status).toBe(401);
 });
 
-test('without SMTP, sign-in gives a clear error and tokens keep working', async () => {
+test('without SMTP, a code request fails without counting toward the limit, and tokens keep working', async () => {
   const { token } = await server.signIn('outage@example.com');
   await server.environment.mailServer.stop();
-  expect(await requestCode({ email: 'outage@example.com' })).toMatchObject({
-    status: 503,
-    body: { code: 'SERVICE_UNAVAILABLE' },
-  });
+  for (let attemptIndex = 0; attemptIndex < 7; attemptIndex++) {
+    expect(await requestCode({ email: 'outage@example.com' })).toMatchObject({
+      status: 503,
+      body: { code: 'SERVICE_UNAVAILABLE' },
+    });
+  }
   expect((await getAccount(token)).status).toBe(200);
 });

@@ -10,8 +10,8 @@ const LIMITS = [
 ];
 
 let server;
-const recordAction = (actionKey, transaction) =>
-  server.application.get(ActionRateLimiter).recordAction(actionKey, LIMITS, transaction);
+const getLimiter = () => server.application.get(ActionRateLimiter);
+const recordAction = (actionKey) => getLimiter().runAction(actionKey, LIMITS, async () => {});
 
 beforeAll(async () => {
   server = await startTestServer({ variables: { IP_RATE_LIMIT_MULTIPLIER: '0.001' } });
@@ -42,7 +42,7 @@ test('reports the wait of the longest exceeded window', async () => {
 
 test('discards the action of a transaction that rolls back', async () => {
   const failedTransaction = server.dataSource.transaction(async (manager) => {
-    await recordAction('rollback', manager);
+    await getLimiter().recordAction('rollback', LIMITS, manager);
     throw new Error('rollback');
   });
   await expect(failedTransaction).rejects.toThrow('rollback');
