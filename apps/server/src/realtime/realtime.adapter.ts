@@ -1,8 +1,11 @@
 import type { INestApplication } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
+import type { MessageMappingProperties } from '@nestjs/websockets';
 import { createAdapter } from '@socket.io/redis-adapter';
 import type { Refusal } from '@virage/contracts';
+import PQueue from 'p-queue';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+import { lastValueFrom, type Observable } from 'rxjs';
 import type { ServerOptions } from 'socket.io';
 
 import { ServerConfig } from '../config/server-config.ts';
@@ -46,6 +49,23 @@ export class RealtimeAdapter extends IoAdapter {
     const server = super.createIOServer(port, options as ServerOptions) as RealtimeServer;
     server.on('connection', (socket) => this.limitEventRate(socket));
     return server;
+  }
+
+  /** Runs a socket's events for one gateway in order. Nest would let a `leave` overtake a `join`. */
+  override bindMessageHandlers(
+    socket: RealtimeSocket,
+    handlers: MessageMappingProperties[],
+    transform: (result: unknown) => Observable<unknown>,
+  ): void {
+    const queue = new PQueue({ concurrency: 1 });
+    const queuedHandlers = handlers.map((handler) => ({
+      ...handler,
+      callback: (...parameters: unknown[]) =>
+        queue.add(() =>
+          lastValueFrom(transform(handler.callback(...parameters)), { defaultValue: undefined }),
+        ),
+    }));
+    super.bindMessageHandlers(socket, queuedHandlers, transform);
   }
 
   private limitEventRate(socket: RealtimeSocket): void {

@@ -38,6 +38,16 @@ test('delivers a message to the channel’s sockets until they leave', async () 
   expect(await leaver.getPayloads('message:new')).toEqual([]);
 });
 
+test.each([
+  [['leave', 'join', 'leave'], 0],
+  [['join', 'leave', 'join'], 1],
+])('applies %j in order when the client awaits none', async (eventNames, expectedCount) => {
+  const driver = await connectDriver();
+  await Promise.all(eventNames.map((name) => driver.socket.emitWithAck(name, { channelId })));
+  await reader.postMessage('Hello');
+  expect(await driver.getPayloads('message:new')).toHaveLength(expectedCount);
+});
+
 test('refuses a signed-out driver, also with an invalid token', async () => {
   for (const token of [undefined, 'invalid']) {
     const socket = await server.client.connectSocket({ token });
