@@ -5,7 +5,7 @@ import { OsmBuilder } from '../../../dev/osm/osm-builder.ts';
 /**
  * Turns a drawing into a map. Each letter or digit is a node, and other characters are decoration.
  * A key of `ways` lists the nodes of a way in order; a way is a residential street unless it has a
- * `highway`, `building`, `amenity` or `route` tag. `origin` is the drawing's top left corner.
+ * `highway`, `building`, `amenity`, `waterway` or `route` tag. `origin` is the drawing's top left corner.
  *
  * Returns `points` and `nodeIds` by letter, `wayIds` by key, and the `builder`, which
  * `startTestServer` takes in `mapFiles`.
@@ -37,7 +37,9 @@ export function createAsciiMap(
   }
 
   for (const [letters, tags] of Object.entries(ways)) {
-    const hasKind = ['highway', 'building', 'amenity', 'route'].some((key) => key in tags);
+    const hasKind = ['highway', 'building', 'amenity', 'waterway', 'route'].some(
+      (key) => key in tags,
+    );
     wayIds[letters] = builder.addWay(
       [...letters].map((letter) => nodeIds[letter]),
       hasKind ? tags : { highway: 'residential', ...tags },

@@ -1,14 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { Injectable } from '@nestjs/common';
 import type { AlongRouteResult, ParsedAlongRouteRequest, Place } from '@virage/contracts';
-import { compact, minBy, sortBy, zip } from 'es-toolkit';
+import { sortBy, zip } from 'es-toolkit';
 
 import { SearchIndexService } from '../places/index/search-index.service.ts';
 import { PlaceRepository } from '../places/place.repository.ts';
 import { PlaceService } from '../places/place.service.ts';
 import { RoadGraphService } from '../road-graph/road-graph.service.ts';
-import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
-import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
-import { canCarStop, findRoadPosition, MAX_WALKING_DISTANCE_M } from '../routing/road-position.ts';
+import { findNearestRoadPosition, MAX_WALKING_DISTANCE_M } from '../routing/road-position.ts';
+import { TargetResolver } from '../routing/target-resolver.ts';
 import { findCorridorCandidates } from './corridor-candidates.ts';
 import { type Detour, DetourSearch } from './detour-search.ts';
 import { RouteTimeline } from './route-timeline.ts';
@@ -17,6 +18,10 @@ const MAX_RESULT_COUNT = 10;
 /** For each better stop in the same section, so that the list also covers the later sections. */
 const SECTION_RANK_PENALTY_S = 60;
 
+interface Stop extends Detour {
+  place: Place;
+}
+
 @Injectable()
 export class AlongRouteService {
   constructor(
@@ -24,6 +29,7 @@ export class AlongRouteService {
     private readonly searchIndex: SearchIndexService,
     private readonly repository: PlaceRepository,
     private readonly places: PlaceService,
+    private readonly targets: TargetResolver,
   ) {}
 
   async findPlacesAhead(request: ParsedAlongRouteRequest): Promise<AlongRouteResult[]> {
@@ -38,16 +44,21 @@ export class AlongRouteService {
 
     const search = new DetourSearch(graph, timeline, request);
     const sectionQuota = Math.ceil(MAX_RESULT_COUNT / sections.length);
-    const stops = sections.flatMap((sectionIds) => {
-      const sectionStops: (Detour & { place: Place })[] = [];
+    const stops: (Stop & { rank: number })[] = [];
+    for (const sectionIds of sections) {
+      const sectionStops: Stop[] = [];
       for (const place of sectionIds.map((id) => placeById.get(id)!)) {
+        // The searches are synchronous, so other requests run between two candidates.
+        await setImmediate();
+        if (!findNearestRoadPosition(graph.reader, place)) continue;
+        const { position } = await this.targets.resolvePlace(graph.reader, place, place.entrances);
+        if (position.distanceM > MAX_WALKING_DISTANCE_M) continue;
         const maxDetourS = sortBy(sectionStops, ['detourS'])[sectionQuota - 1]?.detourS ?? Infinity;
-        const position = findStopPosition(graph.reader, place);
-        const detour = position && search.measureDetour(position, maxDetourS);
+        const detour = search.measureDetour(position, maxDetourS);
         if (detour) sectionStops.push({ place, ...detour });
       }
-      return sortBy(sectionStops, ['score']).map((stop, rank) => ({ rank, ...stop }));
-    });
+      stops.push(...sortBy(sectionStops, ['score']).map((stop, rank) => ({ rank, ...stop })));
+    }
 
     const selectedStops = sortBy(stops, [
       ({ rank, detourS }) => detourS + rank * SECTION_RANK_PENALTY_S,
@@ -59,15 +70,4 @@ export class AlongRouteService {
       distanceM: Math.round(distanceM),
     }));
   }
-}
-
-/** A motorway is the stop only for a place with no other road nearby, as it is in routing. */
-function findStopPosition(reader: GraphReader, place: Place): EdgeProjection | undefined {
-  const positions = (place.entrances.length > 0 ? place.entrances : [place]).map((point) =>
-    findRoadPosition(reader, point, MAX_WALKING_DISTANCE_M, ({ edge }) => canCarStop(edge)),
-  );
-  return (
-    minBy(compact(positions), ({ distanceM }) => distanceM) ??
-    findRoadPosition(reader, place, MAX_WALKING_DISTANCE_M, () => true)
-  );
 }

@@ -24,7 +24,7 @@ export function canCarStop({ roadClass, use, isTunnel, isBridge }: GraphEdge): b
 }
 
 /** Returns the nearest position within `maxDistanceM` that satisfies `predicate`. */
-export function findRoadPosition(
+function findRoadPosition(
   reader: GraphReader,
   point: Point,
   maxDistanceM: number,
@@ -38,11 +38,19 @@ export function findRoadPosition(
   return undefined;
 }
 
-export function getNearestRoadPosition(reader: GraphReader, point: Point): EdgeProjection {
+export function findNearestRoadPosition(
+  reader: GraphReader,
+  point: Point,
+): EdgeProjection | undefined {
   // A ferry's line may pass nearer to a point on the quay than the street does.
-  const position =
+  return (
     findRoadPosition(reader, point, MAX_WALKING_DISTANCE_M, ({ edge }) => edge.use !== 'ferry') ??
-    findRoadPosition(reader, point, MAX_ROAD_DISTANCE_M, () => true);
+    findRoadPosition(reader, point, MAX_ROAD_DISTANCE_M, () => true)
+  );
+}
+
+export function getNearestRoadPosition(reader: GraphReader, point: Point): EdgeProjection {
+  const position = findNearestRoadPosition(reader, point);
   if (position) return position;
   throw new ApiException(
     'MAP_DATA_MISSING',

@@ -41,8 +41,15 @@ export class TargetResolver {
       position.distanceM <= ON_ROAD_DISTANCE_M &&
       !position.edge.isTunnel;
     if (isPinOnRoad) return { point, position };
+    return this.resolvePlace(reader, point, await this.findEntrances(target));
+  }
 
-    const entrances = await this.findEntrances(target);
+  /** Without `entrances`, the car stops near `point` itself. */
+  async resolvePlace(
+    reader: GraphReader,
+    point: Point,
+    entrances: Entrance[],
+  ): Promise<ResolvedTarget> {
     const candidates: Candidate[] =
       entrances.length > 0
         ? entrances.map((entrance) => ({
@@ -51,7 +58,8 @@ export class TargetResolver {
           }))
         : [{ point }];
     const nearestTarget = selectTarget(reader, candidates, []);
-    if (!nearestTarget) return { ...candidates[0]!, position };
+    if (!nearestTarget)
+      return { ...candidates[0]!, position: getNearestRoadPosition(reader, point) };
     if (nearestTarget.position.distanceM <= ON_ROAD_DISTANCE_M) return nearestTarget;
     const waterLines = await this.findWaterLines(candidates);
     return (waterLines.length > 0 && selectTarget(reader, candidates, waterLines)) || nearestTarget;

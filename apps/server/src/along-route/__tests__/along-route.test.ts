@@ -49,6 +49,30 @@ const { builder, points } = createAsciiMap(
   },
 );
 
+// The nearest road to hotel 1 is across the canal, and the one to hotel 2 connects to nothing.
+const canalTown = createAsciiMap(
+  `
+    P---------------------------------------Q-----------R
+       w-------------------x                |
+             1                              |     2
+                                            |    y-z
+
+    T---------------------------------------S
+  `,
+  {
+    origin: { lat: 46.5, lng: 2.5 },
+    firstId: 1000,
+    cellSizeM: 15,
+    ways: {
+      PQR: { highway: 'primary' },
+      QST: {},
+      yz: { highway: 'service' },
+      wx: { waterway: 'canal' },
+    },
+    nodes: { 1: { tourism: 'hotel', name: 'Canal' }, 2: { tourism: 'hotel', name: 'Courtyard' } },
+  },
+);
+
 let server;
 let route;
 
@@ -70,7 +94,7 @@ async function searchAhead(overrides) {
 }
 
 beforeAll(async () => {
-  server = await startTestServer({ mapFiles: [builder] });
+  server = await startTestServer({ mapFiles: [builder, canalTown.builder] });
   route = await planRoute();
 });
 afterAll(() => server.stop());
@@ -89,6 +113,17 @@ test('each detour and distance is what adding the stop to the route gives', asyn
     const { durationS } = await planRoute({ origin: points.X, waypoints: [stop] });
     const routeToStop = await planRoute({ origin: points.X, destination: stop });
     expect(Math.abs(detourS - (durationS - directRoute.durationS))).toBeLessThan(30);
+    expect(Math.abs(distanceM - routeToStop.distanceM)).toBeLessThan(20);
+  }
+});
+
+test('a stop is on the road that routing uses: not across water, and not cut off', async () => {
+  const { P, R } = canalTown.points;
+  const routeAhead = getRouteAhead(await planRoute({ origin: P, destination: R }), 0);
+  const places = await searchAhead({ category: 'hotel', position: P, route: routeAhead });
+  expect(places.map(({ name }) => name)).toEqual(['Courtyard', 'Canal']);
+  for (const { lat, lng, providerId: placeId, distanceM } of places) {
+    const routeToStop = await planRoute({ origin: P, destination: { lat, lng, placeId } });
     expect(Math.abs(distanceM - routeToStop.distanceM)).toBeLessThan(20);
   }
 });

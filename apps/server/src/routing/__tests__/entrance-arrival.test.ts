@@ -57,7 +57,7 @@ const unsuitableRoadCases = Object.entries({
   'a motorway': { ab: { highway: 'motorway' } },
   'a tunnel': { ab: { highway: 'primary', tunnel: 'yes' } },
   'a bridge': { ab: { highway: 'primary', bridge: 'yes' } },
-  'a road across a river': { ab: {}, uv: { waterway: 'river', route: 'canoe' } },
+  'a road across a river': { ab: {}, uv: { waterway: 'river' } },
 }).map(([description, ways]) => ({
   description,
   map: addMap(
