@@ -1,14 +1,24 @@
-export interface LayoutRules {
-  insets: Partial<Record<'top' | 'right' | 'bottom' | 'left', number>>;
+import type { Page } from 'playwright-core';
+
+type Box = Record<'top' | 'right' | 'bottom' | 'left', number>;
+export type Insets = Partial<Box>;
+
+interface LayoutRules {
+  insets: Insets;
   minTargetSize: number;
   /** The lower-case words of the app's messages. A text with any other word holds a name, and may be cut. */
   appWords: string[];
 }
 
-type Box = Pick<DOMRect, 'left' | 'right' | 'top' | 'bottom'>;
+/** Checks the texts and controls of the topmost screen or modal, apart from the map's markers. */
+export async function findLayoutFaults(page: Page, rules: LayoutRules): Promise<string[]> {
+  // tsx wraps each named function in a call to `__name`, which the page lacks.
+  await page.evaluate('window.__name = (value) => value');
+  return page.evaluate(inspectLayout, rules);
+}
 
-/** Runs in the page, so it can use nothing from outside its body. Skips the map and its markers. */
-export function findLayoutFaults({ insets, minTargetSize, appWords }: LayoutRules): string[] {
+/** Runs in the page, so it can use nothing from outside its body. */
+function inspectLayout({ insets, minTargetSize, appWords }: LayoutRules): string[] {
   const TOLERANCE_PX = 2;
   const CONTROL_SELECTOR =
     ':is([role=button], [role=tab], [role=link], [role=radio], [role=checkbox], [role=switch], input, textarea):not([type=checkbox])';
@@ -39,7 +49,9 @@ export function findLayoutFaults({ insets, minTargetSize, appWords }: LayoutRule
     ) {
       const parentBox = parent.getBoundingClientRect();
       for (const { start, end, overflow } of AXES) {
-        const mode = getComputedStyle(parent)[overflow];
+        const mode = parent.matches(CONTROL_SELECTOR)
+          ? 'hidden'
+          : getComputedStyle(parent)[overflow];
         if (mode === 'visible') continue;
         const overflowPx = Math.max(parentBox[start] - box[start], box[end] - parentBox[end]);
         isClipped ||= mode === 'hidden' && overflowPx > TOLERANCE_PX;

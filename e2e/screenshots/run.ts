@@ -69,7 +69,7 @@ async function runJob(app: AppEnvironment, job: Job, themes: ThemeName[]): Promi
   const session = new ScenarioSession(app, job, { themes, getDirectory });
   const faults = await session.runScenario({ ...SCENARIOS, ...DESKTOP_SCENARIOS }[job.scenario]!);
   console.log(
-    `${job.scenario} ${getVariantName(job)}: ${session.screenCount} screens, ${faults.length} faults`,
+    `${job.scenario} ${getVariantName(job)}: ${session.recorder.screenCount} screens, ${faults.length} faults`,
   );
   return faults;
 }

@@ -2,33 +2,18 @@ import { join } from 'node:path';
 
 import type { Point, User } from '@virage/contracts';
 import { createTranslator } from '@virage/i18n';
-import { type ThemeName, TOUCH_TARGET } from '@virage/theme';
-import { escapeRegExp, uniq } from 'es-toolkit';
+import { escapeRegExp } from 'es-toolkit';
 import type { CDPSession, Page } from 'playwright-core';
 
 import { openTab } from '../support/account-steps.ts';
 import type { AppEnvironment, PhoneOptions } from '../support/app-environment.ts';
 import { createAccount } from '../support/create-account.ts';
-import { getManeuverPanel } from '../support/driving.ts';
 import type { Phone } from '../support/phone.ts';
-import { findLayoutFaults, type LayoutRules } from './layout-faults.ts';
-import { findAxeViolations, findUntranslatedTexts, getAppWords } from './screen-checks.ts';
+import type { Insets } from './layout-faults.ts';
+import { type CaptureTarget, type RecorderOptions, ScreenRecorder } from './screen-recorder.ts';
 import { DEVICES, type Variant } from './variants.ts';
 
 export type Scenario = (session: ScenarioSession) => Promise<void>;
-
-interface CaptureOptions {
-  themes: readonly ThemeName[];
-  /** Without it, the screens are checked and no screenshot is written. */
-  getDirectory?: (theme: ThemeName) => string;
-}
-
-/** The app on a phone, or the website. */
-interface CaptureTarget {
-  page: Page;
-  setTheme(theme: ThemeName): Promise<void>;
-  takeScreenshot(filePath: string): Promise<void>;
-}
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -52,37 +37,32 @@ function scrollOnePage(element: Element): boolean {
   return scrollView.scrollTop > scrollTop;
 }
 
-/** Operates the app in one variant, and checks and photographs the screens that a scenario reaches. */
+/** Operates the app in one variant, and hands the screens that a scenario reaches to its recorder. */
 export class ScenarioSession {
   readonly t;
+  readonly recorder;
   phone!: Phone;
-  screenCount = 0;
   private devTools!: CDPSession;
-  private insets: LayoutRules['insets'] = {};
-  private readonly faults: string[] = [];
+  private insets: Insets = {};
   private readonly device;
 
   constructor(
     readonly app: AppEnvironment,
     readonly variant: Variant,
-    private readonly options: CaptureOptions,
+    options: RecorderOptions,
   ) {
     this.t = createTranslator(variant.language);
+    this.recorder = new ScreenRecorder(variant, options);
     this.device = DEVICES[variant.size];
   }
 
   /** Returns the faults of the screens, the app's console errors, and the error of a failed step. */
   async runScenario(scenario: Scenario): Promise<string[]> {
-    const { themes, getDirectory } = this.options;
-    try {
-      await scenario(this);
-    } catch (error) {
-      this.faults.push(`failure after screen ${this.screenCount}: ${String(error)}`);
-      if (getDirectory)
-        await this.phone?.page.screenshot({ path: join(getDirectory(themes[0]!), 'failure.png') });
-    }
+    await scenario(this).catch((error: unknown) =>
+      this.recorder.captureFailure(error, this.phone?.page),
+    );
     await this.closePhone();
-    return uniq(this.faults);
+    return [...this.recorder.faults];
   }
 
   /** Replaces the open phone, if any, with a fresh install. */
@@ -144,7 +124,7 @@ export class ScenarioSession {
   async captureScreen(screenName: string, expectedText?: string): Promise<void> {
     if (expectedText) await this.phone.getText(expectedText).waitFor();
     await this.phone.page.getByRole('progressbar').first().waitFor({ state: 'detached' });
-    await this.capturePhone(screenName);
+    await this.recorder.capturePhone(screenName, this.phone, this.insets);
   }
 
   /** Captures the screen while the requests to `path` that `startLoading` causes are unanswered. */
@@ -162,7 +142,7 @@ export class ScenarioSession {
     );
     await startLoading();
     await page.getByRole('progressbar').first().waitFor();
-    await this.capturePhone(screenName);
+    await this.recorder.capturePhone(screenName, this.phone, this.insets);
     releaseRequests();
     await page.unrouteAll({ behavior: 'wait' });
   }
@@ -198,7 +178,7 @@ export class ScenarioSession {
     await this.captureScreen(screenName);
     const box = submitLabel && (await this.getControl(submitLabel).boundingBox());
     if (box && box.y + box.height > height - keyboardHeight)
-      this.addFaults(screenName, [`"${submitLabel}" is under the keyboard`]);
+      this.recorder.addFaults(screenName, [`"${submitLabel}" is under the keyboard`]);
     await style.evaluate((element: Element) => element.remove());
     await this.resizeScreen(width, height, insets);
   }
@@ -214,53 +194,17 @@ export class ScenarioSession {
     await this.resizeScreen(width, height, insets);
   }
 
-  /** Photographs `target` in each theme, and runs axe on it. */
-  async captureThemes(screenName: string, target: CaptureTarget): Promise<void> {
-    const { themes, getDirectory } = this.options;
-    const fileName = `${String(++this.screenCount).padStart(2, '0')}-${screenName}.png`;
-    // Each screen starts in the theme that the previous one ended in, which halves the switches.
-    const orderedThemes = this.screenCount % 2 ? themes : themes.toReversed();
-    for (const theme of orderedThemes) {
-      await target.setTheme(theme);
-      if (getDirectory) await target.takeScreenshot(join(getDirectory(theme), fileName));
-      // The themes differ only in colour, so the other rules run once.
-      const ruleIds = theme === orderedThemes.at(-1) ? undefined : ['color-contrast'];
-      this.addFaults(`${screenName} (${theme})`, await findAxeViolations(target.page, ruleIds));
-    }
-  }
-
-  private async capturePhone(screenName: string) {
-    const { page } = this.phone;
-    // A sheet is mounted below the viewport, and moves into it once its content is measured.
-    await page.waitForFunction(() =>
-      [...document.querySelectorAll('[role="region"]')].every(
-        (sheet) => sheet.getBoundingClientRect().bottom <= document.body.clientHeight + 1,
-      ),
-    );
-    await this.phone.waitForLayout();
-    const isDriving = await getManeuverPanel(this.phone, this.t).isVisible();
-    const rules = {
-      insets: this.insets,
-      minTargetSize: TOUCH_TARGET[isDriving ? 'driving' : 'standard'],
-      appWords: getAppWords(this.variant.language),
-    };
-    // tsx wraps each named function in a call to `__name`, which the page lacks.
-    await page.evaluate('window.__name = (value) => value');
-    this.addFaults(screenName, await page.evaluate(findLayoutFaults, rules));
-    await this.captureThemes(screenName, this.phone);
-    this.addFaults(screenName, await findUntranslatedTexts(page));
-  }
-
-  private addFaults(source: string, messages: string[]) {
-    this.faults.push(...messages.map((message) => `${source}: ${message}`));
+  /** For a page that is not the phone's. */
+  captureThemes(screenName: string, target: CaptureTarget): Promise<void> {
+    return this.recorder.captureThemes(screenName, target);
   }
 
   private async closePhone() {
-    this.addFaults('console', this.phone?.consoleErrors ?? []);
+    this.recorder.addFaults('console', this.phone?.consoleErrors ?? []);
     await this.phone?.close();
   }
 
-  private async resizeScreen(width: number, height: number, insets: LayoutRules['insets']) {
+  private async resizeScreen(width: number, height: number, insets: Insets) {
     this.insets = insets;
     await this.devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: { top: 0, right: 0, bottom: 0, left: 0, ...insets },

@@ -1,3 +1,10 @@
+/* Lays out a React Native `Text` as Yoga does: it shrinks only on request, and then below its longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 .map-marker {
   all: unset;
   display: flex;

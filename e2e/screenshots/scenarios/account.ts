@@ -76,5 +76,5 @@ export async function runAccountScenario(session: ScenarioSession): Promise<void
   await simulator.setOnline(true);
   await session.fillField(t('account.email'), 'other@example.com');
   await page.getByRole('alert').waitFor();
-  await session.captureWithScrolling('session-expired', t('account.sync.expired'));
+  await session.captureWithScrolling('session-expired', t('account.signOutNote'));
 }

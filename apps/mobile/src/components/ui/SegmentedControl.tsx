@@ -1,6 +1,7 @@
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@virage/theme';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/theme/useIsLargeText.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { Touchable } from './Touchable.tsx';
 import { Typography } from './Typography.tsx';
@@ -27,6 +28,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isCrowded = options.length > 3;
+  const hasEqualWidths = !useIsLargeText() && !isCrowded;
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -37,14 +40,18 @@ export function SegmentedControl<Value extends string>({
             role={role}
             aria-label={getOptionLabel(option)}
             {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasEqualWidths && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
             onPress={() => onChange(option)}
           >
             <Typography
               variant="detail"
               weight="medium"
               color={isSelected ? 'selectionForeground' : 'supportingText'}
-              maxFontSizeMultiplier={options.length > 3 ? CROWDED_MAX_FONT_SCALE : undefined}
+              maxFontSizeMultiplier={isCrowded ? CROWDED_MAX_FONT_SCALE : undefined}
             >
               {getOptionLabel(option)}
             </Typography>
@@ -73,5 +80,6 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: BORDER_WIDTH.hairline,
     borderColor: colors.inputBackground,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { borderColor: colors.actionBackground, backgroundColor: colors.cardBackground },
 }));

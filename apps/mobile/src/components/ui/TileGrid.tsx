@@ -1,13 +1,15 @@
 import { BORDER_WIDTH, RADIUS, SPACING, type Tone } from '@virage/theme';
-import { use } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/theme/useIsLargeText.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
-import { MaxFontScaleContext } from './font-scale.ts';
 import type { IconName } from './Icon.tsx';
 import { IconTile } from './IconTile.tsx';
 import { Touchable } from './Touchable.tsx';
 import { Typography } from './Typography.tsx';
+
+/** On a narrower screen, or in larger text, the grid has two columns. */
+const THREE_COLUMN_SCREEN_WIDTH = 350;
 
 interface TileGridProps<Value> {
   tiles: { value: Value; label: string; icon: IconName; tone?: Tone }[];
@@ -21,9 +23,7 @@ export function TileGrid<Value extends string>({
   isDisabled,
 }: TileGridProps<Value>) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext));
-  // Three tiles fill a line, or two in large text.
-  const flexBasis = fontScale > 1.15 ? '45%' : '30%';
+  const flexBasis = useIsLargeText(THREE_COLUMN_SCREEN_WIDTH) ? '45%' : '30%';
   return (
     <View style={styles.grid}>
       {tiles.map(({ value, label, icon, tone }) => (
@@ -48,7 +48,6 @@ const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   tile: {
     flexGrow: 1,
-    minWidth: 'auto',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xxs,

@@ -60,7 +60,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         icon="mail-outline"
         value={text}
         errorText={errorText}
-        placeholder="name@example.com"
+        placeholder={t('account.emailExample')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -3,12 +3,11 @@ import { useWindowDimensions } from 'react-native';
 
 import { MaxFontScaleContext } from '../../components/ui/font-scale.ts';
 
-/** The screen width, in unscaled text, below which a long Russian word no longer fits beside an icon. */
-const MIN_SCALED_WIDTH = 280;
+/** The narrowest screen on which a long Russian word fits beside a row's icon. */
+const ROW_SCREEN_WIDTH = 280;
 
-/** Returns whether the text is so large for this screen that rows must give it all their width. */
-export function useIsLargeText(): boolean {
+/** Returns whether the text is too large for a layout that needs `minScreenWidth` at font scale 1. */
+export function useIsLargeText(minScreenWidth = ROW_SCREEN_WIDTH): boolean {
   const { width, height, fontScale } = useWindowDimensions();
-  const appliedScale = Math.min(fontScale, use(MaxFontScaleContext));
-  return Math.min(width, height) / appliedScale < MIN_SCALED_WIDTH;
+  return Math.min(width, height) < minScreenWidth * Math.min(fontScale, use(MaxFontScaleContext));
 }

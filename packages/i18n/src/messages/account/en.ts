@@ -5,6 +5,7 @@ export const en = {
   signedOut: 'Not signed in',
   benefits: 'Sync your places, report incidents and chat with drivers',
   email: 'Email',
+  emailExample: 'name@example.com',
   emailInvalid: 'Enter an address like name@example.com',
   emailNote: "No password needed. If you're new, this creates your account.",
   otherAccountWarning:

@@ -5,8 +5,9 @@ export const fr = {
   signedOut: 'Non connecté',
   benefits: 'Synchronisez vos lieux, signalez des incidents et discutez du trafic',
   email: 'E-mail',
+  emailExample: 'nom@example.com',
   emailInvalid: 'Saisissez une adresse comme nom@example.com',
-  emailNote: 'Sans mot de passe. Si vous n’avez pas de compte, il sera créé.',
+  emailNote: 'Aucun mot de passe requis. Votre compte est créé à la première connexion.',
   otherAccountWarning:
     'Les modifications non synchronisées avec {{email}} seront perdues si vous changez de compte',
   sendCode: 'Envoyer le code',

@@ -5,6 +5,7 @@ export const ru = {
   signedOut: 'Вы не вошли',
   benefits: 'Синхронизируйте места, сообщайте о событиях и общайтесь с водителями',
   email: 'Эл. почта',
+  emailExample: 'name@example.com',
   emailInvalid: 'Введите адрес вида name@example.com',
   emailNote: 'Пароль не нужен. Если аккаунта ещё нет, мы его создадим.',
   otherAccountWarning:

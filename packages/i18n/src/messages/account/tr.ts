@@ -5,6 +5,7 @@ export const tr = {
   signedOut: 'Giriş yapılmadı',
   benefits: 'Yerlerinizi eşitleyin, olay bildirin ve sürücülerle yazışın',
   email: 'E-posta',
+  emailExample: 'ad@example.com',
   emailInvalid: 'ad@example.com gibi bir adres girin',
   emailNote: 'Şifre gerekmez. Hesabınız yoksa oluşturulur.',
   otherAccountWarning:
