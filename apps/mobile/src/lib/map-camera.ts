@@ -3,7 +3,7 @@ import { RADIANS_PER_DEGREE } from '@virage/geo';
 
 import type { MapCamera, MapPadding } from '../ports/map.ts';
 
-const WORLD_SIZE_DP = 256;
+export const WORLD_SIZE_DP = 256;
 const MAX_FIT_ZOOM = 18;
 /** Keeps the pins at the edge of fitted bounds whole. */
 const FIT_MARGIN_DP = 32;

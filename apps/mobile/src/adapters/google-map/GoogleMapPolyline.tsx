@@ -16,6 +16,8 @@ export const GoogleMapPolyline = memo(function GoogleMapPolyline({
   );
   return (
     <Polyline
+      // A new `zIndex` reorders the map's children, and Android redraws a moved polyline with its first props.
+      key={zIndex}
       coordinates={coordinates}
       strokeColor={color}
       strokeWidth={width}

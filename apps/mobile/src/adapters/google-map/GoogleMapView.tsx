@@ -1,10 +1,10 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { Fragment, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeMapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useThrottledCallback } from 'use-debounce';
 
 import type { MapCamera, MapViewProps } from '../../ports/map.ts';
-import { fromLatLng, toBoundingBox, toGoogleCamera } from './conversions.ts';
+import { fromLatLng, toGoogleCamera, toViewport } from './conversions.ts';
 import { MAP_STYLES } from './map-styles.ts';
 
 /** A camera that follows the car jumps on every frame, and each report costs a native call. */
@@ -24,20 +24,37 @@ export function GoogleMapView({
 }: MapViewProps) {
   const nativeMapRef = useRef<NativeMapView>(null);
   const isReadyRef = useRef(false);
-  const pendingCameraRef = useRef<MapCamera>(initialCamera);
+  // Undefined once the user has moved the map.
+  const requestedCameraRef = useRef<MapCamera | undefined>(initialCamera);
+  const [loadCount, setLoadCount] = useState(0);
   const [initialGoogleCamera] = useState(() => toGoogleCamera(initialCamera));
 
   function moveCamera(camera: MapCamera, durationMs: number) {
-    // On Android, a camera command before `onMapReady` dereferences a null map.
-    if (!isReadyRef.current) pendingCameraRef.current = camera;
-    else if (durationMs === 0) nativeMapRef.current?.setCamera(toGoogleCamera(camera));
+    requestedCameraRef.current = camera;
+    if (!isReadyRef.current) return;
+    if (durationMs === 0) nativeMapRef.current?.setCamera(toGoogleCamera(camera));
     else nativeMapRef.current?.animateCamera(toGoogleCamera(camera), { duration: durationMs });
   }
   useImperativeHandle(ref, () => ({ moveCamera }), []);
 
+  /**
+   * Android loads the map again after a screen has covered it. It then restores the camera from before
+   * that screen, and each polyline with the coordinates of its first render.
+   */
+  function handleMapReady() {
+    isReadyRef.current = true;
+    setLoadCount((count) => count + 1);
+    if (requestedCameraRef.current) moveCamera(requestedCameraRef.current, 0);
+  }
+
+  function handleGesture() {
+    requestedCameraRef.current = undefined;
+    onGestureStart();
+  }
+
   const reportViewport = useThrottledCallback((region: Region) => {
-    nativeMapRef.current?.getCamera().then(({ center, zoom = initialCamera.zoom }) => {
-      onViewportChange({ center: fromLatLng(center), zoom, bounds: toBoundingBox(region) });
+    nativeMapRef.current?.getCamera().then((camera) => {
+      onViewportChange(toViewport(camera, region, padding));
     }, console.warn);
   }, VIEWPORT_REPORT_INTERVAL_MS);
 
@@ -57,23 +74,20 @@ export function GoogleMapView({
       toolbarEnabled={false}
       showsCompass={false}
       showsIndoors={false}
-      onMapReady={() => {
-        if (isReadyRef.current) return;
-        isReadyRef.current = true;
-        moveCamera(pendingCameraRef.current, 0);
-      }}
+      onMapReady={handleMapReady}
+      // A press on a polyline bubbles up to the map, and on iOS it has no `coordinate`.
       onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') onPress(fromLatLng(nativeEvent.coordinate));
+        if (nativeEvent.action === 'press') onPress(fromLatLng(nativeEvent.coordinate));
       }}
       onLongPress={({ nativeEvent }) => onLongPress(fromLatLng(nativeEvent.coordinate))}
       onRegionChangeStart={(_region, { isGesture }) => {
-        if (isGesture) onGestureStart();
+        if (isGesture) handleGesture();
       }}
       // A drag that begins while the camera is moving does not always start a new region change.
-      onPanDrag={() => onGestureStart()}
+      onPanDrag={handleGesture}
       onRegionChangeComplete={(region) => reportViewport(region)}
     >
-      {children}
+      <Fragment key={loadCount}>{loadCount > 0 && children}</Fragment>
     </NativeMapView>
   );
 }

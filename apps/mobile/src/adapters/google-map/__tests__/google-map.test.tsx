@@ -26,16 +26,17 @@ function getNativeProps(type) {
   return screen.UNSAFE_getByType(type).props;
 }
 
-function renderMap() {
+function renderMap(overrides) {
   const props = {
     ref: createRef(),
     initialCamera: { ...CAMERA, zoom: 3 },
-    padding: { top: 200, right: 0, bottom: 100, left: 0 },
+    padding: { top: 0, right: 0, bottom: 100, left: 0 },
     theme: 'night',
     onPress: jest.fn(),
     onLongPress: jest.fn(),
     onGestureStart: jest.fn(),
     onViewportChange: jest.fn(),
+    ...overrides,
   };
   render(<MapView {...props} />, { createNodeMock: () => nativeMap });
   return { props, nativeProps: getNativeProps('NativeMapView') };
@@ -56,11 +57,42 @@ test('defers a camera move until the map is ready', () => {
   props.ref.current.moveCamera(CAMERA, 300);
   expect(nativeMap.animateCamera).not.toHaveBeenCalled();
 
-  nativeProps.onMapReady();
+  act(nativeProps.onMapReady);
   expect(nativeMap.setCamera.mock.calls).toEqual([[GOOGLE_CAMERA]]);
 
   props.ref.current.moveCamera(CAMERA, 300);
   expect(nativeMap.animateCamera.mock.calls).toEqual([[GOOGLE_CAMERA, { duration: 300 }]]);
+});
+
+test("repeats the last camera move when Android reloads the map, but keeps the user's pan", () => {
+  const { props, nativeProps } = renderMap();
+  act(nativeProps.onMapReady);
+  props.ref.current.moveCamera(CAMERA, 300);
+  nativeMap.setCamera.mockClear();
+
+  act(nativeProps.onMapReady);
+  expect(nativeMap.setCamera.mock.calls).toEqual([[GOOGLE_CAMERA]]);
+
+  nativeProps.onPanDrag();
+  act(nativeProps.onMapReady);
+  expect(nativeMap.setCamera).toHaveBeenCalledTimes(1);
+});
+
+test('mounts new native polylines when Android reloads the map', () => {
+  const { nativeProps } = renderMap({ children: <MapPolyline polyline={[]} /> });
+  act(nativeProps.onMapReady);
+  const firstPolyline = screen.UNSAFE_getByType('NativePolyline');
+  act(nativeProps.onMapReady);
+  expect(screen.UNSAFE_getByType('NativePolyline') === firstPolyline).toBe(false);
+});
+
+test('mounts a new native polyline for a new zIndex, and not for new coordinates', () => {
+  render(<MapPolyline polyline={[]} zIndex={1} />);
+  const firstPolyline = screen.UNSAFE_getByType('NativePolyline');
+  screen.rerender(<MapPolyline polyline={[[48, 2]]} zIndex={1} />);
+  expect(screen.UNSAFE_getByType('NativePolyline') === firstPolyline).toBe(true);
+  screen.rerender(<MapPolyline polyline={[[48, 2]]} zIndex={2} />);
+  expect(screen.UNSAFE_getByType('NativePolyline') === firstPolyline).toBe(false);
 });
 
 test("reports the user's gestures, and not the app's camera moves", () => {
@@ -71,10 +103,11 @@ test("reports the user's gestures, and not the app's camera moves", () => {
   expect(props.onGestureStart).toHaveBeenCalled();
 });
 
-test("reports presses, but not Android's echo of a marker press", () => {
+test('reports presses, but not those that bubble from a marker or a polyline', () => {
   const { props, nativeProps } = renderMap();
   const coordinate = GOOGLE_CAMERA.center;
   nativeProps.onPress({ nativeEvent: { coordinate, action: 'marker-press' } });
+  nativeProps.onPress({ nativeEvent: { action: 'polyline-press' } });
   nativeProps.onPress({ nativeEvent: { coordinate, action: 'press' } });
   nativeProps.onLongPress({ nativeEvent: { coordinate } });
   expect(props.onPress.mock.calls).toEqual([[CAMERA.center]]);
@@ -99,6 +132,16 @@ test.each([
       bounds: { south: 47, north: 49, ...expectedLongitudes },
     }),
   );
+});
+
+test('extends the viewport over the road ahead, which lies under the top padding', async () => {
+  const { props, nativeProps } = renderMap({ padding: { top: 400, right: 0, bottom: 0, left: 0 } });
+  const region = { ...GOOGLE_CAMERA.center, latitudeDelta: 0.004, longitudeDelta: 0.004 };
+  await act(async () => nativeProps.onRegionChangeComplete(region));
+
+  const { west, east } = props.onViewportChange.mock.lastCall[0].bounds;
+  expect(west).toBeCloseTo(1.998, 4);
+  expect(east).toBeCloseTo(2.0132, 4);
 });
 
 test('a polyline without onPress lets presses through', () => {
