@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 import englishLocale from './assets/locales/en.json';
@@ -5,6 +7,12 @@ import englishLocale from './assets/locales/en.json';
 const DEFAULT_APPLICATION_ID = 'app.virage.navigation';
 const ICON_BACKGROUND_COLOR = '#3566EE';
 const SPLASH_BACKGROUND_COLOR = '#172033';
+
+/** Notifee's core library is in a Maven repository inside its npm package. */
+const NOTIFEE_MAVEN_REPOSITORY = path.join(
+  path.dirname(require.resolve('@notifee/react-native/package.json')),
+  'android/libs',
+);
 
 type Environment = Record<string, string | undefined>;
 
@@ -60,6 +68,7 @@ export default function createAppConfig(): ExpoConfig {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SCHEDULE_EXACT_ALARM',
+        'android.permission.SYSTEM_ALERT_WINDOW',
       ],
       intentFilters: [
         { action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: [{ scheme: 'geo' }] },
@@ -103,6 +112,16 @@ export default function createAppConfig(): ExpoConfig {
           iosGoogleMapsApiKey: environment.GOOGLE_MAPS_IOS_API_KEY,
         },
       ],
+      [
+        'expo-build-properties',
+        {
+          android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] },
+          // An app built with the iOS 27 SDK aborts at launch without the scene life cycle.
+          ios: { enableSceneSupport: true },
+        },
+      ],
+      './plugins/with-config-changes.ts',
+      './plugins/with-ios-source-map.ts',
       './plugins/with-notifee.ts',
     ],
   };

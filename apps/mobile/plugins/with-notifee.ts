@@ -6,7 +6,6 @@ import {
   type ConfigPlugin,
   withAndroidManifest,
   withDangerousMod,
-  withPlugins,
 } from 'expo/config-plugins';
 
 const SERVICE_NAME = 'app.notifee.core.ForegroundService';
@@ -42,17 +41,6 @@ const withNotificationIcon: ConfigPlugin = (config) =>
     },
   ]);
 
-/** Notifee's core library is in a Maven repository inside its npm package. */
-function getMavenRepositoryPath(): string {
-  const packagePath = require.resolve('@notifee/react-native/package.json');
-  return path.join(path.dirname(packagePath), 'android/libs');
-}
-
-const withNotifee: ConfigPlugin = (config) =>
-  withPlugins(config, [
-    withLocationServiceType,
-    withNotificationIcon,
-    ['expo-build-properties', { android: { extraMavenRepos: [getMavenRepositoryPath()] } }],
-  ]);
+const withNotifee: ConfigPlugin = (config) => withNotificationIcon(withLocationServiceType(config));
 
 export default withNotifee;

@@ -41,7 +41,7 @@ describe('the generated native config of a release', () => {
     infoPlist = config._internal.modResults.ios.infoPlist;
   });
 
-  test('declares the Android permissions of background guidance, and no microphone', () => {
+  test('declares the Android permissions of background guidance, and no microphone or overlay', () => {
     const permissions = manifest['uses-permission']
       .filter(({ $ }) => $['tools:node'] !== 'remove')
       .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
@@ -57,6 +57,7 @@ describe('the generated native config of a release', () => {
       ]),
     );
     expect(permissions).not.toContain('RECORD_AUDIO');
+    expect(permissions).not.toContain('SYSTEM_ALERT_WINDOW');
   });
 
   test("has Notifee's service as its only foreground service, with the location type", () => {
@@ -104,6 +105,18 @@ describe('the generated native config of a release', () => {
       .map(({ $ }) => $['android:scheme']);
     expect(androidSchemes).toEqual(expect.arrayContaining(['virage', 'geo']));
     expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('virage');
+  });
+
+  test('adopts the scene life cycle on iOS', () => {
+    expect(JSON.stringify(infoPlist.UIApplicationSceneManifest)).toContain(
+      'EXExpoAppSceneDelegate',
+    );
+  });
+
+  test('keeps the Activity when the phone is rotated, docked or given an input device', () => {
+    expect(application.activity[0].$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['orientation', 'uiMode', 'navigation']),
+    );
   });
 
   test('allows landscape', () => {
