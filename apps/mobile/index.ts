@@ -24,13 +24,14 @@ import { createSocketFactory } from './src/services/socket/create-socket-factory
 const serverUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
 if (!serverUrl) throw new Error('EXPO_PUBLIC_API_URL is not set. See docs/phone.md.');
 
+const notification = createGuidanceNotification();
 const runtime = createAppRuntime({
   appVersion: Constants.expoConfig?.version ?? '',
   map: googleMapComponents,
   location: expoLocationSource,
   clock: systemClock,
   speech: createSpeechOutput(),
-  notification: createGuidanceNotification(),
+  notification,
   keepAwake: expoKeepAwake,
   sharing: systemSharing,
   systemLinks,
@@ -47,4 +48,5 @@ const runtime = createAppRuntime({
 });
 
 defineBackgroundLocationTask(runtime.receiveBackgroundFixes);
-registerApp(createElement(App, { runtime }));
+// A reload makes Notifee iterate over its running tasks without a lock, so they end first.
+registerApp(createElement(App, { runtime }), () => notification.hideNotification());

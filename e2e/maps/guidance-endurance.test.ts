@@ -43,7 +43,12 @@ function createPhone(serverUrl) {
   const runtime = createAppRuntime({
     clock,
     location,
-    speech: { speakText: ignoreCall, stopSpeech: ignoreCall, hasVoice: async () => true },
+    speech: {
+      speakText: ignoreCall,
+      stopSpeech: ignoreCall,
+      hasVoice: async () => true,
+      subscribeToShutdown: subscribe,
+    },
     notification: { showNotification: ignoreCall, hideNotification: ignoreCall },
     keepAwake: { acquireLock: subscribe },
     systemLinks: { subscribeToIncomingLinks: subscribe },

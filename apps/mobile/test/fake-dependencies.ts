@@ -60,6 +60,7 @@ export function createFakeDependencies({
   const spokenTexts = [];
   const backHandlers = new Set();
   const linkListeners = new Set();
+  const speechShutdownListeners = new Set();
   const wakeLocks = new Set();
   const createAsyncMock = () => jest.fn(async () => {});
 
@@ -72,10 +73,12 @@ export function createFakeDependencies({
       speakText: jest.fn(async (text) => void spokenTexts.push(text)),
       stopSpeech: createAsyncMock(),
       hasVoice: async () => true,
+      subscribeToShutdown: (listener) => addListener(speechShutdownListeners, listener),
     },
     notification: {
       requestPermission: createAsyncMock(),
       showNotification: createAsyncMock(),
+      showAlert: createAsyncMock(),
       hideNotification: createAsyncMock(),
     },
     keepAwake: { acquireLock: () => addListener(wakeLocks, {}) },
@@ -106,6 +109,7 @@ export function createFakeDependencies({
     spokenTexts,
     storageEntries,
     wakeLocks,
+    shutDownSpeech: () => speechShutdownListeners.forEach((listener) => listener()),
     /** Returns false when no handler of the app took the press. */
     pressBack: () => [...backHandlers].reverse().some((handler) => handler()),
     openLink: (url) => linkListeners.forEach((listener) => listener(url)),

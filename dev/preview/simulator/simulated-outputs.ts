@@ -57,11 +57,13 @@ export class SimulatedOutputs {
       }),
     stopSpeech: () => Promise.resolve(this.finishUtterance?.()),
     hasVoice: () => Promise.resolve(this.isVoiceInstalled),
+    subscribeToShutdown: () => () => {},
   };
 
   readonly notification: GuidanceNotification = {
     requestPermission: () => Promise.resolve(),
     showNotification: (notification) => this.updateOutput(() => ({ notification })),
+    showAlert: (notification) => this.updateOutput(() => ({ notification })),
     hideNotification: () => this.updateOutput(() => ({ notification: undefined })),
   };
 

@@ -10,6 +10,15 @@ import type { GuidanceNotification } from '../ports/device.ts';
 
 const NOTIFICATION_ID = 'guidance';
 const CHANNEL_ID = 'guidance';
+const ALERT_ID = 'guidance-alert';
+const ALERT_CHANNEL_ID = 'guidance-alerts';
+
+const COMMON_ANDROID_OPTIONS = {
+  // The drawable that plugins/with-notifee.ts adds.
+  smallIcon: 'notification_icon',
+  color: COLORS.day.actionBackground,
+  pressAction: { id: 'default' },
+};
 
 /** Must be called while the entry module loads, because it registers Notifee's headless tasks. */
 export function createGuidanceNotification(): GuidanceNotification {
@@ -43,18 +52,15 @@ export function createGuidanceNotification(): GuidanceNotification {
         title,
         body,
         android: {
+          ...COMMON_ANDROID_OPTIONS,
           channelId: CHANNEL_ID,
           asForegroundService: true,
           foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION],
           category: AndroidCategory.NAVIGATION,
           visibility: AndroidVisibility.PUBLIC,
-          // The drawable that plugins/with-notifee.ts adds.
-          smallIcon: 'notification_icon',
-          color: COLORS.day.actionBackground,
           ongoing: true,
           autoCancel: false,
           onlyAlertOnce: true,
-          pressAction: { id: 'default' },
         },
         // An update replaces the entry in the notification list, with no banner and no sound.
         ios: {
@@ -64,9 +70,25 @@ export function createGuidanceNotification(): GuidanceNotification {
       });
     },
 
+    async showAlert({ channelName, title, body }) {
+      await notifee.createChannel({
+        id: ALERT_CHANNEL_ID,
+        name: channelName,
+        importance: AndroidImportance.HIGH,
+        sound: 'default',
+      });
+      await notifee.displayNotification({
+        id: ALERT_ID,
+        title,
+        body,
+        android: { ...COMMON_ANDROID_OPTIONS, channelId: ALERT_CHANNEL_ID },
+      });
+    },
+
     async hideNotification() {
       await notifee.stopForegroundService();
       await notifee.cancelNotification(NOTIFICATION_ID);
+      await notifee.cancelNotification(ALERT_ID);
       endServiceTask?.();
     },
   };

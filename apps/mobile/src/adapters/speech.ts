@@ -4,8 +4,9 @@ import { Platform } from 'react-native';
 
 import silentTrack from '../../assets/silence.wav';
 import type { SpeechOutput } from '../ports/device.ts';
+import { subscribeToActivityDestroy } from './root-component.ts';
 
-/** Android's speech engine shuts down with the Activity, and never ends an utterance after that. */
+/** An utterance never ends if Android's speech engine shuts down or crashes during it. */
 const UTTERANCE_TIMEOUT_MS = 30_000;
 
 function speakUtterance(text: string, options: Speech.SpeechOptions): Promise<void> {
@@ -25,6 +26,10 @@ export function createSpeechOutput(): SpeechOutput {
   if (focusPlayer) focusPlayer.loop = true;
   let activeUtteranceCount = 0;
   let stopCount = 0;
+  let isShutDown = false;
+  subscribeToActivityDestroy(() => {
+    isShutDown = true;
+  });
 
   async function acquireAudioFocus(): Promise<void> {
     await setAudioModeAsync({
@@ -38,6 +43,7 @@ export function createSpeechOutput(): SpeechOutput {
 
   return {
     async speakText(text, { language, volume }) {
+      if (isShutDown) return;
       const initialStopCount = stopCount;
       activeUtteranceCount++;
       // iOS refuses the audio session during a phone call; the prompt is still attempted.
@@ -58,5 +64,7 @@ export function createSpeechOutput(): SpeechOutput {
       const voices = await Speech.getAvailableVoicesAsync();
       return voices.some((voice) => voice.language.split('-')[0] === language);
     },
+
+    subscribeToShutdown: subscribeToActivityDestroy,
   };
 }

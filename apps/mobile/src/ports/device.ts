@@ -14,6 +14,8 @@ export interface SpeechOutput {
   speakText(text: string, options: { language: Language; volume: number }): Promise<void>;
   stopSpeech(): Promise<void>;
   hasVoice(language: Language): Promise<boolean>;
+  /** Reports that nothing is spoken until the user opens the app again. */
+  subscribeToShutdown(listener: () => void): Unsubscribe;
 }
 
 export interface NotificationContent {
@@ -28,6 +30,8 @@ export interface GuidanceNotification {
   requestPermission(): Promise<void>;
   /** Android requires the first call of a drive to be made in the foreground. Later calls update it. */
   showNotification(content: NotificationContent): Promise<void>;
+  /** Shows a second notification with a banner and a sound, which `hideNotification` also removes. */
+  showAlert(content: NotificationContent): Promise<void>;
   hideNotification(): Promise<void>;
 }
 

@@ -1,5 +1,5 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
+import notifee, { AndroidForegroundServiceType, AndroidImportance } from '@notifee/react-native';
 
 import { createGuidanceNotification } from '../notification.ts';
 
@@ -65,4 +65,16 @@ test('runs the service task until the notification is hidden', async () => {
   expect(notifee.cancelNotification).toHaveBeenCalledWith(
     notifee.displayNotification.mock.lastCall[0].id,
   );
+});
+
+test('an alert sounds on a channel of its own, and is removed with the notification', async () => {
+  const notification = createGuidanceNotification();
+  await notification.showAlert({ channelName: 'Alerts', title: 'No voice', body: 'Open Virage' });
+  await notification.hideNotification();
+
+  const [channel] = notifee.createChannel.mock.lastCall;
+  const [alert] = notifee.displayNotification.mock.lastCall;
+  expect(channel).toMatchObject({ importance: AndroidImportance.HIGH, sound: 'default' });
+  expect(alert.android).toMatchObject({ channelId: channel.id, pressAction: { id: 'default' } });
+  expect(notifee.cancelNotification).toHaveBeenCalledWith(alert.id);
 });

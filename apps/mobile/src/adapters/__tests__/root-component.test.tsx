@@ -1,19 +1,25 @@
 import { expect, jest, test } from '@jest/globals';
-import { render } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 import { registerRootComponent, reloadAppAsync } from 'expo';
 import { Platform, View } from 'react-native';
 
-import { registerApp } from '../root-component.ts';
+import { registerApp, subscribeToActivityDestroy } from '../root-component.ts';
 
 jest.mock('expo', () => ({ registerRootComponent: jest.fn(), reloadAppAsync: jest.fn() }));
 
-test('on Android, reloads the app when a second Activity mounts it', () => {
+test('on Android, reports a destroyed Activity, and reloads the app in the next one', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  registerApp(<View />);
+  const prepareReload = jest.fn(async () => {});
+  registerApp(<View />, prepareReload);
   const [Root] = registerRootComponent.mock.lastCall;
+  const handleDestroy = jest.fn();
+  subscribeToActivityDestroy(handleDestroy);
 
   render(<Root />).unmount();
+  expect(handleDestroy).toHaveBeenCalledTimes(1);
   expect(reloadAppAsync).not.toHaveBeenCalled();
   render(<Root />);
-  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  expect(prepareReload).toHaveBeenCalledTimes(1);
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  await waitFor(() => expect(reloadAppAsync).toHaveBeenCalledTimes(1));
 });

@@ -3,8 +3,10 @@ import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'exp
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import { subscribeToActivityDestroy } from '../root-component.ts';
 import { createSpeechOutput } from '../speech.ts';
 
+jest.mock('../root-component.ts', () => ({ subscribeToActivityDestroy: jest.fn() }));
 jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: jest.fn(async () => {}),
@@ -81,6 +83,13 @@ test('does not speak a prompt that is stopped while the audio session starts', a
   const speech = createSpeechOutput();
   await Promise.all([speech.speakText('Поверните направо', OPTIONS), speech.stopSpeech()]);
   expect(Speech.speak).not.toHaveBeenCalled();
+});
+
+test('leaves other audio alone once the engine has shut down', async () => {
+  const speech = createSpeechOutput();
+  subscribeToActivityDestroy.mock.lastCall[0]();
+  await speech.speakText('Поверните направо', OPTIONS);
+  expect(setIsAudioActiveAsync).not.toHaveBeenCalled();
 });
 
 test('restores other audio when the engine never ends an utterance', async () => {

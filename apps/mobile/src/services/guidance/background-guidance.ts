@@ -57,10 +57,11 @@ export function createBackgroundGuidance(
   locationService: LocationService,
   waitForSpeech: () => Promise<void>,
 ) {
-  const { store } = context;
-  const { location, notification, isInForeground } = context.dependencies;
+  const { store, i18n } = context;
+  const { location, notification, speech, isInForeground } = context.dependencies;
   let isRunning = false;
   let isRequestingPermission = false;
+  let isSpeechShutDown = false;
 
   async function startUpdates(): Promise<void> {
     await location.startBackgroundUpdates();
@@ -83,10 +84,24 @@ export function createBackgroundGuidance(
     (first, second) => first?.title === second?.title && first?.body === second?.body,
   );
 
-  const updateNotification = () =>
-    setNotification(getNotificationContent(context, engine.getState()));
+  function updateNotification(): void {
+    const content = getNotificationContent(context, engine.getState());
+    if (content && isSpeechShutDown) {
+      content.title = `${i18n.t('guidance.voiceStopped.title')} · ${content.title}`;
+    }
+    setNotification(content);
+  }
   engine.addListener(updateNotification);
   observeState(store, selectCanGuideInBackground, updateNotification);
+
+  speech.subscribeToShutdown(() => {
+    if (!isRunning || !selectSettings(store.getState()).voiceOn) return;
+    isSpeechShutDown = true;
+    updateNotification();
+    const title = i18n.t('guidance.voiceStopped.title');
+    const body = i18n.t('guidance.voiceStopped.message');
+    notification.showAlert({ channelName: title, title, body }).catch(console.warn);
+  });
 
   isInForeground.subscribe(() => {
     // Android's permission dialog is another activity, and puts the app in the background.

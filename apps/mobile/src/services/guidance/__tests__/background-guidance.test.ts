@@ -62,6 +62,27 @@ test('the background task guides a whole drive, with a reroute, while timers are
 });
 
 test.each([
+  [true, 1, /^Voice guidance is off · \d/],
+  [false, 0, /^\d/],
+])(
+  'when speech shuts down and voiceOn is %s, shows %i alerts',
+  async (voiceOn, expectedAlertCount, expectedTitle) => {
+    const phone = await startHeadlessPhone({
+      ...BACKGROUND_ALLOWED,
+      settings: { backgroundGuidance: true, voiceOn },
+    });
+    await phone.startGuidance();
+    phone.isInForeground.setValue(false);
+
+    phone.shutDownSpeech();
+    await flushPromises();
+
+    expect(phone.notification.showAlert).toHaveBeenCalledTimes(expectedAlertCount);
+    expect(phone.notification.showNotification.mock.lastCall[0].title).toMatch(expectedTitle);
+  },
+);
+
+test.each([
   ['End', (phone) => phone.guidance.endGuidance()],
   ['arrival', (phone) => phone.driveRoute({ speedKmh: 110 })],
 ])('%s releases all that the drive held', async (_name, finishDrive) => {
