@@ -79,11 +79,11 @@ test('a pan stops the camera until Recenter, or until the map has lain untouched
   expect(screen.queryByText('Recenter')).toBeNull();
 });
 
-test('Overview shows the route north-up, and a second tap follows the car again', async () => {
+test('Overview shows the route north-up, and Recenter follows the car again', async () => {
   const app = await renderGuidance();
   await pressControl('Overview');
   expect(app.cameras.at(-1)).toMatchObject({ headingDeg: 0, pitchDeg: 0 });
-  await pressControl('Overview');
+  await pressControl('Recenter');
   expect(app.cameras.at(-1).headingDeg).toBeCloseTo(90, 0);
 });
 

@@ -5,6 +5,7 @@ import { COLORS } from '@virage/theme';
 
 import { ApiError } from '../src/lib/api-error.ts';
 import { changeSettings } from '../src/store/settings-slice.ts';
+import { clearUserData } from '../src/store/user-data-actions.ts';
 import {
   createIncident,
   driveEast,
@@ -25,8 +26,8 @@ async function showViewport(offsetM) {
   await advanceTimers(10);
 }
 
-async function renderSignedInApp() {
-  const app = await renderTripApp();
+async function renderSignedInApp(options) {
+  const app = await renderTripApp(options);
   app.api.incidents = {
     sendReport: jest.fn(async (report) => createIncident(0, { id: report.id, authorId: 'driver' })),
     sendVote: jest.fn(async () => createIncident(900, { confirmations: 1 })),
@@ -88,7 +89,7 @@ test('incident icons follow socket events, and a reconnection fetches what was m
   expect(getIconLabels()).toEqual(['Hazard']);
 });
 
-test('the detail sheet shows the comment and age, and takes one vote', async () => {
+test('the detail sheet shows the comment and age, and takes one vote from each account', async () => {
   const app = await renderSignedInApp();
   await showViewport(900);
   act(() =>
@@ -106,6 +107,12 @@ test('the detail sheet shows the comment and age, and takes one vote', async () 
   await screen.findByText('Confirmed by 1 driver');
   expect(app.api.incidents.sendVote.mock.calls).toEqual([['incident-900', 'confirm']]);
   expect(screen.queryByText('Still there')).toBeNull();
+
+  await act(async () => {
+    app.runtime.store.dispatch(clearUserData());
+    signInDriver(app.runtime, 'second-driver');
+  });
+  expect(screen.getByText('Still there')).toBeOnTheScreen();
 });
 
 test('subscribes to the route, warns of an incident on it, and asks "Still there?" after passing', async () => {
@@ -154,6 +161,31 @@ test('a report from a standing car has the direction of the route', async () => 
   await pressControl('Accident');
   await screen.findByText('Report sent. Thank you');
   expect(app.api.incidents.sendReport.mock.lastCall[0].heading).toBeCloseTo(90, 0);
+});
+
+test.each([
+  ['has not moved since the launch', 0, 0, undefined],
+  ['has just stopped', 100, 110, 90],
+  ['was driven elsewhere while the app was closed', 100, 1500, undefined],
+])('the direction of a report from a car that %s', async (_name, drivenM, offsetM, heading) => {
+  const app = await renderSignedInApp();
+  await driveEast(app, 0, drivenM);
+  await act(async () => {
+    app.clock.advanceTime(300_000);
+    app.location.emitFix({ ...getRoutePoint(offsetM), speedKmh: 0 });
+  });
+  await pressControl('Report incident');
+  await pressControl('Accident');
+  await screen.findByText('Report sent. Thank you');
+  const [report] = app.api.incidents.sendReport.mock.lastCall;
+  expect(getDistanceM(report, getRoutePoint(offsetM))).toBeLessThan(2);
+  expect(report.heading).toBe(heading);
+});
+
+test('no report is offered with the approximate location permission', async () => {
+  await renderSignedInApp({ locationAccess: { isPrecise: false } });
+  await pressControl('Report incident');
+  expect(screen.getByText(/A report needs your exact position/)).toBeOnTheScreen();
 });
 
 test('no report is offered while the position is not trusted', async () => {

@@ -2,7 +2,7 @@ import type { TemporaryServer } from '../../../dev/temporary-server.ts';
 import { addJamAndIncident } from '../../support/road-conditions.ts';
 import type { Scenario } from '../scenario-session.ts';
 import { addChatMessages, runCommunityScenario } from './community.ts';
-import { runAlertsScenario, runGuidanceScenario } from './driving.ts';
+import { DRIVING_SCENARIOS } from './driving/index.ts';
 import { runMenuScenario } from './menu.ts';
 import { runLocationScenario, runPreviewScenario, runSearchScenario } from './planning.ts';
 import { runWebsiteScenario } from './website.ts';
@@ -12,8 +12,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   search: runSearchScenario,
   preview: runPreviewScenario,
   location: runLocationScenario,
-  guidance: runGuidanceScenario,
-  alerts: runAlertsScenario,
+  ...DRIVING_SCENARIOS,
   menu: runMenuScenario,
   community: runCommunityScenario,
 };

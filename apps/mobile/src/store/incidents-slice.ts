@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Incident, IncidentReport } from '@virage/contracts';
 
+import { clearUserData } from './user-data-actions.ts';
+
 /** Where and when the driver tapped Report. */
 export type ReportDraft = Omit<IncidentReport, 'type' | 'comment'> & {
   id: string;
@@ -62,6 +64,10 @@ export const incidentsSlice = createSlice({
       state.queuedReports = state.queuedReports.filter(({ report }) => report.id !== reportId);
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(clearUserData, (state) => {
+      state.votedIncidentIds = [];
+    }),
   selectors: {
     selectIncidents: ({ incidents }) => incidents,
     selectVotedIncidentIds: ({ votedIncidentIds }) => votedIncidentIds,

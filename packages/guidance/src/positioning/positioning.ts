@@ -15,6 +15,9 @@ import {
 /** Over a shorter interval, speed measures distance better than two noisy positions do. */
 const MAX_INTEGRATED_INTERVAL_MS = 5000;
 
+/** Further from the last fix, beyond the errors of both, the car may have turned unobserved. */
+const MAX_HEADING_DISTANCE_M = 50;
+
 export interface VehiclePosition extends Point {
   /** Keeps its last value at a standstill. Absent until the car has moved. */
   headingDeg?: number;
@@ -74,7 +77,8 @@ export function updatePositioning(
   recentFixes.push(fix);
 
   const speedKmh = getSpeedKmh(recentFixes);
-  const lastHeadingDeg = isReachable ? positioning.vehicle?.headingDeg : undefined;
+  const lastHeadingDeg =
+    isReachable && isNearFix(lastFix, fix) ? positioning.vehicle?.headingDeg : undefined;
   const headingDeg = speedKmh >= STANDSTILL_SPEED_KMH ? getHeadingDeg(recentFixes) : undefined;
   const { lat, lng } = isReachable ? filterDrift(positioning.vehicle!, lastFix, fix) : fix;
   return {
@@ -83,6 +87,11 @@ export function updatePositioning(
     recentFixes,
     isSignalWeak: isFixWeak(fix),
   };
+}
+
+function isNearFix(from: LocationFix, to: LocationFix): boolean {
+  const errorM = (from.accuracyM ?? 0) + (to.accuracyM ?? 0);
+  return getDistanceM(from, to) <= MAX_HEADING_DISTANCE_M + errorM;
 }
 
 function getMovedDistanceM(from: LocationFix, to: LocationFix, speedKmh: number): number {

@@ -1,7 +1,8 @@
 import { SPACING } from '@virage/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ConnectivityNotice } from '../../components/ui/ConnectivityNotice.tsx';
 import { useIsIncidentSheetOpen } from '../../hooks/incidents/useMapIncidents.ts';
 import { useMapFollowing } from '../../hooks/map/useMapFollowing.ts';
 import { AutomaticRecenter } from '../guidance/camera/AutomaticRecenter.tsx';
@@ -13,6 +14,7 @@ import { BrowseOverlay } from '../map/BrowseOverlay.tsx';
 /** The Map's own controls with a driver's, while the car moves without a destination. */
 export function FreeDriveOverlay() {
   const { left } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const { isFollowing, setFollowing } = useMapFollowing();
   const isSheetOpen = useIsIncidentSheetOpen();
 
@@ -23,8 +25,9 @@ export function FreeDriveOverlay() {
       ) : (
         <AutomaticRecenter onRecenter={() => setFollowing(true)} />
       )}
-      <BrowseOverlay hasControls={!isSheetOpen}>
-        <RoadBanners isSingle />
+      {/* In landscape the favorites would push a warning onto the speedometer. */}
+      <BrowseOverlay hasControls={!isSheetOpen} hasFavorites={height > width}>
+        <RoadBanners isSingle isSheetOpen={isSheetOpen} notice={<ConnectivityNotice />} />
       </BrowseOverlay>
       {!isSheetOpen && (
         <View style={[styles.speedometer, { left }]}>

@@ -55,7 +55,12 @@ export function ArrivalSummary({ onOpenParking, onDone }: ArrivalSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   action: { flexGrow: 1 },
 });

@@ -8,17 +8,20 @@ import { DrivingSizes } from './DrivingSizes.tsx';
 const MAX_HEIGHT_FRACTION = 0.55;
 
 /** While driving, a sheet that dims nothing and leaves the car in view. At other times it is modal. */
-export function DrivingSheet({ isModal, ...sheetProps }: SheetProps & { isModal?: boolean }) {
+export function DrivingSheet({
+  isModal,
+  maxHeightFraction = MAX_HEIGHT_FRACTION,
+  ...sheetProps
+}: SheetProps & { isModal?: boolean }) {
   const isGuidanceOpen = useIsGuidanceOpen();
   const isDriving = useIsFreeDriving() || isGuidanceOpen;
-  if (!isDriving) return <BottomSheet isModal {...sheetProps} />;
 
   return (
     <DrivingSizes>
-      {isModal ? (
+      {isModal || !isDriving ? (
         <BottomSheet isModal {...sheetProps} />
       ) : (
-        <BottomSheet maxHeightFraction={MAX_HEIGHT_FRACTION} {...sheetProps} />
+        <BottomSheet maxHeightFraction={maxHeightFraction} {...sheetProps} />
       )}
     </DrivingSizes>
   );

@@ -46,7 +46,7 @@ export function GuidanceControls({
         )}
         <View style={styles.bottomRow}>
           <Speedometer />
-          {cameraMode !== 'following' && (
+          {cameraMode === 'manual' && (
             <Button
               label={t('guidance.recenter')}
               variant="text"
@@ -65,9 +65,9 @@ export function GuidanceControls({
           onPress={() => changeSettings({ voiceOn: !voiceOn })}
         />
         <IconButton
-          icon={isOverview ? 'git-branch' : 'git-branch-outline'}
+          icon={isOverview ? 'navigate' : 'git-branch-outline'}
           color={isOverview ? 'selectionForeground' : 'bodyText'}
-          label={t('guidance.overview')}
+          label={t(isOverview ? 'guidance.recenter' : 'guidance.overview')}
           variant="floating"
           size="driving"
           onPress={isOverview ? onRecenter : onShowOverview}

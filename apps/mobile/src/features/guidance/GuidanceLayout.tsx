@@ -75,7 +75,8 @@ export function GuidanceLayout({
           {isPanelOverRoad && <ManeuverPanel isCompact />}
           <RoadBanners
             notice={!hasArrived && <GuidanceStatusNotice />}
-            isSingle={isSheetOpen || height < MIN_HEIGHT.twoBanners}
+            isSheetOpen={isSheetOpen}
+            isSingle={height < MIN_HEIGHT.twoBanners}
             freeHeight={height - roadArea.top - roadArea.bottom - controlsHeight}
           />
         </View>

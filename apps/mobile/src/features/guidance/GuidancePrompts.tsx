@@ -7,12 +7,21 @@ import { useGuidanceActions } from '../../hooks/guidance/useGuidanceActions.ts';
 import { useIsGuidanceOpen } from '../../hooks/guidance/useIsGuidanceOpen.ts';
 import { useResumableTrip } from '../../hooks/guidance/useResumableTrip.ts';
 import { useSpeedSharingQuestion } from '../../hooks/traffic/useSpeedSharingQuestion.ts';
+import { DrivingSizes } from './DrivingSizes.tsx';
 
 /**
  * Asks the questions around the start of a drive, one at a time. They share one mounted dialog,
  * because iOS cannot present a modal while another is being dismissed.
  */
 export function GuidancePrompts() {
+  return (
+    <DrivingSizes>
+      <PendingQuestion />
+    </DrivingSizes>
+  );
+}
+
+function PendingQuestion() {
   const { t } = useTranslation();
   const isGuidanceOpen = useIsGuidanceOpen();
   const resumableTrip = useResumableTrip();

@@ -7,6 +7,7 @@ import { useDrivingStatus } from '../../hooks/guidance/useDrivingStatus.ts';
 import { useGuidanceActions } from '../../hooks/guidance/useGuidanceActions.ts';
 import { useGuidanceNotices } from '../../hooks/guidance/useGuidanceNotices.ts';
 import { useSessionState } from '../../hooks/guidance/useSessionState.ts';
+import { useIsMoving } from '../../hooks/location/useIsMoving.ts';
 import { WarningBanner } from './WarningBanner.tsx';
 
 const STATUS_STYLES = {
@@ -46,13 +47,15 @@ export function GuidanceStatusNotice() {
   const { clock, isInForeground } = useDependencies();
   const isVisible = useSyncExternalStore(isInForeground.subscribe, isInForeground.getValue);
   const { dismissNotice } = useGuidanceActions();
+  // Before the car moves, the questions of a first drive may cover the notice.
+  const isMoving = useIsMoving();
   const status = useGuidanceStatus();
 
   useEffect(() => {
     const notice = ONE_TIME_NOTICES.find((name) => name === status);
-    if (!notice || !isVisible) return;
+    if (!notice || !isVisible || !isMoving) return;
     return clock.startTimeout(() => dismissNotice(notice), ONE_TIME_NOTICE_DURATION_MS);
-  }, [clock, dismissNotice, isVisible, status]);
+  }, [clock, dismissNotice, isVisible, isMoving, status]);
 
   if (!status) return null;
   return (

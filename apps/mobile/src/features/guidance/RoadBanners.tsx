@@ -15,7 +15,9 @@ const MAX_NOTICE_HEIGHT = 80;
 interface RoadBannersProps {
   notice?: ReactNode;
   /** Shows only the first of the toast, the warning and `notice`. */
-  isSingle: boolean;
+  isSingle?: boolean;
+  /** Leaves room for a single banner without buttons. */
+  isSheetOpen: boolean;
   /** The height above the map's buttons. A notice that may reach them leaves their column free. */
   freeHeight?: number;
 }
@@ -31,7 +33,7 @@ export function RoadBanners(props: RoadBannersProps) {
   );
 }
 
-function BannerStack({ notice, isSingle, freeHeight = Infinity }: RoadBannersProps) {
+function BannerStack({ notice, isSingle, isSheetOpen, freeHeight = Infinity }: RoadBannersProps) {
   const toast = useVisibleToast('road');
   const [warningHeight, setWarningHeight] = useState(0);
   const tone = toast?.tone ?? 'accent';
@@ -39,11 +41,12 @@ function BannerStack({ notice, isSingle, freeHeight = Infinity }: RoadBannersPro
     <WarningBanner isMinor icon={TOAST_ICONS[tone]} tone={tone} message={toast.message} />
   );
 
-  if (isSingle) return toastBanner ?? <RoadWarning fallback={notice} />;
+  if (isSingle || isSheetOpen)
+    return toastBanner ?? <RoadWarning hasVotes={!isSheetOpen} fallback={notice} />;
   return (
     <>
       <View onLayout={({ nativeEvent }) => setWarningHeight(nativeEvent.layout.height)}>
-        <RoadWarning />
+        <RoadWarning hasVotes />
       </View>
       <View style={warningHeight + MAX_NOTICE_HEIGHT > freeHeight && styles.besideButtons}>
         {toastBanner ?? notice}

@@ -9,13 +9,18 @@ import { IncidentVoteButtons } from '../incidents/IncidentVoteButtons.tsx';
 import { getDisplayedZoneKind, ZONE_ICONS } from './danger-zone-icons.ts';
 import { WarningBanner } from './WarningBanner.tsx';
 
+interface RoadWarningProps {
+  hasVotes: boolean;
+  fallback?: ReactNode;
+}
+
 /** Shows the most urgent of the warnings about the road, or `fallback` if there is none. */
-export function RoadWarning({ fallback }: { fallback?: ReactNode }) {
+export function RoadWarning({ hasVotes, fallback }: RoadWarningProps) {
   const { t } = useTranslation();
   const formatDistance = useDistanceFormatter();
   const { incidentWarning, passedIncident, dangerZone, isSpeeding } = useDrivingStatus() ?? {};
-  const canVoteAhead = useCanVote(incidentWarning?.incident);
-  const canVoteBehind = useCanVote(passedIncident);
+  const canVoteAhead = useCanVote(incidentWarning?.incident) && hasVotes;
+  const canVoteBehind = useCanVote(passedIncident) && hasVotes;
   const isSpeedingInZone = dangerZone && isSpeeding;
 
   if (incidentWarning && !isSpeedingInZone) {

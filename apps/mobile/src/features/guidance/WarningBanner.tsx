@@ -1,4 +1,4 @@
-import { RADIUS, SPACING, type Tone, TONE_COLORS, TOUCH_TARGET } from '@virage/theme';
+import { BORDER_WIDTH, RADIUS, SPACING, type Tone, TONE_COLORS, TOUCH_TARGET } from '@virage/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -31,7 +31,10 @@ export function WarningBanner({
     <Animated.View
       role="alert"
       entering={FadeInUp.springify()}
-      style={[styles.banner, { minHeight, backgroundColor: colors[background] }]}
+      style={[
+        styles.banner,
+        { minHeight, backgroundColor: colors[background], borderColor: colors.dividerLine },
+      ]}
     >
       <Icon name={icon} size={isMinor ? 'medium' : 'large'} color={foreground} />
       <Typography
@@ -57,6 +60,7 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
     paddingLeft: SPACING.sm,
     borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH.hairline,
   },
   message: {
     flex: 1,

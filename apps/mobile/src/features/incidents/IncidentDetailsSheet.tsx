@@ -52,7 +52,6 @@ export function IncidentDetailsSheet({
         <Button
           label={t('incidents.votes.signIn')}
           variant="secondary"
-          size="driving"
           onPress={() => navigation.navigate('SignIn')}
         />
       )}

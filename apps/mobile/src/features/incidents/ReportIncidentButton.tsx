@@ -10,24 +10,21 @@ export function ReportIncidentButton({ size }: { size?: 'standard' | 'driving' }
   const { t } = useTranslation();
   const { openSheet } = useReportSheet();
   const queuedCount = useQueuedReportCount();
+  const title = t('incidents.report.title');
+  const queuedText = t('incidents.report.queuedCount', { count: queuedCount });
 
   return (
     <View>
       <IconButton
         icon="warning-outline"
         color="warningForeground"
-        label={t('incidents.report.title')}
+        label={queuedCount > 0 ? `${title}, ${queuedText}` : title}
         variant="floating"
         size={size}
         onPress={openSheet}
       />
       {queuedCount > 0 && (
-        <View
-          accessible
-          role="img"
-          aria-label={t('incidents.report.queuedCount', { count: queuedCount })}
-          style={styles.badge}
-        >
+        <View aria-hidden style={styles.badge}>
           <Badge label={String(queuedCount)} tone="warning" />
         </View>
       )}

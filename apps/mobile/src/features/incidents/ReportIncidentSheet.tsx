@@ -13,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
-import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
 import { MaxFontScaleContext } from '../../components/ui/font-scale.ts';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
@@ -30,6 +29,9 @@ import { DrivingSheet } from '../guidance/DrivingSheet.tsx';
 import { INCIDENT_ICONS, INCIDENT_TONES } from './incident-icons.ts';
 
 const COMMENT_LIMITS = { minLength: 0, maxLength: INCIDENT_COMMENT_MAX_LENGTH };
+
+/** The six types fit without scrolling on the smallest phone. */
+const MAX_HEIGHT_FRACTION = 0.63;
 
 export function ReportIncidentSheet() {
   const { t } = useTranslation();
@@ -49,19 +51,23 @@ export function ReportIncidentSheet() {
       submission.mutate({ ...draft, type, comment: normalizeUserText(comment ?? '') || undefined });
   }
 
-  if (!user || !draft) {
+  if (!user) {
+    return (
+      <DrivingSheet
+        title={t('incidents.report.title')}
+        onClose={closeSheet}
+        footer={
+          <Button label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />
+        }
+      >
+        <Typography color="supportingText">{t('incidents.report.signInPrompt')}</Typography>
+      </DrivingSheet>
+    );
+  }
+  if (!draft) {
     return (
       <DrivingSheet title={t('incidents.report.title')} onClose={closeSheet}>
-        {user ? (
-          <Notice icon="locate-outline" message={t('incidents.report.noPosition')} />
-        ) : (
-          <EmptyListPlaceholder
-            icon="person-outline"
-            message={t('incidents.report.signInPrompt')}
-            actionLabel={t('account.signIn')}
-            onAction={() => navigation.navigate('SignIn')}
-          />
-        )}
+        <Notice icon="locate-outline" message={t('incidents.report.noPosition')} />
       </DrivingSheet>
     );
   }
@@ -71,18 +77,8 @@ export function ReportIncidentSheet() {
     return (
       <DrivingSheet isModal title={t('incidents.report.discardTitle')} onClose={cancelDiscard}>
         <Typography color="supportingText">{t('incidents.report.discardMessage')}</Typography>
-        <Button
-          label={t('incidents.report.discard')}
-          variant="destructive"
-          size="driving"
-          onPress={closeSheet}
-        />
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          size="driving"
-          onPress={cancelDiscard}
-        />
+        <Button label={t('incidents.report.discard')} variant="destructive" onPress={closeSheet} />
+        <Button label={t('common.cancel')} variant="secondary" onPress={cancelDiscard} />
       </DrivingSheet>
     );
   }
@@ -90,6 +86,7 @@ export function ReportIncidentSheet() {
     <DrivingSheet
       title={t('incidents.report.title')}
       subtitle={comment === undefined ? undefined : t('incidents.report.commentHint')}
+      maxHeightFraction={MAX_HEIGHT_FRACTION}
       // Only a modal sheet moves above the keyboard.
       isModal={comment !== undefined}
       onClose={comment?.trim() ? () => setIsConfirmingDiscard(true) : closeSheet}
@@ -128,8 +125,7 @@ export function ReportIncidentSheet() {
             value: type,
             icon: INCIDENT_ICONS[type],
             tone: INCIDENT_TONES[type],
-            // A label on one line would widen its tile.
-            label: t(`incidents.types.${type}`).replace(' ', '\n'),
+            label: t(`incidents.types.${type}`),
           }))}
           isDisabled={submission.isPending || commentViolation !== undefined}
           onSelect={submitReport}

@@ -18,14 +18,19 @@ import { LocateButton } from './LocateButton.tsx';
 import { LocationNotice } from './LocationNotice.tsx';
 
 interface BrowseOverlayProps {
-  /** Without them, only the notices and `children` are drawn. */
+  /** Without them, only the notices are drawn. */
   hasControls?: boolean;
-  /** Drawn under the notices. */
+  hasFavorites?: boolean;
+  /** Replaces the connectivity notice. */
   children?: ReactNode;
 }
 
 /** The controls of the Map when nothing is open on it. */
-export function BrowseOverlay({ hasControls = true, children }: BrowseOverlayProps) {
+export function BrowseOverlay({
+  hasControls = true,
+  hasFavorites = true,
+  children,
+}: BrowseOverlayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -51,13 +56,12 @@ export function BrowseOverlay({ hasControls = true, children }: BrowseOverlayPro
               <Icon name="search" />
               <Typography color="supportingText">{t('map.searchPrompt')}</Typography>
             </Touchable>
-            <FavoriteChips />
+            {hasFavorites && <FavoriteChips />}
           </>
         )}
         <View style={styles.notices}>
           <LocationNotice />
-          <ConnectivityNotice />
-          {children}
+          {children ?? <ConnectivityNotice />}
         </View>
       </View>
       {hasControls && (

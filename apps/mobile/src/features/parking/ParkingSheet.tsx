@@ -5,8 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button.tsx';
 import { ConnectivityNotice } from '../../components/ui/ConnectivityNotice.tsx';
 import { DividedRows } from '../../components/ui/DividedRows.tsx';
-import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
-import { ErrorMessage } from '../../components/ui/ErrorMessage.tsx';
 import { LoadingPlaceholder } from '../../components/ui/LoadingPlaceholder.tsx';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
@@ -26,29 +24,34 @@ export function ParkingSheet({ onClose }: { onClose: () => void }) {
   const { data: spots, error, refetch } = useParkingSpots();
   const { driveToSpot, isRoutingToSpot, loopMutation } = useParkingActions();
   const selectedPlaceId = useTrip()?.parkingTarget?.placeId;
+  const loopError = loopMutation.error;
+  const isLoopMissing = hasErrorCode(loopError, 'ROUTE_NOT_FOUND');
+  const nextSpot = isLoopMissing && spots?.find(({ placeId }) => placeId !== selectedPlaceId);
 
-  function renderLoopError(loopError: Error) {
-    if (!hasErrorCode(loopError, 'ROUTE_NOT_FOUND')) {
+  function renderLoopError() {
+    if (!isLoopMissing)
       return (
         <Notice tone="error" icon="alert-circle-outline" message={getErrorMessage(loopError)} />
       );
-    }
-    const nextSpot = spots?.find(({ placeId }) => placeId !== selectedPlaceId);
     if (!nextSpot) return <Notice message={t('parking.noLoop')} />;
-    return (
-      <Notice
-        message={t('parking.noLoopWithNextSpot', { name: nextSpot.name ?? t('parking.unnamed') })}
-        actionLabel={t('parking.driveToNextSpot')}
-        onAction={() => driveToSpot(nextSpot)}
-      />
-    );
+    const name = nextSpot.name ?? t('parking.unnamed');
+    return <Notice message={t('parking.noLoopWithNextSpot', { name })} />;
   }
 
   function renderSpots() {
-    if (!spots && error) return <ErrorMessage error={error} onRetry={() => void refetch()} />;
+    if (!spots && error)
+      return (
+        <Notice
+          tone="error"
+          icon="alert-circle-outline"
+          message={getErrorMessage(error)}
+          actionLabel={t('common.retry')}
+          onAction={() => void refetch()}
+        />
+      );
     if (!spots || isRoutingToSpot) return <LoadingPlaceholder rowCount={2} />;
     if (spots.length === 0)
-      return <EmptyListPlaceholder icon="parking" message={t('parking.empty')} />;
+      return <Notice tone="neutral" icon="parking" message={t('parking.empty')} />;
     return (
       <>
         <ConnectivityNotice />
@@ -73,19 +76,19 @@ export function ParkingSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
       footer={
         <Button
-          label={t('parking.tooTight')}
-          icon="sync-outline"
+          label={t(nextSpot ? 'parking.driveToNextSpot' : 'parking.tooTight')}
+          icon={nextSpot ? 'navigate' : 'sync-outline'}
           isLoading={loopMutation.isPending}
           isDisabled={isRoutingToSpot}
-          onPress={() => loopMutation.mutate()}
-          style={styles.loopButton}
+          onPress={() => (nextSpot ? driveToSpot(nextSpot) : loopMutation.mutate())}
+          style={styles.action}
         />
       }
     >
-      {loopMutation.error && renderLoopError(loopMutation.error)}
+      {loopError && renderLoopError()}
       {renderSpots()}
     </DrivingSheet>
   );
 }
 
-const styles = StyleSheet.create({ loopButton: { borderRadius: RADIUS.round } });
+const styles = StyleSheet.create({ action: { borderRadius: RADIUS.round } });

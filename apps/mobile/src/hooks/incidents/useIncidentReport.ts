@@ -31,7 +31,7 @@ export function useReportSheet() {
       id: createUuid(),
       lat: position.lat,
       lng: position.lng,
-      heading: position.headingDeg ?? 0,
+      heading: position.headingDeg,
       createdAt: new Date(clock.getTimeMs()).toISOString(),
     };
     // The last trusted position before a weak signal, or an approximate one, may be kilometres away.

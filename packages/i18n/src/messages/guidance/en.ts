@@ -96,7 +96,7 @@ export const en = {
     detour: '+{{duration}}',
     noDetour: 'On the way',
     empty: 'Nothing like this near the route ahead',
-    chooseCategory: 'Choose another category',
+    chooseCategory: 'Change category',
     stopAdded: 'Stop added: {{name}}',
   },
 };

@@ -2,7 +2,8 @@ export const fr = {
   notificationChannel: 'Navigation',
   voiceStopped: {
     title: 'Guidage vocal coupé',
-    message: 'Virage a été fermé. Ouvrez-le et reprenez le trajet pour entendre à nouveau les instructions.',
+    message:
+      'Virage a été fermé. Ouvrez-le et reprenez le trajet pour entendre à nouveau les instructions.',
   },
   nextManeuver: 'Prochaine manœuvre',
   then: 'Puis',
@@ -37,7 +38,7 @@ export const fr = {
     offline: 'Pas de connexion. Le guidage continue',
     voice_missing:
       'Ce téléphone n’a pas de voix française. Ajoutez-en une dans ses réglages de synthèse vocale.',
-    background_paused: 'Le guidage vocal était en pause pendant que Virage était en arrière-plan.',
+    background_paused: 'Le guidage vocal a été suspendu en arrière-plan.',
     faster_route: 'Itinéraire plus rapide trouvé',
     closure_ahead: 'Route barrée plus loin. Aucune déviation trouvée',
     reroute_failed: 'Recalcul impossible. Nouvel essai en cours',
@@ -87,7 +88,7 @@ export const fr = {
     shareEta: 'Partager l’heure d’arrivée',
     etaMessage:
       'Je suis en route vers {{destination}}. J’arrive vers {{time}}, il me reste {{distance}}.',
-    chat: 'Discussion sur cette route',
+    chat: 'Discussion du trajet',
     voice: 'Voix',
     voiceModes: { on: 'Activée', alertsOnly: 'Alertes uniquement', off: 'Coupée' },
   },
@@ -98,7 +99,7 @@ export const fr = {
     detour: '+{{duration}}',
     noDetour: 'Sans détour',
     empty: 'Aucun résultat sur la suite du trajet',
-    chooseCategory: 'Choisir une autre catégorie',
+    chooseCategory: 'Autre catégorie',
     stopAdded: 'Étape ajoutée : {{name}}',
   },
 };

@@ -2,7 +2,8 @@ export const ru = {
   notificationChannel: 'Навигация',
   voiceStopped: {
     title: 'Голосовые подсказки отключены',
-    message: 'Приложение было закрыто. Откройте Virage и продолжите поездку, чтобы вернуть подсказки.',
+    message:
+      'Приложение было закрыто. Откройте Virage и продолжите поездку, чтобы вернуть подсказки.',
   },
   nextManeuver: 'Следующий манёвр',
   then: 'Затем',
@@ -96,7 +97,7 @@ export const ru = {
     detour: '+{{duration}}',
     noDetour: 'По пути',
     empty: 'Дальше по маршруту ничего не нашлось',
-    chooseCategory: 'Выбрать другую категорию',
+    chooseCategory: 'Другая категория',
     stopAdded: 'Добавлена остановка: {{name}}',
   },
 };

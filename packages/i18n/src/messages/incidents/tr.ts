@@ -8,7 +8,7 @@ export const tr = {
     police: 'Polis kontrolü',
     other: 'Diğer olay',
   },
-  warning: '{{type}}, {{distance}} sonra',
+  warning: '{{type}}, {{distance}} ileride',
   stillThere: '{{type}}. Hâlâ sürüyor mu?',
   reportedAt: '{{age}} önce bildirildi',
   ownReport: 'Sizin bildiriminiz',

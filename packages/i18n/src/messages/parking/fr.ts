@@ -16,7 +16,7 @@ export const fr = {
   empty: 'Aucun stationnement connu près de la destination',
   tooTight: 'Place trop étroite',
   loopStarted: 'À la recherche d’une autre place',
-  noLoop: 'Pas de boucle courte depuis ici.',
-  noLoopWithNextSpot: 'Pas de boucle courte depuis ici. Prochain stationnement : {{name}}.',
+  noLoop: 'Aucune boucle courte possible ici.',
+  noLoopWithNextSpot: 'Aucune boucle courte possible ici. Prochain stationnement : {{name}}.',
   driveToNextSpot: 'Aller au suivant',
 };

@@ -16,7 +16,7 @@ export const tr = {
   empty: 'Hedefin yakınında bilinen park yeri yok',
   tooTight: 'Yer çok dar',
   loopStarted: 'Yakında başka bir yer aranıyor',
-  noLoop: 'Buradan kısa bir tur yok.',
-  noLoopWithNextSpot: 'Buradan kısa bir tur yok. Sonraki yer: {{name}}.',
+  noLoop: 'Buradan kısa bir tur atılamıyor.',
+  noLoopWithNextSpot: 'Buradan kısa bir tur atılamıyor. Sonraki park yeri: {{name}}.',
   driveToNextSpot: 'Sonraki yere git',
 };

@@ -1,15 +1,13 @@
 import { MAX_WAYPOINT_COUNT } from '@virage/contracts';
-import { DENSE_MAX_FONT_SCALE } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
 
-import { MaxFontScaleContext } from '../../../components/ui/font-scale.ts';
 import { Notice } from '../../../components/ui/Notice.tsx';
 import { Typography } from '../../../components/ui/Typography.tsx';
 import { useBackHandler } from '../../../hooks/app/useBackHandler.ts';
 import { useGuidanceSheet } from '../../../hooks/driving/useGuidanceSheet.ts';
 import { useTrip } from '../../../hooks/guidance/useTrip.ts';
 import { AlongRouteResults } from '../../along-route/AlongRouteResults.tsx';
-import { CategoryGrid } from '../../search/CategoryGrid.tsx';
+import { CategoryChips } from '../../along-route/CategoryChips.tsx';
 import { DrivingSheet } from '../DrivingSheet.tsx';
 import { StopList } from './StopList.tsx';
 import { TripActionList } from './TripActionList.tsx';
@@ -44,9 +42,8 @@ export function TripMenuSheet({ onClose }: { onClose: () => void }) {
           <Typography role="heading" weight="medium">
             {t('guidance.alongRoute.title')}
           </Typography>
-          <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
-            <CategoryGrid onSelect={(selectedCategory) => openSheet('menu', selectedCategory)} />
-          </MaxFontScaleContext>
+
+          <CategoryChips onSelect={(selectedCategory) => openSheet('menu', selectedCategory)} />
         </>
       ) : (
         <Notice

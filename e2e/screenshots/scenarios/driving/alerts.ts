@@ -1,0 +1,62 @@
+import { movePoint, toCoordinate } from '@virage/geo';
+
+import { SAMPLE_LOCATIONS } from '../../../../dev/sample-map/town-plan.ts';
+import { startDriveToPin } from '../../../support/driving.ts';
+import type { ScenarioSession } from '../../scenario-session.ts';
+
+async function captureTunnelDrive(session: ScenarioSession): Promise<void> {
+  const { t } = session;
+  const phone = await session.openPhone({ position: SAMPLE_LOCATIONS.tunnelApproach });
+  const { simulator } = phone;
+  await simulator.setVoiceInstalled(false);
+  await startDriveToPin(phone, SAMPLE_LOCATIONS.eastVillage, t);
+  await session.captureScreen('voice-missing', t('guidance.status.voice_missing'));
+  await simulator.driveRoute({ distanceM: 200, shouldFreezeTime: true });
+  await simulator.setGpsQuality('none');
+  await simulator.driveRoute({ distanceM: 150, shouldFreezeTime: true });
+  await session.captureScreen('tunnel', t('guidance.status.estimated_position'));
+}
+
+export async function runAlertsScenario(session: ScenarioSession): Promise<void> {
+  const { t } = session;
+  const phone = await session.openPhone({
+    position: SAMPLE_LOCATIONS.cameraApproach,
+    headingDeg: 90,
+  });
+  const { page, simulator } = phone;
+  await startDriveToPin(phone, SAMPLE_LOCATIONS.pharmacy, t);
+  const { polyline } = (await simulator.getActiveRoute())!;
+  await simulator.driveRoute({ speedKmh: 110, distanceM: 300, shouldFreezeTime: true });
+  await simulator.setInForeground(false);
+  await simulator.setInForeground(true);
+  await simulator.driveRoute({ speedKmh: 110, distanceM: 120, shouldFreezeTime: true });
+  await session.captureScreen('danger-zone', t('guidance.status.background_paused'));
+  await session.captureInLandscape('danger-zone-landscape');
+  await simulator.driveRoute({ speedKmh: 70, distanceM: 320, shouldFreezeTime: true });
+
+  await simulator.setGpsQuality('weak');
+  await simulator.advanceSeconds(5);
+  await session.captureScreen('weak-gps', t('guidance.status.weak_signal'));
+  await simulator.setGpsQuality('good');
+  await simulator.advanceSeconds(5);
+  await page.route('**/routes', (route) => route.fulfill({ status: 503 }));
+  const position = await simulator.getPosition();
+  const detour = [position, movePoint(position, 180, 150)].map(toCoordinate);
+  await simulator.drivePolyline(detour, { speedKmh: 30, shouldFreezeTime: true });
+  await session.captureScreen('reroute-failed', t('guidance.status.reroute_failed'));
+  await simulator.setOnline(false);
+  await simulator.drivePolyline(detour.toReversed());
+  await simulator.drivePolyline(polyline, { durationS: 5, shouldFreezeTime: true });
+  await session.captureScreen('offline', t('guidance.status.offline'));
+
+  await simulator.setPosition(SAMPLE_LOCATIONS.cameraApproach);
+  await session.restartApp();
+  await session.captureScreen('resume-offer', t('guidance.resumeOffer.title'));
+  await session.pressControl(t('guidance.resumeOffer.cancel'));
+  await simulator.drivePolyline(polyline, { distanceM: 420, shouldFreezeTime: true });
+  await session.captureScreen('free-drive', t('guidance.zones.concealed'));
+  await session.captureInLandscape('free-drive-landscape');
+  await session.pressControl(t('incidents.report.title'));
+  await session.captureScreen('report-signed-out', t('incidents.report.signInPrompt'));
+  await captureTunnelDrive(session);
+}
