@@ -1,10 +1,12 @@
 import type { TemporaryServer } from '../../../dev/temporary-server.ts';
 import { addJamAndIncident } from '../../support/road-conditions.ts';
 import type { Scenario } from '../scenario-session.ts';
+import { runAccountScenario, runSignInScenario } from './account.ts';
 import { addChatMessages, runCommunityScenario } from './community.ts';
 import { DRIVING_SCENARIOS } from './driving/index.ts';
 import { runMenuScenario } from './menu.ts';
 import { runLocationScenario, runPreviewScenario, runSearchScenario } from './planning.ts';
+import { runSavedPlacesScenario } from './saved-places.ts';
 import { runWebsiteScenario } from './website.ts';
 
 /** Each starts on a fresh install, and changes nothing on the server that another one shows. */
@@ -14,6 +16,9 @@ export const SCENARIOS: Record<string, Scenario> = {
   location: runLocationScenario,
   ...DRIVING_SCENARIOS,
   menu: runMenuScenario,
+  'saved-places': runSavedPlacesScenario,
+  'sign-in': runSignInScenario,
+  account: runAccountScenario,
   community: runCommunityScenario,
 };
 
