@@ -14,5 +14,5 @@ export const TURN_ARROWHEAD_SIZE = 28;
 /** Text over the map grows only this much with the system font scale, so that the road stays in view. */
 export const DRIVING_MAX_FONT_SCALE = 1.25;
 
-/** The same limit where larger text would add a line: figures in a row, tiles and banners. */
+/** The same limit where larger text would add a line: in banners and rows of figures. */
 export const DENSE_MAX_FONT_SCALE = 1.1;

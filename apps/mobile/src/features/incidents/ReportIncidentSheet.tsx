@@ -7,7 +7,7 @@ import {
   type IncidentType,
   normalizeUserText,
 } from '@virage/contracts';
-import { DENSE_MAX_FONT_SCALE, SPACING } from '@virage/theme';
+import { SPACING } from '@virage/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -119,7 +119,8 @@ export function ReportIncidentSheet() {
           onChangeText={setComment}
         />
       )}
-      <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+      {/* Larger labels would make two columns, and the driver would have to scroll to a type. */}
+      <MaxFontScaleContext value={1}>
         <TileGrid
           tiles={INCIDENT_TYPES.map((type) => ({
             value: type,
