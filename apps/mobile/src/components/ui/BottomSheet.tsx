@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useBackHandler } from '../../hooks/app/useBackHandler.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
+import { DoubleTapGuard } from './DoubleTapGuard.tsx';
 import { SheetPanel, type SheetProps } from './SheetPanel.tsx';
 import { Toast } from './Toast.tsx';
 
@@ -17,7 +18,12 @@ export function BottomSheet({ isModal, ...sheetProps }: SheetProps & { isModal?:
 
 function MapSheet(props: SheetProps) {
   useBackHandler(props.onClose);
-  return <SheetPanel maxHeightFraction={0.66} {...props} isOverMap />;
+  return (
+    <>
+      <SheetPanel maxHeightFraction={0.66} {...props} isOverMap />
+      <DoubleTapGuard />
+    </>
+  );
 }
 
 function ModalSheet(props: SheetProps) {
@@ -46,6 +52,7 @@ function ModalSheet(props: SheetProps) {
           <SheetPanel key={props.title} maxHeightFraction={0.95} {...props} />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
+      <DoubleTapGuard key={props.title} />
       <Toast isInModal />
     </Modal>
   );
