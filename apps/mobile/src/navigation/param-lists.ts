@@ -1,13 +1,21 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ChatChannel } from '@virage/contracts';
 
 import type { SearchPurpose } from '../lib/search-purpose.ts';
-import type { AccountStackParamList } from './account-screens.ts';
 
 export type TabParamList = { Map: undefined; Chats: undefined; Menu: undefined };
 
-export type RootStackParamList = AccountStackParamList & {
+export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   Search: { purpose?: SearchPurpose; query?: string } | undefined;
+  Channel: { channel: Pick<ChatChannel, 'id' | 'kind' | 'name'> } | undefined;
+  Favorites: undefined;
+  History: undefined;
+  Settings: undefined;
+  Account: undefined;
+  SignIn: undefined;
+  Moderation: undefined;
+  About: undefined;
 };
 
 declare global {

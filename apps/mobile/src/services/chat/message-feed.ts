@@ -68,16 +68,9 @@ export function createMessageFeed(
     await queryClient.cancelQueries(query);
     if (!subscriptions.has(channelId) || !socket.isConnected.getValue()) return;
     await queryClient.prefetchQuery(query);
-    // The server may have handled the `leave` before the slower `join`.
-    if (!subscriptions.has(channelId)) return leaveChannel(channelId);
     if (queryClient.getQueryState(query.queryKey)?.status === 'error') {
       dependencies.clock.startTimeout(() => void refreshChannel(channelId), CHAT_RETRY_DELAY_MS);
     }
-  }
-
-  function leaveChannel(channelId: string): void {
-    // A disconnection leaves every channel, so a failure needs no retry.
-    socket.sendEvent('leave', { channelId }).catch(() => {});
   }
 
   function applyUpdate(channelId: string, update: PageUpdate): void {
@@ -111,7 +104,8 @@ export function createMessageFeed(
     return () => {
       if (--subscription.referenceCount > 0) return;
       subscriptions.delete(channelId);
-      leaveChannel(channelId);
+      // A disconnection leaves every channel, so a failure needs no retry.
+      socket.sendEvent('leave', { channelId }).catch(() => {});
       evictUnusedChannels();
     };
   }

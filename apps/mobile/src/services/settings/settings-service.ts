@@ -1,4 +1,5 @@
 import { type Language, languageSchema, storedSettingsSchema } from '@virage/contracts';
+import { z } from 'zod';
 
 import { observeState } from '../../store/observe-state.ts';
 import {
@@ -7,6 +8,10 @@ import {
   selectSettings,
   setSystemLanguage,
 } from '../../store/settings-slice.ts';
+import {
+  restoreSpeedSharingAnswered,
+  selectIsSpeedSharingAnswered,
+} from '../../store/traffic-slice.ts';
 import type { ServiceContext } from '../service-context.ts';
 import { persistState } from '../storage/persist-state.ts';
 
@@ -34,5 +39,12 @@ export async function startSettingsService(context: ServiceContext): Promise<voi
     schema: storedSettingsSchema,
     select: selectSettings,
     restore: restoreSettings,
+  });
+  await persistState(context, {
+    key: 'speed-sharing-answered',
+    version: 1,
+    schema: z.boolean(),
+    select: selectIsSpeedSharingAnswered,
+    restore: restoreSpeedSharingAnswered,
   });
 }
