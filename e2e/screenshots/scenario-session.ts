@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import type { Point, User } from '@virage/contracts';
 import { createTranslator } from '@virage/i18n';
 import { escapeRegExp } from 'es-toolkit';

@@ -9,6 +9,7 @@ import type { Phone } from '../support/phone.ts';
 import { findLayoutFaults, type Insets } from './layout-faults.ts';
 import { findAxeViolations, findUntranslatedTexts, getAppWords } from './screen-checks.ts';
 import type { Variant } from './variants.ts';
+import { findVehicleFaults } from './vehicle-faults.ts';
 
 export interface RecorderOptions {
   themes: readonly ThemeName[];
@@ -59,6 +60,7 @@ export class ScreenRecorder {
   async capturePhone(screenName: string, phone: Phone, insets: Insets): Promise<void> {
     const { page } = phone;
     const { language } = this.variant;
+    const t = createTranslator(language);
     // A sheet is mounted below the viewport, and moves into it once its content is measured.
     await page.waitForFunction(() =>
       [...document.querySelectorAll('[role="region"]')].every(
@@ -66,11 +68,12 @@ export class ScreenRecorder {
       ),
     );
     await phone.waitForLayout();
-    const isDriving = await getManeuverPanel(phone, createTranslator(language)).isVisible();
+    const isDriving = await getManeuverPanel(phone, t).isVisible();
     const minTargetSize = TOUCH_TARGET[isDriving ? 'driving' : 'standard'];
     const appWords = getAppWords(language);
     this.addFaults(screenName, await findLayoutFaults(page, { insets, minTargetSize, appWords }));
     await this.captureThemes(screenName, phone);
     this.addFaults(screenName, await findUntranslatedTexts(page));
+    this.addFaults(screenName, await findVehicleFaults(page, t('guidance.vehicle')));
   }
 }

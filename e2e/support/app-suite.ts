@@ -16,9 +16,12 @@ export function setUpAppSuite(startServer?: ServerStarter): AppEnvironment {
       const pages = environment.browser.contexts().flatMap((context) => context.pages());
       const fileName = task.name.replace(/\W+/g, '-').slice(0, 60);
       await Promise.allSettled(
-        pages.map((page, index) =>
-          page.screenshot({ path: join(FAILURE_SCREENSHOT_DIRECTORY, `${fileName}-${index}.png`) }),
-        ),
+        pages.map(async (page, index) => {
+          await page.evaluate(() => window.simulator?.drawMap());
+          await page.screenshot({
+            path: join(FAILURE_SCREENSHOT_DIRECTORY, `${fileName}-${index}.png`),
+          });
+        }),
       );
     }
     await environment.closePhones();

@@ -2,11 +2,11 @@ import { SPACING, type Tone, TOUCH_TARGET } from '@virage/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/theme/useIsLargeText.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { IconTile } from './IconTile.tsx';
 import { Touchable } from './Touchable.tsx';
 import { Typography } from './Typography.tsx';
+import { useIsLargeText } from './useIsLargeText.ts';
 
 interface ListItemProps {
   title: string;

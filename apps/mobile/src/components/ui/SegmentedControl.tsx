@@ -1,10 +1,10 @@
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@virage/theme';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/theme/useIsLargeText.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { Touchable } from './Touchable.tsx';
 import { Typography } from './Typography.tsx';
+import { useIsLargeText } from './useIsLargeText.ts';
 
 interface SegmentedControlProps<Value> {
   label: string;

@@ -62,8 +62,10 @@ export function SheetPanel({
   const isLandscape = frame.width > frame.height;
   const sidePanelWidth = SIDE_PANEL_WIDTH + insets.left;
   const width = isLandscape ? sidePanelWidth : '100%';
+  // The sheet ignores a move to position 0, so it must stay below the top edge.
+  const topMargin = Math.max(insets.top, SPACING.xs);
   const maxHeight =
-    (parentHeight - insets.top - HANDLE_HEIGHT) * (isLandscape ? 1 : maxHeightFraction);
+    (parentHeight - topMargin - HANDLE_HEIGHT) * (isLandscape ? 1 : maxHeightFraction);
 
   const coveredArea = isLandscape
     ? { left: sidePanelWidth }

@@ -1,12 +1,12 @@
 import { BORDER_WIDTH, RADIUS, SPACING, type Tone } from '@virage/theme';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/theme/useIsLargeText.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import type { IconName } from './Icon.tsx';
 import { IconTile } from './IconTile.tsx';
 import { Touchable } from './Touchable.tsx';
 import { Typography } from './Typography.tsx';
+import { useIsLargeText } from './useIsLargeText.ts';
 
 /** On a narrower screen, or in larger text, the grid has two columns. */
 const THREE_COLUMN_SCREEN_WIDTH = 350;

@@ -19,7 +19,7 @@ export function BlockedUsersSection() {
           icon="person-remove-outline"
           iconTone="neutral"
           title={user.nickname}
-          action={
+          trailing={
             <Button
               variant="text"
               label={t('chat.unblock')}

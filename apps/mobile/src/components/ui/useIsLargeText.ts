@@ -1,7 +1,7 @@
 import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { MaxFontScaleContext } from '../../components/ui/font-scale.ts';
+import { MaxFontScaleContext } from './font-scale.ts';
 
 /** The narrowest screen on which a long Russian word fits beside a row's icon. */
 const ROW_SCREEN_WIDTH = 280;
