@@ -33,7 +33,7 @@ export function WarningBanner({
       entering={FadeInUp.springify()}
       style={[
         styles.banner,
-        { minHeight, backgroundColor: colors[background], borderColor: colors.dividerLine },
+        { minHeight, backgroundColor: colors[background], borderColor: colors[foreground] },
       ]}
     >
       <Icon name={icon} size={isMinor ? 'medium' : 'large'} color={foreground} />

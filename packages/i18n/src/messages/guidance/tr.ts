@@ -91,7 +91,7 @@ export const tr = {
   },
   alongRoute: {
     title: 'Rota üzerinde ara',
-    resultsTitle: 'Rota üzerinde: {{category}}',
+    resultsTitle: 'Rotada: {{category}}',
     distanceAhead: '{{distance}} sonra',
     detour: '+{{duration}}',
     noDetour: 'Yol üstünde',
