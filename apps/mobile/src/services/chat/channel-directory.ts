@@ -98,7 +98,7 @@ export function createChannelDirectory(
 
   async function refreshChannels(): Promise<void> {
     await queryClient.cancelQueries(channelsQuery);
-    if (selectCurrentUserId(store.getState()) && isInForeground.getValue())
+    if (selectLookupKey(store.getState()) && isInForeground.getValue())
       await queryClient.prefetchQuery(channelsQuery);
   }
 
