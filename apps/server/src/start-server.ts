@@ -11,15 +11,13 @@ import { validationPipe } from './common/validation.pipe.ts';
 import type { ServerConfig } from './config/server-config.ts';
 import { installBodyParser } from './http/body-parser.ts';
 import { serveEntranceEditor } from './http/entrance-editor.ts';
+import { HttpAdapter } from './http/http-adapter.ts';
 import { serveOpenApiDocument } from './http/open-api.ts';
 import { enforceResponseDeadline } from './http/response-deadline.ts';
 import { installSecurityHeaders } from './http/security-headers.ts';
 import { createRequestObserver } from './observability/request-observer.ts';
 import { StructuredLogger } from './observability/structured-logger.ts';
 import { RealtimeAdapter } from './realtime/realtime.adapter.ts';
-
-/** Longer than a proxy's usual 60 s, so that the proxy never reuses a connection as it closes. */
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface ServerDependencies {
   clock?: Clock;
@@ -33,6 +31,7 @@ export async function startServer(
   const { CORS_ORIGINS, HOST, LOG_LEVEL, PORT } = config.settings;
   const application = await NestFactory.create<NestExpressApplication>(
     AppModule.forRoot(config, clock),
+    new HttpAdapter(),
     {
       logger: false,
       abortOnError: false,
@@ -40,8 +39,7 @@ export async function startServer(
     },
   );
   application.useLogger(new StructuredLogger(LOG_LEVEL, logDestination));
-  application.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  application.set('etag', false);
+  application.disable('etag').disable('x-powered-by');
   application.use(createRequestObserver(application.get(Registry)));
   installSecurityHeaders(application, CORS_ORIGINS);
   installBodyParser(application);

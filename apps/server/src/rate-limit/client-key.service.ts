@@ -8,6 +8,16 @@ import proxyAddress from 'proxy-addr';
 
 import { ServerConfig } from '../config/server-config.ts';
 
+/** The result is cached, because `proxy-addr` parses the proxy's address anew on each request. */
+function compileTrustedNetworks(networks: string[]): (address: string) => boolean {
+  const isTrusted = proxyAddress.compile(networks);
+  const cache = new LRUCache<string, boolean>({
+    max: 1000,
+    memoMethod: (address) => isTrusted(address, 0),
+  });
+  return (address) => cache.memo(address);
+}
+
 /** Identifies the client of an HTTP request or a socket handshake, behind the trusted proxies. */
 @Injectable()
 export class ClientKeyService {
@@ -20,7 +30,7 @@ export class ClientKeyService {
   constructor(private readonly config: ServerConfig) {
     const trust = config.settings.TRUST_PROXY;
     this.isProxyTrusted = Array.isArray(trust)
-      ? proxyAddress.compile(trust)
+      ? compileTrustedNetworks(trust)
       : (_address, hopIndex) => trust === true || hopIndex < Number(trust);
   }
 
