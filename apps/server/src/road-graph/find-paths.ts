@@ -14,8 +14,6 @@ import { parseRouteResponse, type PathLeg } from './valhalla/route-response.ts';
 import type { SearchPriority } from './valhalla/valhalla-client.ts';
 import { ValhallaError } from './valhalla/valhalla-process.ts';
 
-export type { DrivingPath };
-
 const MIN_AVOIDABLE_DELAY_S = 90;
 /** No other corridor can beat by much a detour that lengthens the trip this little. */
 const MAX_LOCAL_DETOUR_RATIO = 1.03;
@@ -34,19 +32,27 @@ export async function findPaths(
   const strictAttempt = attempts[0]!;
   const narrowAttempt = { ...strictAttempt, isNarrow: true };
   // Ignoring closures shows whether one is in the way, and only then is a detour worth a wide search.
-  const quickPaths = await searchPaths(
+  const idealAttempt = { ...narrowAttempt, ignoreClosures: true };
+  // The reachability check takes a fifth of a search in a city, and few locations are cut off.
+  const uncheckedPaths = await searchPaths(
     graph,
     query,
-    { ...narrowAttempt, ignoreClosures: true },
+    { ...idealAttempt, skipReachabilityCheck: true },
     priority,
   );
+  const isConnected = uncheckedPaths.length > 0;
+  const idealPaths = isConnected
+    ? uncheckedPaths
+    : await searchPaths(graph, query, idealAttempt, priority);
   const isOpen = ({ edges }: DrivingPath) =>
     query.ignoreTraffic || !edges.some(({ id }) => graph.liveSpeeds.isClosed(id));
-  const [idealPath] = quickPaths;
-  let paths = quickPaths.filter(isOpen);
+  const [idealPath] = idealPaths;
+  let paths = idealPaths.filter(isOpen);
   let maxDurationS = paths[0]?.durationS ?? Infinity;
   if (idealPath && isOpen(idealPath)) {
-    if (query.isSinglePass || !hasDelayNearEnds(idealPath)) return paths;
+    const isFastEnough = idealPath.durationS <= (query.maxDurationS ?? 0);
+    if (query.isSinglePass || isFastEnough || !hasDelayNearEnds(idealPath)) return paths;
+    strictAttempt.skipReachabilityCheck = isConnected;
   } else if (idealPath) {
     const detour = await addLocalDetours(graph, idealPath, query.locations, async (locations) => {
       const sectionQuery = { ...query, locations, maxPathCount: 1 };

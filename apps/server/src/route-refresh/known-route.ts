@@ -2,7 +2,7 @@ import type { BoundingBox } from '@virage/contracts';
 
 /** The state of traffic at a search that found no better route. */
 export interface SearchSnapshot {
-  /** What the best route saved then. */
+  /** What the best route saved then, at most. */
   savingS: number;
   /** The delay of each delayed edge of the route then, by edge index. */
   delaySByEdgeIndex: Map<number, number>;

@@ -26,6 +26,8 @@ import {
   getLostTimeS,
   getMaxSavingOverFreeFlowS,
   getMaxSavingSinceSearchS,
+  hasLiveSaving,
+  LOCAL_SEARCH_MIN_SAVING_S,
 } from './saving-bounds.ts';
 
 type SearchKind = 'live' | 'live_alternatives' | 'free_flow' | 'map_update';
@@ -38,7 +40,7 @@ const SEARCH_OPTIONS_BY_KIND: Record<SearchKind, RouteSearchOptions & { maxRoute
 };
 
 /** Where the single-pass search saves this much, the full search may reach the threshold. */
-const MIN_PROMISING_SAVING_S = 90;
+const FULL_SEARCH_MIN_SAVING_S = 90;
 /** Two searches in the same traffic differ by less than this, through rounding and turn times. */
 const SAVING_TOLERANCE_S = 5;
 
@@ -54,7 +56,7 @@ function isFullSearchNeeded({ route, remaining }: Refresh, singlePassSavingS: nu
   if (singlePassSavingS >= FASTER_ROUTE_MIN_SAVING_S) return false;
   const lastSavingS = route.lastSearch?.savingS ?? 0;
   return (
-    singlePassSavingS >= Math.max(MIN_PROMISING_SAVING_S, lastSavingS + SAVING_TOLERANCE_S) ||
+    singlePassSavingS >= Math.max(FULL_SEARCH_MIN_SAVING_S, lastSavingS + SAVING_TOLERANCE_S) ||
     lastSavingS + getLostTimeS(remaining, route.lastSearch) >= FASTER_ROUTE_MIN_SAVING_S
   );
 }
@@ -80,9 +82,8 @@ export class ReplacementFinder {
   /** If the search is refused, as under overload, the route stays, and the next refresh tries again. */
   async findReplacement(refresh: Refresh): Promise<RouteReplacement | undefined> {
     try {
-      return (await this.isSavingPossible(refresh))
-        ? await this.searchReplacement(refresh)
-        : undefined;
+      const kind = await this.selectSearch(refresh);
+      return kind && (await this.searchReplacement(refresh, kind));
     } catch (error) {
       if (error instanceof ApiException) return undefined;
       throw error;
@@ -98,42 +99,57 @@ export class ReplacementFinder {
     return this.offerReplacement(plan!, 'map_update');
   }
 
-  private async isSavingPossible({ graph, request, route, remaining }: Refresh): Promise<boolean> {
-    if (!route.lastSearch) return true;
+  /** Returns undefined where an upper bound rules out a saving. The cheapest bound comes first. */
+  private async selectSearch(refresh: Refresh): Promise<SearchKind | undefined> {
+    const { graph, request, route, remaining } = refresh;
+    if (!route.lastSearch) return 'live';
     const { state } = this.traffic.getReplica(graph);
-    const maxSavingS = Math.min(
-      remaining.closedEdgeCount > 0 ? Infinity : remaining.durationS,
-      getMaxSavingSinceSearchS(state, remaining, route.lastSearch),
-    );
-    if (maxSavingS < FASTER_ROUTE_MIN_SAVING_S) return false;
+    const maxSavingS = getMaxSavingSinceSearchS(state, remaining, route.lastSearch);
+    if (maxSavingS < FASTER_ROUTE_MIN_SAVING_S) return undefined;
+    if (remaining.closedEdgeCount > 0) return 'live';
+    if (remaining.durationS < FASTER_ROUTE_MIN_SAVING_S) return undefined;
 
-    const isSlowEnough = () =>
+    const hasSaving = hasLiveSaving(graph, request, route, remaining);
+    if (hasSaving) return 'live_alternatives';
+    if (hasSaving === undefined)
+      return (await this.isSlowerThanFreeFlow(refresh)) ? 'live' : undefined;
+    route.lastSearch = { ...this.createSnapshot(refresh), savingS: LOCAL_SEARCH_MIN_SAVING_S };
+    return undefined;
+  }
+
+  private async isSlowerThanFreeFlow({ request, route, remaining }: Refresh): Promise<boolean> {
+    const isBoundReached = () =>
       getMaxSavingOverFreeFlowS(remaining, request, route.freeFlowComparison) >=
       FASTER_ROUTE_MIN_SAVING_S;
-    if (!isSlowEnough() && !route.freeFlowComparison) {
+    if (!isBoundReached() && !route.freeFlowComparison) {
       const [fastestPlan] = await this.planRoutes(request, 'free_flow');
       route.freeFlowComparison = compareWithFreeFlowPath(route, request, fastestPlan!.path);
     }
-    return isSlowEnough();
+    return isBoundReached();
   }
 
-  private async searchReplacement(refresh: Refresh): Promise<RouteReplacement | undefined> {
-    const { graph, request, route, remaining } = refresh;
+  private createSnapshot({ graph, request, remaining }: Refresh) {
     const { origin, waypoints, destination, remainingDistanceM } = request;
-    // Taken before the search, so that a change during it counts toward the next one.
-    const snapshot = createSearchSnapshot(this.traffic.getReplica(graph).state, remaining, {
+    return createSearchSnapshot(this.traffic.getReplica(graph).state, remaining, {
       points: [origin, ...waypoints, destination],
       distanceM: remainingDistanceM,
     });
+  }
 
-    let best = await this.findBestPlan(refresh, 'live');
-    if (isFullSearchNeeded(refresh, best.savingS)) {
+  private async searchReplacement(
+    refresh: Refresh,
+    kind: SearchKind,
+  ): Promise<RouteReplacement | undefined> {
+    // Taken before the search, so that a change during it counts toward the next one.
+    const snapshot = this.createSnapshot(refresh);
+    let best = await this.findBestPlan(refresh, kind);
+    if (kind === 'live' && isFullSearchNeeded(refresh, best.savingS)) {
       best = await this.findBestPlan(refresh, 'live_alternatives');
     }
     const { plan, savingS, avoidsClosure } = best;
     if (avoidsClosure) return this.offerReplacement(plan, 'closure');
     if (savingS >= FASTER_ROUTE_MIN_SAVING_S) return this.offerReplacement(plan, 'faster', savingS);
-    route.lastSearch = { ...snapshot, savingS: Math.max(0, savingS) };
+    refresh.route.lastSearch = { ...snapshot, savingS: Math.max(0, savingS) };
     return undefined;
   }
 
@@ -141,7 +157,7 @@ export class ReplacementFinder {
   private async findBestPlan({ graph, request, remaining }: Refresh, kind: SearchKind) {
     const maxDurationS =
       remaining.closedEdgeCount > 0
-        ? Infinity
+        ? undefined
         : Math.round(remaining.durationS) - FASTER_ROUTE_MIN_SAVING_S;
     const plan = (await this.planRoutes(request, kind, maxDurationS))[0]!;
     const edgeIds = plan.path.edges.map(({ id }) => id);

@@ -30,7 +30,7 @@ export class RouteRefreshService {
     private readonly incidents: ActiveIncidentService,
     routing: RoutingService,
   ) {
-    routing.addRoutesListener((routes) => this.rememberRoutes(routes));
+    routing.addRoutesListener((routes) => this.cacheRoutes(routes));
   }
 
   async refreshRoute(request: ParsedRouteRefreshRequest): Promise<RouteRefreshResponse> {
@@ -85,7 +85,7 @@ export class RouteRefreshService {
   }
 
   /** Planning counts as a route's first search. */
-  private rememberRoutes(routes: Route[]): void {
+  private cacheRoutes(routes: Route[]): void {
     const graph = this.roadGraphs.getGraph();
     const { state } = this.traffic.getReplica(graph);
     const fastestS = Math.min(...routes.map(({ durationS }) => durationS));

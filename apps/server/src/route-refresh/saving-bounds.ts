@@ -1,16 +1,27 @@
-import type { Point } from '@virage/contracts';
+import {
+  FASTER_ROUTE_MIN_SAVING_S,
+  type ParsedRouteRefreshRequest,
+  type Point,
+} from '@virage/contracts';
 import { expandBoundingBox, getBoundingBox, toCoordinate } from '@virage/geo';
 import { sum } from 'es-toolkit';
 
-import type { DrivingPath } from '../road-graph/find-paths.ts';
+import type { DrivingPath } from '../road-graph/driving-path.ts';
+import { hasFasterPath, type TimedEdge } from '../road-graph/faster-path/has-faster-path.ts';
+import type { RoadGraph } from '../road-graph/road-graph.ts';
 import type { TrafficState } from '../traffic/traffic-state.ts';
 import type { FreeFlowComparison, KnownRoute, SearchSnapshot } from './known-route.ts';
 import type { RemainingRoute, RouteProgress } from './retime-route.ts';
 
 /** Valhalla minimises a cost that is not time, so a route can beat the fastest one that it finds. */
-const FREE_FLOW_MARGIN_S = 60;
+const SEARCH_MARGIN_S = 60;
 /** A competing route stays within this distance, plus half of the trip's length, of the trip's points. */
 const MIN_AREA_MARGIN_M = 3000;
+/** On a longer trip, Valhalla's shortcuts make its search the cheaper one. */
+const MAX_LOCAL_SEARCH_DISTANCE_M = 50_000;
+const MAX_LOCAL_SEARCH_DURATION_S = 3 * 3600;
+/** A path's own turn times are spread over its edges, so a detour's saving is known only this exactly. */
+export const LOCAL_SEARCH_MIN_SAVING_S = FASTER_ROUTE_MIN_SAVING_S - 10;
 
 export function createSearchSnapshot(
   traffic: TrafficState,
@@ -31,7 +42,9 @@ export function getMaxSavingSinceSearchS(
   snapshot: SearchSnapshot,
 ): number {
   const regainedS = traffic.getRecoveredTimeS(snapshot.area) - snapshot.recoveredTimeS;
-  return snapshot.savingS + getLostTimeS(remaining, snapshot) + regainedS;
+  return (
+    Math.max(snapshot.savingS, SEARCH_MARGIN_S) + getLostTimeS(remaining, snapshot) + regainedS
+  );
 }
 
 /** Returns the delay that the route has gained since `snapshot`, or all of its delay without one. */
@@ -44,6 +57,26 @@ export function getLostTimeS(
     lostS += Math.max(0, delayS - (snapshot?.delaySByEdgeIndex.get(index) ?? 0));
   }
   return lostS;
+}
+
+/** Returns undefined for a trip that is too long for a search in this process, or that has stops. */
+export function hasLiveSaving(
+  graph: RoadGraph,
+  request: ParsedRouteRefreshRequest,
+  { edgeIds }: KnownRoute,
+  { durationsS }: RemainingRoute,
+): boolean | undefined {
+  const { waypoints, remainingDistanceM, edgeIndex } = request;
+  if (waypoints.length > 0 || remainingDistanceM > MAX_LOCAL_SEARCH_DISTANCE_M) return undefined;
+  const edges: TimedEdge[] = [];
+  let arrivalS = 0;
+  for (const [index, durationS] of durationsS.entries()) {
+    const edge = graph.reader.findEdge(edgeIds[edgeIndex + index]!);
+    arrivalS += durationS;
+    if (!edge || arrivalS > MAX_LOCAL_SEARCH_DURATION_S) return undefined;
+    edges.push({ edge, arrivalS });
+  }
+  return hasFasterPath(graph, { ...request, edges }, LOCAL_SEARCH_MIN_SAVING_S);
 }
 
 export function compareWithFreeFlowPath(
@@ -69,5 +102,5 @@ export function getMaxSavingOverFreeFlowS(
   comparison?: FreeFlowComparison,
 ): number {
   const detourS = comparison && edgeIndex < comparison.rejoinEdgeIndex ? comparison.detourS : 0;
-  return sum([...delaySByEdgeIndex.values()]) + detourS + FREE_FLOW_MARGIN_S;
+  return sum([...delaySByEdgeIndex.values()]) + detourS + SEARCH_MARGIN_S;
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { ParsedRouteRequest, Route, RouteOrigin } from '@virage/contracts';
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, normalizeBearingDeg } from '@virage/geo';
+import { once } from 'es-toolkit';
 
 import { ApiException } from '../common/api-exception.ts';
 import type { DrivingPath } from '../road-graph/driving-path.ts';
@@ -22,11 +23,9 @@ const MAX_RIGHT_SIDE_DETOUR_S = 120;
 /** A longer trip gets two routes at most, because each costs time and data in proportion to its length. */
 const LONG_TRIP_DISTANCE_M = 700_000;
 
-export interface RouteSearchOptions extends Pick<PathQuery, 'isSinglePass'> {
+export interface RouteSearchOptions extends Pick<PathQuery, 'isSinglePass' | 'maxDurationS'> {
   /** Searches as if no road were slow or closed. */
   ignoreTraffic?: boolean;
-  /** The caller will discard a slower route, so the search does not improve its arrival side. */
-  maxDurationS?: number;
   /** Defaults to the request's `purpose`. */
   priority?: SearchPriority;
 }
@@ -60,12 +59,7 @@ export class RoutingService {
   /** Returns one plan or more, fastest first. */
   async planRoutes(
     request: ParsedRouteRequest,
-    {
-      ignoreTraffic,
-      isSinglePass,
-      maxDurationS = Infinity,
-      priority = request.purpose,
-    }: RouteSearchOptions = {},
+    { priority = request.purpose, ...options }: RouteSearchOptions = {},
   ): Promise<RoutePlan[]> {
     const { origin, waypoints, destination, language } = request;
     assertPointsCovered([origin, ...waypoints, destination]);
@@ -82,16 +76,9 @@ export class RoutingService {
       avoidTolls: request.avoidTolls,
       avoidUnpaved: request.avoidUnpaved,
       maxPathCount: isLongTrip ? Math.min(2, request.maxRouteCount) : request.maxRouteCount,
-      ignoreTraffic,
-      isSinglePass,
+      ...options,
     };
-    const paths = await this.findPathsToTarget(
-      graph,
-      query,
-      priority,
-      targets.at(-1)!,
-      maxDurationS,
-    );
+    const paths = await this.findPathsToTarget(graph, query, priority, targets.at(-1)!);
     return this.createPlans(graph, paths, { kind: 'trip', targets, language });
   }
 
@@ -113,11 +100,14 @@ export class RoutingService {
     paths: DrivingPath[],
     description: Omit<RouteDescription, 'mainRoad'>,
   ): RoutePlan[] {
-    const mainRoads = selectMainRoads(graph.roadDetails, paths);
+    const getMainRoads = once(() => selectMainRoads(graph.roadDetails, paths));
     return paths.map((path, index) => ({
       path,
       assembleRoute: () =>
-        this.assembler.assembleRoute(graph, path, { ...description, mainRoad: mainRoads[index]! }),
+        this.assembler.assembleRoute(graph, path, {
+          ...description,
+          mainRoad: getMainRoads()[index]!,
+        }),
     }));
   }
 
@@ -133,14 +123,14 @@ export class RoutingService {
     query: PathQuery,
     priority: SearchPriority,
     target: ResolvedTarget,
-    maxDurationS: number,
   ): Promise<DrivingPath[]> {
     const paths = await this.findAllowedPaths(graph, query, priority);
     const [fastestPath] = paths;
     if (!fastestPath) {
       throw new ApiException('ROUTE_NOT_FOUND', 'No open road connects the requested points.');
     }
-    if (fastestPath.durationS > maxDurationS) return paths;
+    // The caller discards such a route, so its arrival side does not matter.
+    if (fastestPath.durationS > (query.maxDurationS ?? Infinity)) return paths;
     const isOnRight = ({ line }: DrivingPath) => getArrivalSide(line, target.point) === 'right';
     const isTwoWay = graph.reader.getOpposingEdge(target.position.edge).isDrivable;
     if (!target.entrance || !isTwoWay || paths.every(isOnRight)) return paths;

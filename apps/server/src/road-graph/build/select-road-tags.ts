@@ -8,8 +8,10 @@ interface SpeedProfile {
   defaultSpeedKmh?: number;
 }
 
+export const MAX_FREE_FLOW_SPEED_KMH = 125;
+
 const SPEED_PROFILES_BY_HIGHWAY = new Map<string | undefined, SpeedProfile>([
-  ['motorway', { maxSpeedKmh: 125 }],
+  ['motorway', { maxSpeedKmh: MAX_FREE_FLOW_SPEED_KMH }],
   ['motorway_link', { maxSpeedKmh: 70, defaultSpeedKmh: 50 }],
   ['trunk', { maxSpeedKmh: 105 }],
   ['trunk_link', { maxSpeedKmh: 55, defaultSpeedKmh: 40 }],
@@ -38,7 +40,7 @@ const MAX_URBAN_LIMIT_KMH = 70;
  */
 export function selectRoadTags(tags: OsmTags): OsmTags | undefined {
   const profile = SPEED_PROFILES_BY_HIGHWAY.get(tags.highway);
-  if (!profile) return admitsCars(tags) ? tags : undefined;
+  if (!profile) return allowsCarAccess(tags) ? tags : undefined;
   if (tags.area === 'yes' || isAlwaysClosed(tags)) return undefined;
   // In Valhalla, a limit for one direction would override the practical speed.
   const { 'maxspeed:forward': _forward, 'maxspeed:backward': _backward, ...roadTags } = tags;
@@ -52,7 +54,7 @@ export function selectRoadTags(tags: OsmTags): OsmTags | undefined {
 }
 
 /** Decides on the ways that are not car roads by their class: ferries and pedestrian streets. */
-function admitsCars(tags: OsmTags): boolean {
+function allowsCarAccess(tags: OsmTags): boolean {
   const isFerry = tags.route === 'ferry' || tags.route === 'shuttle_train';
   if (!isFerry && tags.highway !== 'pedestrian') return false;
   const carAccess = tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle;

@@ -14,6 +14,8 @@ import { allocateArchive } from '../tiles/tile-archive.ts';
 export const CLOSED_SPEED_KMH = 0;
 /** Valhalla stores speeds in steps of this size, so it is also the lowest speed of an open road. */
 export const SPEED_STEP_KMH = 2;
+/** Stands for free flow in a tile's speeds. It exceeds the free-flow speed of every edge. */
+export const UNLIMITED_SPEED_KMH = 255;
 
 // The layout follows Valhalla's baldr/traffictile.h.
 const TILE_HEADER_BYTES = 32;
@@ -35,8 +37,8 @@ export interface LiveSpeed {
 export class LiveSpeedFile {
   private fileDescriptor: number;
   private readonly offsetByTileId: Map<number, number>;
-  /** Mirrors the file, and holds only the edges and shortcuts that are slower than free flow. */
-  private readonly speedKmhByEdgeId = new Map<number, number>();
+  /** Mirrors the file, for the tiles that have had a live speed. */
+  private readonly speedsKmhByTileId = new Map<number, Uint8Array>();
   /** Valhalla closes whole edges, but a car that is already on one may be before or past the blockage. */
   private readonly closedExtentsByEdgeId = new Map<number, EdgeExtent[]>();
 
@@ -63,11 +65,17 @@ export class LiveSpeedFile {
 
   /** Returns the speed that Valhalla uses, or undefined for an edge in free flow. */
   getSpeedKmh(edgeId: number): number | undefined {
-    return this.speedKmhByEdgeId.get(edgeId);
+    const speedKmh = this.getTileSpeedsKmh(getTileId(edgeId))?.[getIndexInTile(edgeId)];
+    return speedKmh === UNLIMITED_SPEED_KMH ? undefined : speedKmh;
+  }
+
+  /** By index in the tile. An edge's speed is the lower of this and its free-flow speed. */
+  getTileSpeedsKmh(tileId: number): Readonly<Uint8Array> | undefined {
+    return this.speedsKmhByTileId.get(tileId);
   }
 
   isClosed(edgeId: number): boolean {
-    return this.speedKmhByEdgeId.get(edgeId) === CLOSED_SPEED_KMH;
+    return this.getSpeedKmh(edgeId) === CLOSED_SPEED_KMH;
   }
 
   /** Returns whether a car would enter a closure between two fractions of an edge's length. */
@@ -79,7 +87,7 @@ export class LiveSpeedFile {
 
   /** Returns the time lost on `drivenM` of `edge`. Like Valhalla, it counts none on a closed edge. */
   getDelayS(edge: GraphEdge, drivenM = edge.lengthM): number {
-    const speedKmh = this.speedKmhByEdgeId.get(edge.id);
+    const speedKmh = this.getSpeedKmh(edge.id);
     if (speedKmh === undefined || speedKmh === CLOSED_SPEED_KMH) return 0;
     return getTravelTimeS(drivenM, speedKmh) - getTravelTimeS(drivenM, edge.speedKmh);
   }
@@ -120,17 +128,21 @@ export class LiveSpeedFile {
   /** Returns whether the record changed. */
   private writeRecord(edge: GraphEdge, exactSpeedKmh: number | undefined): boolean {
     const speedKmh = quantizeSpeedKmh(edge, exactSpeedKmh);
-    if (speedKmh === this.speedKmhByEdgeId.get(edge.id)) return false;
+    if (speedKmh === this.getSpeedKmh(edge.id)) return false;
+    const tileId = getTileId(edge.id);
+    const index = getIndexInTile(edge.id);
+    const speedsKmh =
+      this.speedsKmhByTileId.get(tileId) ??
+      new Uint8Array(this.reader.findTile(tileId)!.edgeCount).fill(UNLIMITED_SPEED_KMH);
+    speedsKmh[index] = speedKmh ?? UNLIMITED_SPEED_KMH;
+    this.speedsKmhByTileId.set(tileId, speedsKmh);
+
     const record = Buffer.alloc(RECORD_BYTES);
-    if (speedKmh === undefined) {
-      this.speedKmhByEdgeId.delete(edge.id);
-    } else {
-      this.speedKmhByEdgeId.set(edge.id, speedKmh);
+    if (speedKmh !== undefined) {
       const code = speedKmh / SPEED_STEP_KMH;
       record.writeUIntLE(code + code * 2 ** 7 + WHOLE_EDGE_BREAKPOINT * 2 ** 28, 0, 5);
     }
-    const tileOffset = this.offsetByTileId.get(getTileId(edge.id))!;
-    const offset = tileOffset + TILE_HEADER_BYTES + getIndexInTile(edge.id) * RECORD_BYTES;
+    const offset = this.offsetByTileId.get(tileId)! + TILE_HEADER_BYTES + index * RECORD_BYTES;
     writeSync(this.fileDescriptor, record, 0, RECORD_BYTES, offset);
     return true;
   }

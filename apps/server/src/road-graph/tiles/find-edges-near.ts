@@ -88,33 +88,26 @@ function findCandidateEdgeIds(reader: GraphReader, target: Point, radiusM: numbe
         lat: (row + 0.5) * BIN_SIZE_DEG - 90,
         lng: (column + 0.5) * BIN_SIZE_DEG - 180,
       };
-      const circles = tile.readBinCircles(binIndex);
-      for (const entryIndex of findCircleIndexes(circles, binCenter, target, radiusM)) {
-        edgeIds.push(tile.readBinEdgeId(binIndex, entryIndex));
-      }
+      edgeIds.push(tile.findBinEdgeIds(binIndex, createReachTest(binCenter, target, radiusM)));
     }
   }
-  return edgeIds;
+  return edgeIds.flat();
 }
 
-function findCircleIndexes(
-  circles: Uint32Array,
+function createReachTest(
   binCenter: Point,
   target: Point,
   radiusM: number,
-): number[] {
+): (circle: number) => boolean {
   const lngScale = Math.cos(binCenter.lat * RADIANS_PER_DEGREE);
   const northM = (target.lat - binCenter.lat) * VALHALLA_METERS_PER_DEGREE + MAX_CENTER_OFFSET_M;
   const eastM =
     (target.lng - binCenter.lng) * lngScale * VALHALLA_METERS_PER_DEGREE + MAX_CENTER_OFFSET_M;
-  const indexes = [];
-  for (let index = 0; index < circles.length; index++) {
-    const circle = circles[index]!;
+  return (circle) => {
     const deltaNorthM = (circle & CENTER_MASK) * CENTER_STEP_M - northM;
     const deltaEastM = ((circle >>> 13) & CENTER_MASK) * CENTER_STEP_M - eastM;
     const reachM = CIRCLE_RADII_M[circle >>> 26]! + radiusM + CENTER_STEP_M;
     const isInReach = deltaNorthM * deltaNorthM + deltaEastM * deltaEastM <= reachM * reachM;
-    if (isInReach || circle === UNBOUNDED_CIRCLE) indexes.push(index);
-  }
-  return indexes;
+    return isInReach || circle === UNBOUNDED_CIRCLE;
+  };
 }

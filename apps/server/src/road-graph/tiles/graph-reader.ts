@@ -3,22 +3,28 @@ import { LRUCache } from 'lru-cache';
 
 import type { GraphEdge } from './graph-edge.ts';
 import { getIndexInTile, getTileId } from './graph-id.ts';
-import { decodeShape, GraphTile } from './graph-tile.ts';
+import { GraphIdCache } from './graph-id-cache.ts';
+import { GraphTile, readShape } from './graph-tile.ts';
+import { type NodeBlock, readNodeBlock } from './node-block.ts';
 import { PagedFile } from './paged-file.ts';
 import { readArchiveIndex } from './tile-archive.ts';
 
 const MAX_CACHED_TILE_COUNT = 10_000;
-const MAX_CACHED_EDGE_COUNT = 150_000;
-const MAX_CACHED_NODE_COUNT = 50_000;
+const EDGE_SLOT_COUNT = 2 ** 17;
+const NODE_SLOT_COUNT = 2 ** 16;
+/** About 30 kB each. */
+const MAX_CACHED_BLOCK_COUNT = 2000;
 
 /** Reads the road graph from Valhalla's tile archive, with memory that does not grow with it. */
 export class GraphReader {
   private readonly file: PagedFile;
   private readonly offsetByTileId: Map<number, number>;
   private readonly tileById = new LRUCache<number, GraphTile>({ max: MAX_CACHED_TILE_COUNT });
-  private readonly edgeById = new LRUCache<number, GraphEdge>({ max: MAX_CACHED_EDGE_COUNT });
-  private readonly drivableEdgesByNodeId = new LRUCache<number, GraphEdge[]>({
-    max: MAX_CACHED_NODE_COUNT,
+  private readonly edgeById = new GraphIdCache<GraphEdge>(EDGE_SLOT_COUNT);
+  private readonly drivableEdgesByNodeId = new GraphIdCache<GraphEdge[]>(NODE_SLOT_COUNT);
+  private readonly blockById = new LRUCache<number, NodeBlock>({
+    max: MAX_CACHED_BLOCK_COUNT,
+    memoMethod: (blockId) => readNodeBlock(this.findTile(getTileId(blockId))!, blockId),
   });
 
   constructor(archivePath: string) {
@@ -62,7 +68,7 @@ export class GraphReader {
 
   /** Returns the points in the direction of travel. */
   getShape(edge: GraphEdge): Polyline {
-    const shape = decodeShape(this.file.readBytes(edge.shapeFileOffset, edge.shapeByteCount));
+    const shape = readShape(this.file, edge);
     return edge.isForward ? shape : shape.reverse();
   }
 
@@ -95,10 +101,19 @@ export class GraphReader {
   getPreviousEdges(edge: GraphEdge): GraphEdge[] {
     const startNodeId = this.getOpposingEdge(edge).endNodeId;
     if (!this.isNodePassable(startNodeId)) return this.getUTurnEdges(edge);
-    return this.getAllLevelEdges(startNodeId)
+    return this.getIncomingEdges(startNodeId).filter((previous) => isTurnAllowed(previous, edge));
+  }
+
+  /** Returns the drivable edges that end at a node, on any hierarchy level. */
+  getIncomingEdges(nodeId: number): GraphEdge[] {
+    return this.getAllLevelEdges(nodeId)
       .filter(({ isShortcut }) => !isShortcut)
       .map((outgoingEdge) => this.getOpposingEdge(outgoingEdge))
-      .filter((previousEdge) => previousEdge.isDrivable && isTurnAllowed(previousEdge, edge));
+      .filter(({ isDrivable }) => isDrivable);
+  }
+
+  getNodeBlock(blockId: number): NodeBlock {
+    return this.blockById.memo(blockId);
   }
 
   close(): void {
@@ -117,7 +132,7 @@ export class GraphReader {
     const otherNodeIds = this.findTile(getTileId(nodeId))!.readTransitionNodeIds(
       getIndexInTile(nodeId),
     );
-    return [nodeId, ...otherNodeIds].flatMap((id) => this.getNodeEdges(id));
+    return this.getNodeEdges(nodeId).concat(...otherNodeIds.map((id) => this.getNodeEdges(id)));
   }
 
   private getNodeEdgeIds(nodeId: number): number[] {

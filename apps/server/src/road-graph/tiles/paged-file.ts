@@ -3,33 +3,37 @@ import { closeSync, openSync, readSync } from 'node:fs';
 import { LRUCache } from 'lru-cache';
 
 const PAGE_BYTES = 8192;
+/** Lets an integer that starts in one page end in the next. */
+const PAGE_OVERLAP_BYTES = 3;
 const MAX_CACHED_PAGE_COUNT = 8192;
 
 /** Synchronous random access to an immutable file of any size, through a bounded page cache. */
 export class PagedFile {
   private fileDescriptor: number;
-  private readonly pageByIndex = new LRUCache<number, Buffer>({ max: MAX_CACHED_PAGE_COUNT });
+  private readonly pageByIndex = new LRUCache<number, DataView>({ max: MAX_CACHED_PAGE_COUNT });
+  /** Consecutive reads are mostly from one page. */
+  private lastPage = { offset: -PAGE_BYTES, view: new DataView(new ArrayBuffer(0)) as DataView };
 
   constructor(path: string) {
     this.fileDescriptor = openSync(path, 'r');
   }
 
-  /** The result may be a view of the cache, and must not be modified. */
-  readBytes(offset: number, byteCount: number): Buffer {
-    const pageIndex = Math.floor(offset / PAGE_BYTES);
-    const start = offset - pageIndex * PAGE_BYTES;
-    if (start + byteCount > PAGE_BYTES) return this.readFromDisk(offset, byteCount);
-    let page = this.pageByIndex.get(pageIndex);
-    if (!page) {
-      page = this.readFromDisk(pageIndex * PAGE_BYTES, PAGE_BYTES);
-      this.pageByIndex.set(pageIndex, page);
-    }
-    return page.subarray(start, start + byteCount);
+  /** Reads a little-endian bit field of at most 25 bits. `firstBit` counts from `offset`. */
+  readBits(offset: number, firstBit: number, bitCount: number): number {
+    return (this.readUint32(offset + (firstBit >> 3)) >>> (firstBit & 7)) & ((1 << bitCount) - 1);
   }
 
-  /** Reads 32-bit integers past the cache. Valhalla runs on little-endian processors only. */
-  readWords(offset: number, wordCount: number): Uint32Array {
-    return new Uint32Array(this.readFromDisk(offset, wordCount * 4).buffer);
+  readUint32(offset: number): number {
+    const start = offset - this.lastPage.offset;
+    if (start < 0 || start >= PAGE_BYTES) this.loadPage(Math.floor(offset / PAGE_BYTES));
+    return this.lastPage.view.getUint32(offset - this.lastPage.offset, true);
+  }
+
+  /** Reads past the cache. */
+  readBytes(offset: number, byteCount: number): Buffer {
+    const bytes = Buffer.alloc(byteCount);
+    readSync(this.fileDescriptor, bytes, 0, byteCount, offset);
+    return bytes;
   }
 
   close(): void {
@@ -38,9 +42,13 @@ export class PagedFile {
     this.fileDescriptor = -1;
   }
 
-  private readFromDisk(offset: number, byteCount: number): Buffer {
-    const bytes = Buffer.alloc(byteCount);
-    readSync(this.fileDescriptor, bytes, 0, byteCount, offset);
-    return bytes;
+  private loadPage(pageIndex: number): void {
+    const offset = pageIndex * PAGE_BYTES;
+    let view = this.pageByIndex.get(pageIndex);
+    if (!view) {
+      view = new DataView(this.readBytes(offset, PAGE_BYTES + PAGE_OVERLAP_BYTES).buffer);
+      this.pageByIndex.set(pageIndex, view);
+    }
+    this.lastPage = { offset, view };
   }
 }

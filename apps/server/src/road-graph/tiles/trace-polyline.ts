@@ -2,7 +2,7 @@ import type { Coordinate } from '@virage/contracts';
 import { projectOntoSegment, toPoint } from '@virage/geo';
 
 import { findEdgesNear } from './find-edges-near.ts';
-import type { GraphEdge } from './graph-edge.ts';
+import { type GraphEdge, isUTurn } from './graph-edge.ts';
 import type { GraphReader } from './graph-reader.ts';
 
 /** Both allow for rounding to millionths of a degree. */
@@ -15,8 +15,10 @@ export interface TracedEdge {
   toIdx: number;
 }
 
-interface TraceStep extends TracedEdge {
-  previous?: TraceStep;
+interface TraceStep extends Omit<TracedEdge, 'toIdx'> {
+  /** Undefined until the edge's shape has been compared with the polyline. */
+  toIdx: number | undefined;
+  previous: TraceStep | undefined;
 }
 
 /**
@@ -34,22 +36,30 @@ export function tracePolyline(
     for (let shapeIndex = 1; shapeIndex < shape.length; shapeIndex++) {
       if (!isOnSegment(polyline[0]!, shape, shapeIndex)) continue;
       const toIdx = followShape(polyline, 0, shape, shapeIndex);
-      if (toIdx !== undefined) pendingSteps.push({ edge, fromIdx: 0, toIdx });
+      if (toIdx !== undefined) pendingSteps.push({ edge, fromIdx: 0, toIdx, previous: undefined });
     }
   }
   // A leg that starts at a node must start with an edge that leaves it, so those are tried first.
-  pendingSteps.sort((first, second) => first.toIdx - second.toIdx);
+  pendingSteps.sort((first, second) => first.toIdx! - second.toIdx!);
 
-  // The search backtracks where two roads share a shape. This map stops it from repeating work.
-  const fromIdxByEdgeId = new Map<number, number>();
+  // The search backtracks where two roads share a shape. This stops it from repeating work.
+  const triedEdgeIdsByFromIdx: number[][] = [];
   for (let step = pendingSteps.pop(); step; step = pendingSteps.pop()) {
-    const fromIdx = step.toIdx;
-    if (fromIdx === polyline.length - 1) return listEdges(step);
-    for (const edge of reader.getConnectedEdges(step.edge)) {
-      const toIdx = followShape(polyline, fromIdx, reader.getShape(edge), 1);
-      if (toIdx === undefined || fromIdxByEdgeId.get(edge.id) === fromIdx) continue;
-      fromIdxByEdgeId.set(edge.id, fromIdx);
-      pendingSteps.push({ edge, fromIdx, toIdx, previous: step });
+    const { edge, fromIdx } = step;
+    if (step.previous) {
+      const triedEdgeIds = (triedEdgeIdsByFromIdx[fromIdx] ??= []);
+      if (triedEdgeIds.includes(edge.id)) continue;
+      triedEdgeIds.push(edge.id);
+      step.toIdx = followShape(polyline, fromIdx, reader.getShape(edge), 1);
+    }
+    if (step.toIdx === undefined) continue;
+    if (step.toIdx === polyline.length - 1) return listEdges(step);
+    // A route mostly stays on its way. Trying that edge first spares decoding the others' shapes.
+    for (const isSameWay of [false, true]) {
+      for (const next of reader.getConnectedEdges(edge)) {
+        if (isSameWay !== (next.wayId === edge.wayId && !isUTurn(edge, next))) continue;
+        pendingSteps.push({ edge: next, fromIdx: step.toIdx, toIdx: undefined, previous: step });
+      }
     }
   }
   return undefined;
@@ -108,7 +118,7 @@ function isOnSegment(coordinate: Coordinate, shape: Coordinate[], endIndex: numb
 function listEdges(lastStep: TraceStep): TracedEdge[] {
   const edges = [];
   for (let step: TraceStep | undefined = lastStep; step; step = step.previous) {
-    edges.push({ edge: step.edge, fromIdx: step.fromIdx, toIdx: step.toIdx });
+    edges.push({ edge: step.edge, fromIdx: step.fromIdx, toIdx: step.toIdx! });
   }
   return edges.reverse();
 }

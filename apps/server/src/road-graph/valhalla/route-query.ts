@@ -28,8 +28,10 @@ export interface PathQuery extends AvoidOptions {
   locations: PathLocation[];
   maxPathCount: number;
   ignoreTraffic?: boolean;
-  /** Widens the quick search a little, and does not follow it with a wide one for a delay near an end. */
+  /** Widens the narrow search a little, and does not follow it with a wide one for a delay near an end. */
   isSinglePass?: boolean;
+  /** The caller needs a path this fast. Once one is found, no wide search for a faster one follows. */
+  maxDurationS?: number;
   /** Lines that no path crosses. */
   barriers?: Polyline[];
 }
@@ -41,6 +43,8 @@ export interface SearchAttempt {
   /** Uses minor streets only near the locations. */
   isNarrow?: boolean;
   ignoreClosures?: boolean;
+  /** Finds no path from or to a road that is cut off, where Valhalla would move to a connected one. */
+  skipReachabilityCheck?: boolean;
   /** Ends on any road near the destination, for one whose own road is closed or cut off. */
   isDestinationRelaxed?: boolean;
 }
@@ -51,7 +55,7 @@ export function createRouteQuery(query: PathQuery, attempt: SearchAttempt): obje
     const excludeClosures = attempt.ignoreClosures
       ? undefined
       : index > 0 && !attempt.isDestinationRelaxed;
-    return formatLocation(location, excludeClosures);
+    return formatLocation(location, attempt, excludeClosures);
   });
   if (attempt.isDestinationRelaxed)
     locations.push({ ...locations.pop(), radius: RELAXED_DESTINATION_RADIUS_M });
@@ -85,6 +89,7 @@ export function createRouteQuery(query: PathQuery, attempt: SearchAttempt): obje
 
 function formatLocation(
   { position, isDirected, isPassThrough }: PathLocation,
+  { skipReachabilityCheck }: SearchAttempt,
   excludeClosures: boolean | undefined,
 ): object {
   const { edge, point, bearingDeg } = position;
@@ -93,7 +98,7 @@ function formatLocation(
     lon: point.lng,
     // Neither type allows a U-turn. Valhalla treats the first and last location as `break`.
     type: isPassThrough ? 'through' : 'break_through',
-    ...(isPassThrough && { minimum_reachability: 0 }),
+    ...((isPassThrough || skipReachabilityCheck) && { minimum_reachability: 0 }),
     search_cutoff: SEARCH_CUTOFF_M,
     // Snapping to a junction would lose the edge, and with it the direction and turn restrictions.
     node_snap_tolerance: isDirected ? 0 : NODE_SNAP_TOLERANCE_M,

@@ -123,24 +123,66 @@ test('returns to the main road when its jam clears, although the detour is not d
   expect(formatPath(slowBypassTown, replacement.route)).toBe('BCDEF');
 });
 
-test('searches once for an unavoidable jam, whatever changes in another region', async () => {
+test('rules out a way round an unavoidable jam without Valhalla, and once', async () => {
   const route = await fetchRoute(town);
   await setSpeed(town, 'EF', 4);
-  for (const speedKmh of [2, 70, 2, 70]) {
-    await setSpeed(distantTown, 'BCDE', speedKmh);
-    expect((await refreshRoute(server, route, 100)).replacement).toBeUndefined();
-  }
-  expect(await countSearches()).toEqual({ live: 1, live_alternatives: 1 });
+  const { reader } = server.application.get(RoadGraphService).getGraph();
+  const getNodeBlock = vi.spyOn(reader, 'getNodeBlock');
+  onTestFinished(() => getNodeBlock.mockRestore());
+  await refreshRoute(server, route, 100);
+  expect(getNodeBlock).toHaveBeenCalled();
+
+  getNodeBlock.mockClear();
+  await refreshRoute(server, route, 200);
+  expect(getNodeBlock).not.toHaveBeenCalled();
+  expect(await countSearches()).toEqual({});
 });
 
-test('compares an undelayed route with free flow once, however traffic changes nearby', async () => {
-  await setSpeed(town, 'EF', 20);
+test('offers the bypass when a jam that it could not beat by 3 minutes grows', async () => {
   const route = await fetchRoute(town);
-  for (const speedKmh of [2, 70, 2, 70]) {
-    await setSpeed(town, 'GH', speedKmh);
-    await refreshRoute(server, route, 0);
-  }
-  expect(await countSearches()).toEqual({ free_flow: 1 });
+  await setSpeed(town, 'CD', 10);
+  expect((await refreshRoute(server, route, 100)).replacement).toBeUndefined();
+  expect(await countSearches()).toEqual({});
+  await setSpeed(town, 'CD', 6);
+  expect(formatPath(town, (await refreshRoute(server, route, 100)).replacement.route)).toBe(
+    'BGHEF',
+  );
+});
+
+describe('a trip with a stop', () => {
+  const stops = { waypoints: [town.points.d] };
+
+  test('searches once for an unavoidable jam, whatever changes in another region', async () => {
+    const route = await fetchRoute(town, stops);
+    await setSpeed(town, 'EF', 4);
+    for (const speedKmh of [2, 70, 2, 70]) {
+      await setSpeed(distantTown, 'BCDE', speedKmh);
+      expect((await refreshRoute(server, route, 100, stops)).replacement).toBeUndefined();
+    }
+    expect(await countSearches()).toEqual({ live: 1, live_alternatives: 1 });
+  });
+
+  test('compares an undelayed route with free flow once, however traffic changes nearby', async () => {
+    await setSpeed(town, 'EF', 20);
+    const route = await fetchRoute(town, stops);
+    for (const speedKmh of [2, 70, 2, 70]) {
+      await setSpeed(town, 'GH', speedKmh);
+      await refreshRoute(server, route, 0, stops);
+    }
+    expect(await countSearches()).toEqual({ free_flow: 1 });
+  });
+
+  test('calls Valhalla once when a road nearby clears and the jam on the route is unchanged', async () => {
+    await setSpeed(town, 'EF', 4);
+    await setSpeed(town, 'GH', 2);
+    const route = await fetchRoute(town, stops);
+    await setSpeed(town, 'GH', 70);
+    const { valhalla } = server.application.get(RoadGraphService).getGraph();
+    const requestRoute = vi.spyOn(valhalla, 'requestRoute');
+    onTestFinished(() => requestRoute.mockRestore());
+    await refreshRoute(server, route, 100, stops);
+    expect(requestRoute).toHaveBeenCalledOnce();
+  });
 });
 
 test('does not search for a jam on the edge under the car, which every route shares', async () => {
@@ -149,18 +191,6 @@ test('does not search for a jam on the edge under the car, which every route sha
   const { current } = await refreshRoute(server, route, 100);
   expect(current.remainingDurationS - route.durationS).toBeGreaterThan(600);
   expect(await countSearches()).toEqual({});
-});
-
-test('calls Valhalla once when a road nearby clears and the jam on the route is unchanged', async () => {
-  await setSpeed(town, 'EF', 4);
-  await setSpeed(town, 'GH', 2);
-  const route = await fetchRoute(town);
-  await setSpeed(town, 'GH', 70);
-  const { valhalla } = server.application.get(RoadGraphService).getGraph();
-  const requestRoute = vi.spyOn(valhalla, 'requestRoute');
-  onTestFinished(() => requestRoute.mockRestore());
-  await refreshRoute(server, route, 100);
-  expect(requestRoute).toHaveBeenCalledOnce();
 });
 
 test('ignores a jam behind the car', async () => {
@@ -261,6 +291,17 @@ test('asks for the edges of an unknown route, searches in full, and then knows i
   expect(current.remainingDurationS).toBe(route.durationS);
   await refreshRoute(server, route, 100);
   expect(await countSearches()).toEqual({ live: 1 });
+});
+
+test.each([
+  ['ids that the graph lacks', ({ ids }) => ({ ids: ids.with(2, 2 ** 45) })],
+  ['durations of days', ({ ids }) => ({ freeFlowDurationsS: ids.map(() => 1e6) })],
+])('answers for edges with %s', async (id, getFields) => {
+  const route = { ...(await fetchRoute(town)), id };
+  const edges = { ...route.edges, ...getFields(route.edges) };
+  await refreshRoute(server, route, 0, { edges });
+  await setSpeed(town, 'BC', 2);
+  expect((await refreshRoute(server, route, 0)).replacement.reason).toBe('faster');
 });
 
 test.each([

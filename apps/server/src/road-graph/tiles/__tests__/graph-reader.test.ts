@@ -17,11 +17,15 @@ import { createSampleMap } from '../../../../../../dev/sample-map/index.ts';
 import { getPlanPoint } from '../../../../../../dev/sample-map/town-plan.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import { DatasetService } from '../../../datasets/dataset.service.ts';
+import { hasFasterPath } from '../../faster-path/has-faster-path.ts';
+import { getTurnTimeS } from '../../faster-path/turn-time.ts';
 import { LiveSpeedFile } from '../../live-speeds/live-speed-file.ts';
 import { createServiceConfig, getTileArchivePath } from '../../valhalla/valhalla-config.ts';
 import { findEdgesNear } from '../find-edges-near.ts';
 import { findShortcut } from '../find-shortcut.ts';
-import { createGraphId } from '../graph-id.ts';
+import { getTravelTimeS } from '../graph-edge.ts';
+import { createGraphId, getIndexInTile, getTileId } from '../graph-id.ts';
+import { GraphIdCache } from '../graph-id-cache.ts';
 import { GraphReader } from '../graph-reader.ts';
 import { matchPolyline } from '../match-polyline.ts';
 import { tracePolyline } from '../trace-polyline.ts';
@@ -78,11 +82,11 @@ afterAll(async () => {
   await server?.stop();
 });
 
-async function findRoute(points) {
+async function findRoute(points, { shortest = true } = {}) {
   const { trip } = await valhalla.route({
     locations: points.map(({ lat, lng }) => ({ lat, lon: lng })),
     costing: 'auto',
-    costing_options: { auto: { shortest: true } },
+    costing_options: { auto: { shortest } },
     date_time: { type: 3, value: 'current' },
   });
   const { shape } = trip.legs[0];
@@ -161,7 +165,7 @@ test('every shortcut is found from each edge that it covers', () => {
     const shortcut = findShortcut(reader, edge);
     if (!shortcut) continue;
     shortcutIds.add(shortcut.shortcutEdge.id);
-    expect(shortcut.edges).toContain(edge);
+    expect(shortcut.edges).toContainEqual(edge);
     expect(findShortcut(reader, shortcut.edges.at(-1))).toEqual(shortcut);
   }
   expect(shortcutIds.size).toBeGreaterThan(0);
@@ -181,4 +185,64 @@ test('a written speed delays a route in Valhalla as getDelayS predicts', async (
 
   liveSpeeds.writeEdgeSpeeds(innerEdges.map((edge) => [edge, undefined]));
   expect((await findRoute(points)).durationS).toBe(durationS);
+});
+
+test('a node lies at the end of the edges that reach it', () => {
+  for (const edge of allEdges) {
+    const node = reader
+      .findTile(getTileId(edge.endNodeId))
+      .readNode(getIndexInTile(edge.endNodeId));
+    const [lat, lng] = reader.getShape(edge).at(-1);
+    expect(Math.hypot(node.lat - lat, node.lng - lng)).toBeLessThan(3e-6);
+  }
+});
+
+test('ids that share a cache slot evict each other', () => {
+  const cache = new GraphIdCache(4);
+  const ids = [createGraphId(10, 1), createGraphId(10, 5)];
+  for (const id of ids) cache.set(id, `value ${id}`);
+  expect(ids.map((id) => cache.get(id))).toEqual([undefined, `value ${ids[1]}`]);
+});
+
+function getTimedEdges(polyline) {
+  const { offsetsM } = measurePolyline(polyline);
+  let arrivalS = 0;
+  return tracePolyline(reader, polyline).map(({ edge, fromIdx, toIdx }, index, tracedEdges) => {
+    const speedKmh = liveSpeeds.getSpeedKmh(edge.id) ?? edge.speedKmh;
+    arrivalS += getTravelTimeS(offsetsM[toIdx] - offsetsM[fromIdx], speedKmh);
+    if (index > 0) arrivalS += getTurnTimeS(reader, tracedEdges[index - 1].edge, edge);
+    return { edge, arrivalS };
+  });
+}
+
+test("travel and turn times add up to Valhalla's duration, or less at a gate or toll", () => {
+  const errorsS = routes.map(
+    ({ polyline, durationS }) => getTimedEdges(polyline).at(-1).arrivalS - durationS,
+  );
+  expect(Math.max(...errorsS)).toBeLessThan(1);
+  expect(errorsS.filter((errorS) => errorS > -2).length).toBeGreaterThanOrEqual(30);
+});
+
+test("hasFasterPath finds Valhalla's saving round a jam, and seldom 30 s more", async () => {
+  const counts = { savingCount: 0, excessCount: 0 };
+  for (const { points, polyline } of routes) {
+    const jammedEdges = tracePolyline(reader, polyline)
+      .slice(1, -1)
+      .filter((_edge, index) => index % 4 === 1);
+    liveSpeeds.writeEdgeSpeeds(jammedEdges.map(({ edge }) => [edge, { speedKmh: 4 }]));
+    const edges = getTimedEdges(polyline);
+    const fastestRoute = await findRoute(points, { shortest: false });
+    const savingS = edges.at(-1).arrivalS - fastestRoute.durationS;
+    const hasSameStart =
+      tracePolyline(reader, fastestRoute.polyline)[0].edge.id === edges[0].edge.id;
+    if (savingS > 60 && hasSameStart) {
+      const path = { origin: points[0], destination: points[1], edges };
+      expect(hasFasterPath({ reader, liveSpeeds }, path, savingS - 10)).toBe(true);
+      counts.savingCount++;
+      if (hasFasterPath({ reader, liveSpeeds }, path, savingS + 30)) counts.excessCount++;
+    }
+    liveSpeeds.writeEdgeSpeeds(jammedEdges.map(({ edge }) => [edge, undefined]));
+  }
+  expect(counts.savingCount).toBeGreaterThanOrEqual(10);
+  expect(counts.excessCount).toBeLessThanOrEqual(counts.savingCount / 4);
 });
