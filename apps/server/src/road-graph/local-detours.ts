@@ -74,7 +74,7 @@ export async function addLocalDetours(
 }
 
 function selectBoundaryIndexes(
-  { liveSpeeds }: RoadGraph,
+  { reader, liveSpeeds }: RoadGraph,
   { edges, line: { offsetsM } }: DrivingPath,
   stopIndexes: number[],
 ): number[] {
@@ -93,6 +93,7 @@ function selectBoundaryIndexes(
     (edge) =>
       edge.use === 'road' &&
       !edge.isRoundabout &&
+      !reader.isInMultiWayRestriction(edge) &&
       edge.lengthM >= MIN_BOUNDARY_EDGE_LENGTH_M &&
       !isWithinRange(edge, closureIndexes, SECONDARY_ROAD_RANGE_M),
   );

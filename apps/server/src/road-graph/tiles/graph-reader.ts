@@ -112,6 +112,11 @@ export class GraphReader {
       .filter(({ isDrivable }) => isDrivable);
   }
 
+  /** Returns whether an edge lies between the first and the last way of a turn restriction. */
+  isInMultiWayRestriction({ id }: GraphEdge): boolean {
+    return this.findTile(getTileId(id))!.isInMultiWayRestriction(getIndexInTile(id));
+  }
+
   getNodeBlock(blockId: number): NodeBlock {
     return this.blockById.memo(blockId);
   }

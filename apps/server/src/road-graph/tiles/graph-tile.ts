@@ -144,6 +144,10 @@ export class GraphTile {
     };
   }
 
+  isInMultiWayRestriction(edgeIndex: number): boolean {
+    return this.readBits(this.getEdgeOffset(edgeIndex), 1, 61, 1) === 1;
+  }
+
   /** Returns the edges that leave a node on its own hierarchy level. */
   readNodeEdgeIds(nodeIndex: number): number[] {
     const offset = this.getNodeOffset(nodeIndex);
