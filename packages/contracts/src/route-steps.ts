@@ -90,6 +90,8 @@ export const stepSchema = pointSchema.extend({
   exitNumber: z.string().optional(),
   /** The destinations on the sign. */
   signDestinations: z.array(z.string()).optional(),
+  /** How far before a turn or an exit lies another road on the same side, if one is near. */
+  sideRoadDistanceM: z.int().optional(),
   /** For `waypoint` and `arrive`. */
   arrivalSide: arrivalSideSchema.optional(),
 });

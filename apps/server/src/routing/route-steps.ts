@@ -9,7 +9,9 @@ import type { RoadGraph } from '../road-graph/road-graph.ts';
 import type { PathEdge } from '../road-graph/road-path.ts';
 import type { PathManeuver } from '../road-graph/valhalla/route-response.ts';
 import { getArrivalSide } from './arrival-side.ts';
-import { isSlipRoad, selectManeuvers } from './select-maneuvers.ts';
+import { isSlipRoad, PathJunctions } from './junctions.ts';
+import { selectManeuvers } from './select-maneuvers.ts';
+import { findSideRoadDistanceM } from './side-roads.ts';
 import { getOverallTurnAngleDeg } from './turn-angle.ts';
 
 const MIN_EXPRESSWAY_SPEED_KMH = 69;
@@ -30,11 +32,13 @@ export function createSteps(
   arrivalDetails: Parameters<typeof formatInstruction>[2],
 ): Step[] {
   const { line } = path;
-  const stretches = splitStretches(path, selectManeuvers(graph, path));
+  const junctions = new PathJunctions(graph, path);
+  const stretches = splitStretches(path, selectManeuvers(junctions, path.maneuvers));
   const roads = selectRoads(graph.roadDetails, stretches);
   const remainingTargets = [...targets];
   return stretches.map(({ maneuver, edges, durationS }, index) => {
     const { polylineIndex, lanes } = maneuver;
+    const previousManeuver = stretches[index - 1]?.maneuver ?? maneuver;
     const nextManeuver = stretches[index + 1]?.maneuver ?? maneuver;
     const offsetM = line.offsetsM[polylineIndex]!;
     const nextOffsetM = line.offsetsM[nextManeuver.polylineIndex]!;
@@ -53,6 +57,8 @@ export function createSteps(
       roundaboutExitNumber: maneuver.roundaboutExitNumber,
       exitNumber: maneuver.exitNumber,
       signDestinations: maneuver.signDestinations,
+      sideRoadDistanceM:
+        edges[0] && findSideRoadDistanceM(junctions, previousManeuver, maneuver, edges[0]),
     };
     if (step.maneuver === 'roundabout') {
       step.turnAngleDeg = getOverallTurnAngleDeg(line, offsetM, nextOffsetM);
