@@ -6,7 +6,8 @@ import type { RoadName, Step } from './route-steps.ts';
 export type InstructionStep = Pick<
   Step,
   'maneuver' | 'road' | 'roundaboutExitNumber' | 'exitNumber' | 'signDestinations' | 'arrivalSide'
->;
+> &
+  Partial<Pick<Step, 'turnAngleDeg'>>;
 
 /** What is at the end of a route. */
 export type ArrivalTarget = 'destination' | 'parking' | 'parking_loop_end';
@@ -22,7 +23,7 @@ export interface ManeuverAnnouncement extends ArrivalDetails {
   step: InstructionStep;
   /** Absent when the manoeuvre is due now. */
   distanceM?: number;
-  /** Leaves out the road and the signs, which an earlier prompt has named. */
+  /** Leaves out the road and the signs, which were named before or would take too long. */
   isBrief?: boolean;
   /** The last prompt before the manoeuvre, which cannot wait for a warning to end. */
   isUrgent?: boolean;

@@ -1,7 +1,7 @@
 import type { ArrivalDetails, InstructionStep, Language, Units } from '@virage/contracts';
 
 import { GRAMMARS } from './grammars.ts';
-import { formatRoadName } from './road-name.ts';
+import { formatRoadName, getRoadNumber } from './road-name.ts';
 import { formatStepClause, getSignDestinations } from './step-clause.ts';
 import { capitalizeText } from './text.ts';
 import { roundDisplayDistance } from './units.ts';
@@ -27,7 +27,7 @@ export function formatStepLabel(
   const destinations = getSignDestinations(step, language).join(', ');
   const parts = [
     step.exitNumber && GRAMMARS[language].formatExitLabel(step.exitNumber),
-    destinations ? step.road.numbers?.[0] : formatRoadName(step.road, language),
+    destinations ? getRoadNumber(step.road) : formatRoadName(step.road, language),
     destinations,
   ];
   return parts.filter(Boolean).join(' · ') || formatInstruction(step, language);

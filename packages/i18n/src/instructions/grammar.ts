@@ -38,10 +38,15 @@ export interface Grammar {
   /** For a target straight ahead that is not yet reached. */
   upcomingArrivals: Record<Arrival['target'], string>;
   slowDown: string;
-  /** Rewrites a name from the map so that this language's voice reads it correctly. */
-  formatSpokenName(name: string): string;
+  /**
+   * Rewrites a name from the map so that this language's voice reads it correctly. `note` is what
+   * the map has in brackets after the name.
+   */
+  formatSpokenName(name: string, note?: string): string;
   formatSpokenDistance(distance: RoundedDistance): string;
   formatRoundabout(exitNumber: number): string;
+  /** "At the roundabout, turn left", for one whose exits cannot be counted. */
+  formatRoundaboutTurn(turn: string): string;
   formatExitLabel(exitNumber: string): string;
   formatNumberedExit(exitNumber: string, side: 'left' | 'right'): string;
   addRoad(clause: string, road: RoadLabel, maneuver: DrivingManeuver): string;

@@ -7,6 +7,13 @@ import { getRoadLabel } from './road-name.ts';
 /** A driver cannot take in a whole gantry, and the sign is in view anyway. */
 const MAX_SIGN_DESTINATION_COUNT = 2;
 
+/** A second destination is spoken only if both have at most this many characters together. */
+const MAX_SPOKEN_SIGN_LENGTH = 36;
+
+/** A roundabout with a smaller change of direction is crossed, and one with a larger reverses it. */
+const MIN_ROUNDABOUT_TURN_ANGLE_DEG = 25;
+const MAX_ROUNDABOUT_TURN_ANGLE_DEG = 150;
+
 /** At these manoeuvres a driver looks for the direction sign, not for the street's name. */
 const SIGNPOSTED_MANEUVER_PATTERN = /^(exit|ramp|keep)_/;
 
@@ -35,10 +42,26 @@ function formatAction(step: InstructionStep, maneuver: DrivingManeuver, grammar:
   if (maneuver === 'roundabout' && step.roundaboutExitNumber) {
     return grammar.formatRoundabout(step.roundaboutExitNumber);
   }
+  const { turnAngleDeg = 0 } = step;
+  if (maneuver === 'roundabout' && Math.abs(turnAngleDeg) > MIN_ROUNDABOUT_TURN_ANGLE_DEG) {
+    const side = turnAngleDeg > 0 ? 'right' : 'left';
+    const isUTurn = Math.abs(turnAngleDeg) > MAX_ROUNDABOUT_TURN_ANGLE_DEG;
+    return grammar.formatRoundaboutTurn(grammar.maneuvers[isUTurn ? 'uturn' : side]);
+  }
   if ((maneuver === 'exit_left' || maneuver === 'exit_right') && step.exitNumber) {
     return grammar.formatNumberedExit(step.exitNumber, maneuver === 'exit_left' ? 'left' : 'right');
   }
   return grammar.maneuvers[maneuver];
+}
+
+/** Leaves out what only a reader needs: a note in brackets, a second name and quotation marks. */
+function formatSpokenName(name: string, grammar: Grammar): string {
+  const note = /\((.*?)\)/.exec(name)?.[1];
+  const plainName = name
+    .replace(/\(.*?\)| \/ .*|["«»_]/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+  return plainName ? grammar.formatSpokenName(plainName, note) : (note ?? name);
 }
 
 export function formatStepClause(
@@ -60,8 +83,11 @@ export function formatStepClause(
   if (options.isBrief) return action;
 
   const road = getRoadLabel(step.road, language);
-  const formatName = (name: string) => (options.isSpoken ? grammar.formatSpokenName(name) : name);
+  const formatName = (name: string) => (options.isSpoken ? formatSpokenName(name, grammar) : name);
   const destinations = getSignDestinations(step, language).map(formatName);
+  if (options.isSpoken && destinations.join('').length > MAX_SPOKEN_SIGN_LENGTH) {
+    destinations.splice(1);
+  }
   if (destinations.length > 0) return grammar.addSignDestinations(action, destinations);
   // A U-turn stays on the street that the driver is already on.
   if (!road || maneuver === 'uturn' || maneuver === 'ferry') return action;

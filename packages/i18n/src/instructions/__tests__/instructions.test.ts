@@ -51,6 +51,9 @@ describe('Russian', () => {
     ['улица Большая Ордынка', 'улицу Большая Ордынка', 'улице Большая Ордынка'],
     ['Ленина', 'Ленина', 'Ленина'],
     ['Маршала Рыбалка', 'Маршала Рыбалка', 'Маршала Рыбалка'],
+    ['Радио ул.', 'улицу Радио', 'улице Радио'],
+    ['4-я улица (Акбулак)', 'четвёртую улицу', 'четвёртой улице'],
+    ['Рубежівська вулиця / вулиця Олега Мудрака', 'Рубежівську вулицю', 'Рубежівській вулиці'],
     ['МКАД', 'МКАД', 'МКАД'],
     ['Вірменська вулиця', 'Вірменську вулицю', 'Вірменській вулиці'],
     ['Ержанов көшесі', 'улицу Ержанов', 'улице Ержанов'],
@@ -60,6 +63,35 @@ describe('Russian', () => {
     );
     expect(speakStep('ru', { maneuver: 'continue', road: { name } })).toBe(
       `Двигайтесь прямо по ${dative}`,
+    );
+  });
+
+  test.each([
+    ['Волгоградский проспект', 'Волгоградского проспекта'],
+    ['Садовая-Триумфальная улица', 'Садовой-Триумфальной улицы'],
+    ['улица Красная Пресня', 'улицы Красная Пресня'],
+    ['Варшавское шоссе', 'Варшавского шоссе'],
+    ['проспект Мира', 'проспекта Мира'],
+    ['Липовая аллея', 'Липовой аллеи'],
+    ['МКАД', 'МКАД'],
+  ])('names the frontage road of %s', (street, genitive) => {
+    const road = { name: `${street} (дублёр)` };
+    expect(speakTurn('ru', road.name)).toBe(`Поверните направо на дублёр ${genitive}`);
+    expect(speakStep('ru', { maneuver: 'depart', road })).toBe(`Двигайтесь по дублёру ${genitive}`);
+  });
+
+  test.each([
+    ['2-й переулок Тружеников', 'во второй переулок Тружеников'],
+    ['Вспольный переулок', 'во Вспольный переулок'],
+    ['Волков переулок', 'в Волков переулок'],
+  ])('chooses the preposition for %s', (name, expectedPhrase) => {
+    expect(speakTurn('ru', name)).toBe(`Поверните направо ${expectedPhrase}`);
+  });
+
+  test("a sign's inverted names are spoken in their natural order", () => {
+    const signDestinations = ['Радио ул.', 'Беговая ул.'];
+    expect(speakStep('ru', { maneuver: 'keep_left', signDestinations })).toBe(
+      'Держитесь левее по указателю «улица Радио, Беговая улица»',
     );
   });
 
@@ -96,6 +128,13 @@ test.each([
   ['İSTİKLAL CADDESİ', "İSTİKLAL CADDESİ'ne"],
   ['ATATÜRK BULVARI', "ATATÜRK BULVARI'na"],
   ['MODA SOKAK', "MODA SOKAK'a"],
+  ['Uyanış Sokağı;', "Uyanış Sokağı'na"],
+  ['Kıyı_Boyu_Sokak', "Kıyı Boyu Sokak'a"],
+  ['Tavukçu Yolu Caddesi (İMES İstikameti)', "Tavukçu Yolu Caddesi'ne"],
+  ['Fatih S.M. Köp', "Fatih Sultan Mehmet Köprüsü'ne"],
+  ['K.Bakkalköy Yolu', "Küçük Bakkalköy Yolu'na"],
+  ['K. Karabekir Caddesi', "K. Karabekir Caddesi'ne"],
+  ['O-1-O-2 Çamlıca Bağlantısı', "Çamlıca Bağlantısı'na"],
   ['TEM', 'TEM yoluna'],
   ['D100', 'D100 yoluna'],
 ])('Turkish adds a suffix to %s, and no second street type', (name, expectedName) => {
@@ -107,6 +146,8 @@ test.each([
   ['Bd de la Liberté', 'sur le boulevard de la Liberté'],
   ['Av. St-Michel', "sur l'avenue Saint-Michel"],
   ['Allée Mozart', "dans l'allée Mozart"],
+  ['Rue Pierre Langlais (Père et Fils)', 'dans la rue Pierre Langlais'],
+  ['Carrefour Jouaust', 'vers le carrefour Jouaust'],
   ['Тверская', 'sur Tverskaya'],
 ])('French chooses the article and preposition for %s', (name, expectedPhrase) => {
   expect(speakTurn('fr', name)).toBe(`Tournez à droite ${expectedPhrase}`);
@@ -124,13 +165,33 @@ test.each([
 
 test.each([
   ['en', 'Turn left, then turn left again', 'In 300 meters, you will arrive'],
-  ['ru', 'Поверните налево, затем снова поверните налево', 'Через триста метров пункт назначения'],
+  [
+    'ru',
+    'Поверните налево, затем снова поверните налево',
+    'Через триста метров вы прибудете на место',
+  ],
   ['tr', 'Sola dönün, ardından tekrar sola dönün', '300 metre sonra hedefinize ulaşacaksınız'],
   ['fr', 'Tournez à gauche, puis tournez encore à gauche', 'Dans 300 mètres, vous serez arrivé'],
 ])('%s has phrases for a repeated turn and a destination ahead', (language, turns, arrival) => {
   const step = { maneuver: 'left', road: {} };
   expect(speakStep(language, step, { followingStep: step })).toBe(turns);
   expect(speakStep(language, { maneuver: 'arrive' }, { distanceM: 300 })).toBe(arrival);
+});
+
+test('a long sign is spoken up to its first destination, and written in full', () => {
+  const step = { ...EXIT, signDestinations: ['Laval', 'Centre Hospitalier Universitaire Sud'] };
+  expect(speakStep('en', step)).toBe('Take exit 7 on the right toward Laval');
+  expect(formatInstruction(step, 'en')).toMatch(/Laval and Centre Hospitalier/);
+});
+
+test.each([
+  ['en', -90, 'At the roundabout, turn left'],
+  ['en', 0, 'Enter the roundabout'],
+  ['ru', 60, 'На круге поверните направо'],
+  ['tr', -60, 'Döner kavşakta sola dönün'],
+  ['fr', 170, 'Au rond-point, faites demi-tour'],
+])('%s describes a roundabout of %i° without an exit number', (language, turnAngleDeg, text) => {
+  expect(speakStep(language, { maneuver: 'roundabout', turnAngleDeg })).toBe(text);
 });
 
 test("a street's name in the app's language is preferred", () => {
@@ -145,6 +206,7 @@ test.each([
   [EXIT, 'Exit 7 · A 81 · Le Mans, Angers'],
   [{ maneuver: 'left', road: { name: 'Rocade', numbers: ['N 136'] } }, 'N 136 · Rocade'],
   [{ maneuver: 'left', road: {} }, 'Turn left'],
+  [{ maneuver: 'left', road: { numbers: ['34-11', 'D-100'] } }, 'D-100'],
   [{ maneuver: 'arrive', road: {}, arrivalSide: 'right' }, 'Entrance 2 is on your right'],
 ])('the label of %j', (step, expectedLabel) => {
   expect(formatStepLabel(step, 'en', { entranceLabel: '2' })).toBe(expectedLabel);

@@ -120,6 +120,7 @@ export const englishGrammar: Grammar = {
     return `at the roundabout, take ${ordinal ? `the ${ordinal} exit` : `exit ${exitNumber}`}`;
   },
 
+  formatRoundaboutTurn: (turn) => `at the roundabout, ${turn}`,
   formatExitLabel: (exitNumber) => `Exit ${exitNumber}`,
   formatNumberedExit: (exitNumber, side) => `take exit ${exitNumber} on the ${side}`,
   addRoad: (clause, road, maneuver) =>

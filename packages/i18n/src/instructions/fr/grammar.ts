@@ -90,6 +90,7 @@ export const frenchGrammar: Grammar = {
 
   formatRoundabout: (exitNumber) =>
     `au rond-point, prenez la ${ORDINALS[exitNumber - 1] ?? `${exitNumber}e`} sortie`,
+  formatRoundaboutTurn: (turn) => `au rond-point, ${turn}`,
   formatExitLabel: (exitNumber) => `Sortie ${exitNumber}`,
   formatNumberedExit: (exitNumber, side) =>
     `prenez la sortie ${exitNumber} à ${side === 'left' ? 'gauche' : 'droite'}`,

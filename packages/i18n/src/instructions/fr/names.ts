@@ -17,8 +17,10 @@ const MASCULINE_NOUNS = new Set([
   'rond-point', 'sentier', 'square', 'stade', 'tunnel', 'viaduc',
 ]);
 
-/** One turns "dans" a street between houses, and "sur" anything wider. */
+/** One turns "dans" a street between houses, "sur" anything wider, and "vers" a junction. */
 const ENCLOSED_STREET_NOUNS = new Set(['allée', 'impasse', 'passage', 'rue', 'ruelle', 'venelle']);
+
+const JUNCTION_NOUNS = new Set(['carrefour', 'échangeur', 'giratoire', 'rond-point']);
 
 const VOWEL_PATTERN = /^[aàâeéèêiîoôœu]/i;
 
@@ -67,8 +69,10 @@ export function addArticle({ text, isNumber }: RoadLabel): string {
   return parseCommonNoun(text)?.nameWithArticle ?? text;
 }
 
-export function getTurnPreposition(road: RoadLabel): 'dans' | 'sur' {
-  return ENCLOSED_STREET_NOUNS.has(parseCommonNoun(road.text)?.noun ?? '') ? 'dans' : 'sur';
+export function getTurnPreposition(road: RoadLabel): 'dans' | 'sur' | 'vers' {
+  const noun = parseCommonNoun(road.text)?.noun ?? '';
+  if (JUNCTION_NOUNS.has(noun)) return 'vers';
+  return ENCLOSED_STREET_NOUNS.has(noun) ? 'dans' : 'sur';
 }
 
 /** Prefixes "de", contracted or elided: "du Mans", "des Sables", "d'Angers", "de la gare". */

@@ -40,6 +40,14 @@ const UKRAINIAN_FEMININE_RULES: EndingRule[] = [
 const UKRAINIAN_MASCULINE_RULES: EndingRule[] = [[/ий$/, '$&', 'ому']];
 const UKRAINIAN_NEUTER_RULES: EndingRule[] = [[/е$/, '$&', 'ому']];
 
+const GENITIVE_RULES: [dativeEnding: RegExp, genitive: string][] = [
+  [/му$/, 'го'],
+  [/у$/, 'а'],
+  [/ю$/, 'я'],
+  [/([гке])е$/, '$1и'],
+  [/е$/, 'ы'],
+];
+
 type StreetType = readonly [adjectiveRules: EndingRule[], accusative: string, dative: string];
 
 const { feminine, masculine, neuter } = RUSSIAN_ADJECTIVE_RULES;
@@ -139,4 +147,13 @@ export function declineStreetName(name: string, grammaticalCase: GrammaticalCase
       return isDeclined ? declineAdjective(word, rules, formIndex) : word;
     })
     .join(' ');
+}
+
+/** «Волгоградского проспекта». Each genitive ending follows from the dative one. */
+export function formatGenitive(name: string): string {
+  const nominativeWords = name.split(' ');
+  return declineStreetName(name, 'dative').replace(/\S+/g, (word) => {
+    const rule = GENITIVE_RULES.find(([dativeEnding]) => dativeEnding.test(word));
+    return rule && !nominativeWords.includes(word) ? word.replace(...rule) : word;
+  });
 }

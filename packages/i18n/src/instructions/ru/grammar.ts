@@ -26,6 +26,12 @@ const ENCLOSED_STREET_PATTERN = /(^| )(переулок|провулок|туп�
 const TARGETS = { destination: 'пункт назначения', stop: 'ваша остановка', parking: 'парковка' };
 const SIDES = { left: 'слева', right: 'справа', ahead: 'впереди' };
 
+function getTurnPreposition(name: string): string {
+  if (!ENCLOSED_STREET_PATTERN.test(name)) return 'на';
+  // «во Второй», «во 2-й», «во Вспольный».
+  return /^([вф][^аеёиоуыэюяії]|2-)/i.test(name) ? 'во' : 'в';
+}
+
 export const russianGrammar: Grammar = {
   decimalSeparator: ',',
   unitSymbols: { meter: 'м', kilometer: 'км', foot: 'фт', mile: 'ми' },
@@ -84,7 +90,7 @@ export const russianGrammar: Grammar = {
     parking_loop_end: 'круг поиска парковки завершён',
   },
   upcomingArrivals: {
-    destination: 'пункт назначения',
+    destination: 'вы прибудете на место',
     stop: 'ваша остановка',
     parking: 'парковка',
     parking_loop_end: 'конец круга',
@@ -100,6 +106,7 @@ export const russianGrammar: Grammar = {
 
   formatRoundabout: (exitNumber) =>
     `на круге сверните на ${spellOrdinal(exitNumber, 'masculine') ?? `${exitNumber}-й`} съезд`,
+  formatRoundaboutTurn: (turn) => `на круге ${turn}`,
   formatExitLabel: (exitNumber) => `Съезд ${exitNumber}`,
   formatNumberedExit: (exitNumber, side) =>
     `сверните ${side === 'left' ? 'налево' : 'направо'} на съезд ${exitNumber}`,
@@ -108,8 +115,7 @@ export const russianGrammar: Grammar = {
     if (STRAIGHT_MANEUVERS.includes(maneuver)) {
       return `${maneuver === 'depart' ? 'двигайтесь' : clause} по ${declineStreetName(text, 'dative')}`;
     }
-    const preposition = ENCLOSED_STREET_PATTERN.test(text) ? 'в' : 'на';
-    const target = `${preposition} ${declineStreetName(text, 'accusative')}`;
+    const target = `${getTurnPreposition(text)} ${declineStreetName(text, 'accusative')}`;
     if (maneuver === 'merge') return `выезжайте ${target}`;
     const needsComma = maneuver.startsWith('keep_') || clause.includes(' на ');
     return `${clause}${needsComma ? ',' : ''} ${target}`;

@@ -93,6 +93,7 @@ export const turkishGrammar: Grammar = {
   formatSpokenDistance: ({ value, unit }) => `${FRACTIONS[value] ?? value} ${UNIT_NAMES[unit]}`,
   formatRoundabout: (exitNumber) =>
     `döner kavşakta ${ORDINALS[exitNumber - 1] ?? `${exitNumber}.`} çıkıştan çıkın`,
+  formatRoundaboutTurn: (turn) => `döner kavşakta ${turn}`,
   formatExitLabel: (exitNumber) => `Çıkış ${exitNumber}`,
   formatNumberedExit: (exitNumber, side) =>
     `${side === 'left' ? 'soldaki' : 'sağdaki'} ${exitNumber} numaralı çıkıştan çıkın`,

@@ -13,10 +13,14 @@ const expandAbbreviations = createAbbreviationExpander({
   eğt: 'Eğitim',
   fsm: 'Fatih Sultan Mehmet',
   hst: 'Hastanesi',
+  hz: 'Hazreti',
+  köp: 'Köprüsü',
   kvş: 'Kavşağı',
   mah: 'Mahallesi',
   mh: 'Mahallesi',
+  ord: 'Ordinaryüs',
   org: 'Orgeneral',
+  osb: 'Organize Sanayi Bölgesi',
   prof: 'Profesör',
   sk: 'Sokağı',
   sok: 'Sokağı',
@@ -27,7 +31,7 @@ const TURKISH_TRANSLITERATION = { ж: 'j', х: 'h', ч: 'ç', ш: 'ş', щ: 'ş�
 
 /** Street types that end in the possessive suffix, which takes "n" before a case suffix. */
 const POSSESSIVE_TYPE_PATTERN =
-  /(caddesi|sokağı|bulvarı|yolu|çıkmazı|kavşağı|köprüsü|tüneli|bağlantısı|viyadüğü|geçidi|meydanı|yokuşu|asfaltı|mahallesi|otoparkı|terminali|girişi|çıkışı)$/;
+  /(caddesi|sokağı|bulvarı|yolu|çıkmazı|kavşağı|köprüsü|tüneli|bağlantısı|viyadüğü|geçidi|meydanı|yokuşu|asfaltı|mahallesi|otoparkı|terminali|girişi|çıkışı|bağı|durağı)$/;
 
 const ACRONYM_PATTERN = /(^| )(?!YOL)[A-ZÇĞİÖŞÜ]{1,3}$/;
 
@@ -39,7 +43,15 @@ function toTurkishLowerCase(text: string): string {
 export function formatSpokenName(name: string): string {
   return (
     expandAbbreviations(transliterateCyrillic(name, TURKISH_TRANSLITERATION))
-      .replace(/ ?\(.*\)/, '')
+      // Signs shorten well-known names to initials, which mean something else in other names.
+      .replace(/\bFatih S\. ?M\b\.?/, 'Fatih Sultan Mehmet')
+      .replace(/\bS\. ?Gökçen/, 'Sabiha Gökçen')
+      .replace(/\bO\. ?S\. ?B\b\.?/, 'Organize Sanayi Bölgesi')
+      .replace(/\b([BK])\. ?(?=Bakkalköy|Çamlıca|Çekmece)/, (_, initial) =>
+        initial === 'B' ? 'Büyük ' : 'Küçük ',
+      )
+      // An interchange is known by its name, not by the codes before it.
+      .replace(/^(K-?\d+|O-?\d+-O-?\d+) (?=\S+ )/, '')
       // Without its dot, "Has" is a word.
       .replace(/ Has\./, ' Hastanesi')
       // The map has names such as "Bağdat Caddesi Cd.".
