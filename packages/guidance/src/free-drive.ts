@@ -40,11 +40,11 @@ function requestRoadIfDue(
 ): FreeDrive {
   const { vehicle } = positioning;
   const { path, offsetM } = freeDrive;
-  const hasEnoughRoad =
+  const isRoadAheadSufficient =
     path &&
     offsetM !== undefined &&
     (path.line.lengthM - offsetM >= MIN_ROAD_AHEAD_M || offsetM < MIN_ADVANCE_BETWEEN_REQUESTS_M);
-  if (hasEnoughRoad || timeMs < freeDrive.nextRequestAtMs) return freeDrive;
+  if (isRoadAheadSufficient || timeMs < freeDrive.nextRequestAtMs) return freeDrive;
   if (!conditions.isOnline || positioning.isSignalWeak) return freeDrive;
   if (vehicle?.headingDeg === undefined || !isVehicleMoving(vehicle)) return freeDrive;
 

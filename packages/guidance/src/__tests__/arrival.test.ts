@@ -26,13 +26,13 @@ describe('arrival', () => {
     });
   });
 
-  test('is announced once, after the turn, for a destination 8 m past it', () => {
+  test('and its side are announced once, after the turn, for a destination 8 m past it', () => {
     const route = createSyntheticRoute([{ distanceM: 500 }, { maneuver: 'right', distanceM: 8 }]);
     const replay = startDrive(route).driveRoute({ speedKmh: 30 });
     driveStraight(replay, { headingDeg: 180, durationS: 30 });
     expect(replay.getTranscript().slice(-2)).toEqual([
       'Turn right, then your destination is on your right',
-      ARRIVAL_TEXT,
+      'You have arrived',
     ]);
     expect(replay.getEffects('request_route')).toEqual([]);
   });

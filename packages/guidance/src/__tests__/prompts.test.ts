@@ -179,3 +179,61 @@ test.each([
     expect(getLeadTimesS(replay, route.steps[2], 650, 30)).toHaveLength(promptCount);
   },
 );
+
+test.each([
+  { sideRoadDistanceM: 200, text: 'Turn right', maxDistanceM: 105, minDistanceM: 90 },
+  { sideRoadDistanceM: 70, text: 'Turn right', maxDistanceM: 70, minDistanceM: 55 },
+  { sideRoadDistanceM: 40, text: 'In 100 meters, turn right', maxDistanceM: 105, minDistanceM: 90 },
+])(
+  'with a side road $sideRoadDistanceM m before a turn, the final prompt is $text',
+  ({ sideRoadDistanceM, text, minDistanceM, maxDistanceM }) => {
+    const route = createSyntheticRoute([
+      { distanceM: 1000 },
+      { maneuver: 'right', sideRoadDistanceM, distanceM: 500 },
+    ]);
+    const replay = startDrive(route).driveRoute({ toOffsetM: 1000, speedKmh: 50 });
+    expect(replay.getTranscript().slice(2)).toEqual([text]);
+    const distanceM = 1000 - replay.getEffects('speak').at(-1).offsetM;
+    expect(distanceM).toBeGreaterThan(minDistanceM);
+    expect(distanceM).toBeLessThan(maxDistanceM);
+  },
+);
+
+test('an exit just after another one is announced at its usual time, with its distance', () => {
+  const route = createSyntheticRoute([
+    { distanceM: 3000 },
+    { maneuver: 'exit_right', sideRoadDistanceM: 160, distanceM: 1000 },
+  ]);
+  const replay = startDrive(route).driveRoute({ toOffsetM: 3000, speedKmh: 110 });
+  expect(replay.getTranscript().at(-1)).toBe('In 200 meters, take the exit on the right');
+});
+
+test.each([
+  [30, []],
+  [110, ['Keep left']],
+])('a fork %i m after an exit at 80 km/h has the prompts %j', (distanceM, expectedPrompts) => {
+  const route = createSyntheticRoute(
+    [
+      { distanceM: 2000 },
+      { maneuver: 'exit_right', distanceM },
+      { maneuver: 'keep_left', signDestinations: ['Laval'], distanceM: 900 },
+    ],
+    { speedKmh: 80 },
+  );
+  const replay = startDrive(route).driveRoute({ toOffsetM: 2000 + distanceM, speedKmh: 80 });
+  expect(replay.getTranscript().slice(2)).toEqual([
+    'Take the exit on the right, then keep left',
+    ...expectedPrompts,
+  ]);
+});
+
+test("an exit's sign is not read again at the next fork", () => {
+  const signDestinations = ['Laval'];
+  const route = createSyntheticRoute([
+    { distanceM: 1000 },
+    { maneuver: 'exit_right', signDestinations, distanceM: 600 },
+    { maneuver: 'keep_left', signDestinations, distanceM: 900 },
+  ]);
+  const replay = startDrive(route).driveRoute({ toOffsetM: 1400, speedKmh: 45 });
+  expect(replay.getTranscript().at(-1)).toBe('In 300 meters, keep left');
+});

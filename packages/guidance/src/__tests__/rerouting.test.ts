@@ -238,3 +238,10 @@ test('a car that starts 100 m from the road is led to the route before its first
   expect(replay.getTranscript()).toEqual(['Proceed to the route', 'Turn left']);
   expect(replay.view.progress.pathToRoute).toBeUndefined();
 });
+
+test('a car that stands across the route is pointed along it', () => {
+  const replay = missFirstTurn(startDrive(TOWN_ROUTE, { conditions: { isOnline: false } }));
+  replay.advanceTime(30);
+  replay.sendFix({ ...getPoint(TOWN_ROUTE, 1200), headingDeg: 270, speedKmh: 5, accuracyM: 5 });
+  expect(replay.view.progress.pathToRoute.bearingDeg).toBeCloseTo(180, 0);
+});

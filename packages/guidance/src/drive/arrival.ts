@@ -13,6 +13,9 @@ import { isParkedNear } from './stops.ts';
 /** With more route left, the car is on an overpass or a loop that only passes the destination. */
 const MAX_REMAINING_DISTANCE_M = 100;
 
+/** For this long after "…, then your destination is on your left", the side is not said again. */
+const SIDE_REPEAT_DELAY_MS = 10_000;
+
 function hasReachedRouteEnd({ drive, positioning }: DriveState): boolean {
   const { path, tracking, prompts } = drive;
   const { vehicle } = positioning;
@@ -51,8 +54,13 @@ export function updateArrival(state: DriveState, effects: GuidanceEffect[]): Dri
   if (!isParked && !hasReachedRouteEnd(state)) return state;
   const step = steps[steps.length - 1]!;
   const announcement: Announcement = { kind: 'maneuver', step, ...getArrivalDetails(drive) };
+  const { prompts } = drive;
+  const isSideAnnounced =
+    prompts?.stage === 'final' &&
+    prompts.announcedStepIndex === steps.length - 1 &&
+    timeMs - prompts.timeMs <= SIDE_REPEAT_DELAY_MS;
   // A car that came by its own way may face the other way, so the route's side does not apply.
-  if (isParked || drive.phase === 'rerouting') {
+  if (isSideAnnounced || isParked || drive.phase === 'rerouting') {
     announcement.step = { ...step, arrivalSide: undefined };
     announcement.entranceLabel = undefined;
   }

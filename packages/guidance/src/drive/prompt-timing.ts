@@ -36,6 +36,9 @@ const MIN_PROMPTED_ROUNDABOUT_LENGTH_M = 80;
 /** Any earlier, "exit the roundabout" would point at the exit before the right one. */
 const ROUNDABOUT_EXIT_PROMPT_DISTANCE_M = 40;
 
+/** A final prompt waits for the car to pass a side road if this share of its distance then remains. */
+const MIN_DELAYED_PROMPT_DISTANCE_RATIO = 0.6;
+
 /** The car on the stretch from `previousStep` to `step`. */
 export interface Approach {
   previousStep: Step;
@@ -67,7 +70,13 @@ function getPromptDistanceM(stage: PromptStage, approach: Approach): number {
   const isFinalTurn = stage === 'final' && !FORK_MANEUVER_PATTERN.test(approach.step.maneuver);
   const marginM = isFinalTurn ? 0 : approach.offsetErrorM;
   // Half of the interval between fixes centres the prompt on its lead time.
-  return Math.max(minDistanceM, (leadTimeS + 0.5) * speedMps) + marginM;
+  const distanceM = Math.max(minDistanceM, (leadTimeS + 0.5) * speedMps) + marginM;
+  const { sideRoadDistanceM = 0 } = approach.step;
+  const canAwaitSideRoad =
+    isFinalTurn &&
+    sideRoadDistanceM >= MIN_DELAYED_PROMPT_DISTANCE_RATIO * distanceM &&
+    !canMissFinalPrompt({ ...approach, distanceM: sideRoadDistanceM });
+  return canAwaitSideRoad ? Math.min(distanceM, sideRoadDistanceM) : distanceM;
 }
 
 /** An early prompt leaves time to change lanes at speed, which going straight does not need. */

@@ -26,6 +26,12 @@ const MIN_CHAIN_DISTANCE_M = 80;
 /** Beyond this distance, a manoeuvre's only prompt says how far it is. */
 const MAX_IMMEDIATE_DISTANCE_M = 80;
 
+/** With less time before a manoeuvre, a distance and a name would still be spoken as the car passes it. */
+const MIN_FULL_PROMPT_LEAD_TIME_S = 6;
+
+/** With less time, even "turn left" ends after the turn, and could be taken for another one. */
+const MIN_REPEATED_PROMPT_LEAD_TIME_S = 2;
+
 /** After "Continue for 2 kilometers", an early prompt within this time would repeat it. */
 const MIN_EARLY_PROMPT_DELAY_MS = 30_000;
 
@@ -72,8 +78,10 @@ export function findChainedStepIndex(
 }
 
 function isSameRoad({ previousStep, step }: Approach): boolean {
-  const { name } = step.road;
-  return name !== undefined && name === previousStep.road.name && !step.signDestinations?.length;
+  if (step.signDestinations?.length) {
+    return step.signDestinations.join() === previousStep.signDestinations?.join();
+  }
+  return step.road.name !== undefined && step.road.name === previousStep.road.name;
 }
 
 /** True if `tracking` shows that the car had not come as far as the last prompt assumed. */
@@ -151,7 +159,12 @@ export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): Dri
 
   const isFinal = stage === 'final';
   const hadAdvancePrompt = lastStage === 'advance';
-  const isImmediate = isFinal && (hadAdvancePrompt || distanceM <= MAX_IMMEDIATE_DISTANCE_M);
+  const leadTimeS = (distanceM * KMH_PER_MPS) / speedKmh;
+  const isBrief = hadAdvancePrompt || leadTimeS < MIN_FULL_PROMPT_LEAD_TIME_S;
+  // Without a distance, "turn right" means the next road on the right.
+  const isSideRoadAhead = distanceM > (step.sideRoadDistanceM ?? Infinity);
+  const isImmediate =
+    isFinal && !isSideRoadAhead && (isBrief || distanceM <= MAX_IMMEDIATE_DISTANCE_M);
   // The announcement of an arrival or a stop is its final prompt.
   if (isImmediate && isArrivalStep(step)) return state;
 
@@ -160,13 +173,14 @@ export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): Dri
   // "Keep left, then keep left again" has said all that there is to say.
   const isAnnounced =
     prompts?.stepIndex === stepIndex - 1 && prompts.announcedStepIndex === stepIndex;
-  if (isAnnounced && isRepeatedFork(approach) && !chainedStep) return state;
+  const isRedundant = isRepeatedFork(approach) || leadTimeS < MIN_REPEATED_PROMPT_LEAD_TIME_S;
+  if (isAnnounced && isRedundant && !chainedStep) return state;
 
   const announcement: Announcement = {
     kind: 'maneuver',
     step,
     distanceM: isImmediate ? undefined : distanceM,
-    isBrief: hadAdvancePrompt || isSameRoad(approach),
+    isBrief: isBrief || isSameRoad(approach),
     isUrgent: isFinal,
     // In advance, a chained manoeuvre helps to choose a lane, and a chained arrival does not.
     followingStep:

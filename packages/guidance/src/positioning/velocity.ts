@@ -17,8 +17,8 @@ const MIN_DISPLACEMENT_M = 12;
 /** Displacement over path length. A right-angle turn gives 0.71, and noise around a point less. */
 const MIN_STRAIGHTNESS = 0.7;
 
-/** Android reports an unknown speed as 0, so clear movement overrules a reported 0. */
-const MIN_SPEED_OVERRULING_ZERO_KMH = 20;
+/** Android reports an unknown speed as 0, so clear movement overrides a reported 0. */
+const MIN_SPEED_OVERRIDING_ZERO_KMH = 20;
 
 function getAverageSpeedKmh(from: LocationFix, to: LocationFix): number {
   return (getDistanceM(from, to) / ((to.timestampMs - from.timestampMs) / 1000)) * KMH_PER_MPS;
@@ -66,7 +66,7 @@ export function getSpeedKmh(recentFixes: readonly LocationFix[]): number {
   if (speedKmh !== 0) return deriveSpeedKmh(fixes);
   if (fixes.some((fix) => fix.speedKmh)) return 0;
   const derivedSpeedKmh = deriveSpeedKmh(fixes);
-  return derivedSpeedKmh >= MIN_SPEED_OVERRULING_ZERO_KMH ? derivedSpeedKmh : 0;
+  return derivedSpeedKmh >= MIN_SPEED_OVERRIDING_ZERO_KMH ? derivedSpeedKmh : 0;
 }
 
 /** Returns the heading of a moving car at the last of `fixes`. A reported 0 may mean unknown. */

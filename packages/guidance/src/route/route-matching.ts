@@ -6,6 +6,7 @@ import {
   getPositionOnSegment,
   getTurnAngleDeg,
   type MeasuredPolyline,
+  type PolylinePosition,
   projectOntoPolyline,
   projectOntoSegment,
   toPoint,
@@ -120,15 +121,15 @@ export function locateOnRoute(
 }
 
 /**
- * Returns a point between two offsets that is about the nearest to `point`. Distant parts of the
+ * Returns a position between two offsets that is about the nearest to `point`. Distant parts of the
  * line are sampled sparsely, so the cost grows only with the logarithm of its length.
  */
-export function findNearbyPoint(
+export function findNearbyPosition(
   line: MeasuredPolyline,
   point: Point,
   fromOffsetM: number,
   toOffsetM: number,
-): Point {
+): PolylinePosition {
   let nearest = { offsetM: fromOffsetM, distanceM: Infinity, spacingM: 0 };
   for (let offsetM = fromOffsetM; offsetM <= toOffsetM;) {
     const distanceM = getDistanceM(point, getPositionAtOffset(line, offsetM).point);
@@ -138,5 +139,5 @@ export function findNearbyPoint(
   }
   const startOffsetM = Math.max(fromOffsetM, nearest.offsetM - nearest.spacingM);
   const endOffsetM = Math.min(toOffsetM, nearest.offsetM + nearest.spacingM);
-  return projectOntoPolyline(line, point, startOffsetM, endOffsetM).point;
+  return projectOntoPolyline(line, point, startOffsetM, endOffsetM);
 }

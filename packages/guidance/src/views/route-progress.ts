@@ -9,10 +9,13 @@ import {
   getRemainingDurationS,
   getStepOffsetM,
 } from '../route/measured-route.ts';
-import { findNearbyPoint } from '../route/route-matching.ts';
+import { findNearbyPosition } from '../route/route-matching.ts';
 
 /** With more route left than this, the car only passes the destination's neighbourhood. */
 const MAX_PARKING_ROUTE_DISTANCE_M = 2000;
+
+/** This near the route, the direction to it is noise, and the driver needs the one along it. */
+const ON_ROUTE_DISTANCE_M = 15;
 
 /** A straight line from the car. */
 export interface DirectPath {
@@ -45,10 +48,9 @@ function getDirectPath(from: Point, to: Point): DirectPath {
 /** Points at the nearest part of the current leg that the car has not driven yet. */
 function getPathToRoute(drive: Drive, vehicle: Point): DirectPath {
   const { endOffsetM } = getCurrentLeg(drive);
-  return getDirectPath(
-    vehicle,
-    findNearbyPoint(drive.path.line, vehicle, drive.tracking.offsetM, endOffsetM),
-  );
+  const position = findNearbyPosition(drive.path.line, vehicle, drive.tracking.offsetM, endOffsetM);
+  const path = getDirectPath(vehicle, position.point);
+  return path.distanceM > ON_ROUTE_DISTANCE_M ? path : { ...path, bearingDeg: position.bearingDeg };
 }
 
 function isParkingAvailable(drive: Drive, remainingDistanceM: number, vehicle?: Point): boolean {
