@@ -81,6 +81,15 @@ test('counts unread messages, and keeps their age live', async () => {
   expect(screen.queryByText('Moderation')).toBeNull();
 });
 
+test('does not say that the area has no chats while the first lookup is running', async () => {
+  const chat = { findChannels: () => new Promise(() => {}), listBlockedUsers: async () => [] };
+  const { location } = await renderApp(createSignedInDevice({ api: { chat } }));
+  await openTab('Chats');
+  await act(async () => location.emitFix({ ...CAR_POSITION, speedKmh: 0 }));
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+  expect(screen.queryByText('There are no chats in this area')).toBeNull();
+});
+
 test('a reconnection rejoins, and catches up on every loaded page with no gap or duplicate', async () => {
   const { socket, chat } = await openChannel(toPage([3, 4], true));
   chat.getMessagePage.mockResolvedValueOnce(toPage([1, 2]));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Divider } from '../components/ui/Divider.tsx';
 import { NavigationHeader } from '../components/ui/NavigationHeader.tsx';
 import { Notice } from '../components/ui/Notice.tsx';
 import { ScreenLayout } from '../components/ui/ScreenLayout.tsx';
@@ -59,6 +60,7 @@ export function ChannelScreen() {
         </View>
       )}
       <View key={channel.id} style={styles.conversation}>
+        <Divider />
         <MessageList channelId={channel.id} />
         <Composer channelId={channel.id} />
       </View>

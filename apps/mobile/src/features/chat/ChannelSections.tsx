@@ -8,6 +8,7 @@ import { IconTile } from '../../components/ui/IconTile.tsx';
 import { Section } from '../../components/ui/Section.tsx';
 import { Touchable } from '../../components/ui/Touchable.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
+import { useIsLargeText } from '../../components/ui/useIsLargeText.ts';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser.ts';
 import { useCurrentTimeMs } from '../../hooks/app/useCurrentTimeMs.ts';
 import type { ChannelSummary } from '../../hooks/chat/useChatChannels.ts';
@@ -35,6 +36,7 @@ export function ChannelSections({ channels }: { channels: ChannelSummary[] }) {
 function ChannelRow({ channel, nowMs }: { channel: ChannelSummary; nowMs: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const user = useCurrentUser();
   const { id, kind, name, lastMessage, unreadCount } = channel;
   const author = lastMessage?.authorId === user?.id ? t('chat.you') : lastMessage?.authorNickname;
@@ -50,7 +52,9 @@ function ChannelRow({ channel, nowMs }: { channel: ChannelSummary; nowMs: number
       style={styles.row}
       onPress={() => navigation.navigate('Channel', { channel: { id, kind, name } })}
     >
-      <IconTile icon={kind === 'corridor' ? 'navigate-outline' : 'business-outline'} />
+      {!isLargeText && (
+        <IconTile icon={kind === 'corridor' ? 'navigate-outline' : 'business-outline'} />
+      )}
       <View style={styles.text}>
         <Typography numberOfLines={2} weight={unreadText ? 'medium' : 'regular'}>
           {name}

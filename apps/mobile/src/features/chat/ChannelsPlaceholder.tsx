@@ -13,7 +13,7 @@ export function ChannelsPlaceholder() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const { channels, error, refetch } = useChatChannels();
+  const { channels, error, isFetching, refetch } = useChatChannels();
 
   if (!user) {
     return (
@@ -25,8 +25,8 @@ export function ChannelsPlaceholder() {
       />
     );
   }
-  if (error) return <ErrorMessage error={error} onRetry={refetch} />;
-  if (!channels)
+  if (error && !isFetching) return <ErrorMessage error={error} onRetry={refetch} />;
+  if (!channels || isFetching)
     return (
       <Surface hasDividers>
         <LoadingPlaceholder />

@@ -37,7 +37,7 @@ export function Composer({ channelId }: { channelId: string }) {
   const { fontScale } = useWindowDimensions();
   const lineCount = Math.min(
     Math.ceil(MAX_LINE_COUNT / fontScale),
-    1 + Math.floor((draft.length * fontScale) / CHARACTERS_PER_LINE),
+    draft.split('\n').length + Math.floor((draft.length * fontScale) / CHARACTERS_PER_LINE),
   );
   const canSend = isConnected && !isSending && characterCount > 0;
 

@@ -57,21 +57,21 @@ export function MessageActionsSheet({
           <ListItem
             key="hide"
             icon="eye-off-outline"
-            iconTone="error"
+            isDestructive
             title={t('moderation.hideTarget.message')}
             onPress={runAndClose(() => performAction({ type: 'hide', target }))}
           />,
           <ListItem
             key="hide_all"
             icon="layers-outline"
-            iconTone="error"
+            isDestructive
             title={t('moderation.bulk.hide_all.label')}
             onPress={() => setAuthorAction('hide_all')}
           />,
           <ListItem
             key="ban"
             icon="ban-outline"
-            iconTone="error"
+            isDestructive
             title={t('moderation.ban')}
             onPress={() => setAuthorAction('ban')}
           />,

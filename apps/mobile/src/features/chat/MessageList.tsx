@@ -3,7 +3,13 @@ import type { ChatMessage } from '@virage/contracts';
 import { SPACING, TOUCH_TARGET } from '@virage/theme';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
 import { EmptyListPlaceholder } from '../../components/ui/EmptyListPlaceholder.tsx';
@@ -30,6 +36,7 @@ export function MessageList({ channelId }: { channelId: string }) {
   const [selectedMessage, setSelectedMessage] = useState<ChatMessage>();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
   const isAtEndRef = useRef(true);
+  const listHeightRef = useRef(0);
   const lastMessage = messages?.at(-1);
   const ownLastMessageId = lastMessage?.authorId === user?.id ? lastMessage?.id : undefined;
   const canLoadOlder = hasOlderMessages && isConnected;
@@ -44,12 +51,15 @@ export function MessageList({ channelId }: { channelId: string }) {
     contentSize,
     layoutMeasurement,
   }: NativeScrollEvent) {
+    // A resize can report its scroll position before its layout.
+    if (Math.abs(layoutMeasurement.height - listHeightRef.current) > 1) return;
     isAtEndRef.current =
       contentSize.height - contentOffset.y - layoutMeasurement.height < TOUCH_TARGET.standard;
   }
 
   /** The keyboard and the composer's notices shrink the list, and must not cover the newest message. */
-  function keepEndInView() {
+  function keepEndInView({ nativeEvent }: LayoutChangeEvent) {
+    listHeightRef.current = nativeEvent.layout.height;
     if (isAtEndRef.current) listRef.current?.scrollToEnd({ animated: false });
   }
 

@@ -26,7 +26,7 @@ export function BanOptions({ author, onClose }: { author: UserSummary; onClose: 
           <ListItem
             key={name}
             icon="time-outline"
-            iconTone="error"
+            isDestructive
             title={t(`moderation.banDurations.${name}`)}
             onPress={() => {
               performAction({ type: 'ban', userId: author.id, durationS });

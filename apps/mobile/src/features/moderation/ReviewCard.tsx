@@ -46,7 +46,7 @@ export function ReviewCard({
 
   return (
     <Surface role="group" aria-label={title} style={styles.card}>
-      <View style={[styles.header, point && styles.headerWithButton]}>
+      <View style={styles.header}>
         <View style={styles.heading}>
           <Typography variant="detail" weight="medium" color="supportingText">
             {title}
@@ -54,12 +54,14 @@ export function ReviewCard({
           {badge}
         </View>
         {point && (
-          <IconButton
-            icon="map-outline"
-            color="selectionForeground"
-            label={t('moderation.showOnMap')}
-            onPress={() => showPlace({ lat: point.lat, lng: point.lng, name: title })}
-          />
+          <View style={styles.mapButton}>
+            <IconButton
+              icon="map-outline"
+              color="selectionForeground"
+              label={t('moderation.showOnMap')}
+              onPress={() => showPlace({ lat: point.lat, lng: point.lng, name: title })}
+            />
+          </View>
         )}
       </View>
       {children}
@@ -102,7 +104,7 @@ export function ReviewCard({
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  headerWithButton: { marginTop: -SPACING.sm, marginRight: -SPACING.sm, marginBottom: -SPACING.xs },
+  mapButton: { margin: -SPACING.sm, marginLeft: 0 },
   heading: {
     flex: 1,
     flexDirection: 'row',

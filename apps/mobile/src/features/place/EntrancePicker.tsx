@@ -39,7 +39,7 @@ export function EntrancePicker({ entrances, selectedId }: EntrancePickerProps) {
               onPress={() => chooseEntrance(id)}
             />
           ))}
-        </ScrollingRow>{' '}
+        </ScrollingRow>
       </View>
     </View>
   );

@@ -6,9 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
 import { IconButton } from '../../components/ui/IconButton.tsx';
-import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
 import { useDependencies } from '../../hooks/app/useRuntime.ts';
-import { useToast } from '../../hooks/app/useToast.ts';
+import { useErrorToast, useToast } from '../../hooks/app/useToast.ts';
 import { useFavorites } from '../../hooks/favorites/useFavorites.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import { formatCoordinates } from '../../lib/place-text.ts';
@@ -24,7 +23,7 @@ export function PlaceActions({ target, isResolved }: PlaceActionsProps) {
   const { t } = useTranslation();
   const { sharing } = useDependencies();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { previewRoute } = useTripActions();
   const isSaved = useFavorites().findFavorite(target) !== undefined;
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
@@ -39,13 +38,9 @@ export function PlaceActions({ target, isResolved }: PlaceActionsProps) {
 
   async function shareCoordinates() {
     const coordinates = formatCoordinates(target);
-    try {
-      await sharing.copyText(coordinates);
-      showToast(t('place.coordinatesCopied'), 'success');
-      await sharing.shareText(`${target.name}\n${coordinates}`);
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
-    }
+    await sharing.copyText(coordinates);
+    showToast(t('place.coordinatesCopied'), 'success');
+    await sharing.shareText(`${target.name}\n${coordinates}`);
   }
 
   const secondaryActions = [
@@ -59,7 +54,7 @@ export function PlaceActions({ target, isResolved }: PlaceActionsProps) {
       icon: 'share-outline',
       label: t('place.share'),
       accessibilityLabel: t('place.shareCoordinates'),
-      onPress: () => void shareCoordinates(),
+      onPress: () => void shareCoordinates().catch(showErrorToast),
     },
   ] as const;
 
@@ -71,10 +66,10 @@ export function PlaceActions({ target, isResolved }: PlaceActionsProps) {
           label={t('place.route')}
           isLoading={isRouteRequested}
           onPress={() => setIsRouteRequested(true)}
-          style={styles.button}
+          style={styles.routeButton}
         />
         <View
-          style={[styles.pair, !isCompact && styles.widePair]}
+          style={styles.pair}
           onLayout={({ nativeEvent }) => {
             if (nativeEvent.layout.y > 0) setIsCompact(true);
           }}
@@ -102,7 +97,8 @@ export function PlaceActions({ target, isResolved }: PlaceActionsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  routeButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  // Its buttons must not grow: Yoga would then measure the pair at the full width, and wrap it.
   pair: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  widePair: { flexGrow: 1 },
-  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  button: { paddingHorizontal: SPACING.sm },
 });

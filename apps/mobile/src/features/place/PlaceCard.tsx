@@ -12,10 +12,10 @@ import { usePlaceDetails } from '../../hooks/search/usePlaceDetails.ts';
 import { useDistanceFormatter } from '../../hooks/settings/useDistanceFormatter.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import { isRetryableError } from '../../lib/api-error.ts';
+import { formatCoordinates, getAddressDetail, getLabelledEntrances } from '../../lib/place-text.ts';
 import type { PlaceSelection } from '../../lib/trip-plan.ts';
 import { EntrancePicker } from './EntrancePicker.tsx';
 import { OpeningHoursRow } from './OpeningHoursRow.tsx';
-import { formatCoordinates, getAddressDetail, getLabelledEntrances } from '../../lib/place-text.ts';
 import { PlaceActions } from './PlaceActions.tsx';
 
 export function PlaceCard({ selection }: { selection: PlaceSelection }) {

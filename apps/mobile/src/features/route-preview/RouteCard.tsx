@@ -81,7 +81,7 @@ export function RouteCard({
               {warning}
             </Typography>
           ))}
-        </View>{' '}
+        </View>
       </View>
     </Touchable>
   );

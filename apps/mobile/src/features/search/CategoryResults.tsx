@@ -68,7 +68,7 @@ export function CategoryResults({ search }: { search: CategorySearch }) {
       )}
       <BottomSheet
         title={t(`search.categories.${search.category}`)}
-        maxHeightFraction={0.5}
+        maxHeightFraction={results?.length ? 0.5 : 1}
         onClose={() => resetTripPlanning()}
       >
         {renderContent()}

@@ -6,9 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip } from '../../components/ui/Chip.tsx';
+import { MaxFontScaleContext } from '../../components/ui/font-scale.ts';
 import { useMapViewport } from '../../hooks/map/useMapViewport.ts';
 
 const SEARCHED_MARGIN_M = 200;
+/** A floating chip has one line and a limited width. */
+const MAX_FONT_SCALE = 1.3;
 
 interface SearchAreaButtonProps {
   searchedBounds: BoundingBox;
@@ -24,12 +27,14 @@ export function SearchAreaButton({ searchedBounds, onSearch }: SearchAreaButtonP
     return null;
   return (
     <View style={[styles.container, { top: insets.top + SPACING.xs }]}>
-      <Chip
-        variant="floating"
-        icon="refresh"
-        label={t('search.searchThisArea')}
-        onPress={() => onSearch(center)}
-      />
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <Chip
+          variant="floating"
+          icon="refresh"
+          label={t('search.searchThisArea')}
+          onPress={() => onSearch(center)}
+        />
+      </MaxFontScaleContext>
     </View>
   );
 }

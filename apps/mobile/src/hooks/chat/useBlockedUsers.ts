@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BLOCKED_USERS_QUERY } from '../../services/chat/chat-queries.ts';
 import { useCurrentUser } from '../account/useCurrentUser.ts';
-import { useErrorMessage } from '../app/useErrorMessage.ts';
 import { useApi, useRuntime } from '../app/useRuntime.ts';
+import { useErrorToast } from '../app/useToast.ts';
 
 const NO_USERS: UserSummary[] = [];
 
@@ -23,7 +23,7 @@ export function useBlockedUsers(): UserSummary[] {
 export function useUserBlocking() {
   const { t } = useTranslation();
   const { api, queryClient, showToast } = useRuntime();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   return useMutation({
     mutationFn: ({ userId, isBlocked }: { userId: string; isBlocked: boolean }) =>
       api.chat.setUserBlocked(userId, isBlocked),
@@ -31,7 +31,7 @@ export function useUserBlocking() {
       if (isBlocked) showToast(t('chat.blocked'));
       return queryClient.invalidateQueries(BLOCKED_USERS_QUERY);
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   }).mutate;
 }
 

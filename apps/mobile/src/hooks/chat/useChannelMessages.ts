@@ -4,9 +4,8 @@ import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { markMessageRead } from '../../store/chat-slice.ts';
 import { useAppDispatch } from '../app/useAppStore.ts';
-import { useErrorMessage } from '../app/useErrorMessage.ts';
 import { useDependencies, useServices } from '../app/useRuntime.ts';
-import { useToast } from '../app/useToast.ts';
+import { useErrorToast } from '../app/useToast.ts';
 import { omitBlockedMessages, useBlockedUsers } from './useBlockedUsers.ts';
 
 /** Subscribes to a channel, and marks its messages as read while the screen shows them. */
@@ -14,8 +13,7 @@ export function useChannelMessages(channelId: string) {
   const { chat } = useServices();
   const { isInForeground } = useDependencies();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isFocused = useIsFocused();
   const isVisible =
     useSyncExternalStore(isInForeground.subscribe, isInForeground.getValue) && isFocused;
@@ -23,7 +21,7 @@ export function useChannelMessages(channelId: string) {
   const { data: page, error, refetch } = useQuery(chat.getMessagesQuery(channelId));
   const olderPage = useMutation({
     mutationFn: () => chat.loadOlderMessages(channelId),
-    onError: (cause) => showToast(getErrorMessage(cause), 'error'),
+    onError: showErrorToast,
   });
   const messages = useMemo(
     () => page && omitBlockedMessages(page.messages, blockedUsers),

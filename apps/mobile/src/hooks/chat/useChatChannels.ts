@@ -26,7 +26,7 @@ export function useChatChannels() {
   const readMarkers = useAppSelector(selectReadMarkers);
   const blockedUsers = useBlockedUsers();
   const nowMs = useCurrentTimeMs(NEW_CHANNEL_UNREAD_AGE_MS / 10);
-  const { data, error, refetch } = useQuery(chat.channelsQuery);
+  const { data, error, isFetching, refetch } = useQuery(chat.channelsQuery);
   // The cached list can hold the corridor of a drive that ended offline.
   const listedChannels = data?.filter(
     ({ kind }) => userId && (kind === 'region' || isGuidanceOpen),
@@ -52,5 +52,5 @@ export function useChatChannels() {
       unreadCount: messages.filter(isUnread).length,
     };
   });
-  return { channels, error, refetch };
+  return { channels, error, isFetching, refetch };
 }

@@ -3,8 +3,8 @@ import type { ModerationAction, ModerationTarget } from '@virage/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { formatModerationResult } from '../../lib/moderation-text.ts';
-import { useErrorMessage } from '../app/useErrorMessage.ts';
 import { useApi, useRuntime } from '../app/useRuntime.ts';
+import { useErrorToast } from '../app/useToast.ts';
 
 const MODERATION_QUERY_KEY = ['moderation'];
 
@@ -37,11 +37,11 @@ export function useModerationLog() {
 export function useModerationAction() {
   const { t } = useTranslation();
   const { api, queryClient, showToast } = useRuntime();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending } = useMutation({
     mutationFn: (action: ModerationAction) => api.moderation.performAction(action),
     onSuccess: (_result, action) => showToast(formatModerationResult(action, t), 'success'),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
     onSettled: () => queryClient.invalidateQueries({ queryKey: MODERATION_QUERY_KEY }),
   });
   return { performAction: mutate, isPending };
@@ -50,10 +50,10 @@ export function useModerationAction() {
 export function useFlagging() {
   const { t } = useTranslation();
   const { api, showToast } = useRuntime();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   return useMutation({
     mutationFn: (target: ModerationTarget) => api.moderation.flagTarget(target),
     onSuccess: () => showToast(t('moderation.flagged'), 'success'),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   }).mutate;
 }

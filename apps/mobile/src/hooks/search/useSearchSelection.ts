@@ -4,8 +4,7 @@ import type { NamedTarget } from '@virage/contracts';
 import type { SearchPurpose } from '../../lib/search-purpose.ts';
 import type { PlaceSelection } from '../../lib/trip-plan.ts';
 import { useAsyncAction } from '../app/useAsyncAction.ts';
-import { useErrorMessage } from '../app/useErrorMessage.ts';
-import { useToast } from '../app/useToast.ts';
+import { useErrorToast } from '../app/useToast.ts';
 import { useFavorites } from '../favorites/useFavorites.ts';
 import { useGuidanceActions } from '../guidance/useGuidanceActions.ts';
 import { useTripActions } from '../trip/useTripActions.ts';
@@ -13,8 +12,7 @@ import { useTripActions } from '../trip/useTripActions.ts';
 /** Uses the place that the user picks in Search for `purpose`. */
 export function useSearchSelection(purpose: SearchPurpose | undefined) {
   const navigation = useNavigation();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { saveFavorite } = useFavorites();
   const guidance = useGuidanceActions();
   const trip = useTripActions();
@@ -30,7 +28,7 @@ export function useSearchSelection(purpose: SearchPurpose | undefined) {
   };
   const { runAction, isPending } = useAsyncAction({
     onSuccess: () => navigation.goBack(),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return {

@@ -6,10 +6,10 @@ export const fr = {
   emptyHistory: 'Cherchez un lieu : vous le retrouverez ici',
   noResults: 'Aucun résultat. Vérifiez l’orthographe ou ajoutez la ville.',
   noCategoryResults: 'Aucun lieu de cette catégorie à proximité',
-  searchThisArea: 'Chercher dans cette zone',
+  searchThisArea: 'Chercher ici',
   approximate: 'Numéro introuvable',
   exactMatch: 'Résultat exact',
-  nearestFirst: 'Les plus proches d’abord',
+  nearestFirst: 'Les plus proches',
   purposes: {
     origin: 'Choisissez un point de départ',
     stop: 'Ajoutez une étape',

@@ -6,7 +6,7 @@ export const tr = {
   emptyHistory: 'Son aramalarınız burada görünür',
   noResults: 'Sonuç bulunamadı. Yazımı kontrol edin veya şehri ekleyin.',
   noCategoryResults: 'Yakınlarda bu kategoride bir yer yok',
-  searchThisArea: 'Bu bölgede ara',
+  searchThisArea: 'Burada ara',
   approximate: 'Kapı numarası bulunamadı',
   exactMatch: 'Tam eşleşme',
   nearestFirst: 'Yakından uzağa',
