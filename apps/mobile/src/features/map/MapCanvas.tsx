@@ -27,8 +27,9 @@ export function MapCanvas({ children }: { children: ReactNode }) {
   const mode = useMapMode();
   const theme = useTheme();
   const language = useLanguage();
-  const { top, right, left } = useSafeAreaInsets();
-  useMapPadding({ top, right, left });
+  const insets = useSafeAreaInsets();
+  // The tab bar, where it is shown, takes the bottom inset.
+  useMapPadding({ ...insets, bottom: mode === 'browse' ? 0 : insets.bottom });
 
   function handlePress() {
     if (mode === 'place') closePlace();

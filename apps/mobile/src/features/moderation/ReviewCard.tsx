@@ -104,7 +104,7 @@ export function ReviewCard({
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  mapButton: { margin: -SPACING.sm, marginLeft: 0 },
+  mapButton: { marginVertical: -SPACING.xs, marginRight: -SPACING.sm },
   heading: {
     flex: 1,
     flexDirection: 'row',

@@ -12,12 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { useCameraFit } from '../../hooks/map/useCameraFit.ts';
 import { usePreviewRoutes } from '../../hooks/trip/usePreviewRoutes.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
-import { formatDuration } from '../../lib/format-time.ts';
 import { createRouteChoice, type TripPlan } from '../../lib/trip-plan.ts';
 import { MAP_Z_INDEX } from '../map/map-z-index.ts';
 import { PinMarker } from '../map/PinMarker.tsx';
 import { RouteLayer } from '../map/RouteLayer.tsx';
-import { findRouteLabelPoints } from './route-labels.ts';
+import { AlternativeLabels } from './AlternativeLabels.tsx';
 import { formatBorderCrossing } from './route-summary.ts';
 
 const VIEW_MARGIN_M = 30;
@@ -35,6 +34,7 @@ export function RoutePreviewLayer({ plan }: { plan: TripPlan }) {
   const { chooseRoute } = useTripActions();
   const { routes, selectedRoute } = usePreviewRoutes(plan);
   const { origin, stops, destination } = plan;
+  const selectRoute = (route: Route) => chooseRoute(createRouteChoice(route, routes));
 
   // Only a plan's first routes move the camera: a renewal must not undo the user's pan.
   const [bounds, setBounds] = useState<BoundingBox>();
@@ -42,10 +42,6 @@ export function RoutePreviewLayer({ plan }: { plan: TripPlan }) {
   if (routes.length === 0 && bounds) setBounds(undefined);
   useCameraFit(bounds);
 
-  const labelPoints = useMemo(
-    () => findRouteLabelPoints(routes.map(({ polyline }) => polyline)),
-    [routes],
-  );
   const borderCrossings = useMemo(() => {
     if (!selectedRoute?.borderCrossings.length) return [];
     const line = measurePolyline(selectedRoute.polyline);
@@ -62,25 +58,12 @@ export function RoutePreviewLayer({ plan }: { plan: TripPlan }) {
           key={index}
           route={route}
           isAlternative={route !== selectedRoute}
-          onPress={() => chooseRoute(createRouteChoice(route, routes))}
+          onPress={() => selectRoute(route)}
         />
       ))}
-      {routes.map((route, index) => {
-        const duration = formatDuration(route.durationS, t);
-        return (
-          route !== selectedRoute && (
-            <PinMarker
-              key={index}
-              point={labelPoints[index]!}
-              text={duration}
-              variant="plain"
-              size="small"
-              accessibilityLabel={t('routePreview.alternative', { duration })}
-              onPress={() => chooseRoute(createRouteChoice(route, routes))}
-            />
-          )
-        );
-      })}
+      {selectedRoute && (
+        <AlternativeLabels routes={routes} selectedRoute={selectedRoute} onSelect={selectRoute} />
+      )}
       {borderCrossings.map((crossing) => (
         <PinMarker
           key={crossing.offsetM}

@@ -13,3 +13,13 @@ test('a label stands where its route has left the others, not at its middle', ()
   expect(detour.lng).toBeCloseTo(0.8, 1);
   expect(detour.lat).toBeGreaterThan(0.08);
 });
+
+test('the labels of parallel routes are not side by side', () => {
+  const [first, second] = findRouteLabelPoints(
+    [0, 0.01].map((lat) => [
+      [lat, 0],
+      [lat, 1],
+    ]),
+  );
+  expect(Math.abs(first.lng - second.lng)).toBeGreaterThan(0.03);
+});
