@@ -33,11 +33,28 @@ function restrictImports(files, directories = []) {
   };
 }
 
+// The type check rejects APIs that are newer than ES2023.
 const APIS_MISSING_IN_HERMES = [
   ...['toSorted', 'groupBy', 'throwIfAborted'].map((property) => ({ property })),
   ...['Segmenter', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale'].map(
     (property) => ({ object: 'Intl', property }),
   ),
+];
+
+const GLOBALS_MISSING_ON_PHONE = [
+  'FinalizationRegistry',
+  'Buffer',
+  'crypto',
+  'document',
+  'localStorage',
+];
+const SYNTAX_INVALID_ON_PHONE = [
+  { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the v flag.' },
+  {
+    selector:
+      'JSXElement:not([openingElement.name.name=/^(Text|Typography)$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.value=type(string)], JSXExpressionContainer[expression.type="TemplateLiteral"])',
+    message: 'React Native renders a string only inside Text.',
+  },
 ];
 
 // `app/use…` is a hook in hooks/app, not a file in src/app.
@@ -116,6 +133,11 @@ export default defineConfig(
         'error',
         ...APIS_MISSING_IN_HERMES.map((api) => ({ ...api, message: 'Hermes lacks it.' })),
       ],
+      'no-restricted-globals': [
+        'error',
+        ...GLOBALS_MISSING_ON_PHONE.map((name) => ({ name, message: 'React Native lacks it.' })),
+      ],
+      'no-restricted-syntax': ['error', ...SYNTAX_INVALID_ON_PHONE],
     },
   },
 

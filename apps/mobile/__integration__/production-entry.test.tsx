@@ -41,6 +41,16 @@ jest.mock('axios', () => ({
   create: () => ({ request: () => Promise.reject(new Error('offline')) }),
 }));
 
+/** Libraries are not linted, so the entry runs without the APIs that Node has and Hermes lacks. */
+function deleteApisMissingInHermes() {
+  const hermesIntlNames = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
+  for (const name of Object.getOwnPropertyNames(Intl)) {
+    if (!hermesIntlNames.includes(name)) delete Intl[name];
+  }
+  delete Array.prototype.toSorted;
+  delete globalThis.FinalizationRegistry;
+}
+
 afterEach(() => void jest.clearAllTimers());
 
 test('the entry defines its headless tasks before any view mounts, and then shows the Google map', async () => {
@@ -48,7 +58,9 @@ test('the entry defines its headless tasks before any view mounts, and then show
   process.env.EXPO_PUBLIC_API_URL = 'https://virage.test';
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
+  deleteApisMissingInHermes();
   jest.requireActual('../index.ts');
+  expect(new Intl.PluralRules('ru').select(3)).toBe('few');
   expect(defineTask).toHaveBeenCalledTimes(1);
   expect(notifee.registerForegroundService).toHaveBeenCalledTimes(1);
 
