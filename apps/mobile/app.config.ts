@@ -122,6 +122,7 @@ export default function createAppConfig(): ExpoConfig {
       ],
       './plugins/with-config-changes.ts',
       './plugins/with-ios-source-map.ts',
+      './plugins/with-ios-task-cleanup.ts',
       './plugins/with-notifee.ts',
     ],
   };
