@@ -66,6 +66,6 @@ async function checkExport(
 
 await runCommand(async () => {
   await checkExport(['--source-maps', '--no-bytecode'], '.map', checkSources);
-  // As in both native release builds, the debug information goes into a source map.
-  await checkExport(['--source-maps'], '.hbc', checkSize);
+  // Without a source map the bytecode keeps its debug information, and is at its largest.
+  await checkExport([], '.hbc', checkSize);
 });
