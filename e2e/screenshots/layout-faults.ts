@@ -37,10 +37,17 @@ function inspectLayout({ insets, minTargetSize, appWords }: LayoutRules): string
   function measureVisibleBox(element: HTMLElement): Box | undefined {
     const range = new Range();
     range.selectNodeContents(element);
-    const hasOwnBox =
-      element.matches(CONTROL_SELECTOR) || getComputedStyle(element).overflowX !== 'visible';
-    const { left, right, top, bottom } = (hasOwnBox ? element : range).getBoundingClientRect();
-    const box = { left, right, top, bottom };
+    const { left, right, top, bottom } = element.getBoundingClientRect();
+    // A text's element can be wider than its lines, and a line's last space can hang outside it.
+    const lines = element.matches(CONTROL_SELECTOR)
+      ? { left, right }
+      : range.getBoundingClientRect();
+    const box = {
+      left: Math.max(left, lines.left),
+      right: Math.min(right, lines.right),
+      top,
+      bottom,
+    };
     let isClipped = false;
     for (
       let parent = element.parentElement!;

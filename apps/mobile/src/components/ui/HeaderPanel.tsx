@@ -31,9 +31,6 @@ export function HeaderPanel({ children }: PropsWithChildren) {
 const useStyles = createStylesHook((colors) => ({
   panel: {
     paddingBottom: SPACING.xs,
-    // The content scrolls behind the rounded corners.
-    marginBottom: -RADIUS.header,
-    zIndex: 1,
     borderBottomLeftRadius: RADIUS.header,
     borderBottomRightRadius: RADIUS.header,
     backgroundColor: colors.headerBackground,

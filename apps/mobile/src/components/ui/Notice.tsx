@@ -72,9 +72,11 @@ const styles = StyleSheet.create({
   },
   message: { flexShrink: 1 },
   action: {
+    minWidth: TOUCH_TARGET.standard,
     minHeight: TOUCH_TARGET.standard,
     maxWidth: '100%',
     marginVertical: -SPACING.sm,
+    alignItems: 'flex-end',
     justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },

@@ -1,4 +1,4 @@
-import { BORDER_WIDTH, RADIUS, SPACING } from '@virage/theme';
+import { BORDER_WIDTH, SPACING } from '@virage/theme';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { type Edge, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -61,5 +61,5 @@ const useStyles = createStylesHook((colors) => ({
   scrollView: { borderTopWidth: BORDER_WIDTH.hairline, borderColor: colors.screenBackground },
   scrolled: { borderColor: colors.dividerLine },
   content: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.xs },
-  contentBelowPanel: { paddingTop: RADIUS.header + SPACING.gutter },
+  contentBelowPanel: { paddingTop: SPACING.gutter },
 }));

@@ -33,11 +33,14 @@ export function Typography({
   const maxScale = Math.min(use(MaxFontScaleContext), ownMaxScale ?? Infinity);
   const maxFontSizeMultiplier = Number.isFinite(maxScale) ? maxScale : undefined;
   const textStyle = { color: colors[color], fontFamily: FONT_FAMILIES[weight], textAlign: align };
+  const { fontSize, lineHeight } = TEXT_SIZES[variant];
+  // With a fixed `lineHeight`, iOS can shrink fitted text to 4 pt.
+  const heightStyle = textProps.adjustsFontSizeToFit ? { minHeight: lineHeight } : { lineHeight };
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       testID={maxFontSizeMultiplier ? `max-font-scale-${maxFontSizeMultiplier}` : undefined}
-      style={[TEXT_SIZES[variant], textStyle, style]}
+      style={[{ fontSize }, heightStyle, textStyle, style]}
       {...textProps}
     />
   );
