@@ -4,8 +4,8 @@ import type { BoundingBox } from '@virage/contracts';
 export interface SearchSnapshot {
   /** What the best route saved then, at most. */
   savingS: number;
-  /** The delay of each delayed edge of the route then, by edge index. */
-  delaySByEdgeIndex: Map<number, number>;
+  /** The delay of each edge of the route then. */
+  delaysS: Float32Array;
   /** Contains every route that could compete. */
   area: BoundingBox;
   recoveredTimeS: number;

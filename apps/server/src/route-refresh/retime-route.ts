@@ -16,10 +16,10 @@ export interface RemainingRoute {
   /** Of each whole edge from the car's edge on. */
   durationsS: number[];
   /**
-   * The delays that another route could avoid, which excludes a jam on the car's own edge. A closure
-   * ahead counts as `CLOSURE_DELAY_S`.
+   * By edge index, the delays that another route could avoid, which excludes a jam on the car's own
+   * edge. A closure ahead counts as `CLOSURE_DELAY_S`.
    */
-  delaySByEdgeIndex: Map<number, number>;
+  delaysS: Float32Array;
   /** Without closures behind the car or beyond the destination. */
   closedEdgeCount: number;
 }
@@ -34,7 +34,7 @@ export function retimeRoute(
   const remaining: RemainingRoute = {
     durationS: 0,
     durationsS: [],
-    delaySByEdgeIndex: new Map(),
+    delaysS: new Float32Array(edgeIds.length),
     closedEdgeCount: 0,
   };
   const pathAhead = { edgeIds: edgeIds.subarray(edgeIndex), origin, destination };
@@ -44,14 +44,14 @@ export function retimeRoute(
     let durationS = freeFlowDurationsS[index]!;
     if (entersClosure(graph, pathAhead, index - edgeIndex)) {
       remaining.closedEdgeCount++;
-      remaining.delaySByEdgeIndex.set(index, CLOSURE_DELAY_S);
+      remaining.delaysS[index] = CLOSURE_DELAY_S;
     } else if (liveSpeeds.getSpeedKmh(edgeId) !== undefined) {
       const edge = reader.getEdge(edgeId);
       // A leg covers only part of its first and last edge, which shows in their durations.
       const drivenFraction = Math.min(1, durationS / getTravelTimeS(edge.lengthM, edge.speedKmh));
       const delayS = liveSpeeds.getDelayS(edge) * drivenFraction;
       durationS += delayS;
-      if (index > edgeIndex) remaining.delaySByEdgeIndex.set(index, delayS);
+      if (index > edgeIndex) remaining.delaysS[index] = delayS;
     }
     remaining.durationsS.push(Math.round(durationS * 100) / 100);
     remaining.durationS += durationS * remainingFraction;

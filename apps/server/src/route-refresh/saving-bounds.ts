@@ -25,14 +25,14 @@ export const LOCAL_SEARCH_MIN_SAVING_S = FASTER_ROUTE_MIN_SAVING_S - 10;
 
 export function createSearchSnapshot(
   traffic: TrafficState,
-  { delaySByEdgeIndex }: RemainingRoute,
+  { delaysS }: RemainingRoute,
   trip: { points: Point[]; distanceM: number },
 ): Omit<SearchSnapshot, 'savingS'> {
   const area = expandBoundingBox(
     getBoundingBox(trip.points.map(toCoordinate)),
     MIN_AREA_MARGIN_M + trip.distanceM / 2,
   );
-  return { delaySByEdgeIndex, area, recoveredTimeS: traffic.getRecoveredTimeS(area) };
+  return { delaysS, area, recoveredTimeS: traffic.getRecoveredTimeS(area) };
 }
 
 /** Since a search, the saving has grown by at most what this route lost and all other roads regained. */
@@ -49,14 +49,10 @@ export function getMaxSavingSinceSearchS(
 
 /** Returns the delay that the route has gained since `snapshot`, or all of its delay without one. */
 export function getLostTimeS(
-  { delaySByEdgeIndex }: RemainingRoute,
+  { delaysS }: RemainingRoute,
   snapshot?: SearchSnapshot,
 ): number {
-  let lostS = 0;
-  for (const [index, delayS] of delaySByEdgeIndex) {
-    lostS += Math.max(0, delayS - (snapshot?.delaySByEdgeIndex.get(index) ?? 0));
-  }
-  return lostS;
+  return delaysS.reduce((lostS, delayS, index) => lostS + Math.max(0, delayS - (snapshot?.delaysS[index] ?? 0)), 0);
 }
 
 /** Returns undefined for a trip that is too long for a search in this process, or that has stops. */
@@ -97,10 +93,10 @@ export function compareWithFreeFlowPath(
  * The detour can only shrink as the car advances. Without `comparison`, it is assumed to be 0.
  */
 export function getMaxSavingOverFreeFlowS(
-  { delaySByEdgeIndex }: RemainingRoute,
+  { delaysS }: RemainingRoute,
   { edgeIndex }: RouteProgress,
   comparison?: FreeFlowComparison,
 ): number {
   const detourS = comparison && edgeIndex < comparison.rejoinEdgeIndex ? comparison.detourS : 0;
-  return sum([...delaySByEdgeIndex.values()]) + detourS + SEARCH_MARGIN_S;
+  return sum([...delaysS]) + detourS + SEARCH_MARGIN_S;
 }
