@@ -79,3 +79,8 @@ export const routeRefreshResponseSchema = z.object({
   replacement: routeReplacementSchema.optional(),
 });
 export type RouteRefreshResponse = z.infer<typeof routeRefreshResponseSchema>;
+
+export interface RouteServerEvents {
+  /** Edges in the corridor of `incident:subscribe-route` have closed. A client whose route has one refreshes it. */
+  'route:closures': (closures: { edgeIds: number[] }) => void;
+}

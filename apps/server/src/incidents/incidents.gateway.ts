@@ -18,12 +18,15 @@ import {
   measurePolyline,
   slicePolyline,
 } from '@virage/geo';
-import { range } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
+import Flatbush from 'flatbush';
 
 import { Public } from '../common/public.decorator.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { RealtimeGateway } from '../realtime/realtime-gateway.decorator.ts';
 import type { RealtimeSocket } from '../realtime/socket-types.ts';
+import type { EdgeTraffic } from '../traffic/edge-traffic.ts';
+import { TrafficService } from '../traffic/traffic.service.ts';
 import { ActiveIncidentService } from './active-incident.service.ts';
 
 const CORRIDOR_BOX_LENGTH_M = 2000;
@@ -42,7 +45,9 @@ export class IncidentsGateway {
   constructor(
     private readonly activeIncidents: ActiveIncidentService,
     private readonly realtime: RealtimeService,
+    traffic: TrafficService,
   ) {
+    traffic.closures.subscribe((closures) => this.sendClosures(closures));
     activeIncidents.changes.subscribe(({ incident, isNew }) =>
       this.sendIncident(isNew ? 'incident:new' : 'incident:update', incident),
     );
@@ -84,6 +89,18 @@ export class IncidentsGateway {
       const { viewport, route } = this.subscriptionsBySocket.get(socket) ?? {};
       if (viewport?.some(containsIncident) || route?.some(containsIncident))
         socket.emit(eventName, incident);
+    }
+  }
+
+  private sendClosures(closures: EdgeTraffic[]): void {
+    const closureIndex = new Flatbush(closures.length);
+    for (const { box } of closures) closureIndex.add(box.west, box.south, box.east, box.north);
+    closureIndex.finish();
+    for (const socket of this.realtime.server.sockets.sockets.values()) {
+      const edgeIds = (this.subscriptionsBySocket.get(socket)?.route ?? [])
+        .flatMap(({ west, south, east, north }) => closureIndex.search(west, south, east, north))
+        .map((index) => closures[index]!.edge.id);
+      if (edgeIds.length > 0) socket.emit('route:closures', { edgeIds: uniq(edgeIds) });
     }
   }
 }

@@ -48,11 +48,11 @@ export function getMaxSavingSinceSearchS(
 }
 
 /** Returns the delay that the route has gained since `snapshot`, or all of its delay without one. */
-export function getLostTimeS(
-  { delaysS }: RemainingRoute,
-  snapshot?: SearchSnapshot,
-): number {
-  return delaysS.reduce((lostS, delayS, index) => lostS + Math.max(0, delayS - (snapshot?.delaysS[index] ?? 0)), 0);
+export function getLostTimeS({ delaysS }: RemainingRoute, snapshot?: SearchSnapshot): number {
+  return delaysS.reduce(
+    (lostS, delayS, index) => lostS + Math.max(0, delayS - (snapshot?.delaysS[index] ?? 0)),
+    0,
+  );
 }
 
 /** Returns undefined for a trip that is too long for a search in this process, or that has stops. */

@@ -1,5 +1,6 @@
 import type { BoundingBox, Point } from '@virage/contracts';
 import FlatQueue from 'flatqueue';
+import { Subject } from 'rxjs';
 
 import { CLOSED_SPEED_KMH, type LiveSpeedFile } from '../road-graph/live-speeds/live-speed-file.ts';
 import { getRoadClassRank, type GraphEdge, ROAD_CLASSES } from '../road-graph/tiles/graph-edge.ts';
@@ -20,6 +21,8 @@ const RECOVERY_CELL_SIZE_DEG = 0.1;
 
 /** The live traffic on one graph. Every operation costs in proportion to the edges that it changes. */
 export class TrafficState {
+  /** The edges that have just closed, once routes avoid them. */
+  readonly closures = new Subject<EdgeTraffic[]>();
   private readonly trafficByEdgeId = new Map<number, EdgeTraffic>();
   private readonly changedTraffic = new Set<EdgeTraffic>();
   private readonly expiryQueue = new FlatQueue<number>();
@@ -125,6 +128,11 @@ export class TrafficState {
       const recoveredS = previousDelaysS[index]! - this.getDelayS(edge);
       if (recoveredS > 0) this.addRecoveredTime(box, recoveredS);
     });
+    const closures = changedTraffic.filter(
+      ({ edge }, index) =>
+        this.liveSpeeds.isClosed(edge.id) && previousDelaysS[index] !== CLOSURE_DELAY_S,
+    );
+    if (closures.length > 0) this.closures.next(closures);
   }
 
   private updateEstimate(traffic: EdgeTraffic, nowMs: number): void {

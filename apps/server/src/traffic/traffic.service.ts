@@ -8,12 +8,14 @@ import type {
   TrafficSegment,
 } from '@virage/contracts';
 import { Gauge, Registry } from 'prom-client';
+import { Subject } from 'rxjs';
 
 import { Clock } from '../common/clock.ts';
 import { ServerConfig } from '../config/server-config.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { RoadGraphService } from '../road-graph/road-graph.service.ts';
 import { createFeatureDisabledTest } from './country-switches.ts';
+import type { EdgeTraffic } from './edge-traffic.ts';
 import { buildTrafficLayer } from './traffic-layer.ts';
 import { TrafficRecordRepository } from './traffic-record.repository.ts';
 import { TrafficReplica } from './traffic-replica.ts';
@@ -25,6 +27,8 @@ const SYNC_INTERVAL_MS = 3000;
 /** Holds the live traffic of each open graph. Reads come from memory, and work without MySQL. */
 @Injectable()
 export class TrafficService implements OnModuleDestroy {
+  /** The edges that have just closed, without those that a new graph loads. */
+  readonly closures = new Subject<EdgeTraffic[]>();
   private readonly logger = new Logger(TrafficService.name);
   private readonly replicaByGraph = new WeakMap<RoadGraph, TrafficReplica>();
   private syncedReplica?: TrafficReplica;
@@ -42,6 +46,7 @@ export class TrafficService implements OnModuleDestroy {
       const replica = new TrafficReplica(graph, state, repository, clock);
       await replica.poller.pollChanges();
       this.replicaByGraph.set(graph, replica);
+      state.closures.subscribe(this.closures);
     });
     const edgeGauge: Gauge = new Gauge({
       name: 'virage_traffic_edge_count',

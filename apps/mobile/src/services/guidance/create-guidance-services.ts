@@ -3,6 +3,7 @@ import type { LocationFix } from '@virage/guidance';
 import {
   type GuidanceNotice,
   removeGuidanceNotice,
+  selectActiveRoute,
   setPreviewing,
 } from '../../store/guidance-slice.ts';
 import { receiveIncidents } from '../../store/incidents-slice.ts';
@@ -83,6 +84,11 @@ export function createGuidanceServices(
       });
       // Incidents may have ended, and traffic changed, while the socket was disconnected.
       socket.subscribeToConnect(() => engine.sendEvent({ type: 'refresh_requested' }));
+      socket.subscribe('route:closures', ({ edgeIds }) => {
+        const routeEdgeIds = new Set(selectActiveRoute(store.getState())?.edges.ids);
+        if (edgeIds.some((id) => routeEdgeIds.has(id)))
+          engine.sendEvent({ type: 'refresh_requested' });
+      });
       await Promise.all([location.start(), background.start(), persistence.start()]);
     },
   };

@@ -227,6 +227,28 @@ test('a closure ahead reroutes although the new route is slower', async () => {
   expect(formatPath(slowBypassTown, replacement.route)).toBe('BGHEF');
 });
 
+test('a new closure is announced once, to the sockets whose route is near', async () => {
+  const routes = [await fetchRoute(town), await fetchRoute(distantTown)];
+  const subscribers = [];
+  for (const { polyline } of routes) {
+    const socket = await server.client.connectSocket();
+    const events = [];
+    socket.on('route:closures', (event) => events.push(event));
+    const subscribeToRoute = () => socket.emitWithAck('incident:subscribe-route', { polyline });
+    await subscribeToRoute();
+    subscribers.push({ events, subscribeToRoute });
+  }
+  await setSpeed(town, 'BC', 2);
+  await closeRoad(town, 'CD');
+  await closeRoad(town, 'CD');
+  // The server answers in order, so every event precedes this acknowledgement.
+  for (const { subscribeToRoute } of subscribers) await subscribeToRoute();
+  expect(subscribers.map(({ events }) => events)).toEqual([
+    [{ edgeIds: [routes[0].edges.ids[2]] }],
+    [],
+  ]);
+});
+
 test('a closure with no way round keeps the route, and says so', async () => {
   const route = await fetchRoute(town);
   await closeRoad(town, 'CD');
