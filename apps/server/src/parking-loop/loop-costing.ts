@@ -18,6 +18,8 @@ export interface LoopCostings {
   preferred: LoopCosting;
   /** For where the preferred loop is too long. */
   shortest: LoopCosting;
+  /** For where every loop needs a U-turn. */
+  shortestWithUTurns: LoopCosting;
   /** Returns whether an earlier loop used the edge's street, in either direction. */
   isVisited(edge: GraphEdge): boolean;
 }
@@ -40,6 +42,8 @@ export function createLoopCostings(
     visitedIds.size > 0 &&
     (visitedIds.has(edge.id) || visitedIds.has(reader.getOpposingEdge(edge).id));
 
+  const getUniformCostFactor = (edge: GraphEdge) => (isForbidden(edge) ? Infinity : 1);
+
   function getStreetCostFactor(edge: GraphEdge): number {
     if (parkingWayIds.has(edge.wayId)) return 1;
     if (edge.isDestinationOnly) return PRIVATE_COST_FACTOR;
@@ -57,10 +61,11 @@ export function createLoopCostings(
       medianUTurnCost: MEDIAN_U_TURN_COST,
     },
     shortest: {
-      getCostFactor: (edge) => (isForbidden(edge) ? Infinity : 1),
-      uTurnCost: 0,
-      medianUTurnCost: 0,
+      getCostFactor: getUniformCostFactor,
+      uTurnCost: Infinity,
+      medianUTurnCost: MEDIAN_U_TURN_COST / STREET_COST_FACTOR,
     },
+    shortestWithUTurns: { getCostFactor: getUniformCostFactor, uTurnCost: 0, medianUTurnCost: 0 },
     isVisited,
   };
 }

@@ -14,10 +14,15 @@ const MIN_U_TURN_ANGLE_DEG = 150;
 export interface LoopCosting {
   /** The cost of a metre: 1 or more, and Infinity on an edge that a loop never enters. */
   getCostFactor(edge: GraphEdge): number;
-  /** Turning round at a dead end. */
+  /** Turning round at a dead end. Infinity forbids it. */
   uTurnCost: number;
   /** Crossing to the opposite carriageway of a divided road. */
   medianUTurnCost: number;
+}
+
+interface LoopConstraints {
+  maxDistanceM: number;
+  bannedExitIdsByEdgeId: ReadonlyMap<number, number[]>;
 }
 
 /** A drive from a loop's start. Its first and last edges are driven only in part. */
@@ -45,7 +50,7 @@ export function extendLoopPath(
   path: LoopPath,
   goals: EdgeProjection[],
   costing: LoopCosting,
-  maxDistanceM: number,
+  { maxDistanceM, bannedExitIdsByEdgeId }: LoopConstraints,
 ): LoopPath | undefined {
   const goalPoint = goals[0]!.point;
   const goalRadiusM = Math.max(...goals.map(({ point }) => getDistanceM(point, goalPoint)));
@@ -64,9 +69,12 @@ export function extendLoopPath(
     const nextEdges = reader.getNextEdges(edge);
     // As in Valhalla, a car turns round only at a dead end.
     const isUTurn = nextEdges.every(({ id }) => id === opposingEdgeId);
+    if (isUTurn && costing.uTurnCost === Infinity) return [];
     const drivenCost =
       label.drivenCost + edge.lengthM * getCostFactor(edge) + (isUTurn ? costing.uTurnCost : 0);
+    const bannedExitIds = bannedExitIdsByEdgeId.get(edge.id);
     return nextEdges
+      .filter((next) => !bannedExitIds?.includes(next.id))
       .filter((next) => (isUTurn || next.id !== opposingEdgeId) && getCostFactor(next) < Infinity)
       .map((next) => {
         const isReversal = label.previous && crossesMedian(reader, label.previous.edge, edge, next);

@@ -3,12 +3,14 @@ import {
   PARKING_LOOP_MAX_DISTANCE_M,
   PARKING_RADIUS_M,
   type ParsedParkingLoopRequest,
+  type Point,
   type Route,
 } from '@virage/contracts';
 import { getDistanceM, projectOntoPolyline, toPoint } from '@virage/geo';
 
 import { ApiException } from '../common/api-exception.ts';
 import { ParkingService } from '../parking/parking.service.ts';
+import type { DrivingPath } from '../road-graph/driving-path.ts';
 import { RoadGraphService } from '../road-graph/road-graph.service.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
@@ -24,6 +26,8 @@ import type { LoopPath } from './loop-leg-search.ts';
 import { LoopPlanner, PASS_RADIUS_M } from './loop-planner.ts';
 
 const MAX_VERIFIED_PLAN_COUNT = 6;
+/** A path that exceeds its plan by more makes a detour round a restriction. */
+const PLAN_TOLERANCE_M = 50;
 /** A shorter edge lies inside a junction, and needs no via point of its own. */
 const MIN_VIA_EDGE_LENGTH_M = 12;
 
@@ -58,29 +62,37 @@ export class ParkingLoopService {
     );
     const planner = new LoopPlanner(reader, costings, start, target.position, spots);
 
-    const verifiedPlanKeys = new Set<string>();
-    for (const plan of planner.planLoops()) {
-      const planKey = plan.edges.map(({ id }) => id).join();
-      if (verifiedPlanKeys.has(planKey)) continue;
+    let loop: DrivingPath | undefined;
+    for (let planIndex = 0; planIndex < MAX_VERIFIED_PLAN_COUNT; planIndex++) {
+      const plan = await planner.findBestPlan();
+      if (!plan) break;
       const locations = listLocations(reader, start, plan);
       const query = { locations, avoidTolls, avoidUnpaved, maxPathCount: 1 };
       const [path] = await this.routing.findAllowedPaths(graph, query, 'reroute');
-      const isValid =
-        path !== undefined &&
-        path.line.lengthM <= PARKING_LOOP_MAX_DISTANCE_M &&
-        projectOntoPolyline(path.line, target.position.point).distanceM <= PASS_RADIUS_M + 1 &&
-        getDistanceM(toPoint(path.line.polyline.at(-1)!), plan.end.point) <= 1;
-      if (isValid) {
-        const description = { kind: 'parking_loop' as const, targets: [target], language };
-        return this.routing.offerRoutes(this.routing.createPlans(graph, [path], description))[0]!;
+      if (path && isValidLoop(path, plan, target.position.point)) {
+        const followsPlan = path.line.lengthM <= plan.distanceM + PLAN_TOLERANCE_M;
+        if (followsPlan || !loop) loop = path;
+        if (followsPlan) break;
       }
-      if (verifiedPlanKeys.add(planKey).size === MAX_VERIFIED_PLAN_COUNT) break;
+      planner.rejectPlan(plan, path?.edges.map(({ id }) => id) ?? []);
     }
-    throw new ApiException(
-      'ROUTE_NOT_FOUND',
-      `No loop of at most ${PARKING_LOOP_MAX_DISTANCE_M} m passes the destination.`,
-    );
+    if (!loop) {
+      throw new ApiException(
+        'ROUTE_NOT_FOUND',
+        `No loop of at most ${PARKING_LOOP_MAX_DISTANCE_M} m passes the destination.`,
+      );
+    }
+    const description = { kind: 'parking_loop' as const, targets: [target], language };
+    return this.routing.offerRoutes(this.routing.createPlans(graph, [loop], description))[0]!;
   }
+}
+
+function isValidLoop({ line }: DrivingPath, plan: LoopPath, destination: Point): boolean {
+  return (
+    line.lengthM <= PARKING_LOOP_MAX_DISTANCE_M &&
+    projectOntoPolyline(line, destination).distanceM <= PASS_RADIUS_M + 1 &&
+    getDistanceM(toPoint(line.polyline.at(-1)!), plan.end.point) <= 1
+  );
 }
 
 function listLocations(reader: GraphReader, start: EdgeProjection, plan: LoopPath): PathLocation[] {
@@ -92,6 +104,8 @@ function listLocations(reader: GraphReader, start: EdgeProjection, plan: LoopPat
   const viaLocations = plan.edges
     .slice(1, -1)
     .filter(({ lengthM }) => lengthM >= MIN_VIA_EDGE_LENGTH_M)
+    // Valhalla searches each leg separately, so it misses a restriction that spans a via point.
+    .filter((edge) => !reader.isInMultiWayRestriction(edge))
     .map((edge) => createViaLocation(reader, edge));
   return [createEnd(start), ...viaLocations, createEnd(plan.end)];
 }

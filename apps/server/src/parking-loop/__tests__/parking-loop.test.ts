@@ -52,6 +52,30 @@ const deadEndMap = addMap(
   c-----------d`,
   { ways: { ab: {}, bz: {}, bdca: {} } },
 );
+// The only loop without a U-turn crosses private land, which costs more than the U-turn at z.
+const privateBlockMap = addMap(
+  `
+  a--1----2---b-z
+  |           |
+  c-----------d`,
+  { ways: { ab: {}, bz: {}, bdca: { access: 'destination' } } },
+);
+// A second pass of the destination would exceed 2 km, and the one-way street leads nowhere back.
+const longApproachMap = addMap(
+  `
+  z-1--a-e-----------2-b
+       c---------------d`,
+  { ways: { za: { oneway: 'yes' }, ae: { oneway: 'yes' }, ebdca: { oneway: 'yes' } } },
+);
+const viaWayRestrictionMap = addTwoBlockMap();
+viaWayRestrictionMap.builder.addRelation(
+  Object.entries({ from: 'ab', via: 'bd', to: 'dca' }).map(([role, letters]) => ({
+    type: 'way',
+    role,
+    ref: viaWayRestrictionMap.wayIds[letters],
+  })),
+  { type: 'restriction', restriction: 'no_u_turn' },
+);
 const singleStreetMap = addMap('a--1----2---b', { ways: { ab: {} }, cellSizeM: 25 });
 const openMap = addMap(
   `
@@ -143,6 +167,18 @@ test('closes at the destination where it cannot return to its start', async () =
 
 test('prefers a longer loop to a U-turn', async () => {
   expect(await fetchLoopPath(deadEndMap)).toBe('1bdca1');
+});
+
+test('prefers a loop through a private street to a U-turn', async () => {
+  expect(await fetchLoopPath(privateBlockMap)).toBe('1bdca1');
+});
+
+test('closes on its approach where it can return to neither its start nor the destination', async () => {
+  expect(await fetchLoopPath(longApproachMap)).toBe('1aebdca');
+});
+
+test('plans again round a restriction that spans several ways', async () => {
+  expect(await fetchLoopPath(viaWayRestrictionMap)).toBe('1bfea1');
 });
 
 test('turns round at a dead end where there is no other loop', async () => {
