@@ -110,7 +110,10 @@ export const searchResultSchema = placeSchema.extend({
   distanceM: z.int(),
   /** The map lacks the house number in the query, and this is its street. */
   isApproximate: z.boolean().optional(),
-  /** A settlement, airport or station that the query names exactly. The app offers it above the list. */
+  /**
+   * The query names it exactly, and it is a settlement, an airport, a station or the only such
+   * place nearby. The app offers it above the list.
+   */
   isFeatured: z.boolean().optional(),
   /** The entrance that the query names. */
   selectedEntranceId: z.string().optional(),

@@ -3,7 +3,7 @@ import type { PoiCategory } from '@virage/contracts';
 import type { OsmTags } from '../map-import/map-importer.ts';
 
 /** A kind of point of interest, finer than its category, so that "car wash" lists no tyre shops. */
-export interface PoiType {
+interface PoiType {
   id: string;
   category: PoiCategory;
 }
@@ -33,7 +33,8 @@ const SELECTORS: [PoiCategory, Record<string, string>][] = [
   [
     'car_service',
     {
-      car_service: 'shop=car_repair|car_parts amenity=vehicle_inspection',
+      car_service: 'shop=car_repair amenity=vehicle_inspection',
+      car_parts: 'shop=car_parts',
       tyres: 'shop=tyres service=tyres service:tyres=yes service:vehicle:tyres=yes',
       car_wash: 'amenity=car_wash',
     },
@@ -55,7 +56,8 @@ const SELECTORS: [PoiCategory, Record<string, string>][] = [
       hospital: 'amenity=hospital',
       clinic: 'amenity=clinic|doctors',
       dentist: 'amenity=dentist',
-      health: 'amenity=veterinary healthcare=*',
+      veterinary: 'amenity=veterinary',
+      health: 'healthcare=*',
     },
   ],
   [

@@ -13,6 +13,8 @@ import {
 import { getShapeColumnValues } from '../../places/geometry/spatial-key.ts';
 import type { Partition } from '../../places/import/partition-sorter.ts';
 import type { PlaceWriter } from '../../places/import/place-writer.ts';
+import { getTypeTerm } from '../../places/index/terms.ts';
+import { getParkingAttributeIds } from '../../places/poi-attributes.ts';
 import type { StoredParking } from '../stored-parking.ts';
 import type { AccessRoadRecord, ParkingRecords } from './extract-parking.ts';
 
@@ -41,9 +43,12 @@ export function writeParking(partition: Partition<ParkingRecords>, writer: Place
   const addSpotAndPlace = ({ id, lat, lng }: Point & { id: string }, parking: StoredParking) => {
     addSpot(id, parking);
     const { kind, names } = parking;
+    const typeTerms = getParkingAttributeIds(parking).map(getTypeTerm);
     writer.addPlace(
       { providerId: id, category: 'parking', lat, lng, details: { names } },
-      kind === 'street' ? undefined : { aliases: Object.values(names ?? {}), locationNames: [] },
+      kind === 'street'
+        ? undefined
+        : { aliases: Object.values(names ?? {}), locationNames: [], typeTerms },
     );
   };
   for (const spot of partition.getRecords('streetParking')) addSpotAndPlace(spot, spot.parking);

@@ -49,6 +49,14 @@ describe('search', () => {
     },
   );
 
+  test('the only place with exactly the typed name is featured', async () => {
+    const places = await searchPlaces('moscow', { query: 'гум' });
+    expect(places.map(({ name, isFeatured }) => [name, isFeatured])).toEqual([
+      ['Гуманитарный колледж', undefined],
+      ['ГУМ', true],
+    ]);
+  });
+
   test('a house in another town does not replace the street nearby', async () => {
     expect(await searchPlaces('nantes', { query: '11 rue de Paris' })).toMatchObject([
       { address: 'Nantes', isApproximate: true },

@@ -74,8 +74,8 @@ test('the key of the start of a word is the start of its key', () => {
 test.each(LANGUAGES)('the name of each grid category in "%s" is a keyword for it', (language) => {
   for (const category of GRID_CATEGORIES) {
     const name = createTranslator(language)(`search.categories.${category}`);
-    const { typeClause, textWithoutKeywords } = createIndexQuery(name, {});
-    expect([name, textWithoutKeywords]).toEqual([name, '']);
-    expect(typeClause, name).toContain(getTypeTerm(category));
+    const { typeClauses, hasOnlyKeywords } = createIndexQuery(name, {});
+    expect(hasOnlyKeywords, name).toBe(true);
+    expect(typeClauses.flat(), name).toContain(getTypeTerm(category));
   }
 });

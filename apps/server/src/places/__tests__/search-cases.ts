@@ -1,3 +1,5 @@
+const EASTERN_ATMS = ['ATM3', 'ATM4', 'ATM5', 'ATM6', 'ATM7'];
+
 /** By kind of query: the city that it is typed in, the query, and the names of all its results. */
 export const SEARCH_CASES = {
   'prefix, word order, case, punctuation and one typo': [
@@ -37,6 +39,8 @@ export const SEARCH_CASES = {
     ['moscow', 'Тверская 29', ['Тверская улица, 29']],
     ['moscow', 'Тверская 12 а', ['Тверская улица, 12А']],
     ['moscow', 'Тверская 7/1', ['Тверская улица, 7/1']],
+    ['moscow', 'Тверская 7', ['Тверская улица, 7/1']],
+    ['moscow', 'Тверская д 12 стр 1', ['Тверская улица, 12']],
     ['rennes', '11bis rue de Paris', ['11 bis Rue de Paris']],
     ['rennes', '11 bis, rue de Paris', ['11 bis Rue de Paris']],
     ['rennes', '11rue de Paris', ['11 Rue de Paris']],
@@ -88,6 +92,38 @@ export const SEARCH_CASES = {
     ['rennes', 'pizza', ['Vesuvio']],
     ['rennes', 'essence pas chère', ['Relais du Canal']],
     ['moscow', 'заправка Курская', ['Fuel station']],
+  ],
+  'a qualifier': [
+    ...[
+      'бесплатная парковка',
+      'parking gratuit',
+      'ücretsiz otopark',
+      'free parking',
+      'бесплатная парковка у вокзала',
+      'parking gratuit gare',
+    ].map((query) => ['moscow', query, ['Сквер']]),
+    ['moscow', 'платная парковка', ['Манеж']],
+    ['moscow', 'подземный паркинг', ['Манеж']],
+    ['moscow', 'продукты 24 часа', ['Дикси']],
+    ['moscow', 'круглосуточная аптека', []],
+    ['moscow', 'агзс', []],
+    ['moscow', 'free', ['Free']],
+  ],
+  'a sentence': [
+    ['moscow', 'как проехать к Большому театру', ['Большой театр']],
+    ['moscow', 'поехали на Тверскую 12', ['Тверская улица, 12']],
+    ['moscow', 'м. Семёновская', ['Семёновская']],
+    ['kyiv', 'м. Київ, Хрещатик 22а', ['вулиця Хрещатик, 22-А']],
+    ['rennes', 'aller à la mairie', ['Mairie']],
+    ['istanbul', "Işık Eczanesi'ne git", ['Işık Eczanesi']],
+    ['istanbul', 'ışık eczanesine', ['Işık Eczanesi']],
+  ],
+  'a place near a landmark': [
+    ['moscow', 'банкомат у Большого театра', EASTERN_ATMS],
+    ['moscow', 'банкомат метро Семёновская', EASTERN_ATMS],
+    ['moscow', 'distributeur près de la gare', EASTERN_ATMS],
+    ['moscow', 'Kurskaya yanında bankamatik', EASTERN_ATMS],
+    ['moscow', 'банкомат возле метро Сокол', []],
   ],
   'other names, areas and streets of many ways': [
     ['rennes', '35000', ['Rennes']],

@@ -61,6 +61,17 @@ function addMoscow({ addNode, addStreet, addHouses, addSquare }) {
   addNode(300, 0, { amenity: 'pharmacy', name: 'Ригла', opening_hours: 'Mo-Su 09:00-21:00' });
   addNode(100, 0, { amenity: 'pharmacy', name: 'Горздрав', opening_hours: 'когда как' });
   addNode(900, 0, { amenity: 'fuel' });
+  addNode(-600, 0, { amenity: 'parking', name: 'Манеж', fee: 'yes', parking: 'underground' });
+  addNode(-700, 0, { amenity: 'parking', name: 'Двор' });
+  addNode(-800, 0, { amenity: 'parking', name: 'Сквер', fee: 'no' });
+  addNode(-900, 0, { shop: 'convenience', name: 'Дикси', opening_hours: '24/7' });
+  addNode(-1000, 0, { shop: 'mobile_phone', name: 'Free' });
+  addNode(-1100, 0, { amenity: 'college', name: 'Гуманитарный колледж' });
+  addNode(-1200, 0, { shop: 'mall', name: 'ГУМ' });
+  addNode(3000, 0, { amenity: 'theatre', name: 'Большой театр' });
+  for (let index = 1; index <= 7; index++) {
+    addNode(300 * index + 300, -50, { amenity: 'atm', name: `ATM${index}` });
+  }
   addNode(400, -100, { amenity: 'cafe', name: 'Квартира 44' });
   addNode(600, -100, { shop: 'convenience', name: 'Пятёрочка' });
   addSquare(600, -100, 10, { building: 'yes', name: 'Пятёрочка' });

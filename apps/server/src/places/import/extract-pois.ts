@@ -6,6 +6,7 @@ import { isPublicParking } from '../../parking/import/parking-tags.ts';
 import { getPointBox } from '../geometry/box-index.ts';
 import { getTypeTerm, MARKER_TERMS } from '../index/terms.ts';
 import { getAliases, getNames, type Names } from '../place-names.ts';
+import { getPoiAttributeIds } from '../poi-attributes.ts';
 import { getPoiTypes } from '../poi-types.ts';
 import { DISTRICT_RADII_M, SETTLEMENT_RADII_M } from './extract-localities.ts';
 import type { Feature } from './feature.ts';
@@ -53,6 +54,7 @@ export function extractPoi({ id, tags, point }: Feature, sink: RecordSink<PoiRec
   const isDrawn = !UNDRAWN_CATEGORIES.includes(category) && (names || category === 'fuel');
   const typeTerms = compact([
     ...types.flatMap((type) => [type.id, type.category].map(getTypeTerm)),
+    ...getPoiAttributeIds(tags).map(getTypeTerm),
     ...(tags.cuisine?.match(/[a-z_]{1,32}/g) ?? []).map((name) => getTypeTerm(`cuisine:${name}`)),
     FEATURED_CATEGORIES.includes(category) && MARKER_TERMS.featured,
     (tags.place === 'city' || tags.place === 'town') && MARKER_TERMS.town,

@@ -105,15 +105,18 @@ export class IndexReader {
     return new Set(rows.map(({ word }) => word));
   }
 
+  /** Returns the houses whose number key is `baseNumber`, alone or before anything but a digit. */
   async findHouses(
     streetIds: number[],
-    numberKey: string,
-  ): Promise<{ id: number; streetId: number }[]> {
+    baseNumber: string,
+  ): Promise<{ id: number; streetId: number; numberKey: string }[]> {
     if (streetIds.length === 0) return [];
     return this.dataSource.query(
-      `SELECT place_id AS id, street_id AS streetId
-      FROM ${this.dataset.getTableName('house_numbers')} WHERE street_id IN (?) AND number_key = ?`,
-      [streetIds, numberKey],
+      `SELECT place_id AS id, street_id AS streetId, number_key AS numberKey
+      FROM ${this.dataset.getTableName('house_numbers')}
+      WHERE street_id IN (?) AND number_key LIKE ? AND number_key NOT BETWEEN ? AND ?`,
+      // In the binary collation, ":" follows "9".
+      [streetIds, `${baseNumber}%`, `${baseNumber}0`, `${baseNumber}:`],
     );
   }
 

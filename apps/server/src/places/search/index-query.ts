@@ -2,7 +2,7 @@ import { sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Clause } from '../index/index-reader.ts';
 import { getNamePrefixLookup, getTypeTerm, PREFIX_WILDCARD, TERM_KIND } from '../index/terms.ts';
-import { findKeywordTypeIds } from '../text/category-keywords.ts';
+import { findKeywordTypeIds, findMainTypeId, isQualifier } from '../text/category-keywords.ts';
 import { ORDINAL_WORDS } from '../text/word-classes.ts';
 import { getWholeNameKey, splitWords, type Word } from '../text/words.ts';
 
@@ -25,9 +25,11 @@ export interface IndexQuery {
   nameClauses: Clause[];
   /** The words are the whole name. */
   wholeNameClauses: Clause[];
-  /** The types of place that the words name. Empty if none is a category keyword. */
-  typeClause: Clause;
-  textWithoutKeywords: string;
+  /** The main type of place that the words name, and its qualifiers. Empty if they name no type. */
+  typeClauses: Clause[];
+  /** The words that `typeClauses` leave out. */
+  textWithoutType: string;
+  hasOnlyKeywords: boolean;
   /** It has a street type or a postcode. */
   isLikeAddress: boolean;
 }
@@ -80,6 +82,9 @@ export function createIndexQuery(text: string, relaxation: Relaxation): IndexQue
   const nameWordLookups = orderedLookups.filter(({ role }) => role === 'name');
   const anchors = nameWordLookups.length > 0 ? nameWordLookups : orderedLookups;
   const nameClauses = orderedLookups.map(({ name }) => name);
+  const mainTypeId = findMainTypeId(typeIds.flat());
+  const describesMainType = (ids: string[]) =>
+    mainTypeId !== undefined && ids.some((id) => id === mainTypeId || isQualifier(id));
   return {
     clauses: [
       ...orderedLookups.map((lookup) =>
@@ -91,11 +96,12 @@ export function createIndexQuery(text: string, relaxation: Relaxation): IndexQue
     ],
     nameClauses,
     wholeNameClauses: [[TERM_KIND.wholeName + getWholeNameKey(words)], ...nameClauses],
-    typeClause: typeIds.flat().map(getTypeTerm),
-    textWithoutKeywords: words
-      .filter((_, index) => typeIds[index]!.length === 0)
+    typeClauses: typeIds.filter(describesMainType).map((ids) => ids.map(getTypeTerm)),
+    textWithoutType: words
+      .filter((_, index) => !describesMainType(typeIds[index]!))
       .map((word) => word.text)
       .join(' '),
+    hasOnlyKeywords: typeIds.every((ids) => ids.length > 0),
     isLikeAddress: words.some(({ role, key }) => role === 'streetType' || /^\d{5}/.test(key)),
   };
 }

@@ -4,7 +4,12 @@ import { differenceBy, uniqBy } from 'es-toolkit';
 
 import type { Clause, IndexEntry, IndexReader } from '../index/index-reader.ts';
 import { getTypeTerm, MARKER_TERMS, TERM_KIND } from '../index/terms.ts';
-import { findHouseNumberCandidates, type HouseNumberCandidate } from '../text/house-number.ts';
+import {
+  findHouseNumberCandidates,
+  getBaseNumber,
+  type HouseNumberCandidate,
+  isSameProperty,
+} from '../text/house-number.ts';
 import { createIndexQuery, type IndexQuery, type Relaxation } from './index-query.ts';
 
 /** About a large city with its suburbs. */
@@ -17,9 +22,8 @@ const MAX_FEATURED_COUNT_PER_KIND = 2;
 
 const STREET_CLAUSE = [getTypeTerm('street')];
 
-export interface Match {
-  id: number;
-  /** For a house, the distance of its street. */
+/** A house has the position and the distance of its street. */
+export interface Match extends IndexEntry {
   distanceM: number;
   isNameMatch?: boolean;
   isWholeName?: boolean;
@@ -39,7 +43,7 @@ export interface SearchScope {
 }
 
 export function toMatch(entry: IndexEntry, origin: Point): Match {
-  return { id: entry.id, distanceM: getDistanceM(origin, entry) };
+  return { ...entry, distanceM: getDistanceM(origin, entry) };
 }
 
 export function isLocal({ distanceM }: Match): boolean {
@@ -85,8 +89,7 @@ export class PlaceMatcher {
   }
 
   private async findPlaces(query: IndexQuery, filter: Clause[], count: number): Promise<Match[]> {
-    if (query.textWithoutKeywords === '')
-      return this.findNearest([...query.nameClauses, ...filter], count);
+    if (query.hasOnlyKeywords) return this.findNearest([...query.nameClauses, ...filter], count);
     let matches = await this.findNearest([...query.clauses, ...filter], count);
     if (matches.length === 0) return matches;
     if (query.isLikeAddress && filter.length === 0) {
@@ -109,7 +112,7 @@ export class PlaceMatcher {
         .map((match) => ({ ...match, isReserved: true })),
     );
     // Where a place nearby has exactly this name, none of the words was meant as a location.
-    const isName = wholeNameMatches.some(isLocal) && query.typeClause.length === 0;
+    const isName = wholeNameMatches.some(isLocal) && query.typeClauses.length === 0;
     return uniqBy(
       [...reservedMatches, ...wholeNameMatches, ...nameMatches, ...(isName ? [] : matches)],
       ({ id }) => id,
@@ -128,7 +131,7 @@ export class PlaceMatcher {
     return matches;
   }
 
-  /** Returns the houses with exactly this number, and the streets that should have had it. */
+  /** Returns, for each town, the house with this number, or else its buildings, or else its street. */
   private async findAddresses({ key, remainingText }: HouseNumberCandidate): Promise<Match[]> {
     const query = createIndexQuery(remainingText, this.relaxation);
     if (!query) return [];
@@ -142,20 +145,25 @@ export class PlaceMatcher {
     }
 
     const streetById = new Map(streets.map((street) => [street.id, street]));
-    const houses = (await this.index.findHouses([...streetById.keys()], key)).map(
-      ({ id, streetId }) => ({ ...streetById.get(streetId)!, id }),
-    );
-    const isReplacedByHouse = (street: Match) =>
-      houses.some(
-        (house) =>
-          house.distanceM < street.distanceM + SAME_TOWN_DISTANCE_M &&
-          (house.isWholeName || !street.isWholeName || !isLocal(street)),
-      );
+    const rows = await this.index.findHouses([...streetById.keys()], getBaseNumber(key));
+    const listHouses = (isMatch: (numberKey: string) => boolean) =>
+      rows
+        .filter(({ numberKey }) => isMatch(numberKey))
+        .map(({ id, streetId }) => ({ ...streetById.get(streetId)!, id }));
     return [
+      listHouses((numberKey) => numberKey === key),
+      listHouses((numberKey) => isSameProperty(key, numberKey)),
+      streets.map((street) => ({ ...street, isApproximate: true })),
+    ].reduce((houses, substitutes) => [
       ...houses,
-      ...streets
-        .filter((street) => !isReplacedByHouse(street))
-        .map((street) => ({ ...street, isApproximate: true })),
-    ];
+      ...substitutes.filter((substitute) => !houses.some((house) => supersedes(house, substitute))),
+    ]);
   }
+}
+
+function supersedes(house: Match, substitute: Match): boolean {
+  return (
+    house.distanceM < substitute.distanceM + SAME_TOWN_DISTANCE_M &&
+    (house.isWholeName || !substitute.isWholeName || !isLocal(substitute))
+  );
 }

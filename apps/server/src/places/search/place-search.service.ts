@@ -12,7 +12,7 @@ import { PlaceService } from '../place.service.ts';
 import type { StoredPlace } from '../stored-place.ts';
 import { parseCoordinates } from '../text/coordinates.ts';
 import { normalizeHouseNumber } from '../text/house-number.ts';
-import { toMatch } from './place-matcher.ts';
+import { isLocal, type Match, toMatch } from './place-matcher.ts';
 import { searchText, type TextMatches } from './search-text.ts';
 
 /** Makes up for the parts of streets that are merged into one result. */
@@ -65,7 +65,7 @@ export class PlaceSearchService {
   }
 }
 
-/** Returns the matches in the order in which they earn a place among the results. */
+/** Returns the matches in order of their priority for the limited result list. */
 async function findMatches(
   index: IndexReader,
   { lat, lng, query = '', category, limit }: PlaceSearchQuery,
@@ -84,14 +84,20 @@ async function findMatches(
   };
   const { matches, entranceLabel } = await searchText(index, scope, query);
   // Featured matches keep their order, in which cities come first.
-  const orderedMatches = sortBy(
-    uniqBy(matches, ({ id }) => id),
-    [
-      ({ isFeatured, isReserved }) => !isFeatured && !isReserved,
-      ({ isFeatured, distanceM }) => (isFeatured ? -1 : distanceM),
-    ],
-  );
+  const orderedMatches = sortBy(featureUniqueName(uniqBy(matches, ({ id }) => id)), [
+    ({ isFeatured, isReserved }) => !isFeatured && !isReserved,
+    ({ isFeatured, distanceM }) => (isFeatured ? -1 : distanceM),
+  ]);
   return { matches: orderedMatches, entranceLabel };
+}
+
+/** Features the only local place with exactly the typed name, which nearer partial matches would hide. */
+function featureUniqueName(matches: Match[]): Match[] {
+  const exactMatches = matches.filter((match) => match.isWholeName && isLocal(match));
+  if (matches.length === 1 || exactMatches.length > 1) return matches;
+  return matches.map((match) =>
+    match === exactMatches[0] && !match.isApproximate ? { ...match, isFeatured: true } : match,
+  );
 }
 
 /** Keeps the first of the connected parts of each street. */

@@ -1,30 +1,17 @@
-import type { IndexReader } from '../index/index-reader.ts';
-import {
-  extractStreetAndNumber,
-  removeAddressExtras,
-  removePostalAreas,
-} from '../text/address-extras.ts';
-import { KEYWORD_KEYS } from '../text/category-keywords.ts';
-import { getCorrectionKeys, switchKeyboardLayout } from '../text/misspellings.ts';
-import { getClassKeys, normalizeText, splitWords } from '../text/words.ts';
-import { findByTypeAlone, findInPostcode } from './fallback-queries.ts';
-import {
-  createIndexQuery,
-  isTooShort,
-  MAX_QUERY_WORD_COUNT,
-  type Relaxation,
-} from './index-query.ts';
-import {
-  isLocal,
-  LOCAL_RADIUS_M,
-  type Match,
-  PlaceMatcher,
-  type SearchScope,
-  toMatch,
-} from './place-matcher.ts';
+import type { Point } from '@virage/contracts';
+import { sortBy } from 'es-toolkit';
 
-const SPLIT_WORD = /^\p{L}+ \p{L}+$/u;
+import type { Clause, IndexEntry, IndexReader } from '../index/index-reader.ts';
+import { getTypeTerm, TERM_KIND } from '../index/terms.ts';
+import { removeAddressExtras } from '../text/address-extras.ts';
+import { removeRequestPhrases, splitAtNearPreposition } from '../text/query-phrases.ts';
+import { normalizeText } from '../text/words.ts';
+import { createIndexQuery, type IndexQuery } from './index-query.ts';
+import { matchReadings, type UnboundedScope } from './match-readings.ts';
+import { isLocal, LOCAL_RADIUS_M, type Match, PlaceMatcher, toMatch } from './place-matcher.ts';
+
 const POSTCODE = /^\d{5,6}$/;
+const MAX_LANDMARK_MATCH_COUNT = 5;
 
 export interface TextMatches {
   matches: Match[];
@@ -32,75 +19,109 @@ export interface TextMatches {
   entranceLabel?: string;
 }
 
-/** Tries the readings of a query from the strictest to the loosest, until one finds places. */
+/** Such as «аптека возле метро Сокол». */
+interface NearQuery {
+  placeQuery: IndexQuery;
+  landmarkText: string;
+}
+
+/** Reads a query as a name or an address, or else as a postcode or a place near a landmark. */
 export async function searchText(
   index: IndexReader,
-  scope: Omit<SearchScope, 'radiusM'>,
+  scope: UnboundedScope,
   query: string,
 ): Promise<TextMatches> {
-  const { text, entranceLabel } = removeAddressExtras(normalizeText(query));
-  const matches: Match[] = [];
-  const textWithoutAreas = removePostalAreas(text);
-  const indexQuery = createIndexQuery(text, {}) ?? createIndexQuery(textWithoutAreas, {});
-  if (!indexQuery) return { matches };
-  const isAnswered = () => matches.some((match) => isLocal(match) || match.isFeatured);
-
-  /** Once there are distant matches, a looser reading may add only local ones. */
-  async function addMatches(reading: string, relaxation: Relaxation = {}): Promise<void> {
-    for (const ignoresMinorWords of [false, true]) {
-      if (isAnswered()) return;
-      const radiusM = matches.length > 0 ? LOCAL_RADIUS_M : Infinity;
-      const matcher = new PlaceMatcher(
-        index,
-        { ...scope, radiusM },
-        { ...relaxation, ignoresMinorWords },
-      );
-      matches.push(...(await matcher.findMatches(reading)));
-    }
-  }
-  async function addFallbackMatches(reading: string, relaxation?: Relaxation): Promise<void> {
-    if (matches.length === 0 && reading !== text) await addMatches(reading, relaxation);
-  }
-
-  await addMatches(text);
-  if (SPLIT_WORD.test(text)) await addMatches(text.replace(' ', ''));
-  if (matches.length === 0) await addMatches(text, { completesLastWord: true });
-  await addFallbackMatches(textWithoutAreas);
-  const switchedText = removeAddressExtras(normalizeText(switchKeyboardLayout(query))).text;
-  if (!isTooShort(splitWords(switchedText))) await addFallbackMatches(switchedText);
-
-  // In six countries, a typo is often the start of some distant name. That is no match for it.
-  const isSpelledRight =
-    isAnswered() ||
-    matches.some(({ isWholeName }) => isWholeName) ||
-    indexQuery.textWithoutKeywords === '';
-  if (!isSpelledRight) {
-    const correctionKeysByKey = await findCorrections(index, text);
-    if (correctionKeysByKey.size > 0) {
-      await addMatches(text, { correctionKeysByKey });
-      await addFallbackMatches(textWithoutAreas, { correctionKeysByKey });
-    }
-  }
-  await addFallbackMatches(extractStreetAndNumber(textWithoutAreas));
+  const { text, entranceLabel } = removeAddressExtras(removeRequestPhrases(normalizeText(query)));
+  const nearQuery = parseNearQuery(text);
+  // A loose reading would take "parking près de la gare" for some misspelt name.
+  const matches = nearQuery?.placeQuery.hasOnlyKeywords
+    ? await new PlaceMatcher(index, { ...scope, radiusM: LOCAL_RADIUS_M }, {}).findMatches(text)
+    : await matchReadings(index, scope, text, query);
   if (matches.length > 0) return { matches, entranceLabel };
-  const entries = POSTCODE.test(text)
-    ? await findInPostcode(index, scope, text)
-    : await findByTypeAlone(index, scope, indexQuery);
+
+  let entries: IndexEntry[];
+  if (nearQuery) entries = await findNearLandmark(index, scope, nearQuery);
+  else if (POSTCODE.test(text)) entries = await findInPostcode(index, scope, text);
+  else entries = await findByType(index, scope, text);
   return { matches: entries.map((entry) => toMatch(entry, scope.origin)) };
 }
 
-/** Returns, for the words of `text` that have any, the keys of known words that are one typo away. */
-async function findCorrections(index: IndexReader, text: string): Promise<Map<string, string[]>> {
-  const words = splitWords(text).slice(0, MAX_QUERY_WORD_COUNT);
-  const candidateKeys = words.map(getCorrectionKeys);
-  const knownKeys = await index.findKnownKeys(candidateKeys.flat());
-  const correctionKeysByKey = new Map<string, string[]>();
-  for (const [wordIndex, word] of words.entries()) {
-    const keys = candidateKeys[wordIndex]!.filter(
-      (key) => knownKeys.has(key) || KEYWORD_KEYS.has(key) || getClassKeys(key).length > 0,
+function parseNearQuery(text: string): NearQuery | undefined {
+  const parts = splitAtNearPreposition(text);
+  const placeQuery = parts && createIndexQuery(parts.placeText, {});
+  return placeQuery && { placeQuery, landmarkText: parts.landmarkText };
+}
+
+/** Returns the settlements that have the postcode, or else its streets. */
+async function findInPostcode(
+  index: IndexReader,
+  { origin, count, filterClauses }: UnboundedScope,
+  postcode: string,
+): Promise<IndexEntry[]> {
+  const findEntries = (category: string) =>
+    index.findNearest(
+      [[TERM_KIND.location + postcode], [getTypeTerm(category)], ...filterClauses],
+      origin,
+      count,
     );
-    if (keys.length > 0)
-      correctionKeysByKey.set(word.key, [...keys, ...keys.flatMap(getClassKeys)]);
-  }
-  return correctionKeysByKey;
+  const settlements = await findEntries('settlement');
+  return settlements.length > 0 ? settlements : findEntries('street');
+}
+
+async function findNearLandmark(
+  index: IndexReader,
+  scope: UnboundedScope,
+  { placeQuery, landmarkText }: NearQuery,
+): Promise<IndexEntry[]> {
+  const landmark = selectLandmark(
+    await matchReadings(index, { ...scope, filterClauses: [] }, landmarkText),
+  );
+  const clauses = placeQuery.hasOnlyKeywords ? placeQuery.typeClauses : placeQuery.nameClauses;
+  return landmark ? findAround(index, scope, clauses, landmark) : [];
+}
+
+/**
+ * Keeps only the type that `text` names. The places are those around the landmark that the other
+ * words name exactly ("parking République"), or else around the driver ("pharmacie ouverte").
+ */
+async function findByType(
+  index: IndexReader,
+  scope: UnboundedScope,
+  text: string,
+): Promise<IndexEntry[]> {
+  const { typeClauses = [], textWithoutType = '' } = createIndexQuery(text, {}) ?? {};
+  const landmarkQuery = createIndexQuery(textWithoutType, {});
+  if (typeClauses.length === 0 || !landmarkQuery) return [];
+  const matcher = new PlaceMatcher(index, { ...scope, filterClauses: [], radiusM: Infinity }, {});
+  const landmark = selectLandmark(
+    (await matcher.findMatches(textWithoutType)).filter(
+      ({ isWholeName }) => isWholeName || landmarkQuery.hasOnlyKeywords,
+    ),
+  );
+  if (landmark) return findAround(index, scope, typeClauses, landmark);
+  // "Rue de la Gare" asks for a street, even where the map has none.
+  if (landmarkQuery.isLikeAddress) return [];
+  return index.findNearest([...typeClauses, ...scope.filterClauses], scope.origin, scope.count);
+}
+
+function selectLandmark(matches: Match[]): Match | undefined {
+  return sortBy(
+    matches.filter((match) => isLocal(match) || match.isFeatured),
+    [
+      (match) => !isLocal(match),
+      ({ isFeatured }) => !isFeatured,
+      ({ isWholeName }) => !isWholeName,
+      ({ isNameMatch }) => !isNameMatch,
+      'distanceM',
+    ],
+  )[0];
+}
+
+function findAround(
+  index: IndexReader,
+  { filterClauses }: UnboundedScope,
+  clauses: Clause[],
+  landmark: Point,
+): Promise<IndexEntry[]> {
+  return index.findNearest([...clauses, ...filterClauses], landmark, MAX_LANDMARK_MATCH_COUNT);
 }

@@ -27,8 +27,6 @@ const COUNTRY = new RegExp(
   String.raw`(?<=^|, ?)(?:${COUNTRY_NAMES}) ?,|(?<=, ?|\d{5}.* )(?:${COUNTRY_NAMES})$`,
   'gu',
 );
-const PROXIMITY_PHRASE =
-  /^(?:ближайш\p{L}+|найближч\p{L}+|nearest|en yak[ıi]n) | (?:рядом(?: со мной)?|поблизости|поруч|l[ea] plus proche|autour de moi|near me|nearby|[àa] proximit[ée])$/gu;
 /** Where a space is missing beside a house number: "12rue de Paris", "Тверская12". */
 const MISSING_SPACE = /(?<=\d)(?=(?:rue|avenue|av|boulevard|bd)\b)|(?<=\p{L}{4})(?=\d)/gu;
 const REGION_WORD =
@@ -39,11 +37,7 @@ const POSTCODE = /(?<!\d)\d{5,6}(?!\d)/g;
 
 /** Removes what no map holds from normalised text: the flat, the floor, the door code. */
 export function removeAddressExtras(text: string): { text: string; entranceLabel?: string } {
-  const trimmedText = text
-    .trim()
-    .replace(COUNTRY, '')
-    .replace(PROXIMITY_PHRASE, '')
-    .replace(MISSING_SPACE, ' ');
+  const trimmedText = text.trim().replace(COUNTRY, '').replace(MISSING_SPACE, ' ');
   let entranceLabel: string | undefined;
   const takeEntranceLabel = (_: string, label: string) => {
     entranceLabel = label;

@@ -1,17 +1,22 @@
+import type { PoiAttributeId } from '../poi-attributes.ts';
 import { splitWords, type Word } from './words.ts';
 
 /** A shorter start of a keyword is more often the start of a name. */
 const MIN_KEYWORD_PREFIX_LENGTH = 5;
 
-/** What drivers type for a category, a type of place or a cuisine, by its id. */
-const KEYWORDS = {
-  fuel: 'fuel, gas, gas station, petrol, petrol station, diesel, заправка, заправки, автозаправка, азс, бензин, топливо, пальне, жанармай, essence, station-service, station essence, carburant, gazole, benzinlik, benzinci, benzin istasyonu, akaryakıt, akaryakıt istasyonu, yakıt',
+/**
+ * What drivers type for a category, a type of place or a cuisine, by its id. Of two types in one
+ * query, the earlier one here is the place to find, and the later one a landmark: "gare parking".
+ */
+const TYPE_KEYWORDS = {
+  fuel: 'fuel, gas, gas station, petrol, petrol station, diesel, заправка, заправки, автозаправка, азс, бензин, топливо, пальне, жанармай, essence, station, station-service, station essence, carburant, gazole, benzinlik, benzinci, benzin istasyonu, akaryakıt, akaryakıt istasyonu, yakıt',
+  lpg: 'lpg, autogas, агзс, газовая заправка, газова заправка, автогаз, пропан, gpl, otogaz',
   charging_station:
-    'charging station, charger, ev charging, зарядка, зарядная станция, электрозаправка, borne de recharge, recharge, şarj, şarj istasyonu',
+    'charging station, charger, ev charging, зарядка, зарядная станция, электрозаправка, borne de recharge, borne électrique, recharge, şarj, şarj istasyonu',
   pharmacy:
     'pharmacy, drugstore, chemist, аптека, аптеки, дәріхана, pharmacie, pharmacie de garde, eczane, eczaneler, nöbetçi eczane',
   parking:
-    'parking, car park, парковка, парковки, паркинг, стоянка, автостоянка, паркування, паркоўка, автотұрақ, stationnement, otopark, park yeri',
+    'parking, car park, парковка, парковки, паркинг, стоянка, автостоянка, паркування, паркоўка, автотұрақ, stationnement, garer, припарковаться, otopark, otoparkı, park yeri',
   rest_area: 'rest area, площадка отдыха, aire de repos, dinlenme tesisi',
   hotel:
     'hotel, motel, гостиница, гостиницы, отель, отели, готель, гатэль, гасцініца, қонақ үй, қонақүй, hébergement, oteller, konaklama',
@@ -26,15 +31,17 @@ const KEYWORDS = {
   'cuisine:kebab': 'kebab, kebap, döner, шаурма, шаверма',
   'cuisine:italian':
     'italian restaurant, restaurant italien, итальянский ресторан, italyan restoranı',
+  'cuisine:chinese':
+    'chinese restaurant, restaurant chinois, resto chinois, китайский ресторан, çin restoranı',
+  'cuisine:japanese':
+    'japanese restaurant, restaurant japonais, resto japonais, японский ресторан, japon restoranı',
+  'cuisine:georgian': 'georgian restaurant, грузинский ресторан, грузинський ресторан, хинкальная',
   bar: 'bar, pub, паб',
   car_service:
     'car service, car repair, auto repair, mechanic, garage, garagiste, service auto, entretien auto, réparation auto, автосервис, авторемонт, сто, oto servis, oto servisi, oto tamir, tamirci',
-  tyres: 'tyres, tires, шиномонтаж, шины, pneu, lastik, lastikçi',
+  car_parts: 'car parts, автозапчасти, запчасти, автозапчастини, pièces auto, yedek parça',
+  tyres: 'tyres, tires, шиномонтаж, шины, pneu, lastik, oto lastik, lastikçi',
   car_wash: 'car wash, автомойка, мойка, автомийка, lavage, lavage auto, oto yıkama',
-  airport: 'airport, аэропорт, аэрапорт, әуежай, aéroport, havalimanı, havaalanı',
-  station: 'station, станция, istasyon',
-  surface_station: 'train station, railway station, вокзал, жд вокзал, gare, gare sncf, gar',
-  subway: 'subway, метро, станция метро',
   supermarket:
     'supermarket, grocery, groceries, продукты, продуктовый, азық-түлік, supermarché, épicerie, market, bakkal',
   bank_branch: 'bank, banque, banka',
@@ -42,6 +49,7 @@ const KEYWORDS = {
   hospital: 'hospital, больница, лікарня, бальніца, аурухана, hôpital, urgences, hastane',
   clinic: 'clinic, поликлиника, клиника, врач, емхана, clinique, médecin, klinik',
   dentist: 'dentist, стоматология, стоматолог, dentiste, dişçi, diş hekimi',
+  veterinary: 'vet, ветклиника, ветеринар, ветклініка, vétérinaire, veteriner',
   school: 'school, школа, мектеп, école, okul',
   university: 'university, университет, université',
   police: 'police, полиция, милиция, gendarmerie, commissariat, polis, karakol',
@@ -55,9 +63,35 @@ const KEYWORDS = {
   museum: 'museum, музей, мұражай, musée, müze',
   cinema: 'cinema, кино, кинотеатр, sinema',
   theatre: 'theatre, theater, театр, tiyatro',
+  airport: 'airport, аэропорт, аэрапорт, әуежай, aéroport, havalimanı, havaalanı',
+  station: 'station, станция, istasyon',
+  surface_station: 'train station, railway station, вокзал, жд вокзал, gare, gare sncf, gar',
+  subway: 'subway, метро, станция метро',
 };
 
-const PHRASES = Object.entries(KEYWORDS)
+/** These narrow the other words of a query, and are no keywords by themselves: "Free" is a shop. */
+const QUALIFIER_KEYWORDS = {
+  free: 'free, бесплатная, бесплатный, бесплатные, бесплатно, безкоштовна, безкоштовний, тегін, gratuit, gratuite, ücretsiz, bedava',
+  paid: 'paid, платная, платный, платные, платна, payant, ücretli',
+  underground: 'underground, подземная, подземный, підземна, підземний, souterrain, yeraltı',
+  covered:
+    'covered, multi-storey, крытая, крытый, многоуровневая, многоуровневый, couvert, kapalı, katlı',
+  park_and_ride: 'park and ride, перехватывающая, перехоплююча, relais, park et devam et',
+  always_open:
+    '24/7, 24h, 24 hours, круглосуточно, круглосуточная, круглосуточный, круглосуточное, 24 часа, цілодобово, цілодобова, цілодобовий, 24h/24, 24/24, 7/24, 24 saat',
+  self_service: 'self service, самообслуживания, самообслуговування, libre-service, self servis',
+} satisfies Partial<Record<PoiAttributeId, string>>;
+
+export function isQualifier(typeId: string): boolean {
+  return typeId in QUALIFIER_KEYWORDS;
+}
+
+/** Returns the one of `typeIds` that a driver most likely looks for. Qualifiers do not count. */
+export function findMainTypeId(typeIds: string[]): string | undefined {
+  return Object.keys(TYPE_KEYWORDS).find((typeId) => typeIds.includes(typeId));
+}
+
+const PHRASES = Object.entries({ ...TYPE_KEYWORDS, ...QUALIFIER_KEYWORDS })
   .flatMap(([typeId, keywords]) =>
     keywords.split(', ').map((keyword) => ({
       typeId,
@@ -96,5 +130,6 @@ export function findKeywordTypeIds(words: Word[], correctionKeys: string[][]): s
       }
     }
   }
-  return typeIds;
+  const hasOnlyQualifiers = typeIds.every((ids) => ids.length > 0 && ids.every(isQualifier));
+  return hasOnlyQualifiers ? words.map(() => []) : typeIds;
 }

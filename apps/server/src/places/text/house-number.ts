@@ -70,3 +70,18 @@ export function findHouseNumberCandidates(text: string): HouseNumberCandidate[] 
     remainingText: `${text.slice(0, index)} ${text.slice(index + numberText.length)}`,
   }));
 }
+
+/** Returns the leading digits of a key: `29` for `29k2`. */
+export function getBaseNumber(key: string): string {
+  return key.replace(/\D.*/, '');
+}
+
+/**
+ * Returns whether `mapKey` is a building or the corner number of `queryKey` (5 к2 or 5/1 for 5), or
+ * the main building that `queryKey` numbers as the first (6 for 6 с1).
+ */
+export function isSameProperty(queryKey: string, mapKey: string): boolean {
+  return mapKey.startsWith(queryKey)
+    ? /^[/ks]\d/.test(mapKey.slice(queryKey.length))
+    : queryKey.replace(/[ks]1$/, '') === mapKey;
+}
