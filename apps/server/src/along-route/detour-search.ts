@@ -61,8 +61,8 @@ interface Label {
  */
 export class DetourSearch {
   /** The searches of neighbouring stops cover the same roads. */
-  private readonly forwardTurnsByEdge = new Map<GraphEdge, Turn[]>();
-  private readonly backwardTurnsByEdge = new Map<GraphEdge, Turn[]>();
+  private readonly forwardTurnsByEdgeId = new Map<number, Turn[]>();
+  private readonly backwardTurnsByEdgeId = new Map<number, Turn[]>();
 
   constructor(
     private readonly graph: RoadGraph,
@@ -142,9 +142,9 @@ export class DetourSearch {
   }
 
   private getTurns(edge: GraphEdge, isForward: boolean): Turn[] {
-    const turnsByEdge = isForward ? this.forwardTurnsByEdge : this.backwardTurnsByEdge;
-    if (!turnsByEdge.has(edge)) turnsByEdge.set(edge, this.listTurns(edge, isForward));
-    return turnsByEdge.get(edge)!;
+    const turnsByEdgeId = isForward ? this.forwardTurnsByEdgeId : this.backwardTurnsByEdgeId;
+    if (!turnsByEdgeId.has(edge.id)) turnsByEdgeId.set(edge.id, this.listTurns(edge, isForward));
+    return turnsByEdgeId.get(edge.id)!;
   }
 
   private listTurns(edge: GraphEdge, isForward: boolean): Turn[] {

@@ -5,9 +5,11 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { type ChannelsQuery, type ChatChannel, LANGUAGES, type Point } from '@virage/contracts';
 import { getBoundingBoxAround, getCountryCode, getDistanceM } from '@virage/geo';
 import anyAscii from 'any-ascii';
+import { minBy } from 'es-toolkit';
 import { Between, In, Repository } from 'typeorm';
 
 import { ApiException } from '../common/api-exception.ts';
+import { roundPoint } from '../places/geometry/shapes.ts';
 import { SettlementService } from '../places/settlement.service.ts';
 import { RoadGraphService } from '../road-graph/road-graph.service.ts';
 import { ChatChannelEntity } from './chat-channel.entity.ts';
@@ -18,6 +20,8 @@ const NEARBY_TOWN_COUNT = 5;
 const REMOTE_TOWN_RADIUS_M = 250_000;
 /** A driver joins the road's nearest channel within this distance, or starts one where they are. */
 const CORRIDOR_RADIUS_M = 25_000;
+/** About 10 km: a channel reveals no driver's position, and parallel requests create one channel. */
+const CENTER_DECIMAL_COUNT = 1;
 
 @Injectable()
 export class ChannelService {
@@ -81,11 +85,9 @@ export class ChannelService {
     const roadKey = getRoadKey(names.local);
     const { south, north } = getBoundingBoxAround(point, CORRIDOR_RADIUS_M);
     const stretches = await this.channels.findBy({ roadKey, lat: Between(south, north) });
-    const [nearest] = stretches.sort(
-      (first, second) => getDistanceM(point, first) - getDistanceM(point, second),
-    );
+    const nearest = minBy(stretches, (stretch) => getDistanceM(point, stretch));
     if (nearest && getDistanceM(point, nearest) <= CORRIDOR_RADIUS_M) return [nearest];
-    const center = roundPoint(point);
+    const center = roundPoint(point, CENTER_DECIMAL_COUNT);
     return [
       {
         id: `corridor-${roadKey}_${center.lat}_${center.lng}`,
@@ -96,11 +98,6 @@ export class ChannelService {
       },
     ];
   }
-}
-
-/** To about 10 km: a channel reveals no driver's position, and parallel requests create one channel. */
-function roundPoint({ lat, lng }: Point): Point {
-  return { lat: Math.round(lat * 10) / 10, lng: Math.round(lng * 10) / 10 };
 }
 
 /** Equal for "М-4" and "M4". */
@@ -118,6 +115,12 @@ function createCountryChannels(point: Point): ChatChannelEntity[] {
     names[language] = new Intl.DisplayNames(language, { type: 'region' }).of(countryCode);
   }
   return [
-    { id: `country-${countryCode}`, kind: 'region', roadKey: null, names, ...roundPoint(point) },
+    {
+      id: `country-${countryCode}`,
+      kind: 'region',
+      roadKey: null,
+      names,
+      ...roundPoint(point, CENTER_DECIMAL_COUNT),
+    },
   ];
 }

@@ -9,7 +9,7 @@ const SNAP_RADIUS_M = 25;
 /** Roads of this class and above are all main roads, and the nearest of them wins. */
 const MAIN_ROAD_RANK = ROAD_CLASSES.indexOf('secondary');
 
-export interface CorridorRoad {
+interface CorridorRoad {
   point: Point;
   names: ChatChannelEntity['names'];
 }

@@ -24,7 +24,7 @@ const LEASE_DURATION_MS = 3 * MAINTENANCE_INTERVAL_MS;
 const CLOSE_DELAY_MS = 30_000;
 
 /** Something that a module builds from a dataset, such as a child process or a cache. */
-export interface DatasetResourceHooks<Value> {
+interface DatasetResourceHooks<Value> {
   /** Runs before the dataset serves. If it throws, the current dataset keeps serving. */
   openResource(dataset: Dataset): Value | Promise<Value>;
   /** Runs once the requests on a replaced dataset have finished, and at shutdown. */
@@ -127,6 +127,8 @@ export class DatasetService
   }
 
   async onApplicationShutdown(): Promise<void> {
+    // A poll that is still in flight then finds no dataset, instead of a closed one.
+    this.activeDataset = undefined;
     for (const dataset of this.closeFunctionsByDataset.keys()) await this.closeDataset(dataset);
   }
 

@@ -7,6 +7,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 
+import { sortedLastIndex } from 'es-toolkit/compat';
 import { LRUCache } from 'lru-cache';
 
 // A record file maps ids to JSON values, for data that must be readable while MySQL is down.
@@ -51,7 +52,8 @@ export class RecordFileWriter<Value> {
 }
 
 export class RecordFileReader<Value extends object> {
-  private readonly index: Float64Array;
+  private readonly firstIds: Float64Array;
+  private readonly byteOffsets: Float64Array;
   private readonly descriptor: number;
   private readonly cache = new LRUCache<number, Value>({
     max: CACHED_RECORD_COUNT,
@@ -63,7 +65,9 @@ export class RecordFileReader<Value extends object> {
     path: string,
     private readonly defaultValue: Value,
   ) {
-    this.index = new Float64Array(new Uint8Array(readFileSync(`${path}.index`)).buffer);
+    const entries = new Float64Array(new Uint8Array(readFileSync(`${path}.index`)).buffer);
+    this.firstIds = entries.filter((_, index) => index % 2 === 0);
+    this.byteOffsets = entries.filter((_, index) => index % 2 === 1);
     this.descriptor = openSync(`${path}.tsv`, 'r');
   }
 
@@ -89,15 +93,10 @@ export class RecordFileReader<Value extends object> {
 
   /** Returns the last block that starts at or before `id`. */
   private readBlock(id: number): Buffer {
-    let low = 0;
-    let high = this.index.length / 2 - 1;
-    while (high - low > 1) {
-      const middle = (low + high) >> 1;
-      if (this.index[2 * middle]! <= id) low = middle;
-      else high = middle;
-    }
-    const startOffset = this.index[2 * low + 1]!;
-    const block = Buffer.allocUnsafe(this.index[2 * high + 1]! - startOffset);
+    const blockIndex = sortedLastIndex(this.firstIds, id) - 1;
+    if (blockIndex < 0) return Buffer.alloc(0);
+    const startOffset = this.byteOffsets[blockIndex]!;
+    const block = Buffer.allocUnsafe(this.byteOffsets[blockIndex + 1]! - startOffset);
     return block.subarray(0, readSync(this.descriptor, block, 0, block.length, startOffset));
   }
 }

@@ -76,7 +76,7 @@ export class EntranceEditService {
     });
   }
 
-  /** Not rate-limited, so that a user who has reached the limit can still take a mistake back. */
+  /** Not rate-limited, so that a user who has reached the limit can still undo a wrong edit. */
   async undoEdit(userId: string, editId: string): Promise<EntranceEditResponse> {
     const edit = await this.getEdit(editId);
     if (edit.authorId !== userId) {
@@ -107,7 +107,7 @@ export class EntranceEditService {
 
   private async getEdit(editId: string): Promise<EntranceEditEntity> {
     const edit = /^\d{1,15}$/.test(editId) && (await this.edits.findOneBy({ id: Number(editId) }));
-    if (!edit) throw new ApiException('NOT_FOUND', 'No entrance edit has this id.');
+    if (!edit) throw new ApiException('NOT_FOUND', `Entrance edit ${editId} does not exist.`);
     return edit;
   }
 

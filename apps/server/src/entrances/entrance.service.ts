@@ -11,7 +11,7 @@ import { BuildingRepository, type StoredBuilding } from './building.repository.t
 import { EntranceEditEntity } from './entrance-edit.entity.ts';
 import { isUserEntranceId, replayEdits } from './replay-edits.ts';
 
-/** A row without a position assigns the edits of a vanished building's entrance to its site. */
+/** A row without a position assigns the edits of a deleted building's entrance to its site. */
 interface EntranceRow {
   id: string;
   siteId: string;

@@ -44,7 +44,7 @@ export class ActiveIncidentService implements OnModuleInit {
   readonly changes = new Subject<{ incident: Incident; isNew: boolean }>();
   private readonly entryById = new Map<string, IndexedIncident>();
   private readonly spatialIndex = new GridIndex<IndexedIncident>();
-  /** Stops a read that raced with a write from reviving an ended incident. */
+  /** Stops a read that raced with a write from reactivating an ended incident. */
   private readonly endedVersionById = new LRUCache<string, number>({
     max: MAX_ENDED_INCIDENT_COUNT,
   });

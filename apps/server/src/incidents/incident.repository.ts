@@ -74,7 +74,7 @@ export class IncidentRepository {
       const earlierReport = await manager.findOneBy(IncidentReportEntity, { id });
       if (earlierReport) {
         if (earlierReport.userId !== userId)
-          throw new ApiException('CONFLICT', 'Another user has used this id.');
+          throw new ApiException('CONFLICT', `Report id ${id} belongs to another user.`);
         return manager.findOneByOrFail(IncidentEntity, { id: earlierReport.incidentId });
       }
 
@@ -96,7 +96,7 @@ export class IncidentRepository {
   saveVote(user: User, id: string, vote: IncidentVote): Promise<IncidentEntity> {
     return this.runTransaction(async (manager) => {
       const incident = await this.lockActiveIncident(manager, id);
-      if (!incident) throw new ApiException('NOT_FOUND', 'No active incident has this id.');
+      if (!incident) throw new ApiException('NOT_FOUND', `No active incident has id ${id}.`);
       if (incident.authorId === user.id) {
         throw new ApiException('FORBIDDEN', 'The author of an incident cannot vote on it.');
       }

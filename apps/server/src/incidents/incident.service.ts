@@ -6,7 +6,7 @@ import { ActiveIncidentService } from './active-incident.service.ts';
 import type { IncidentEntity } from './incident.entity.ts';
 import { type IncidentFilter, IncidentRepository } from './incident.repository.ts';
 
-/** Changes incidents. When a method resolves, sockets have been told and routes reflect the change. */
+/** Changes incidents. When a method resolves, sockets have been notified and routes reflect the change. */
 @Injectable()
 export class IncidentService {
   constructor(

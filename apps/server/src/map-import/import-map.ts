@@ -6,24 +6,24 @@ import type { Dataset } from '../datasets/dataset.ts';
 import { DatasetCatalog } from '../datasets/dataset-catalog.ts';
 import { uploadDatasetFiles } from '../datasets/dataset-files.ts';
 import { ImportSession } from './import-session.ts';
-import { IMPORTER_FACTORIES } from './importer-registry.ts';
-import type { ImportCounts, MapImporter } from './map-importer.ts';
+import { createImporters } from './importer-registry.ts';
+import type { ImportCounts } from './map-importer.ts';
 import { type InputFile, inspectInputFile, sortInputFiles } from './osm/input-files.ts';
 import { streamFeatures } from './stream-features.ts';
 
 const STORAGE_ERROR_CODES = ['EACCES', 'EDQUOT', 'EEXIST', 'ENOSPC', 'ENOTDIR', 'EROFS'];
 
-export interface MapStorage {
+interface MapStorage {
   dataSource: DataSource;
   mapDataDirectory: string;
 }
 
-export interface MapImportOptions extends MapStorage {
+interface MapImportOptions extends MapStorage {
   files: string[];
   reportProgress?: (message: string) => void;
 }
 
-export interface MapImportResult {
+interface MapImportResult {
   dataset: Dataset;
   counts: ImportCounts;
 }
@@ -76,8 +76,7 @@ function runWithImportLock<Result>(
 async function runImporters(inputs: InputFile[], session: ImportSession): Promise<ImportCounts> {
   try {
     const files = await sortInputFiles(inputs, session.temporaryDirectory, session.reportProgress);
-    const importers: MapImporter[] = [];
-    for (const createImporter of IMPORTER_FACTORIES) importers.push(await createImporter(session));
+    const importers = createImporters(session);
     await streamFeatures(files, importers, session);
     await session.flushInserters();
 

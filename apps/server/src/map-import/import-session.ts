@@ -4,18 +4,16 @@ import { rm } from 'node:fs/promises';
 import type { DataSource } from 'typeorm';
 
 import type { Dataset } from '../datasets/dataset.ts';
-import { TABLE_OPTIONS } from '../database/table-options.ts';
 import { BatchInserter } from './batch-inserter.ts';
 import { GeometryStore } from './geometry/geometry-store.ts';
 import type { ImportContext } from './map-importer.ts';
 
-/** Owns the temporary files, staging tables and inserters of one import. */
+/** Owns the temporary files and inserters of one import. */
 export class ImportSession implements ImportContext {
   /** Beside the dataset, because the system's temporary directory is often small or held in memory. */
   readonly temporaryDirectory: string;
   readonly geometryStore: GeometryStore;
   private readonly inserters: BatchInserter[] = [];
-  private readonly stagingTableNames: string[] = [];
 
   constructor(
     readonly dataset: Dataset,
@@ -30,15 +28,6 @@ export class ImportSession implements ImportContext {
   readonly createTable = async (templateName: string) => {
     const tableName = this.dataset.getTableName(templateName);
     await this.dataSource.query('CREATE TABLE ?? LIKE ??', [tableName, templateName]);
-    return tableName;
-  };
-
-  readonly createStagingTable = async (name: string, columnDefinitions: string) => {
-    const tableName = this.dataset.getTableName(`staging_${name}`);
-    this.stagingTableNames.push(tableName);
-    await this.dataSource.query(`CREATE TABLE ?? (${columnDefinitions}) ${TABLE_OPTIONS}`, [
-      tableName,
-    ]);
     return tableName;
   };
 
@@ -63,7 +52,5 @@ export class ImportSession implements ImportContext {
   async closeSession(): Promise<void> {
     this.geometryStore.closeFiles();
     await rm(this.temporaryDirectory, { recursive: true, force: true });
-    if (this.stagingTableNames.length === 0) return;
-    await this.dataSource.query('DROP TABLE IF EXISTS ??', [this.stagingTableNames]);
   }
 }

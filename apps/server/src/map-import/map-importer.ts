@@ -37,8 +37,6 @@ export interface ImportContext {
   reportProgress: (message: string) => void;
   /** Creates the dataset's copy of a migrated template table, and returns the copy's name. */
   createTable: (templateName: string) => Promise<string>;
-  /** Creates a table that is dropped when the import ends, and returns its full name. */
-  createStagingTable: (name: string, columnDefinitions: string) => Promise<string>;
   createInserter: (tableName: string, columnNames: string[]) => BatchInserter;
   /** Reads from disk. Undefined for a node that the extract lacks. */
   getNodeCoordinate: (nodeId: number) => Coordinate | undefined;
@@ -61,5 +59,3 @@ export interface MapImporter {
   /** Runs in registry order. Every inserter is flushed before and after each call. */
   finishImport(): ImportCounts | Promise<ImportCounts>;
 }
-
-export type MapImporterFactory = (context: ImportContext) => MapImporter | Promise<MapImporter>;

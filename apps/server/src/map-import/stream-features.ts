@@ -1,5 +1,7 @@
 import { statSync } from 'node:fs';
 
+import { sumBy } from 'es-toolkit';
+
 import { assemblePolygons } from './geometry/assemble-polygons.ts';
 import type { GeometryStore } from './geometry/geometry-store.ts';
 import type { ImportSession } from './import-session.ts';
@@ -15,7 +17,7 @@ export async function streamFeatures(
   importers: MapImporter[],
   session: ImportSession,
 ): Promise<void> {
-  const totalBytes = files.reduce((sum, file) => sum + statSync(file).size, 0);
+  const totalBytes = sumBy(files, (file) => statSync(file).size);
   const counts: Record<OsmType, number> = { node: 0, way: 0, relation: 0 };
   let bytesRead = 0;
   let reportedPercent = 0;

@@ -14,7 +14,7 @@ const MAX_LISTED_SPOT_COUNT = 10;
 /** Bays on one street are often mapped one by one. The list shows one for each such distance. */
 const MIN_STREET_SPOT_SPACING_M = 200;
 
-export interface NearbyParking extends ParkingSpot {
+interface NearbyParking extends ParkingSpot {
   /** The ways that it lies along, or is entered from. */
   wayIds: number[];
 }

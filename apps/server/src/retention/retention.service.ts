@@ -8,7 +8,7 @@ const DELETION_INTERVAL_MS = 10 * 60_000;
 const DELETION_BATCH_SIZE = 5000;
 
 /** Rows of `table` are deleted `retentionS` after the time in `column`, which must be indexed. */
-export interface RetentionRule {
+interface RetentionRule {
   table: string;
   column: string;
   retentionS: number;

@@ -45,10 +45,10 @@ function selectContinuation(graph: RoadGraph, edge: GraphEdge): GraphEdge | unde
   const candidates = graph.reader.getNextEdges(edge).filter((next) => !isUTurn(edge, next));
   if (candidates.length <= 1) return candidates[0];
   if (edge.isRoundabout) return undefined;
-  const [best, runnerUp] = candidates
+  const [best, secondBest] = candidates
     .map((next) => ({ next, score: scoreContinuation(graph, edge, next) }))
     .sort((first, second) => first.score - second.score);
-  return runnerUp!.score - best!.score >= MIN_SCORE_LEAD ? best!.next : undefined;
+  return secondBest!.score - best!.score >= MIN_SCORE_LEAD ? best!.next : undefined;
 }
 
 function scoreContinuation(graph: RoadGraph, edge: GraphEdge, next: GraphEdge): number {

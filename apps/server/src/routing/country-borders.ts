@@ -11,15 +11,15 @@ import {
   projectOntoSegment,
   toPoint,
 } from '@virage/geo';
-import Flatbush from 'flatbush';
 
 import { ServerConfig } from '../config/server-config.ts';
+import { BoxIndex } from '../places/geometry/box-index.ts';
 import { findIntersectionFraction, type Segment } from './segment-intersection.ts';
 
 /** The coverage polygons are simplified, so neighbours' outlines lie up to this far apart. */
 const MAX_BORDER_GAP_M = 400;
-/** A road beside a border seems to leave its country for stretches up to this long. */
-const MAX_APPARENT_EXCURSION_M = 1000;
+/** A road beside a border crosses the simplified outline for stretches up to this long. */
+const MAX_SPURIOUS_CROSSING_M = 1000;
 /** A route is tested in chunks of points, since nearly all are far from any border. */
 const CHUNK_POINT_COUNT = 64;
 
@@ -32,16 +32,10 @@ interface BorderSegment {
 @Injectable()
 export class CountryBorders {
   private readonly segments = listBorderSegments();
-  private readonly index = new Flatbush(this.segments.length);
+  private readonly index = new BoxIndex(this.segments, ({ segment }) => getBoundingBox(segment));
   private closedBorderLines?: Polyline[];
 
-  constructor(private readonly config: ServerConfig) {
-    for (const { segment } of this.segments) {
-      const { west, south, east, north } = getBoundingBox(segment);
-      this.index.add(west, south, east, north);
-    }
-    this.index.finish();
-  }
+  constructor(private readonly config: ServerConfig) {}
 
   findCrossings(line: MeasuredPolyline): BorderCrossing[] {
     const offsetsM = this.findIntersectionOffsetsM(line);
@@ -52,8 +46,8 @@ export class CountryBorders {
       const endOffsetM = offsetsM[index + 1] ?? line.lengthM;
       const toCountry = getCountryCode(getPositionAtOffset(line, (offsetM + endOffsetM) / 2).point);
       const isDestination = endOffsetM === line.lengthM && toCountry !== undefined;
-      const isExcursion = !isDestination && endOffsetM - offsetM < MAX_APPARENT_EXCURSION_M;
-      if (toCountry === fromCountry || isExcursion) continue;
+      const isSpurious = !isDestination && endOffsetM - offsetM < MAX_SPURIOUS_CROSSING_M;
+      if (toCountry === fromCountry || isSpurious) continue;
       // A route that starts in the gap between two outlines has crossed nothing yet.
       if (fromCountry || crossings.length > 0) {
         crossings.push({ offsetM: Math.round(offsetM), fromCountry, toCountry });
@@ -102,8 +96,7 @@ export class CountryBorders {
   }
 
   private findSegmentsNear(coordinates: readonly Coordinate[], marginM: number): BorderSegment[] {
-    const { west, south, east, north } = expandBoundingBox(getBoundingBox(coordinates), marginM);
-    return this.index.search(west, south, east, north).map((index) => this.segments[index]!);
+    return this.index.findInBox(expandBoundingBox(getBoundingBox(coordinates), marginM));
   }
 }
 

@@ -18,7 +18,7 @@ const MAX_SIDE_DEVIATION_DEG = 45;
 const MIN_NETWORK_EDGE_COUNT = 300;
 const THROUGH_ROAD_RANK = ROAD_CLASSES.indexOf('tertiary');
 
-export interface StopPosition extends EdgeProjection {
+interface StopPosition extends EdgeProjection {
   /** The distance to the point, with the penalties for a road's end and a driveway. */
   costM: number;
 }

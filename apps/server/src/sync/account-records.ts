@@ -41,7 +41,7 @@ export class AccountRecords {
 
     for (const change of changes) {
       if (change.updatedAtMs < getTimeMs(change.collection, change.id)) continue;
-      // History from before sign-in was not the account's yet, so an earlier clear spares it.
+      // History from before sign-in was not the account's yet, so an earlier clear does not apply to it.
       const isCleared =
         !isFirstUpload && change.updatedAtMs < getTimeMs('historyClears', change.collection);
       recordByKey.set(getRecordKey(change), isCleared ? { ...change, value: null } : change);

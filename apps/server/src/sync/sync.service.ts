@@ -10,7 +10,7 @@ import { SyncDeviceEntity } from './sync-device.entity.ts';
 import { SyncRecordEntity } from './sync-record.entity.ts';
 
 const TOMBSTONE_RETENTION_S = 365 * 86_400;
-/** A device is forgotten before any tombstone that it has missed, and then gets a snapshot. */
+/** A device's row expires before any tombstone that it has missed. It then gets a snapshot. */
 const DEVICE_RETENTION_S = TOMBSTONE_RETENTION_S - 86_400;
 /** Past this many changed records, most are tombstones and a snapshot is smaller. */
 const MAX_DELTA_RECORD_COUNT = 2500;

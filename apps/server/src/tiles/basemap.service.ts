@@ -20,7 +20,7 @@ import { type DatasetResource, DatasetService } from '../datasets/dataset.servic
 import { getMetadataPath, TILE_TABLE } from './basemap-storage.ts';
 import {
   getTileId,
-  listLineageIds,
+  listAncestorIds,
   listTilesInBox,
   parseTileId,
   projectCoordinate,
@@ -73,7 +73,7 @@ export class BasemapService {
     const [row] = await this.dataSource.query<{ content: Buffer }[]>(
       `SELECT IF(id = ?, content, descendant_content) AS content FROM ?? FORCE INDEX (PRIMARY)
        WHERE id IN (?) AND (id = ? OR descendant_content IS NOT NULL) ORDER BY id DESC LIMIT 1`,
-      [tileId, dataset.getTableName(TILE_TABLE), listLineageIds(tile), tileId],
+      [tileId, dataset.getTableName(TILE_TABLE), listAncestorIds(tile), tileId],
     );
     return row?.content;
   }

@@ -1,5 +1,6 @@
 import { type Coordinate, MAX_TILE_ZOOM } from '@virage/contracts';
 import { RADIANS_PER_DEGREE } from '@virage/geo';
+import { clamp } from 'es-toolkit';
 
 /** The side of a tile in its own units. At the highest zoom level, a unit is at most 30 cm. */
 export const TILE_EXTENT = 8192;
@@ -20,7 +21,7 @@ export type Position = [x: number, y: number];
 export type Box = [minX: number, minY: number, maxX: number, maxY: number];
 
 export function projectCoordinate([lat, lng]: Coordinate): Position {
-  const clampedLat = Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat));
+  const clampedLat = clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT);
   return [
     0.5 + lng / 360,
     0.5 - Math.atanh(Math.sin(clampedLat * RADIANS_PER_DEGREE)) / (2 * Math.PI),
@@ -63,7 +64,7 @@ export function listTilesInBox(box: Box, zoom: number, marginPx = 0): Tile[] {
   const scale = 1 << zoom;
   const [minX, minY, maxX, maxY] = box.map((value, index) => {
     const margin = (index < 2 ? -marginPx : marginPx) / TILE_SIZE_PX;
-    return Math.max(0, Math.min(scale - 1, Math.floor(value * scale + margin)));
+    return clamp(Math.floor(value * scale + margin), 0, scale - 1);
   }) as Box;
   const tiles: Tile[] = [];
   for (let x = minX; x <= maxX; x++) {
@@ -101,7 +102,7 @@ export function parseTileId(id: number): Tile {
 }
 
 /** Returns the ids of `tile` and of every tile that contains it. */
-export function listLineageIds({ zoom, x, y }: Tile): number[] {
+export function listAncestorIds({ zoom, x, y }: Tile): number[] {
   return Array.from({ length: zoom + 1 }, (_, depth) =>
     getTileId({ zoom: zoom - depth, x: x >> depth, y: y >> depth }),
   );

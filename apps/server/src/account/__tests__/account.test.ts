@@ -34,9 +34,11 @@ test('accepts a nickname of 3 to 20 characters in any alphabet, without links', 
 
 test('refuses a nickname that looks like another account’s', async () => {
   const owner = await server.signIn('owner@example.com', 'Maxim');
-  const imitator = await server.signIn('imitator@example.com');
+  const homoglyphUser = await server.signIn('homoglyph@example.com');
   for (const nickname of ['Maxim', 'MAXİM', 'Маxim', 'Max\u200Bim']) {
-    expect((await callAccount('PATCH', imitator, { nickname })).body.code).toBe('NICKNAME_TAKEN');
+    expect((await callAccount('PATCH', homoglyphUser, { nickname })).body.code).toBe(
+      'NICKNAME_TAKEN',
+    );
   }
   expect((await callAccount('PATCH', owner, { nickname: 'maxim' })).status).toBe(200);
 });

@@ -215,7 +215,7 @@ describe('curves', () => {
     a---------------1
                      2
     b---------------3`;
-  const GENTLE_BEND = `
+  const LARGE_RADIUS_CURVE = `
     a-------1
                     2
                             3-------b`;
@@ -235,7 +235,7 @@ describe('curves', () => {
         [{ kind: 'curve', speedLimitKmh: 40, speedLimitSource: 'estimated' }],
       ],
       ['a hairpin in town', HAIRPIN, { ...MAIN_ROAD, maxspeed: '50' }, []],
-      ['a gentle bend', GENTLE_BEND, MAIN_ROAD, []],
+      ['a gentle bend', LARGE_RADIUS_CURVE, MAIN_ROAD, []],
     ].map(([name, drawing, tags, expected]) => [
       name,
       addRussianMap(drawing, { ways: { a123b: tags } }),

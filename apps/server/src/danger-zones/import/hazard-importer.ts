@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import type { Coordinate } from '@virage/contracts';
 import { getCountryCode, toCoordinate, toPoint } from '@virage/geo';
+import { sortedIndexOf } from 'es-toolkit/compat';
 
 import { RecordFileWriter } from '../../datasets/record-file.ts';
 import type {
@@ -14,7 +15,6 @@ import type {
   OsmTags,
 } from '../../map-import/map-importer.ts';
 import { RecordSorter } from '../../map-import/record-sorter.ts';
-import { findLastIndexAtMost } from '../../map-import/sorted-search.ts';
 import { GraphReader } from '../../road-graph/tiles/graph-reader.ts';
 import { getTileArchivePath } from '../../road-graph/valhalla/valhalla-config.ts';
 import { getHazardsPath, type Hazard, type WayHazards } from '../hazard.ts';
@@ -49,8 +49,7 @@ export class HazardImporter implements MapImporter {
     for (const hazard of findCurves(way)) this.hazardsByWayId.addRecord(way.id, hazard);
     if (!STREET_PATTERN.test(way.tags.highway ?? '')) return;
     way.nodeIds.forEach((nodeId, index) => {
-      if (this.crossingNodeIds[findLastIndexAtMost(this.crossingNodeIds, nodeId)] !== nodeId)
-        return;
+      if (sortedIndexOf(this.crossingNodeIds, nodeId) < 0) return;
       this.hazardsByWayId.addRecord(way.id, {
         id: `n${nodeId}`,
         kind: 'crossing',

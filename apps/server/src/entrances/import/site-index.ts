@@ -29,7 +29,7 @@ interface Site extends SiteRecord, DecodedShape {
   addressPoints?: Point[];
 }
 
-export interface SiteLink {
+interface SiteLink {
   siteId?: string;
   /** Absent if every entrance of the site serves the place. */
   entranceIds?: string[];

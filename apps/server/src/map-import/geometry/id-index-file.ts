@@ -1,6 +1,6 @@
 import { closeSync, openSync, readSync, writeFileSync } from 'node:fs';
 
-import { findLastIndexAtMost } from '../sorted-search.ts';
+import { sortedLastIndex } from 'es-toolkit/compat';
 
 /** A record is a 64-bit id and two 32-bit values, so a page is 4 KiB. */
 const RECORD_SIZE_BYTES = 16;
@@ -71,7 +71,7 @@ export class IdIndexFile {
     const { firstIds, recentPageIndex } = this;
     if (firstIds[recentPageIndex]! <= id && id < firstIds[recentPageIndex + 1]!)
       return recentPageIndex;
-    const pageIndex = findLastIndexAtMost(firstIds, id);
+    const pageIndex = sortedLastIndex(firstIds, id) - 1;
     this.recentPageIndex = Math.max(0, pageIndex);
     return pageIndex;
   }

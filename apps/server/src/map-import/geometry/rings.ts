@@ -13,6 +13,14 @@ export function isInsideRing([x, y]: Position, ring: readonly Position[]): boole
   return isInside;
 }
 
+/** By the even-odd rule, so a position inside a hole is outside. */
+export function isInsideRings(
+  position: Position,
+  rings: readonly (readonly Position[])[],
+): boolean {
+  return rings.filter((ring) => isInsideRing(position, ring)).length % 2 === 1;
+}
+
 /** Positive where the closed `ring` turns from the first axis toward the second. */
 export function getSignedArea(ring: readonly Position[]): number {
   let doubleArea = 0;

@@ -22,7 +22,7 @@ const STREET_ACCESS_POINT_SPACING_M = 40;
 const ACCESS_ROAD =
   /^(?:(?:trunk|primary|secondary|tertiary)(?:_link)?|unclassified|residential|living_street|service)$/;
 
-export interface CarParkRecord extends Point {
+interface CarParkRecord extends Point {
   id: string;
   isPublic: boolean;
   attributes: ParkingAttributes;

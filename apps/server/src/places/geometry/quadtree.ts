@@ -1,7 +1,8 @@
 import type { BoundingBox, Point } from '@virage/contracts';
+import { clamp } from 'es-toolkit';
 
 function getColumn(lng: number, level: number): number {
-  return Math.max(0, Math.min(2 ** level - 1, Math.floor(((lng + 180) / 360) * 2 ** level)));
+  return clamp(Math.floor(((lng + 180) / 360) * 2 ** level), 0, 2 ** level - 1);
 }
 
 function getRow(lat: number, level: number): number {

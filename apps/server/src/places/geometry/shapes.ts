@@ -1,9 +1,9 @@
 import polylineCodec from '@mapbox/polyline';
-import type { BoundingBox, Coordinate, Point, Polyline } from '@virage/contracts';
+import type { BoundingBox, Point, Polyline } from '@virage/contracts';
 import { getBoundingBox, interpolatePoint, projectOntoSegment, toPoint } from '@virage/geo';
-import { maxBy } from 'es-toolkit';
+import { maxBy, meanBy, round } from 'es-toolkit';
 
-import { isInsideRing } from '../../map-import/geometry/rings.ts';
+import { isInsideRings } from '../../map-import/geometry/rings.ts';
 
 const ENCODING_PRECISION = 6;
 
@@ -16,9 +16,9 @@ function decodeLines(text: string): Polyline[] {
   return text.split(' ').map((line) => polylineCodec.decode(line, ENCODING_PRECISION));
 }
 
-/** Rounds to the precision of OpenStreetMap, about 1 cm. */
-export function roundPoint({ lat, lng }: Point): Point {
-  return { lat: Math.round(lat * 1e7) / 1e7, lng: Math.round(lng * 1e7) / 1e7 };
+/** The default is the precision of OpenStreetMap, about 1 cm. */
+export function roundPoint({ lat, lng }: Point, decimalCount = 7): Point {
+  return { lat: round(lat, decimalCount), lng: round(lng, decimalCount) };
 }
 
 /** Returns the nearest point on any of `lines`. */
@@ -41,7 +41,7 @@ export function projectOntoLines(
 
 /** Applies the even-odd rule to a ray toward the north. Parts that the ray misses may be left out. */
 export function isPointInRings({ lat, lng }: Point, rings: Polyline[]): boolean {
-  return rings.filter((ring) => isInsideRing([lat, lng], ring)).length % 2 === 1;
+  return isInsideRings([lat, lng], rings);
 }
 
 /** Returns 0 inside the area. */
@@ -52,9 +52,7 @@ export function getDistanceToAreaM(shape: DecodedShape, point: Point): number {
 /** Returns the mean of the longest ring's corners, moved onto the outline if it falls outside. */
 export function getInteriorPoint(rings: Polyline[]): Point {
   const corners = maxBy(rings, (ring) => ring.length)!.slice(1);
-  const getMean = (axis: 0 | 1) =>
-    corners.reduce((sum, corner: Coordinate) => sum + corner[axis], 0) / corners.length;
-  const center = { lat: getMean(0), lng: getMean(1) };
+  const center = { lat: meanBy(corners, ([lat]) => lat), lng: meanBy(corners, ([, lng]) => lng) };
   return roundPoint(isPointInRings(center, rings) ? center : projectOntoLines(center, rings).point);
 }
 

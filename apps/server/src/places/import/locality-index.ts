@@ -16,7 +16,7 @@ interface IndexedArea extends Locality {
   parts: BoxIndex<Polyline>;
 }
 
-export interface LocationDescription {
+interface LocationDescription {
   town?: Names;
   /** The first-level administrative area. */
   region?: Names;

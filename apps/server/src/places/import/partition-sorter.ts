@@ -3,7 +3,7 @@ import type { BoundingBox, Point } from '@virage/contracts';
 import { RecordSorter } from '../../map-import/record-sorter.ts';
 import { getCell, getCoveringCells } from '../geometry/quadtree.ts';
 
-/** Partitions of about 5 km a side. The densest one in a city centre fits in memory with ease. */
+/** Partitions of about 5 km a side. The densest one in a city centre fits in memory. */
 const PARTITION_LEVEL = 12;
 const LEVEL_COUNT = PARTITION_LEVEL + 1;
 
@@ -15,7 +15,7 @@ export interface Partition<Records> {
 }
 
 export interface RecordSink<Records> {
-  /** Makes `record`, which must survive JSON, available to every partition that `box` meets. */
+  /** Makes `record`, which must be JSON-serialisable, available to every partition that `box` meets. */
   addRecord<Kind extends keyof Records>(kind: Kind, record: Records[Kind], box: BoundingBox): void;
 }
 

@@ -7,7 +7,7 @@ import type { PlaceTables } from './place-tables.ts';
 /** Ids below this belong to the search index. */
 const FIRST_UNINDEXED_ID = 2 ** 31;
 
-export interface SearchableText {
+interface SearchableText {
   aliases: string[];
   locationNames: string[];
   typeTerms?: string[];

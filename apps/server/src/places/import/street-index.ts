@@ -13,7 +13,7 @@ import type { LocalityIndex } from './locality-index.ts';
 export const MAX_STREET_GAP_M = 500;
 const MAX_HOUSE_TO_STREET_DISTANCE_M = 1000;
 
-export type StreetPiece = StreetPieceRecord & DecodedShape;
+type StreetPiece = StreetPieceRecord & DecodedShape;
 
 /** The part of a street that lies in one partition. A search merges the adjoining parts. */
 export interface Street {
@@ -59,8 +59,8 @@ export class StreetIndex {
 
   findStreetByName(name: string, point: Point): Street | undefined {
     const getDistanceToStreetM = ({ box }: Street) => getDistanceM(point, clampToBox(point, box));
-    const namesakes = this.streetsByKey.get(this.getMatchKeys(name)[0]!) ?? [];
-    const street = minBy(namesakes, getDistanceToStreetM);
+    const sameNameStreets = this.streetsByKey.get(this.getMatchKeys(name)[0]!) ?? [];
+    const street = minBy(sameNameStreets, getDistanceToStreetM);
     const isNear = street && getDistanceToStreetM(street) <= MAX_HOUSE_TO_STREET_DISTANCE_M;
     return isNear ? street : undefined;
   }

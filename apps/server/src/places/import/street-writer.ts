@@ -10,10 +10,10 @@ import type { Partition } from './partition-sorter.ts';
 import type { PlaceWriter } from './place-writer.ts';
 import type { Street } from './street-index.ts';
 
-/** Most houses have no postcode or town tag, so a street borrows them from a house this near. */
-const MAX_BORROWED_TAG_DISTANCE_M = 700;
+/** Most houses have no postcode or town tag, so a street takes them from a house this near. */
+const MAX_TAG_SOURCE_DISTANCE_M = 700;
 
-export interface WrittenStreet {
+interface WrittenStreet {
   id: number;
   city?: string;
   /** The words by which a query can name the location of a place on this street. */
@@ -91,6 +91,6 @@ function createTagLookup(addresses: AddressRecord[], tag: 'postcode' | 'city') {
   return (street: Street, point: Point): string[] => {
     const values = compact(street.addresses.map((address) => address[tag]));
     if (values.length > 0) return [...new Set(values)];
-    return compact([index.findNearest(point, MAX_BORROWED_TAG_DISTANCE_M, getDistanceM)?.[tag]]);
+    return compact([index.findNearest(point, MAX_TAG_SOURCE_DISTANCE_M, getDistanceM)?.[tag]]);
   };
 }

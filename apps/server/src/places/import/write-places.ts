@@ -16,7 +16,7 @@ import { writeStreets } from './street-writer.ts';
 /** A node and a building this close, with the same name or address, are one place mapped twice. */
 const MAX_DUPLICATE_DISTANCE_M = 60;
 /** The businesses of a long building each repeat its address. */
-const MAX_TENANT_DISTANCE_M = 300;
+const MAX_BUSINESS_DUPLICATE_DISTANCE_M = 300;
 const MAX_POI_TO_STREET_DISTANCE_M = 100;
 
 export type PlaceRecords = LocalityRecords & AddressRecords & PoiRecords;
@@ -128,7 +128,7 @@ function selectDistinctAddresses(addresses: AddressRecord[]): Map<AddressRecord,
 function isSameAddress(first: AddressRecord, second: AddressRecord): boolean {
   const hasBusiness = [first.sourceRank, second.sourceRank].includes(SOURCE_RANK.business);
   return hasBusiness
-    ? getDistanceM(first, second) <= MAX_TENANT_DISTANCE_M
+    ? getDistanceM(first, second) <= MAX_BUSINESS_DUPLICATE_DISTANCE_M
     : areClose(first, second);
 }
 

@@ -21,7 +21,7 @@ import {
   getPathsBox,
   getTileBox,
   getTileId,
-  listLineageIds,
+  listAncestorIds,
   listTilesInBox,
   parseTileId,
   type Position,
@@ -104,7 +104,7 @@ export class BasemapImporter implements MapImporter {
       const tile = parseTileId(tileId);
       const isFill = ([, , paths]: TileFragment) => paths.length === 0;
       const ownFills = fragments.filter(isFill).map((fragment) => ({ tileId, fragment }));
-      fills = [...fills.filter((fill) => listLineageIds(tile).includes(fill.tileId)), ...ownFills];
+      fills = [...fills.filter((fill) => listAncestorIds(tile).includes(fill.tileId)), ...ownFills];
       const fillFragments = fills.map(({ fragment }) => fragment);
       inserter.addRow([
         tileId,

@@ -1,6 +1,6 @@
 import { MAX_TILE_ZOOM } from '@virage/contracts';
 
-import { getSignedArea, isInsideRing } from '../../map-import/geometry/rings.ts';
+import { getSignedArea, isInsideRing, isInsideRings } from '../../map-import/geometry/rings.ts';
 import {
   type Box,
   getBoxCenter,
@@ -18,7 +18,7 @@ export const SEA_TILE_ZOOM = 7;
 /**
  * OpenStreetMap has no sea polygons, only coastlines with the water on their right. This closes
  * them along tile borders. An extract's coastline stops at its edge, so a tile that holds such an
- * end is subdivided: a broken coastline costs a little sea, and cannot flood a country.
+ * end is subdivided: an incomplete coastline omits some sea, and never marks inland tiles as water.
  */
 export function* generateSeaPolygons(
   coastlines: Position[][],
@@ -27,17 +27,17 @@ export function* generateSeaPolygons(
   const box = getTileBox(tile);
   const lines = joinLines(clipLines(coastlines, box));
   if (lines.length === 0) return;
-  const hasLooseEnd = lines.some(
+  const hasDanglingEnd = lines.some(
     (line) =>
       !isClosed(line) &&
       [line[0]!, line.at(-1)!].some((end) => locateOnBorder(end, box).distance > 0),
   );
-  if (!hasLooseEnd) {
+  if (!hasDanglingEnd) {
     yield* closeCoastlines(lines, box);
     return;
   }
 
-  // Near a loose end, the coastline is taken to continue straight to the nearest border.
+  // Near a dangling end, the coastline is taken to continue straight to the nearest border.
   const polygons = tile.zoom >= MAX_TILE_ZOOM - 2 ? closeCoastlines(lines, box) : [];
   if (tile.zoom === MAX_TILE_ZOOM) yield* polygons;
   for (const child of listChildTiles(tile)) {
@@ -45,7 +45,7 @@ export function* generateSeaPolygons(
     const corners = listCorners(childBox);
     const center = getBoxCenter(childBox);
     if (clipLines(lines, childBox).length > 0) yield* generateSeaPolygons(lines, child);
-    else if (polygons.flat().filter((ring) => isInsideRing(center, ring)).length % 2 === 1) {
+    else if (isInsideRings(center, polygons.flat())) {
       yield [[...corners, corners[0]!]];
     }
   }

@@ -5,23 +5,19 @@ import {
   extractEntrance,
   extractSite,
   type SiteRecords,
-} from '../entrances/import/extract-sites.ts';
-import { SiteIndex } from '../entrances/import/site-index.ts';
-import type { MapFeature, MapImporterFactory } from '../map-import/map-importer.ts';
-import { extractParking, type ParkingRecords } from '../parking/import/extract-parking.ts';
-import { writeParking } from '../parking/import/write-parking.ts';
-import {
-  extractAddresses,
-  extractAssociatedStreet,
-  extractStreet,
-} from './import/extract-addresses.ts';
-import { extractLocality } from './import/extract-localities.ts';
-import { extractPoi } from './import/extract-pois.ts';
-import { toFeature } from './import/feature.ts';
-import { PartitionSorter } from './import/partition-sorter.ts';
-import { PlaceTables } from './import/place-tables.ts';
-import { PlaceWriter } from './import/place-writer.ts';
-import { type PlaceRecords, writePlaces } from './import/write-places.ts';
+} from '../../entrances/import/extract-sites.ts';
+import { SiteIndex } from '../../entrances/import/site-index.ts';
+import type { ImportContext, MapFeature, MapImporter } from '../../map-import/map-importer.ts';
+import { extractParking, type ParkingRecords } from '../../parking/import/extract-parking.ts';
+import { writeParking } from '../../parking/import/write-parking.ts';
+import { extractAddresses, extractAssociatedStreet, extractStreet } from './extract-addresses.ts';
+import { extractLocality } from './extract-localities.ts';
+import { extractPoi } from './extract-pois.ts';
+import { toFeature } from './feature.ts';
+import { PartitionSorter } from './partition-sorter.ts';
+import { PlaceTables } from './place-tables.ts';
+import { PlaceWriter } from './place-writer.ts';
+import { type PlaceRecords, writePlaces } from './write-places.ts';
 
 const EXTRACTORS = [
   extractLocality,
@@ -37,7 +33,7 @@ const EXTRACTORS = [
  * Imports places, entrances and parking in two passes. The first extracts records from the features
  * and sorts them by location on disk. The second joins and writes them one partition at a time.
  */
-const createPlaceImporter: MapImporterFactory = (context) => {
+export function createPlaceImporter(context: ImportContext): MapImporter {
   const sorter = new PartitionSorter<PlaceRecords & SiteRecords & ParkingRecords>(
     join(context.temporaryDirectory, 'place-records'),
   );
@@ -77,6 +73,4 @@ const createPlaceImporter: MapImporterFactory = (context) => {
       };
     },
   };
-};
-
-export const SEARCH_IMPORTERS: MapImporterFactory[] = [createPlaceImporter];
+}

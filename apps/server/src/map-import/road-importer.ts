@@ -1,8 +1,8 @@
-import type { ImportContext, MapImporter, MapImporterFactory } from '../map-import/map-importer.ts';
-import { RoadExtractWriter } from '../map-import/road-extract-writer.ts';
 import { RoadGraphBuilder } from '../road-graph/build/road-graph-builder.ts';
+import type { ImportContext, MapImporter } from './map-importer.ts';
+import { RoadExtractWriter } from './road-extract-writer.ts';
 
-function createRoadImporter(context: ImportContext): MapImporter {
+export function createRoadImporter(context: ImportContext): MapImporter {
   const builder = new RoadGraphBuilder(context.dataset.directory, context.temporaryDirectory);
   const extract = new RoadExtractWriter(context.temporaryDirectory);
   let roadCount = 0;
@@ -22,5 +22,3 @@ function createRoadImporter(context: ImportContext): MapImporter {
     },
   };
 }
-
-export const ROUTING_IMPORTERS: MapImporterFactory[] = [createRoadImporter];
