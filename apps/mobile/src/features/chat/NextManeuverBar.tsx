@@ -1,5 +1,5 @@
 import { formatStepLabel } from '@virage/i18n';
-import { ICON_SIZE, RADIUS, SPACING } from '@virage/theme';
+import { DENSE_MAX_FONT_SCALE, ICON_SIZE, RADIUS, SPACING } from '@virage/theme';
 import { View } from 'react-native';
 
 import { Typography } from '../../components/ui/Typography.tsx';
@@ -28,7 +28,13 @@ export function NextManeuverBar() {
         <Typography variant="title" color="headerText">
           {formatLength(progress.distanceToStepM)}
         </Typography>
-        <Typography color="headerSupportingText" numberOfLines={1} style={styles.label}>
+        <Typography
+          variant="detail"
+          color="headerSupportingText"
+          numberOfLines={2}
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {formatStepLabel(progress.nextStep, language, progress.arrivalDetails)}
         </Typography>
       </View>
