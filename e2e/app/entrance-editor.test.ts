@@ -65,7 +65,7 @@ test('an entrance marked on the far side of a building becomes the arrival of th
 
   const phone = await app.openPhone({ position: SAMPLE_LOCATIONS.eastBridge });
   await phone.getButton('Where to?').click();
-  await phone.page.getByPlaceholder('Name, address or category').fill('Halle aux Grains');
+  await phone.page.getByRole('textbox', { name: 'Search' }).fill('Halle aux Grains');
   await phone.getButton(/^Halle aux Grains, .*m$/).click();
   await phone.getButton('Route').click();
   await startFirstDrive(phone);

@@ -30,8 +30,10 @@ const MESSAGE = {
 const ENTRANCE_EDIT = { id: '7', action: 'add', after: CAR_POSITION, author, createdAt };
 
 const getSessionState = (app) => selectSessionState(app.runtime.store.getState());
-const listVisibleTexts = () =>
-  screen.queryAllByText(/\w/).map(({ props }) => String(props.children));
+const listVisibleTexts = () => [
+  ...screen.queryAllByText(/\w/).map(({ props }) => String(props.children)),
+  ...screen.queryAllByRole('button').map(({ props }) => props.accessibilityLabel),
+];
 
 /** Android gives the press to an open modal, and otherwise to the app. False means that the app is left. */
 async function pressBack(app) {
