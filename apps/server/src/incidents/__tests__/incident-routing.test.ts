@@ -12,6 +12,7 @@ import {
   listLevels,
   refreshRoute,
 } from '../../traffic/__tests__/traffic-helpers.ts';
+import { ActiveIncidentService } from '../active-incident.service.ts';
 import { IncidentService } from '../incident.service.ts';
 import { setUpIncidentTests } from './incident-fixture.ts';
 
@@ -152,4 +153,10 @@ test('a closure blocks its direction once a second driver confirms it, and until
   expect(await fetchPath()).toBe('ABGHEF');
   advanceTime(1800);
   expect(await fetchPath()).toBe('ABCDEF');
+});
+
+test('a timer that fires after shutdown does not fail on the closed dataset', async () => {
+  const activeIncidents = fixture.server.application.get(ActiveIncidentService);
+  await fixture.server.restart();
+  expect(() => activeIncidents.expireIncidents()).not.toThrow();
 });
