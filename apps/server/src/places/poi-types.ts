@@ -8,6 +8,9 @@ interface PoiType {
   category: PoiCategory;
 }
 
+const LIGHT_RAIL_KINDS = ['light_rail', 'monorail', 'funicular', 'miniature'];
+const URBAN_STATION_KINDS = ['subway', ...LIGHT_RAIL_KINDS];
+
 /** Tag selectors by type id, by category. The first match in this order gives a place its category. */
 const SELECTORS: [PoiCategory, Record<string, string>][] = [
   ['fuel', { fuel: 'amenity=fuel' }],
@@ -46,6 +49,7 @@ const SELECTORS: [PoiCategory, Record<string, string>][] = [
       surface_station:
         'railway=station|halt amenity=bus_station|ferry_terminal building=train_station',
       subway: 'station=subway',
+      light_rail: `station=${LIGHT_RAIL_KINDS.join('|')}`,
     },
   ],
   ['supermarket', { supermarket: 'shop=supermarket|convenience|grocery|greengrocer' }],
@@ -133,5 +137,7 @@ export function getPoiTypes(tags: OsmTags): PoiType[] {
   return typeIndexes
     .sort((first, second) => first - second)
     .map((index) => TYPES[index]!)
-    .filter(({ id }) => id !== 'surface_station' || tags.station !== 'subway');
+    .filter(
+      ({ id }) => id !== 'surface_station' || !URBAN_STATION_KINDS.includes(tags.station ?? ''),
+    );
 }

@@ -68,6 +68,8 @@ function addMoscow({ addNode, addStreet, addHouses, addSquare }) {
   addNode(-1000, 0, { shop: 'mobile_phone', name: 'Free' });
   addNode(-1100, 0, { amenity: 'college', name: 'Гуманитарный колледж' });
   addNode(-1200, 0, { shop: 'mall', name: 'ГУМ' });
+  addNode(-1300, 0, { railway: 'station', station: 'funicular', name: 'Верхняя' });
+  addNode(-1400, 0, { tourism: 'museum', name: 'Музей вокзалу' });
   addNode(3000, 0, { amenity: 'theatre', name: 'Большой театр' });
   for (let index = 1; index <= 7; index++) {
     addNode(300 * index + 300, -50, { amenity: 'atm', name: `ATM${index}` });
@@ -145,6 +147,12 @@ function addOtherCities(getCity) {
     addHouses(200, [houseNumber], { 'addr:street': street.name });
   }
   getCity('kyiv').addStreet(500, { name: 'Солом’янська вулиця' });
+  getCity('kyiv').addNode(5, 215, {
+    amenity: 'bank',
+    name: 'Monobank',
+    'addr:street': 'вулиця Хрещатик',
+    'addr:housenumber': '24',
+  });
   const { addNode, addStreet } = getCity('istanbul');
   addNode(0, 300, { place: 'suburb', name: 'Caferağa' });
   addStreet(500, { name: 'İleri Sokağı' });

@@ -4,7 +4,11 @@ import { sortBy } from 'es-toolkit';
 import type { Clause, IndexEntry, IndexReader } from '../index/index-reader.ts';
 import { getTypeTerm, TERM_KIND } from '../index/terms.ts';
 import { removeAddressExtras } from '../text/address-extras.ts';
-import { removeRequestPhrases, splitAtNearPreposition } from '../text/query-phrases.ts';
+import {
+  removeCaseEndings,
+  removeRequestPhrases,
+  splitAtNearPreposition,
+} from '../text/query-phrases.ts';
 import { normalizeText } from '../text/words.ts';
 import { createIndexQuery, type IndexQuery } from './index-query.ts';
 import { matchReadings, type UnboundedScope } from './match-readings.ts';
@@ -73,9 +77,11 @@ async function findNearLandmark(
   scope: UnboundedScope,
   { placeQuery, landmarkText }: NearQuery,
 ): Promise<IndexEntry[]> {
-  const landmark = selectLandmark(
-    await matchReadings(index, { ...scope, filterClauses: [] }, landmarkText),
-  );
+  // «Біля вокзалу» means the nearest station, and not a place with that word in its name.
+  const stemQuery = createIndexQuery(removeCaseEndings(landmarkText), {});
+  const landmark = stemQuery?.hasOnlyKeywords
+    ? (await index.findNearest(stemQuery.typeClauses, scope.origin, 1, LOCAL_RADIUS_M))[0]
+    : selectLandmark(await matchReadings(index, { ...scope, filterClauses: [] }, landmarkText));
   const clauses = placeQuery.hasOnlyKeywords ? placeQuery.typeClauses : placeQuery.nameClauses;
   return landmark ? findAround(index, scope, clauses, landmark) : [];
 }

@@ -27,6 +27,12 @@ const COUNTRY = new RegExp(
   String.raw`(?<=^|, ?)(?:${COUNTRY_NAMES}) ?,|(?<=, ?|\d{5}.* )(?:${COUNTRY_NAMES})$`,
   'gu',
 );
+/** In an address with a Ukrainian street type, «м.» stands for «місто». */
+const UKRAINIAN_STREET_TYPE = String.raw`(?<!\p{L})(?:вул|пров|просп|бул)`;
+const TOWN_ABBREVIATION = new RegExp(
+  String.raw`(?<=^|, ?)м[. ]+(?=[^,]+,.*${UKRAINIAN_STREET_TYPE})|(?<=${UKRAINIAN_STREET_TYPE}.*, ?)м[. ]+`,
+  'gu',
+);
 /** Where a space is missing beside a house number: "12rue de Paris", "Тверская12". */
 const MISSING_SPACE = /(?<=\d)(?=(?:rue|avenue|av|boulevard|bd)\b)|(?<=\p{L}{4})(?=\d)/gu;
 const REGION_WORD =
@@ -37,7 +43,11 @@ const POSTCODE = /(?<!\d)\d{5,6}(?!\d)/g;
 
 /** Removes what no map holds from normalised text: the flat, the floor, the door code. */
 export function removeAddressExtras(text: string): { text: string; entranceLabel?: string } {
-  const trimmedText = text.trim().replace(COUNTRY, '').replace(MISSING_SPACE, ' ');
+  const trimmedText = text
+    .trim()
+    .replace(TOWN_ABBREVIATION, '')
+    .replace(COUNTRY, '')
+    .replace(MISSING_SPACE, ' ');
   let entranceLabel: string | undefined;
   const takeEntranceLabel = (_: string, label: string) => {
     entranceLabel = label;
