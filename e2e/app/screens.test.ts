@@ -11,7 +11,7 @@ beforeAll(() => seedScenarioData(app.server));
 afterAll(() => app.stop());
 
 test.concurrent.each(Object.keys(SCENARIOS))(
-  'the %s scenario has no faulty screen',
+  'the %s scenario has no console error and no serious axe violation',
   async (name) => {
     const variant = { language: 'en', size: '360x640', fontScale: 1 };
     const session = new ScenarioSession(app, variant, { themes: ['day'] });
