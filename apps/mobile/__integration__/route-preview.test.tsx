@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getBoundingBoxAround } from '@virage/geo';
 
 import { ApiError } from '../src/lib/api-error.ts';
 import { selectActiveRoute } from '../src/store/guidance-slice.ts';
@@ -74,8 +75,12 @@ test('Go starts the chosen route, also after the routes were renewed in another 
 
 test('the duration label of an alternative route selects it', async () => {
   const app = await renderTripApp();
-  app.api.routing.findRoutes.mockResolvedValue([createRoute(1, 300), createRoute(2, 480)]);
+  const route = createRoute(1, 300);
+  const polyline = [route.polyline[0], [48.2, -1.7], route.polyline.at(-1)];
+  app.api.routing.findRoutes.mockResolvedValue([route, createRoute(2, 480, { polyline })]);
   await openPreview();
+  const viewport = { center: PHARMACY, zoom: 15, bounds: getBoundingBoxAround(PHARMACY, 900) };
+  fireEvent(screen.getByTestId('map'), 'viewportChange', viewport);
   await pressControl('Alternative route, 8 min');
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^8 min/);
   expect(screen.getByRole('button', { name: /^Alternative route/ })).toHaveTextContent('5 min');

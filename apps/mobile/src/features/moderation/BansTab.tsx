@@ -1,4 +1,6 @@
+import { SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
 import { ListItem } from '../../components/ui/ListItem.tsx';
@@ -35,6 +37,7 @@ export function BansTab() {
                   label={t('moderation.liftBan')}
                   accessibilityLabel={t('moderation.liftUserBan', { nickname })}
                   isDisabled={isPending}
+                  style={styles.action}
                   onPress={() => performAction({ type: 'lift_ban', userId })}
                 />
               }
@@ -45,3 +48,5 @@ export function BansTab() {
     </ModerationList>
   );
 }
+
+const styles = StyleSheet.create({ action: { marginLeft: SPACING.xs } });

@@ -1,4 +1,5 @@
 import type { Route } from '@virage/contracts';
+import { toPoint } from '@virage/geo';
 import { PIN_SIZE } from '@virage/theme';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,16 +35,19 @@ export function AlternativeLabels({ routes, selectedRoute, onSelect }: Alternati
     .filter(({ route }) => route !== selectedRoute);
   const textLength = Math.max(0, ...labels.map(({ duration }) => duration.length));
   const size = { width: PIN_SIZE.small + textLength * CHARACTER_WIDTH_DP, height: PIN_SIZE.small };
+  const tripEnds = [toPoint(selectedRoute.polyline[0]!), selectedRoute.destination];
 
-  return selectSeparatedLabels(labels, zoom, size).map(({ route, duration, ...point }, index) => (
-    <PinMarker
-      key={index}
-      point={point}
-      text={duration}
-      variant="plain"
-      size="small"
-      accessibilityLabel={t('routePreview.alternative', { duration })}
-      onPress={() => onSelect(route)}
-    />
-  ));
+  return selectSeparatedLabels(labels, zoom, size, tripEnds).map(
+    ({ route, duration, ...point }, index) => (
+      <PinMarker
+        key={index}
+        point={point}
+        text={duration}
+        variant="plain"
+        size="small"
+        accessibilityLabel={t('routePreview.alternative', { duration })}
+        onPress={() => onSelect(route)}
+      />
+    ),
+  );
 }

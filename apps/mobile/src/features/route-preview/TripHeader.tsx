@@ -51,7 +51,7 @@ export function TripHeader({ plan, onEdit }: { plan: TripPlan; onEdit: () => voi
             {destination.name}
           </Typography>
           {details.length > 0 && (
-            <Typography variant="footnote" color="supportingText" numberOfLines={1}>
+            <Typography variant="footnote" color="supportingText" numberOfLines={2}>
               {details.join(' · ')}
             </Typography>
           )}

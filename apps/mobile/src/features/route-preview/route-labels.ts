@@ -2,7 +2,7 @@ import type { Coordinate, Point } from '@virage/contracts';
 import { getDistanceM, getPositionAtOffset, measurePolyline } from '@virage/geo';
 
 const SAMPLE_COUNT = 40;
-/** Two labels need this many times the distance that a label needs from another route. */
+/** A label needs this many times more distance from a marker than from another route. */
 const LABEL_SPACING_FACTOR = 4;
 
 function samplePolyline(polyline: Coordinate[]): Point[] {
@@ -13,16 +13,17 @@ function samplePolyline(polyline: Coordinate[]): Point[] {
   );
 }
 
-/** Returns a point on each route, as far as possible from the other routes and from earlier labels. */
+/** Returns a point on each route, as far as possible from its ends, other routes and earlier labels. */
 export function findRouteLabelPoints(polylines: Coordinate[][]): Point[] {
   const samplesByRoute = polylines.map(samplePolyline);
   const labelPoints: Point[] = [];
   for (const samples of samplesByRoute) {
     const otherSamples = samplesByRoute.filter((other) => other !== samples).flat();
+    const markerPoints = [samples[0]!, samples.at(-1)!, ...labelPoints];
     const clearancesM = samples.map((point) =>
       Math.min(
         ...otherSamples.map((other) => getDistanceM(point, other)),
-        ...labelPoints.map((other) => getDistanceM(point, other) / LABEL_SPACING_FACTOR),
+        ...markerPoints.map((other) => getDistanceM(point, other) / LABEL_SPACING_FACTOR),
       ),
     );
     labelPoints.push(samples[clearancesM.indexOf(Math.max(...clearancesM))]!);
