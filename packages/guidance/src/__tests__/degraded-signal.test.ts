@@ -59,6 +59,29 @@ describe('network fixes', () => {
       }
     },
   );
+
+  test('bring a slow car to its arrival once it stands at the destination', () => {
+    const replay = startDrive().driveRoute({ speedKmh: 15, standstillDurationS: 30 }, toNetworkFix);
+    expect(replay.view.phase).toBe('arrived');
+  });
+
+  test('follow a car through a U-turn, and announce the turn after it', () => {
+    const route = createSyntheticRoute([
+      { distanceM: 500 },
+      { maneuver: 'uturn', distanceM: 15 },
+      { turnAngleDeg: -90, distanceM: 150 },
+      { maneuver: 'right', distanceM: 500 },
+    ]);
+    const replay = startDrive(route).driveRoute({ toOffsetM: 650, speedKmh: 15 }, toNetworkFix);
+    expect(replay.getTranscript().at(-1)).toMatch(/turn right$/i);
+  });
+
+  test('are followed through a tunnel if there were no better ones before it', () => {
+    const replay = startDrive({ ...MOTORWAY_ROUTE, tunnels: [createRange(500, 4000)] });
+    replay.driveRoute({ toOffsetM: 700, speedKmh: 25 }, toNetworkFix);
+    replay.driveRoute({ toOffsetM: 3000, speedKmh: 80 }, toNetworkFix);
+    expect(replay.view.progress.offsetM).toBeGreaterThan(3000 - 81);
+  });
 });
 
 describe('sparse fixes', () => {

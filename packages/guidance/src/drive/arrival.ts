@@ -18,7 +18,7 @@ const SIDE_REPEAT_DELAY_MS = 10_000;
 
 function hasReachedRouteEnd({ drive, positioning }: DriveState): boolean {
   const { path, tracking, prompts } = drive;
-  const { vehicle } = positioning;
+  const { vehicle, isSignalWeak } = positioning;
   const remainingDistanceM = path.line.lengthM - tracking.offsetM;
   const isRerouting = drive.phase === 'rerouting';
   if (!vehicle) return false;
@@ -26,11 +26,13 @@ function hasReachedRouteEnd({ drive, positioning }: DriveState): boolean {
 
   const { polyline, steps } = path.route;
   const endDistanceM = getDistanceM(vehicle, toPoint(polyline[polyline.length - 1]!));
+  const isStanding = !isVehicleMoving(vehicle);
   const isNearEnd =
-    (endDistanceM <= ARRIVAL_RADIUS_M && !positioning.isSignalWeak) ||
+    (endDistanceM <= ARRIVAL_RADIUS_M && (isStanding || !isSignalWeak)) ||
     (remainingDistanceM <= ARRIVAL_RADIUS_M && isOnRoute(tracking));
   if (!isNearEnd) return false;
-  if (!isVehicleMoving(vehicle)) return true;
+  // Weak fixes cannot tell a slow car from a standing one.
+  if (isStanding && !isSignalWeak) return true;
   // Off the route, only stopping tells the destination from a road above it.
   if (remainingDistanceM > MAX_REMAINING_DISTANCE_M) return false;
 

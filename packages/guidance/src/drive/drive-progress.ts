@@ -1,7 +1,7 @@
 import type { GuidanceEffect } from '../guidance-events.ts';
 import { type DriveState, isOnRoute, updateDrive } from '../guidance-state.ts';
 import type { LocationFix } from '../location-fix.ts';
-import { updatePositioning } from '../positioning/positioning.ts';
+import { getWeakFixErrorM, updatePositioning } from '../positioning/positioning.ts';
 import { clearWarnings, updateWarnings } from '../warnings/warnings.ts';
 import { updateArrival } from './arrival.ts';
 import { updateProbes } from './probes.ts';
@@ -37,8 +37,9 @@ export function trackFix(
     isOnReachableRoute(state, fix),
   );
   if (positioning.jump) return trackWithoutFix({ ...state, positioning }, effects);
-  // In a tunnel, an inaccurate fix is worse than the estimate.
-  if (positioning.isSignalWeak && estimateTunnelProgress(state)) {
+  // In a tunnel, an inaccurate fix is worse than an estimate that started from an accurate one.
+  const isAccuracyLost = positioning.isSignalWeak && getWeakFixErrorM(state.positioning) === 0;
+  if (isAccuracyLost && estimateTunnelProgress(state)) {
     return trackWithoutFix(state, effects);
   }
 

@@ -104,7 +104,9 @@ export function matchFixToRoute(
   const fromOffsetM = lastOffsetM - SEARCH_WINDOW_M;
   const toOffsetM = lastOffsetM + SEARCH_WINDOW_M + 2 * (movedDistanceM + offsetErrorM);
   const candidates = findCandidates(line, position, fromOffsetM, toOffsetM, maxDistanceM);
-  return selectBestMatch(candidates, lastOffsetM + movedDistanceM, OFFSET_ERROR_COST);
+  // With weak fixes, `lastOffsetM` trails the car by up to `offsetErrorM`.
+  const expectedOffsetM = lastOffsetM + movedDistanceM + offsetErrorM;
+  return selectBestMatch(candidates, expectedOffsetM, OFFSET_ERROR_COST);
 }
 
 /** Searches a route up to `toOffsetM` for a stretch that passes `position` in its direction. */
