@@ -5,9 +5,10 @@ import {
 } from '@virage/contracts';
 import { getBoundingBoxAround } from '@virage/geo';
 import fc from 'fast-check';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startTestServer } from '../../../test/test-server.ts';
+import { Clock } from '../../common/clock.ts';
 import { SettlementService } from '../settlement.service.ts';
 import { SEARCH_CASES } from './search-cases.ts';
 import { CITIES, createSearchMap, getCityPoint } from './search-map.ts';
@@ -56,6 +57,26 @@ describe('search', () => {
       ['ГУМ', true],
     ]);
   });
+
+  test('a name with a preposition is found from another city', async () => {
+    expect(await searchPlaces('minsk', { query: 'театр на Таганке' })).toMatchObject([
+      { name: 'Театр на Таганке' },
+    ]);
+  });
+
+  test.each(['pharmacie ouverte', 'pharmacy open now', 'аптека открыто', 'şu an açık eczane'])(
+    '"%s" leaves out the places that are closed now',
+    async (query) => {
+      const getDate = vi.spyOn(server.application.get(Clock), 'getDate');
+      onTestFinished(() => getDate.mockRestore());
+      const searchNames = async (time) => {
+        getDate.mockReturnValue(new Date(time));
+        return (await searchPlaces('moscow', { query, limit: 2 })).map(({ name }) => name);
+      };
+      expect(await searchNames('2027-02-02T20:59+03:00')).toEqual(['Горздрав', 'Ригла']);
+      expect(await searchNames('2027-02-02T21:01+03:00')).toEqual(['Горздрав', 'Işık Eczanesi']);
+    },
+  );
 
   test('a house in another town does not replace the street nearby', async () => {
     expect(await searchPlaces('nantes', { query: '11 rue de Paris' })).toMatchObject([

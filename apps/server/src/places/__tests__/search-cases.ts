@@ -92,6 +92,9 @@ export const SEARCH_CASES = {
     ['rennes', 'pizza', ['Vesuvio']],
     ['rennes', 'essence pas chère', ['Relais du Canal']],
     ['moscow', 'заправка Курская', ['Fuel station']],
+    ['rennes', 'station avia', ['Relais du Canal']],
+    ['moscow', 'station total', ['Fuel station']],
+    ['moscow', 'total station', ['Fuel station']],
   ],
   'a qualifier': [
     ...[
@@ -109,6 +112,14 @@ export const SEARCH_CASES = {
     ['moscow', 'агзс', []],
     ['moscow', 'free', ['Free']],
   ],
+  'a word for "open"': [
+    ['istanbul', 'açık eczane', ['Işık Eczanesi']],
+    ['moscow', 'Дикси открыто', ['Дикси']],
+    ['moscow', 'open bar', ['Open Bar']],
+    ['moscow', 'open', ['Open Bar']],
+    ['moscow', 'Открытое шоссе', ['Открытое шоссе']],
+    ['moscow', 'Открытая улица', []],
+  ],
   'a sentence': [
     ['moscow', 'как проехать к Большому театру', ['Большой театр']],
     ['moscow', 'поехали на Тверскую 12', ['Тверская улица, 12']],
@@ -125,6 +136,7 @@ export const SEARCH_CASES = {
     ['moscow', 'банкомат метро Семёновская', EASTERN_ATMS],
     ['moscow', 'distributeur près de la gare', EASTERN_ATMS],
     ['moscow', 'Kurskaya yanında bankamatik', EASTERN_ATMS],
+    ['rennes', 'pharmacy near the station', []],
     ['moscow', 'банкомат біля вокзалу', EASTERN_ATMS],
     ['moscow', 'банкомат возле метро Сокол', []],
   ],

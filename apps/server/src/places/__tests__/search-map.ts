@@ -71,6 +71,9 @@ function addMoscow({ addNode, addStreet, addHouses, addSquare }) {
   addNode(-1300, 0, { railway: 'station', station: 'funicular', name: 'Верхняя' });
   addNode(-1400, 0, { tourism: 'museum', name: 'Музей вокзалу' });
   addNode(3000, 0, { amenity: 'theatre', name: 'Большой театр' });
+  addNode(-1500, 0, { amenity: 'theatre', name: 'Театр на Таганке' });
+  addNode(-1600, 0, { amenity: 'bar', name: 'Open Bar', opening_hours: 'off' });
+  addStreet(1700, { name: 'Открытое шоссе' });
   for (let index = 1; index <= 7; index++) {
     addNode(300 * index + 300, -50, { amenity: 'atm', name: `ATM${index}` });
   }
@@ -157,6 +160,7 @@ function addOtherCities(getCity) {
   addNode(0, 300, { place: 'suburb', name: 'Caferağa' });
   addStreet(500, { name: 'İleri Sokağı' });
   addNode(100, 0, { amenity: 'pharmacy', name: 'Işık Eczanesi' });
+  addNode(200, 0, { amenity: 'pharmacy', name: 'Açıkgöz Eczanesi', opening_hours: 'off' });
 }
 
 /** A few streets, houses and businesses in seven cities of the six countries. */

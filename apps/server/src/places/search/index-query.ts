@@ -2,7 +2,7 @@ import { sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Clause } from '../index/index-reader.ts';
 import { getNamePrefixLookup, getTypeTerm, PREFIX_WILDCARD, TERM_KIND } from '../index/terms.ts';
-import { findKeywordTypeIds, findMainTypeId, isQualifier } from '../text/category-keywords.ts';
+import { findKeywordTypeIds, isQualifier, rankTypeIds } from '../text/category-keywords.ts';
 import { ORDINAL_WORDS } from '../text/word-classes.ts';
 import { getWholeNameKey, splitWords, type Word } from '../text/words.ts';
 
@@ -27,6 +27,8 @@ export interface IndexQuery {
   wholeNameClauses: Clause[];
   /** The main type of place that the words name, and its qualifiers. Empty if they name no type. */
   typeClauses: Clause[];
+  /** As `typeClauses`, for a landmark: "station" is for fuel, but "near the station" for trains. */
+  landmarkTypeClauses: Clause[];
   /** The words that `typeClauses` leave out. */
   textWithoutType: string;
   hasOnlyKeywords: boolean;
@@ -49,6 +51,13 @@ function selectWords(allWords: Word[], { ignoresMinorWords }: Relaxation): Word[
   );
   const isUseful = majorWords.length < words.length && words.some(({ role }) => role === 'name');
   return isUseful ? majorWords : [];
+}
+
+/** Returns, for each word, its terms for `typeId` and for qualifiers. */
+function selectTypeTerms(typeIdsByWord: string[][], typeId: string | undefined): string[][] {
+  return typeIdsByWord.map((ids) =>
+    typeId ? ids.filter((id) => id === typeId || isQualifier(id)).map(getTypeTerm) : [],
+  );
 }
 
 /** Returns undefined if the text has no usable words, or the relaxation has none to leave out. */
@@ -82,9 +91,8 @@ export function createIndexQuery(text: string, relaxation: Relaxation): IndexQue
   const nameWordLookups = orderedLookups.filter(({ role }) => role === 'name');
   const anchors = nameWordLookups.length > 0 ? nameWordLookups : orderedLookups;
   const nameClauses = orderedLookups.map(({ name }) => name);
-  const mainTypeId = findMainTypeId(typeIds.flat());
-  const describesMainType = (ids: string[]) =>
-    mainTypeId !== undefined && ids.some((id) => id === mainTypeId || isQualifier(id));
+  const rankedTypeIds = rankTypeIds(typeIds.flat());
+  const mainTypeTerms = selectTypeTerms(typeIds, rankedTypeIds[0]);
   return {
     clauses: [
       ...orderedLookups.map((lookup) =>
@@ -96,9 +104,12 @@ export function createIndexQuery(text: string, relaxation: Relaxation): IndexQue
     ],
     nameClauses,
     wholeNameClauses: [[TERM_KIND.wholeName + getWholeNameKey(words)], ...nameClauses],
-    typeClauses: typeIds.filter(describesMainType).map((ids) => ids.map(getTypeTerm)),
+    typeClauses: mainTypeTerms.filter((terms) => terms.length > 0),
+    landmarkTypeClauses: selectTypeTerms(typeIds, rankedTypeIds.at(-1)).filter(
+      (terms) => terms.length > 0,
+    ),
     textWithoutType: words
-      .filter((_, index) => !describesMainType(typeIds[index]!))
+      .filter((_, index) => mainTypeTerms[index]!.length === 0)
       .map((word) => word.text)
       .join(' '),
     hasOnlyKeywords: typeIds.every((ids) => ids.length > 0),

@@ -1,12 +1,16 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { Injectable } from '@nestjs/common';
 import type { PlaceSearchQuery, Point, SearchResult } from '@virage/contracts';
 import { getDistanceM } from '@virage/geo';
 import { sortBy, uniqBy } from 'es-toolkit';
 
+import { Clock } from '../../common/clock.ts';
 import { MAX_STREET_GAP_M } from '../import/street-index.ts';
 import type { IndexReader } from '../index/index-reader.ts';
 import { SearchIndexService } from '../index/search-index.service.ts';
 import { getTypeTerm } from '../index/terms.ts';
+import { evaluateOpeningHours } from '../opening-hours.ts';
 import { PlaceRepository } from '../place.repository.ts';
 import { PlaceService } from '../place.service.ts';
 import type { StoredPlace } from '../stored-place.ts';
@@ -18,6 +22,8 @@ import { searchText, type TextMatches } from './search-text.ts';
 /** Makes up for the parts of streets that are merged into one result. */
 const MATCH_COUNT_FACTOR = 4;
 const RESERVED_FRACTION = 0.15;
+/** Bounds the cost of evaluating opening hours, which far exceeds that of finding a place. */
+const MAX_OPEN_CANDIDATE_COUNT = 50;
 
 @Injectable()
 export class PlaceSearchService {
@@ -25,6 +31,7 @@ export class PlaceSearchService {
     private readonly searchIndex: SearchIndexService,
     private readonly repository: PlaceRepository,
     private readonly places: PlaceService,
+    private readonly clock: Clock,
   ) {}
 
   /** Decides which places match, and then orders them by distance. */
@@ -39,7 +46,7 @@ export class PlaceSearchService {
     }
 
     const index = this.searchIndex.createReader();
-    const { matches, entranceLabel } = await findMatches(index, request);
+    const { matches, entranceLabel, excludesClosed } = await findMatches(index, request);
     const matchById = new Map(matches.map((match) => [match.id, match]));
     const loadPlaces = async (count: number) => {
       const ids = matches.slice(0, count).map(({ id }) => id);
@@ -48,8 +55,10 @@ export class PlaceSearchService {
         places.filter(({ id, details }) => !details.isUnlisted || matchById.get(id)!.isApproximate),
       );
     };
-    let storedPlaces = await loadPlaces(limit);
-    if (storedPlaces.length < limit && matches.length > limit) {
+    let storedPlaces = await loadPlaces(excludesClosed ? MAX_OPEN_CANDIDATE_COUNT : limit);
+    if (excludesClosed) {
+      storedPlaces = await selectOpenPlaces(storedPlaces, limit, this.clock.getDate());
+    } else if (storedPlaces.length < limit && matches.length > limit) {
       storedPlaces = (await loadPlaces(limit * MATCH_COUNT_FACTOR)).slice(0, limit);
     }
     const places = await this.places.describePlaces(index.dataset, storedPlaces, language);
@@ -82,13 +91,13 @@ async function findMatches(
     count: limit * MATCH_COUNT_FACTOR,
     reservedCount: Math.floor(limit * RESERVED_FRACTION),
   };
-  const { matches, entranceLabel } = await searchText(index, scope, query);
+  const { matches, ...queryDetails } = await searchText(index, scope, query);
   // Featured matches keep their order, in which cities come first.
   const orderedMatches = sortBy(featureUniqueName(uniqBy(matches, ({ id }) => id)), [
     ({ isFeatured, isReserved }) => !isFeatured && !isReserved,
     ({ isFeatured, distanceM }) => (isFeatured ? -1 : distanceM),
   ]);
-  return { matches: orderedMatches, entranceLabel };
+  return { matches: orderedMatches, ...queryDetails };
 }
 
 /** Features the only local place with exactly the typed name, which nearer partial matches would hide. */
@@ -98,6 +107,23 @@ function featureUniqueName(matches: Match[]): Match[] {
   return matches.map((match) =>
     match === exactMatches[0] && !match.isApproximate ? { ...match, isFeatured: true } : match,
   );
+}
+
+/** A place with missing or malformed hours counts as open, because the map lacks them for many. */
+async function selectOpenPlaces<Item extends StoredPlace>(
+  places: Item[],
+  limit: number,
+  now: Date,
+): Promise<Item[]> {
+  const openPlaces: Item[] = [];
+  for (const place of places) {
+    // The evaluation is synchronous, so other requests run between two places.
+    await setImmediate();
+    const { hours } = place.details;
+    if (hours && evaluateOpeningHours(hours, place, now)?.isOpen === false) continue;
+    if (openPlaces.push(place) === limit) break;
+  }
+  return openPlaces;
 }
 
 /** Keeps the first of the connected parts of each street. */

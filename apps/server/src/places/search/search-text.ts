@@ -6,6 +6,7 @@ import { getTypeTerm, TERM_KIND } from '../index/terms.ts';
 import { removeAddressExtras } from '../text/address-extras.ts';
 import {
   removeCaseEndings,
+  removeOpenPhrase,
   removeRequestPhrases,
   splitAtNearPreposition,
 } from '../text/query-phrases.ts';
@@ -21,6 +22,8 @@ export interface TextMatches {
   matches: Match[];
   /** The entrance that the query names. */
   entranceLabel?: string;
+  /** The query asks for places that are open now. `matches` still has the closed ones. */
+  excludesClosed?: boolean;
 }
 
 /** Such as «аптека возле метро Сокол». */
@@ -37,17 +40,37 @@ export async function searchText(
 ): Promise<TextMatches> {
   const { text, entranceLabel } = removeAddressExtras(removeRequestPhrases(normalizeText(query)));
   const nearQuery = parseNearQuery(text);
+  const matchStrictly = (radiusM: number) =>
+    new PlaceMatcher(index, { ...scope, radiusM }, {}).findMatches(text);
   // A loose reading would take "parking près de la gare" for some misspelt name.
   const matches = nearQuery?.placeQuery.hasOnlyKeywords
-    ? await new PlaceMatcher(index, { ...scope, radiusM: LOCAL_RADIUS_M }, {}).findMatches(text)
+    ? await matchStrictly(LOCAL_RADIUS_M)
     : await matchReadings(index, scope, text, query);
+  const openPlaceText = removeOpenPhrase(text);
+  if (openPlaceText && isOpenNowRequest(openPlaceText, matches)) {
+    return { ...(await searchText(index, scope, openPlaceText)), excludesClosed: true };
+  }
   if (matches.length > 0) return { matches, entranceLabel };
 
   let entries: IndexEntry[];
   if (nearQuery) entries = await findNearLandmark(index, scope, nearQuery);
   else if (POSTCODE.test(text)) entries = await findInPostcode(index, scope, text);
   else entries = await findByType(index, scope, text);
+  // «Театр на Таганке» is a name also for a driver in another city.
+  if (nearQuery && entries.length === 0) return { matches: await matchStrictly(Infinity) };
   return { matches: entries.map((entry) => toMatch(entry, scope.origin)) };
+}
+
+/**
+ * Returns false if the word for "open" beside `placeText` belongs to a name or an address, judging
+ * by `literalMatches` of the whole query. "Açık eczane" is not the start of "Açıkgöz Eczanesi".
+ */
+function isOpenNowRequest(placeText: string, literalMatches: Match[]): boolean {
+  const placeQuery = createIndexQuery(placeText, {});
+  if (!placeQuery || placeQuery.isLikeAddress) return false;
+  return placeQuery.hasOnlyKeywords
+    ? !literalMatches.some((match) => match.isWholeName && isLocal(match))
+    : literalMatches.length === 0;
 }
 
 function parseNearQuery(text: string): NearQuery | undefined {
@@ -80,7 +103,7 @@ async function findNearLandmark(
   // «Біля вокзалу» means the nearest station, and not a place with that word in its name.
   const stemQuery = createIndexQuery(removeCaseEndings(landmarkText), {});
   const landmark = stemQuery?.hasOnlyKeywords
-    ? (await index.findNearest(stemQuery.typeClauses, scope.origin, 1, LOCAL_RADIUS_M))[0]
+    ? (await index.findNearest(stemQuery.landmarkTypeClauses, scope.origin, 1, LOCAL_RADIUS_M))[0]
     : selectLandmark(await matchReadings(index, { ...scope, filterClauses: [] }, landmarkText));
   const clauses = placeQuery.hasOnlyKeywords ? placeQuery.typeClauses : placeQuery.nameClauses;
   return landmark ? findAround(index, scope, clauses, landmark) : [];
@@ -88,7 +111,7 @@ async function findNearLandmark(
 
 /**
  * Keeps only the type that `text` names. The places are those around the landmark that the other
- * words name exactly ("parking République"), or else around the driver ("pharmacie ouverte").
+ * words name exactly ("parking République"), or else around the driver ("parking spacieux").
  */
 async function findByType(
   index: IndexReader,

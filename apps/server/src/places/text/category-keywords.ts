@@ -86,9 +86,9 @@ export function isQualifier(typeId: string): boolean {
   return typeId in QUALIFIER_KEYWORDS;
 }
 
-/** Returns the one of `typeIds` that a driver most likely looks for. Qualifiers do not count. */
-export function findMainTypeId(typeIds: string[]): string | undefined {
-  return Object.keys(TYPE_KEYWORDS).find((typeId) => typeIds.includes(typeId));
+/** Orders `typeIds` from the likeliest place to find to the likeliest landmark, without qualifiers. */
+export function rankTypeIds(typeIds: string[]): string[] {
+  return Object.keys(TYPE_KEYWORDS).filter((typeId) => typeIds.includes(typeId));
 }
 
 const PHRASES = Object.entries({ ...TYPE_KEYWORDS, ...QUALIFIER_KEYWORDS })

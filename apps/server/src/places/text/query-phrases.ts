@@ -7,6 +7,10 @@ const COMMAND = createPattern(
 const UNRANKED_PREFERENCE = createPattern(
   String.raw`^(?:ближайш\p{L}+|найближч\p{L}+|nearest|en yak[ıi]n|yak[ıi]n[ıi]mdaki)|(?:рядом(?: со мной)?|поблизости|поруч|l[ea] plus proche|autour de moi|pr[èe]s de moi|near me|nearby|[àa] proximit[ée]|pas ch[èe]re?)$`,
 );
+const NOW_WORD = 'now|maintenant|сейчас|зараз|[şs]imdi|[şs]u an(?:da)?';
+const OPEN_PHRASE = createPattern(
+  `(?:(?:${NOW_WORD}) )?(?:open|ouverte?s?|открыт(?:ая?|ое?|ы[йе]?)?|работает|(?:відчинен|відкрит)(?:[аеоі]|ий)|ашық|a[çc][ıi]k)(?: (?:${NOW_WORD}))?`,
+);
 /** Turkish writes the case ending of a name after an apostrophe: "Moda'ya", "Taksim'de". */
 const TURKISH_CASE_SUFFIX = /(?<=\p{L}{3})'(?:n?[dt][ae](?:n|ki)?|[yn]?[ae])(?!\p{L})/gu;
 /** After the possessive ending of a compound name, typed without the apostrophe: "iskelesine". */
@@ -31,6 +35,12 @@ export function removeRequestPhrases(text: string): string {
     .replace(MCDONALDS_NICKNAME, 'mcdonald')
     .trim();
   return description || text;
+}
+
+/** Returns undefined unless `text` has a word for "open", as in "pharmacie ouverte". */
+export function removeOpenPhrase(text: string): string | undefined {
+  const remainingText = text.replace(OPEN_PHRASE, '');
+  return remainingText === text ? undefined : remainingText;
 }
 
 /** Cuts Russian, Ukrainian and Turkish words to their stems, which match the nominative as prefixes. */
