@@ -35,9 +35,9 @@ export function getIncidentStatus(incident: IncidentEntity, nowMs: number): Inci
 /** A report without a heading confirms only an incident without one, and the reverse. */
 export function isDuplicatePosition(incident: IncidentEntity, report: IncidentReport): boolean {
   if (getDistanceM(incident, report) > DUPLICATE_RADIUS_M) return false;
-  const { heading = null } = report;
-  if (incident.heading === null || heading === null) return incident.heading === heading;
-  return Math.abs(getTurnAngleDeg(incident.heading, heading)) <= DUPLICATE_HEADING_TOLERANCE_DEG;
+  if (report.heading === undefined) return incident.isHeadingUnknown;
+  const angleDeg = Math.abs(getTurnAngleDeg(incident.heading, report.heading));
+  return !incident.isHeadingUnknown && angleDeg <= DUPLICATE_HEADING_TOLERANCE_DEG;
 }
 
 export function getVoteChanges(
@@ -57,10 +57,10 @@ export function getVoteChanges(
 
 /** Returns the speed that an incident imposes on its edge, or undefined if it has no effect. */
 export function getIncidentSpeedKmh(
-  { type, heading, confirmations }: IncidentEntity,
+  { type, isHeadingUnknown, confirmations }: IncidentEntity,
   edge: GraphEdge,
 ): number | undefined {
-  if (heading === null) return undefined;
+  if (isHeadingUnknown) return undefined;
   const isConfirmed = confirmations > 0;
   if (type === 'closed') return isConfirmed ? CLOSED_SPEED_KMH : undefined;
   const delayS = DELAY_S_BY_TYPE[type];

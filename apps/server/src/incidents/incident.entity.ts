@@ -15,9 +15,12 @@ export class IncidentEntity {
   @Column('double')
   lng!: number;
 
-  /** Null if the report had no heading. */
-  @Column('double', { nullable: true })
-  heading!: number | null;
+  @Column('double')
+  heading!: number;
+
+  /** The report had no heading, and `heading` is 0. */
+  @Column('boolean', { name: 'is_heading_unknown' })
+  isHeadingUnknown!: boolean;
 
   @Column('text', { nullable: true })
   comment!: string | null;

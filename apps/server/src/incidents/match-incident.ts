@@ -14,11 +14,11 @@ const CARRIAGEWAY_TOLERANCE_M = 15;
  */
 export function matchIncident(
   reader: GraphReader,
-  { lat, lng, heading }: IncidentEntity,
+  { lat, lng, heading, isHeadingUnknown }: IncidentEntity,
 ): EdgeProjection[] {
   const matchHeading = (headingDeg: number) =>
     matchPosition(reader, { lat, lng, heading: headingDeg });
-  if (heading !== null) return compact([matchHeading(heading)]);
+  if (!isHeadingUnknown) return compact([matchHeading(heading)]);
 
   const [nearest] = findEdgesNear(reader, { lat, lng }, MATCH_RADIUS_M);
   if (!nearest) return [];

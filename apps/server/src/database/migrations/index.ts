@@ -10,7 +10,7 @@ import { CreateTraffic1799300000011 } from './1799300000011-create-traffic.ts';
 import { CreateIncidents1799300000012 } from './1799300000012-create-incidents.ts';
 import { CreateChat1799300000013 } from './1799300000013-create-chat.ts';
 import { CreateModeration1799300000014 } from './1799300000014-create-moderation.ts';
-import { AllowUnknownIncidentHeading1799300000015 } from './1799300000015-allow-unknown-incident-heading.ts';
+import { AddIncidentHeadingFlag1799300000015 } from './1799300000015-add-incident-heading-flag.ts';
 
 export const migrations = [
   CreateRateLimits1799300000001,
@@ -25,5 +25,5 @@ export const migrations = [
   CreateIncidents1799300000012,
   CreateChat1799300000013,
   CreateModeration1799300000014,
-  AllowUnknownIncidentHeading1799300000015,
+  AddIncidentHeadingFlag1799300000015,
 ];

@@ -1,4 +1,5 @@
 import { interpolatePoint, movePoint } from '@virage/geo';
+import { DataSource } from 'typeorm';
 import { expect, test } from 'vitest';
 
 import {
@@ -13,6 +14,7 @@ import {
   refreshRoute,
 } from '../../traffic/__tests__/traffic-helpers.ts';
 import { ActiveIncidentService } from '../active-incident.service.ts';
+import { IncidentEntity } from '../incident.entity.ts';
 import { IncidentService } from '../incident.service.ts';
 import { setUpIncidentTests } from './incident-fixture.ts';
 
@@ -101,6 +103,21 @@ test('a report without a heading warns both directions, and slows or closes neit
   expect((await createIncident(users[2], { type: 'closed' })).id).not.toBe(incident.id);
   advanceTime(4 * 3600);
   expect((await fetchRoute(F, A)).incidentIds).toEqual([]);
+});
+
+test('a 1.0.0 instance can read and write incidents through the columns that it knows', async () => {
+  const { id } = await createIncident(users[0], { heading: undefined });
+  const dataSource = fixture.server.application.get(DataSource);
+  const columns = `type, lat, lng, heading, comment, author_id, confirmations, dismissals,
+    is_hidden, version, created_at, updated_at, expires_at`;
+  await dataSource.query(
+    `INSERT INTO incidents (id, ${columns}) SELECT 'copy', ${columns} FROM incidents WHERE id = ?`,
+    [id],
+  );
+  expect(await dataSource.manager.findOneBy(IncidentEntity, { id: 'copy' })).toMatchObject({
+    heading: 0,
+    isHeadingUnknown: false,
+  });
 });
 
 test('a report without a heading between two carriageways warns both, and not a parallel street', async () => {
