@@ -92,6 +92,7 @@ export const SEARCH_CASES = {
     ['rennes', 'pizza', ['Vesuvio']],
     ['rennes', 'essence pas chère', ['Relais du Canal']],
     ['moscow', 'заправка Курская', ['Fuel station']],
+    ['moscow', 'station', ['Fuel station', 'Верхняя', 'Курская', 'Семёновская']],
     ['rennes', 'station avia', ['Relais du Canal']],
     ['moscow', 'station total', ['Fuel station']],
     ['moscow', 'total station', ['Fuel station']],

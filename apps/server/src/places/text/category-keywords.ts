@@ -103,6 +103,7 @@ const PHRASES = Object.entries({ ...TYPE_KEYWORDS, ...QUALIFIER_KEYWORDS })
   .sort((first, second) => second.keys.length - first.keys.length);
 
 export const KEYWORD_KEYS = new Set(PHRASES.flatMap(({ keys }) => keys));
+const SINGLE_WORD_KEYS = new Set(PHRASES.flatMap(({ keys }) => (keys.length === 1 ? keys : [])));
 
 /**
  * Returns, for each word, the ids of the types that it names, alone or with its neighbours.
@@ -111,10 +112,14 @@ export const KEYWORD_KEYS = new Set(PHRASES.flatMap(({ keys }) => keys));
 export function findKeywordTypeIds(words: Word[], correctionKeys: string[][]): string[][] {
   const typeIds = words.map((): string[] => []);
   const phraseLengths: number[] = [];
-  const matchesKey = (index: number, key: string) => {
+  const matchesKey = (index: number, key: string, phraseLength: number) => {
     const word = words[index];
     if (!word) return false;
-    const isIncomplete = index === words.length - 1 && word.key.length >= MIN_KEYWORD_PREFIX_LENGTH;
+    const isIncomplete =
+      index === words.length - 1 &&
+      word.key.length >= MIN_KEYWORD_PREFIX_LENGTH &&
+      // The keyword "station" is not the start of "stationnement".
+      (phraseLength > 1 || !SINGLE_WORD_KEYS.has(word.key));
     return (
       (isIncomplete ? key.startsWith(word.key) : key === word.key) ||
       word.key === `${key}s` ||
@@ -123,7 +128,7 @@ export function findKeywordTypeIds(words: Word[], correctionKeys: string[][]): s
   };
   for (const { typeId, keys } of PHRASES) {
     for (const startIndex of words.keys()) {
-      if (!keys.every((key, offset) => matchesKey(startIndex + offset, key))) continue;
+      if (!keys.every((key, offset) => matchesKey(startIndex + offset, key, keys.length))) continue;
       for (let index = startIndex; index < startIndex + keys.length; index++) {
         // The longest phrase wins: "hôtel de ville" is no hotel.
         if ((phraseLengths[index] ??= keys.length) === keys.length) typeIds[index]!.push(typeId);
