@@ -11,7 +11,7 @@ import type { MailServer } from './mail-server.ts';
 
 export type ClientSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
-export interface RequestOptions {
+interface RequestOptions {
   body?: unknown;
   query?: Record<string, string | number>;
   token?: string;
@@ -19,7 +19,7 @@ export interface RequestOptions {
   clientAddress?: string;
 }
 
-export interface ServerResponse<Body> {
+interface ServerResponse<Body> {
   status: number;
   headers: Headers;
   body: Body;

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
-export interface TcpRelay {
+interface TcpRelay {
   /** `targetUrl` with the relay's address. */
   url: string;
   /** Drops every connection and refuses new ones, as a stopped service does. */

@@ -7,7 +7,7 @@ import { runServerCommand, type ServerProcess, startServerProcess } from './serv
 import { createTemporaryEnvironment, type TemporaryEnvironment } from './temporary-environment.ts';
 
 /** A path, or a generated map. */
-export type MapFile = string | OsmBuilder;
+type MapFile = string | OsmBuilder;
 
 export interface TemporaryServer extends ServerProcess {
   environment: TemporaryEnvironment;

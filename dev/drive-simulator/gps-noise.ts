@@ -1,21 +1,10 @@
 import type { Point } from '@virage/contracts';
 import { movePoint } from '@virage/geo';
-import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
+
+import { sampleNormal } from '../seeded-random.ts';
 
 /** A receiver's error drifts: it takes about this long to lose its correlation. */
 const CORRELATION_TIME_S = 20;
-
-/** Returns a generator of uniform numbers between 0 and 1, both excluded. */
-export function createRandom(seed: number): () => number {
-  const generator = xoroshiro128plus(seed);
-  // The first outputs of nearby seeds are nearly equal.
-  generator.unsafeJump?.();
-  return () => unsafeUniformIntDistribution(1, 2 ** 30 - 1, generator) / 2 ** 30;
-}
-
-export function sampleNormal(random: () => number): number {
-  return Math.sqrt(-2 * Math.log(random())) * Math.cos(2 * Math.PI * random());
-}
 
 /**
  * Returns a function that displaces one position a second by Gauss-Markov noise, with a standard

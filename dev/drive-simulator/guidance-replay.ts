@@ -14,7 +14,7 @@ import { formatAnnouncement } from '@virage/i18n';
 import { type DriveOptions, simulateDrive, type UntimedFix } from './simulate-drive.ts';
 
 /** An effect, with the time and the car's true offset at which the engine produced it. */
-export type RecordedEffect = GuidanceEffect & { timeMs: number; offsetM: number };
+type RecordedEffect = GuidanceEffect & { timeMs: number; offsetM: number };
 
 /** Runs the guidance engine on a simulated clock, and records its effects. */
 export class GuidanceReplay {

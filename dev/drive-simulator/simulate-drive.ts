@@ -1,8 +1,9 @@
 import type { Route } from '@virage/contracts';
 import { getPositionAtOffset, measurePolyline, normalizeBearingDeg } from '@virage/geo';
-import { KMH_PER_MPS, type LocationFix } from '@virage/guidance';
+import { KMH_PER_MPS, type PositionFix } from '@virage/guidance';
 
-import { createPositionNoise, createRandom, sampleNormal } from './gps-noise.ts';
+import { createRandom, sampleNormal } from '../seeded-random.ts';
+import { createPositionNoise } from './gps-noise.ts';
 import { getNextSpeedMps } from './speed-profile.ts';
 
 export interface DriveOptions {
@@ -16,9 +17,9 @@ export interface DriveOptions {
   seed?: number;
 }
 
-export type UntimedFix = Omit<LocationFix, 'timestampMs'>;
+export type UntimedFix = Omit<PositionFix, 'timestampMs'>;
 
-export interface DriveSample {
+interface DriveSample {
   fix: UntimedFix;
   /** Where the car really is. */
   offsetM: number;

@@ -3,7 +3,7 @@ import { movePoint, toCoordinate } from '@virage/geo';
 import { KMH_PER_MPS } from '@virage/guidance';
 
 /** In Rennes. */
-export const SYNTHETIC_ORIGIN: Point = { lat: 48.11, lng: -1.68 };
+const SYNTHETIC_ORIGIN: Point = { lat: 48.11, lng: -1.68 };
 
 /** Point `i` of a route whose legs are multiples of this length is at `i` times this offset. */
 export const POINT_SPACING_M = 25;
@@ -19,7 +19,7 @@ const TURN_ANGLES_DEG: Partial<Record<ManeuverType, number>> = {
 };
 
 /** A manoeuvre and the straight stretch after it. Without `maneuver`, the previous step goes on. */
-export interface SyntheticLeg extends Partial<Step> {
+interface SyntheticLeg extends Partial<Step> {
   distanceM: number;
 }
 

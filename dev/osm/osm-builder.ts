@@ -5,7 +5,7 @@ import { escapeUTF8 } from 'entities';
 
 export type OsmTags = Record<string, string>;
 
-export interface OsmMember {
+interface OsmMember {
   type: 'node' | 'way' | 'relation';
   ref: number;
   role: string;

@@ -2,7 +2,7 @@ import type { OsmTags } from '../osm/osm-builder.ts';
 import type { TownBuilder } from './town-builder.ts';
 import type { PlanPosition } from './town-plan.ts';
 
-export interface Street {
+interface Street {
   name: string;
   junctions: PlanPosition[];
   tags: OsmTags;

@@ -19,7 +19,7 @@ import { createRequestObserver } from './observability/request-observer.ts';
 import { StructuredLogger } from './observability/structured-logger.ts';
 import { RealtimeAdapter } from './realtime/realtime.adapter.ts';
 
-export interface ServerDependencies {
+interface ServerDependencies {
   clock?: Clock;
   logDestination?: DestinationStream;
 }

@@ -5,7 +5,7 @@ import {
   ROUTE_REFRESH_INTERVAL_S,
 } from '@virage/contracts';
 import { movePoint } from '@virage/geo';
-import type { LocationFix } from '@virage/guidance';
+import type { PositionFix } from '@virage/guidance';
 import type { RoutingApi } from '@virage/mobile/src/ports/routing-api.ts';
 
 import type { ServerClient } from '../../server-client.ts';
@@ -21,11 +21,11 @@ const ACCURACY_M = { good: 5, weak: 80 };
 /** A new route starts where the car was a moment ago. A loop also ends there. */
 const MAX_JOIN_OFFSET_M = 300;
 
-export interface DriveEnvironment {
+interface DriveEnvironment {
   clock: SimulatedClock;
   car: SimulatedCar;
   getActiveRoute: () => Route | undefined;
-  emitFix: (fix: LocationFix) => void;
+  emitFix: (fix: PositionFix) => void;
   waitForResponses: () => Promise<void>;
 }
 

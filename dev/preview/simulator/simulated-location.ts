@@ -1,17 +1,17 @@
-import type { LocationFix } from '@virage/guidance';
+import type { PositionFix } from '@virage/guidance';
 import type {
   LocationAccess,
   LocationAccuracy,
   LocationSource,
 } from '@virage/mobile/src/ports/location.ts';
 
-type FixListener = (fix: LocationFix) => void;
+type PositionListener = (fix: PositionFix) => void;
 
 /** Delivers fixes as a phone does: to watchers in the foreground, and to a started background task. */
 export class SimulatedLocation implements LocationSource {
   access: LocationAccess;
-  backgroundListener?: FixListener;
-  private readonly watchers = new Set<{ listener: FixListener }>();
+  backgroundListener?: PositionListener;
+  private readonly watchers = new Set<{ listener: PositionListener }>();
   private areBackgroundUpdatesStarted = false;
 
   constructor(foregroundPermission: LocationAccess['foregroundPermission']) {
@@ -23,7 +23,7 @@ export class SimulatedLocation implements LocationSource {
     };
   }
 
-  emitFix(fix: LocationFix, isInForeground: boolean): void {
+  emitFix(fix: PositionFix, isInForeground: boolean): void {
     if (this.access.foregroundPermission !== 'granted' || !this.access.areServicesEnabled) return;
     if (isInForeground) for (const { listener } of [...this.watchers]) listener(fix);
     if (this.areBackgroundUpdatesStarted) this.backgroundListener?.(fix);
@@ -45,7 +45,7 @@ export class SimulatedLocation implements LocationSource {
     return Promise.resolve();
   }
 
-  watchPosition(_accuracy: LocationAccuracy, listener: FixListener) {
+  watchPosition(_accuracy: LocationAccuracy, listener: PositionListener) {
     const watcher = { listener };
     this.watchers.add(watcher);
     return Promise.resolve(() => void this.watchers.delete(watcher));

@@ -35,7 +35,7 @@ export const buildingsResponseSchema = z.object({ buildings: z.array(buildingSch
 export type BuildingsResponse = z.infer<typeof buildingsResponseSchema>;
 
 /** An empty label means none. */
-export const entranceLabelSchema = createUserTextSchema({
+const entranceLabelSchema = createUserTextSchema({
   minLength: 0,
   maxLength: ENTRANCE_LABEL_MAX_LENGTH,
 });

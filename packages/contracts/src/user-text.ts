@@ -13,14 +13,14 @@ const PADDING_CHARACTERS =
   /[\u00AD\u115F\u1160\u180E\u200B\u200E\u200F\u2060-\u2064\u2800\u3164\uFFA0]/g;
 const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}]/u;
 
-export interface TextLimits {
+interface TextLimits {
   /** 1 by default. */
   minLength?: number;
   maxLength: number;
 }
 
 /** `TEXT_EMPTY` stands for any text under `minLength`. */
-export type TextViolation = 'TEXT_EMPTY' | 'TEXT_TOO_LONG' | 'LINK_BLOCKED';
+type TextViolation = 'TEXT_EMPTY' | 'TEXT_TOO_LONG' | 'LINK_BLOCKED';
 
 /** Returns the text as one trimmed line, or an empty string if none of it is visible. */
 export function normalizeUserText(text: string): string {

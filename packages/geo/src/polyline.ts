@@ -17,7 +17,7 @@ export interface MeasuredPolyline {
   lengthM: number;
 }
 
-export interface SegmentProjection {
+interface SegmentProjection {
   /** 0 at the segment's start and 1 at its end. */
   fraction: number;
   /** From the projected point to the segment. */
@@ -32,7 +32,7 @@ export interface PolylinePosition {
   bearingDeg: number;
 }
 
-export interface PolylineProjection extends PolylinePosition {
+interface PolylineProjection extends PolylinePosition {
   /** From the projected point to the polyline. */
   distanceM: number;
 }

@@ -13,12 +13,12 @@ import type {
 
 import type { DriveSnapshot } from './drive/drive-snapshot.ts';
 import type { GuidanceConditions } from './guidance-state.ts';
-import type { LocationFix } from './location-fix.ts';
+import type { PositionFix } from './position-fix.ts';
 import type { Trip } from './trip.ts';
 
 export type GuidanceInput =
   /** One fix or a batch, in any order. The newest is taken to be current. */
-  | { type: 'fixes_received'; fixes: readonly LocationFix[] }
+  | { type: 'fixes_received'; fixes: readonly PositionFix[] }
   /** Covers gaps between fixes. While fixes arrive, no decision needs it. */
   | { type: 'tick' }
   /** The app has stopped listening for fixes in the middle of a drive. */

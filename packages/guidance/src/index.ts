@@ -11,7 +11,7 @@ export type {
   SpeakEffect,
 } from './guidance-events.ts';
 export { type GuidanceState, INITIAL_GUIDANCE_STATE, isGuiding } from './guidance-state.ts';
-export type { LocationFix } from './location-fix.ts';
+export type { PositionFix } from './position-fix.ts';
 export type { VehiclePosition } from './positioning/positioning.ts';
 export { KMH_PER_MPS } from './positioning/velocity.ts';
 export type { Trip, TripSummary } from './trip.ts';

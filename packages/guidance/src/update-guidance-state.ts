@@ -12,12 +12,12 @@ import {
 } from './free-drive.ts';
 import type { GuidanceEffect, GuidanceEvent } from './guidance-events.ts';
 import { type DriveState, type GuidanceState, isGuiding, updateDrive } from './guidance-state.ts';
-import type { LocationFix } from './location-fix.ts';
+import type { PositionFix } from './position-fix.ts';
 import { sequenceFixes } from './positioning/fix-sequence.ts';
 import { updatePositioning } from './positioning/positioning.ts';
 import { rejectParkingTarget, summarizeTrip } from './trip.ts';
 
-export interface GuidanceUpdate {
+interface GuidanceUpdate {
   state: GuidanceState;
   effects: GuidanceEffect[];
 }
@@ -100,7 +100,7 @@ function applyEvent(
 
 function applyFixes(
   state: GuidanceState,
-  deliveredFixes: readonly LocationFix[],
+  deliveredFixes: readonly PositionFix[],
   effects: GuidanceEffect[],
 ): GuidanceState {
   const { sequence, fixes } = sequenceFixes(state.fixSequence, deliveredFixes, state.timeMs);

@@ -1,4 +1,4 @@
-export interface DeviceTraits {
+interface DeviceTraits {
   userAgent: string;
   maxTouchPoints: number;
   /** The device has a touch screen, and neither a mouse nor a touchpad. */

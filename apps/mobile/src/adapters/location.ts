@@ -1,4 +1,4 @@
-import { KMH_PER_MPS, type LocationFix } from '@virage/guidance';
+import { KMH_PER_MPS, type PositionFix } from '@virage/guidance';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
@@ -22,7 +22,7 @@ const OPTIONS_BY_ACCURACY: Record<LocationAccuracy, Location.LocationOptions> = 
  * iOS reports an unknown value as negative, and Android as 0. A speed of 0 is passed on, because it
  * is also the speed of a standing car.
  */
-function toLocationFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+function toPositionFix({ coords, timestamp }: Location.LocationObject): PositionFix {
   const { latitude, longitude, accuracy, speed, heading } = coords;
   return {
     lat: latitude,
@@ -74,7 +74,7 @@ export const expoLocationSource: LocationSource = {
       Location.watchPositionAsync(
         // Declining Google's "improve location accuracy" dialog would fail the watch, although GPS works.
         { ...OPTIONS_BY_ACCURACY[accuracy], mayShowUserSettingsDialog: false },
-        (location) => listener(toLocationFix(location)),
+        (location) => listener(toPositionFix(location)),
         scheduleRestart,
       );
 
@@ -105,13 +105,13 @@ export const expoLocationSource: LocationSource = {
 
 /** Must be called while the entry module loads: a headless launch mounts no component. */
 export function defineBackgroundLocationTask(
-  receiveFixes: (fixes: LocationFix[]) => Promise<void>,
+  receiveFixes: (fixes: PositionFix[]) => Promise<void>,
 ): void {
   defineTask<{ locations: Location.LocationObject[] }>(
     BACKGROUND_TASK_NAME,
     async ({ data, error }) => {
       // An error means that there is no position, which guidance detects from the gap between fixes.
-      if (!error) await receiveFixes(data.locations.map(toLocationFix));
+      if (!error) await receiveFixes(data.locations.map(toPositionFix));
     },
   );
 }

@@ -1,7 +1,7 @@
 import './polyfills.ts';
 
 import { createListenerMiddleware } from '@reduxjs/toolkit';
-import type { LocationFix } from '@virage/guidance';
+import type { PositionFix } from '@virage/guidance';
 import { createI18n } from '@virage/i18n';
 
 import type { AppDependencies } from '../ports/app-dependencies.ts';
@@ -34,7 +34,7 @@ export function createAppRuntime(dependencies: AppDependencies) {
     services,
     /** Resolves once the stored state is restored. */
     ready,
-    receiveBackgroundFixes: (fixes: LocationFix[]): Promise<void> =>
+    receiveBackgroundFixes: (fixes: PositionFix[]): Promise<void> =>
       ready.then(() => receiveBackgroundFixes(fixes)),
   };
 }

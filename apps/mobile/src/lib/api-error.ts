@@ -3,7 +3,7 @@ import type { i18n } from 'i18next';
 
 import { formatDateTime, formatDuration } from './format-time.ts';
 
-export type ApiErrorCode = ErrorCode | 'NO_CONNECTION';
+type ApiErrorCode = ErrorCode | 'NO_CONNECTION';
 
 /** A refused or failed request, over HTTP or the socket. */
 export class ApiError extends Error {

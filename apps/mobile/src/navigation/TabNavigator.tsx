@@ -15,7 +15,7 @@ import type { TabParamList } from './param-lists.ts';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const TAB_ICONS = { Map: 'map', Chats: 'chatbubbles', Menu: 'menu' } as const;
+const ICON_NAMES_BY_TAB = { Map: 'map', Chats: 'chatbubbles', Menu: 'menu' } as const;
 
 export function TabNavigator() {
   const { t } = useTranslation();
@@ -47,7 +47,9 @@ export function TabNavigator() {
             : { height: TAB_BAR_HEIGHT + labelGrowth + insets.bottom, paddingTop: SPACING.xxs },
         tabBarIcon: ({ focused }) => (
           <Icon
-            name={focused ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}
+            name={
+              focused ? ICON_NAMES_BY_TAB[route.name] : `${ICON_NAMES_BY_TAB[route.name]}-outline`
+            }
             color={focused ? 'selectionForeground' : 'supportingText'}
             size="large"
           />

@@ -1,4 +1,4 @@
-import type { LocationFix } from '@virage/guidance';
+import type { PositionFix } from '@virage/guidance';
 
 import type { Unsubscribe } from './subscription.ts';
 
@@ -20,7 +20,7 @@ export interface LocationSource {
   /** Delivers fixes while the app is in the foreground. */
   watchPosition(
     accuracy: LocationAccuracy,
-    listener: (fix: LocationFix) => void,
+    listener: (fix: PositionFix) => void,
   ): Promise<Unsubscribe>;
   /** The entry point's background task passes these fixes to the runtime's `receiveBackgroundFixes`. */
   startBackgroundUpdates(): Promise<void>;

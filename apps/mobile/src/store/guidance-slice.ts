@@ -1,9 +1,9 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { GuidanceView, Trip } from '@virage/guidance';
 
-export type SessionState = 'idle' | 'previewing' | 'guiding' | 'rerouting' | 'arrived' | 'ended';
+type SessionState = 'idle' | 'previewing' | 'guiding' | 'rerouting' | 'arrived' | 'ended';
 
-export interface GuidanceSession {
+interface GuidanceSession {
   state: SessionState;
   routeId?: string;
   offRouteSince?: string;

@@ -8,7 +8,7 @@ import type { LocationAccess } from '../ports/location.ts';
 const COARSE_POSITION_STEP_M = 100;
 const MOVING_SPEED_KMH = 10;
 
-export type LocationStatus =
+type LocationStatus =
   'unknown' | 'undetermined' | 'denied' | 'approximate' | 'services_off' | 'granted';
 
 interface LocationState {

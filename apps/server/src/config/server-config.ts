@@ -91,7 +91,7 @@ const serverSettingsSchema = mapSettingsSchema.extend({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 
 /** An empty variable counts as unset, except that an empty `CLOSED_BORDERS` opens every border. */
 export function parseSettings<Schema extends z.ZodType>(

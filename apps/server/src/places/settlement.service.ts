@@ -7,7 +7,7 @@ import { SearchIndexService } from './index/search-index.service.ts';
 import { MARKER_TERMS } from './index/terms.ts';
 import { PlaceRepository } from './place.repository.ts';
 
-export interface Town extends Point {
+interface Town extends Point {
   /** Stable across map imports. */
   id: string;
   name: string;

@@ -4,7 +4,7 @@ import { measurePolyline, projectOntoPolyline } from '@virage/geo';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 
 /** The part of a route that lies ahead of the car. */
-export interface PathAhead {
+interface PathAhead {
   /** From the edge under the car on. */
   edgeIds: ArrayLike<number>;
   origin: Point;

@@ -22,7 +22,7 @@ const CORNER_LENGTH_M = 60;
 const MAX_PARALLEL_LENGTH_DIFFERENCE_M = 1;
 const SAME_NODE_DISTANCE_M = 0.2;
 
-export type Side = 'left' | 'right';
+type Side = 'left' | 'right';
 
 /** The angles are relative to the road that enters the junction, and positive to the right. */
 export interface Branch {

@@ -2,7 +2,7 @@ import { getDistanceM, movePoint } from '@virage/geo';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { createRandom } from '../../../../dev/drive-simulator/gps-noise.ts';
+import { createRandom } from '../../../../dev/seeded-random.ts';
 import { simulateDrive } from '../../../../dev/drive-simulator/simulate-drive.ts';
 import {
   ARRIVAL_TEXT,

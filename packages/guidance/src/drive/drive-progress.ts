@@ -1,6 +1,6 @@
 import type { GuidanceEffect } from '../guidance-events.ts';
 import { type DriveState, isOnRoute, updateDrive } from '../guidance-state.ts';
-import type { LocationFix } from '../location-fix.ts';
+import type { PositionFix } from '../position-fix.ts';
 import { getWeakFixErrorM, updatePositioning } from '../positioning/positioning.ts';
 import { clearWarnings, updateWarnings } from '../warnings/warnings.ts';
 import { updateArrival } from './arrival.ts';
@@ -26,7 +26,7 @@ export function trackWithoutFix(state: DriveState, effects: GuidanceEffect[]): D
 /** Moves the car along the route. It runs for every fix of a batch. */
 export function trackFix(
   state: DriveState,
-  fix: LocationFix,
+  fix: PositionFix,
   effects: GuidanceEffect[],
 ): DriveState {
   if ((fix.accuracyM ?? 0) > MAX_USABLE_ACCURACY_M) {

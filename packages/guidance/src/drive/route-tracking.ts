@@ -2,7 +2,7 @@ import { OFF_ROUTE_DISTANCE_M, OFF_ROUTE_MIN_SPEED_KMH } from '@virage/contracts
 import { getDistanceM, projectOntoPolyline, toPoint } from '@virage/geo';
 
 import type { Drive, DriveState, RouteTracking } from '../guidance-state.ts';
-import type { LocationFix } from '../location-fix.ts';
+import type { PositionFix } from '../position-fix.ts';
 import { MAX_LOCAL_JUMP_M, MAX_PLAUSIBLE_SPEED_MPS } from '../positioning/position-jump.ts';
 import {
   getWeakFixErrorM,
@@ -52,7 +52,7 @@ function getMaxDrivenDistanceM(sinceMs: number, timeMs: number): number {
 }
 
 /** True if `fix` is on a part of the route that the car can have reached since it was last on it. */
-export function isOnReachableRoute({ drive, timeMs }: DriveState, fix: LocationFix): boolean {
+export function isOnReachableRoute({ drive, timeMs }: DriveState, fix: PositionFix): boolean {
   const { offsetM, offRouteSinceMs, unknownSinceMs, updatedAtMs } = drive.tracking;
   const matchedAtMs = offRouteSinceMs ?? unknownSinceMs ?? updatedAtMs;
   const rangeM = MAX_LOCAL_JUMP_M + getMaxDrivenDistanceM(matchedAtMs, timeMs);

@@ -1,7 +1,7 @@
 import type { Point } from '@virage/contracts';
 import { getDistanceM, interpolatePoint, movePoint } from '@virage/geo';
 
-import type { LocationFix } from '../location-fix.ts';
+import type { PositionFix } from '../position-fix.ts';
 import { KMH_PER_MPS } from './velocity.ts';
 
 /** A more accurate fix is used as it is. */
@@ -14,7 +14,7 @@ const TIME_CONSTANT_S = 15;
  * buildings a receiver's position drifts by tens of metres, while its speed and heading, which come
  * from the Doppler shift, stay accurate. The result follows those, and the position only slowly.
  */
-export function filterDrift(lastPoint: Point, lastFix: LocationFix, fix: LocationFix): Point {
+export function filterDrift(lastPoint: Point, lastFix: PositionFix, fix: PositionFix): Point {
   const { accuracyM = 0, speedKmh = 0, headingDeg = 0 } = fix;
   const intervalS = (fix.timestampMs - lastFix.timestampMs) / 1000;
   if (accuracyM <= MIN_FILTERED_ACCURACY_M || intervalS > MAX_FILTERED_INTERVAL_S) return fix;

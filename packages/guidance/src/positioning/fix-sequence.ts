@@ -1,4 +1,4 @@
-import type { LocationFix } from '../location-fix.ts';
+import type { PositionFix } from '../position-fix.ts';
 
 /** Late fixes that keep pace with the phone's clock for this long come from a clock that was set back. */
 const CLOCK_STEP_CONFIRMATION_MS = 1500;
@@ -22,7 +22,7 @@ export interface FixSequence {
   lateDelivery?: Delivery;
 }
 
-function isFixWellFormed({ lat, lng, timestampMs }: LocationFix): boolean {
+function isFixWellFormed({ lat, lng, timestampMs }: PositionFix): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && Number.isFinite(timestampMs);
 }
 
@@ -33,9 +33,9 @@ function getDelayMs({ timestampMs, receivedAtMs }: Delivery): number {
 /** Returns the new fixes of a delivery in order, without malformed, duplicate and late ones. */
 export function sequenceFixes(
   sequence: FixSequence,
-  deliveredFixes: readonly LocationFix[],
+  deliveredFixes: readonly PositionFix[],
   receivedAtMs: number,
-): { sequence: FixSequence; fixes: LocationFix[] } {
+): { sequence: FixSequence; fixes: PositionFix[] } {
   const { correctionMs, lastDelivery, lateDelivery } = sequence;
   const sortedFixes = deliveredFixes
     .filter(isFixWellFormed)

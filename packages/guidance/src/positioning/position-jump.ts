@@ -1,6 +1,6 @@
 import { getDistanceM } from '@virage/geo';
 
-import type { LocationFix } from '../location-fix.ts';
+import type { PositionFix } from '../position-fix.ts';
 
 const MAX_SPEED_MPS = 70;
 const JUMP_TOLERANCE_M = 150;
@@ -20,22 +20,22 @@ const MIN_REACHABLE_JUMP_STRAIGHTNESS = 0.9;
 
 /** Consecutive fixes that agree with each other, but not with the last trusted fix. */
 export interface PositionJump {
-  firstFix: LocationFix;
-  lastFix: LocationFix;
+  firstFix: PositionFix;
+  lastFix: PositionFix;
   pathLengthM: number;
   /** Both describe the jump's start, since any position becomes reachable in enough time. */
   isReachable: boolean;
   isExpected: boolean;
 }
 
-export function isFixReachable(from: LocationFix, to: LocationFix): boolean {
+export function isFixReachable(from: PositionFix, to: PositionFix): boolean {
   const elapsedS = Math.max(0, to.timestampMs - from.timestampMs) / 1000;
   const toleranceM = JUMP_TOLERANCE_M + (from.accuracyM ?? 0) + (to.accuracyM ?? 0);
   return getDistanceM(from, to) <= MAX_SPEED_MPS * elapsedS + toleranceM;
 }
 
 /** After a gap the true position is reachable from a spoofed one, but it is not near it. */
-function continuesJump({ lastFix }: PositionJump, fix: LocationFix): boolean {
+function continuesJump({ lastFix }: PositionJump, fix: PositionFix): boolean {
   return isFixReachable(lastFix, fix) && getDistanceM(lastFix, fix) <= MAX_LOCAL_JUMP_M;
 }
 
@@ -59,8 +59,8 @@ function isMovementPlausible(
  */
 export function updatePositionJump(
   jump: PositionJump | undefined,
-  trustedFix: LocationFix,
-  fix: LocationFix,
+  trustedFix: PositionFix,
+  fix: PositionFix,
   isFixExpected: () => boolean,
 ): PositionJump | undefined {
   const isLocal = getDistanceM(trustedFix, fix) <= MAX_LOCAL_JUMP_M;

@@ -1,7 +1,7 @@
 import type { Point } from '@virage/contracts';
 import { getDistanceM } from '@virage/geo';
 
-import { isFixWeak, type LocationFix } from '../location-fix.ts';
+import { isFixWeak, type PositionFix } from '../position-fix.ts';
 import { filterDrift } from './drift-filter.ts';
 import { isFixReachable, type PositionJump, updatePositionJump } from './position-jump.ts';
 import {
@@ -30,7 +30,7 @@ export interface Positioning {
   /** The distance driven between the last two trusted fixes. */
   movedDistanceM: number;
   /** The trusted fixes from which velocity is derived, the newest last. */
-  recentFixes: readonly LocationFix[];
+  recentFixes: readonly PositionFix[];
   jump?: PositionJump;
   /** The last fix was inaccurate or not trusted. */
   isSignalWeak: boolean;
@@ -60,7 +60,7 @@ export function getWeakFixErrorM({ recentFixes }: Positioning): number {
  */
 export function updatePositioning(
   positioning: Positioning,
-  fix: LocationFix,
+  fix: PositionFix,
   isFixExpected?: () => boolean,
 ): Positioning {
   const lastFix = positioning.recentFixes[positioning.recentFixes.length - 1];
@@ -89,12 +89,12 @@ export function updatePositioning(
   };
 }
 
-function isNearFix(from: LocationFix, to: LocationFix): boolean {
+function isNearFix(from: PositionFix, to: PositionFix): boolean {
   const errorM = (from.accuracyM ?? 0) + (to.accuracyM ?? 0);
   return getDistanceM(from, to) <= MAX_HEADING_DISTANCE_M + errorM;
 }
 
-function getMovedDistanceM(from: LocationFix, to: LocationFix, speedKmh: number): number {
+function getMovedDistanceM(from: PositionFix, to: PositionFix, speedKmh: number): number {
   const intervalMs = to.timestampMs - from.timestampMs;
   if (intervalMs > MAX_INTEGRATED_INTERVAL_MS) return getDistanceM(from, to);
   return (speedKmh / KMH_PER_MPS) * (intervalMs / 1000);

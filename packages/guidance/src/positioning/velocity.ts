@@ -1,6 +1,6 @@
 import { getBearingDeg, getDistanceM } from '@virage/geo';
 
-import { isFixWeak, type LocationFix } from '../location-fix.ts';
+import { isFixWeak, type PositionFix } from '../position-fix.ts';
 
 export const KMH_PER_MPS = 3.6;
 
@@ -20,12 +20,12 @@ const MIN_STRAIGHTNESS = 0.7;
 /** Android reports an unknown speed as 0, so clear movement overrides a reported 0. */
 const MIN_SPEED_OVERRIDING_ZERO_KMH = 20;
 
-function getAverageSpeedKmh(from: LocationFix, to: LocationFix): number {
+function getAverageSpeedKmh(from: PositionFix, to: PositionFix): number {
   return (getDistanceM(from, to) / ((to.timestampMs - from.timestampMs) / 1000)) * KMH_PER_MPS;
 }
 
 /** Returns the fixes of the last `VELOCITY_WINDOW_MS`, and at least the last two. */
-function selectVelocityWindow(fixes: readonly LocationFix[]): readonly LocationFix[] {
+function selectVelocityWindow(fixes: readonly PositionFix[]): readonly PositionFix[] {
   const startMs = fixes[fixes.length - 1]!.timestampMs - VELOCITY_WINDOW_MS;
   let startIndex = Math.max(0, fixes.length - 2);
   while (startIndex > 0 && fixes[startIndex - 1]!.timestampMs >= startMs) startIndex--;
@@ -33,14 +33,14 @@ function selectVelocityWindow(fixes: readonly LocationFix[]): readonly LocationF
 }
 
 /** Weak fixes scatter too widely to form a path, so only a displacement beyond both errors counts. */
-function exceedsErrors(from: LocationFix, to: LocationFix): boolean {
+function exceedsErrors(from: PositionFix, to: PositionFix): boolean {
   return (
     to.timestampMs - from.timestampMs >= VELOCITY_WINDOW_MS &&
     getDistanceM(from, to) > (from.accuracyM ?? 0) + (to.accuracyM ?? 0)
   );
 }
 
-function deriveSpeedKmh(fixes: readonly LocationFix[]): number {
+function deriveSpeedKmh(fixes: readonly PositionFix[]): number {
   const first = fixes[0]!;
   const last = fixes[fixes.length - 1]!;
   const displacementM = getDistanceM(first, last);
@@ -55,7 +55,7 @@ function deriveSpeedKmh(fixes: readonly LocationFix[]): number {
 }
 
 /** Returns the speed at the last of `recentFixes`: the reported one, or else one from the positions. */
-export function getSpeedKmh(recentFixes: readonly LocationFix[]): number {
+export function getSpeedKmh(recentFixes: readonly PositionFix[]): number {
   const first = recentFixes[0]!;
   const last = recentFixes[recentFixes.length - 1]!;
   const { speedKmh } = last;
@@ -70,7 +70,7 @@ export function getSpeedKmh(recentFixes: readonly LocationFix[]): number {
 }
 
 /** Returns the heading of a moving car at the last of `fixes`. A reported 0 may mean unknown. */
-export function getHeadingDeg(fixes: readonly LocationFix[]): number | undefined {
+export function getHeadingDeg(fixes: readonly PositionFix[]): number | undefined {
   const last = fixes[fixes.length - 1]!;
   if (last.headingDeg !== undefined && last.headingDeg > 0) return last.headingDeg;
   for (let index = fixes.length - 2; index >= 0; index--) {

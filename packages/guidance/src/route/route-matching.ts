@@ -30,7 +30,7 @@ export interface DirectedPoint extends Point {
   headingDeg?: number;
 }
 
-export interface RouteMatch {
+interface RouteMatch {
   offsetM: number;
   distanceM: number;
   /** From 0 to 180, and 0 for a position without a heading. */

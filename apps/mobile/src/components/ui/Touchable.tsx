@@ -5,7 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { MinTouchTargetContext } from './touch-target.ts';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const ReanimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -21,7 +21,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
   const enabledOpacity = isPressed ? OPACITY.pressed : 1;
 
   return (
-    <AnimatedPressable
+    <ReanimatedPressable
       role="button"
       onPress={() => onPress()}
       onPressIn={() => setIsPressed(true)}

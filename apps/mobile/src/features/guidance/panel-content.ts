@@ -6,7 +6,7 @@ import type { TFunction } from 'i18next';
 /** Earlier than this, the lanes of a manoeuvre would be taken for those of the junction in view. */
 const LANE_HINT_DISTANCE_M = { street: 500, motorway: 2000 };
 
-export interface PanelContent {
+interface PanelContent {
   /** A manoeuvre, or a direction in degrees clockwise from the top of the screen. */
   icon: Step | number;
   headline: string;

@@ -1,4 +1,4 @@
-import type { LocationFix } from '@virage/guidance';
+import type { PositionFix } from '@virage/guidance';
 
 import {
   type GuidanceNotice,
@@ -29,7 +29,7 @@ export function createGuidanceServices(
   const { store } = context;
   const { clock, isOnline, isInForeground } = context.dependencies;
   const engine = createGuidanceEngine(clock);
-  const receiveFixes = (fixes: LocationFix[]) =>
+  const receiveFixes = (fixes: PositionFix[]) =>
     engine.sendEvent({ type: 'fixes_received', fixes });
 
   const location = createLocationService(context, (fix) => receiveFixes([fix]));

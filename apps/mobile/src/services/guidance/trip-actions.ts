@@ -11,7 +11,7 @@ import { ApiError } from '../../lib/api-error.ts';
 import type { ServiceContext } from '../service-context.ts';
 import type { GuidanceEngine } from './guidance-engine.ts';
 
-export interface GuidancePlan extends AvoidOptions {
+interface GuidancePlan extends AvoidOptions {
   route: Route;
   /** The routes that the driver saw in the preview and did not choose. */
   alternatives: readonly Route[];

@@ -68,7 +68,7 @@ export function createReportService(context: ServiceContext) {
     store.dispatch(dequeueReport(report.id));
   }
 
-  async function flushQueue(): Promise<void> {
+  async function sendQueuedReports(): Promise<void> {
     if (isFlushing) return;
     isFlushing = true;
     for (const queuedReport of selectQueuedReports(store.getState())) {
@@ -81,7 +81,7 @@ export function createReportService(context: ServiceContext) {
   function scheduleFlush(): void {
     cancelScheduledFlush?.();
     if (selectQueuedReports(store.getState()).length === 0) return;
-    cancelScheduledFlush = clock.startTimeout(() => void flushQueue(), RETRY_DELAY_MS);
+    cancelScheduledFlush = clock.startTimeout(() => void sendQueuedReports(), RETRY_DELAY_MS);
   }
 
   /** Rejects with the server's refusal. The report's `id` makes a retry after a lost response safe. */
@@ -110,8 +110,8 @@ export function createReportService(context: ServiceContext) {
       select: selectQueuedReports,
       restore: enqueueReports,
     });
-    isOnline.subscribe(() => void flushQueue());
-    void flushQueue();
+    isOnline.subscribe(() => void sendQueuedReports());
+    void sendQueuedReports();
   }
 
   return { submitReport, startReportQueue };

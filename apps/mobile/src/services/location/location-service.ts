@@ -1,4 +1,4 @@
-import type { LocationFix } from '@virage/guidance';
+import type { PositionFix } from '@virage/guidance';
 
 import type { LocationAccuracy } from '../../ports/location.ts';
 import type { Unsubscribe } from '../../ports/subscription.ts';
@@ -17,7 +17,7 @@ const SERVICES_POLL_INTERVAL_MS = 3000;
 /** Tracks location access, and watches the position while the app is in the foreground. */
 export function createLocationService(
   { dependencies, store }: ServiceContext,
-  receiveFix: (fix: LocationFix) => void,
+  receiveFix: (fix: PositionFix) => void,
 ) {
   const { location, isInForeground, systemLinks, clock } = dependencies;
   let requiredAccuracy: LocationAccuracy = 'balanced';

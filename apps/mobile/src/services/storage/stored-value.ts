@@ -9,7 +9,7 @@ export interface StoredValueOptions<Value> {
   schema: z.ZodType<Value>;
 }
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   /** Resolves to undefined when the entry is missing or cannot be read. */
   readValue: () => Promise<Value | undefined>;
   writeValue: (value: Value) => Promise<void>;

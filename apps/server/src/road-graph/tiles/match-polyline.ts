@@ -25,7 +25,7 @@ const REVISIT_DISTANCE_M = 100;
 /** A shorter overlap at either end comes from the imprecision of the polyline. */
 const MIN_END_OVERLAP_M = 10;
 
-export interface EdgeStretch {
+interface EdgeStretch {
   edge: GraphEdge;
   fromFraction: number;
   toFraction: number;

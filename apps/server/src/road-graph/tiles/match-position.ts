@@ -19,7 +19,7 @@ const PENALTY_M_PER_CLASS_RANK = 0.7;
 /** At a junction, the edge that the car enters is preferred to the one that it leaves. */
 const EDGE_END_PENALTY_M = 2;
 
-export interface DirectedPosition extends Point {
+interface DirectedPosition extends Point {
   heading: number;
 }
 

@@ -9,7 +9,7 @@ import type { GraphReader } from './graph-reader.ts';
 const POINT_TOLERANCE_DEG = 1.5e-6;
 const SEGMENT_TOLERANCE_M = 0.5;
 
-export interface TracedEdge {
+interface TracedEdge {
   edge: GraphEdge;
   fromIdx: number;
   toIdx: number;

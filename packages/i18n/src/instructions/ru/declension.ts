@@ -1,7 +1,7 @@
 import type { Gender } from './numerals.ts';
 
 /** «на Тверскую улицу» and «по Тверской улице». */
-export type GrammaticalCase = 'accusative' | 'dative';
+type GrammaticalCase = 'accusative' | 'dative';
 
 type EndingRule = readonly [ending: RegExp, accusative: string, dative: string];
 

@@ -28,7 +28,7 @@ const ON_ROUTE_TOLERANCE_M = 3;
 /** A larger movement is a relocation, which is not animated. */
 const MAX_ANIMATED_DISTANCE_M = 300;
 
-export interface RoutePosition {
+interface RoutePosition {
   line: MeasuredPolyline;
   offsetM: number;
   distanceToStepM: number;

@@ -1,13 +1,13 @@
 import { type Point, WEAK_GPS_ACCURACY_M } from '@virage/contracts';
 
 /** One position from the phone. A field that the phone does not know is undefined. */
-export interface LocationFix extends Point {
+export interface PositionFix extends Point {
   timestampMs: number;
   accuracyM?: number;
   speedKmh?: number;
   headingDeg?: number;
 }
 
-export function isFixWeak({ accuracyM = 0 }: LocationFix): boolean {
+export function isFixWeak({ accuracyM = 0 }: PositionFix): boolean {
   return accuracyM > WEAK_GPS_ACCURACY_M;
 }
