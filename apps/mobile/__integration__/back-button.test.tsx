@@ -5,6 +5,7 @@ import { Modal } from 'react-native';
 
 import { updateSession } from '../src/store/auth-session-slice.ts';
 import { selectSessionState } from '../src/store/guidance-slice.ts';
+import { tripPlanningSlice } from '../src/store/trip-planning-slice.ts';
 import { fillField, USER } from '../test/account-fixtures.ts';
 import { createIncident, driveEast, startGuidance } from '../test/guidance-screen.ts';
 import {
@@ -181,4 +182,45 @@ test('Back on the offer to resume keeps the stored drive', async () => {
     await screen.findByRole('button', { name: 'Resume' });
     await pressBack(app);
   }
+});
+
+async function relaunchDuringDrive() {
+  const { storageEntries, ...firstApp } = await renderTripApp();
+  await startGuidance(firstApp);
+  screen.unmount();
+  const app = await renderTripApp({ storageEntries });
+  await screen.findByText('Resume your drive?');
+  return app;
+}
+
+test.each([
+  ['Resume', 'guiding'],
+  ['End drive', 'idle'],
+])(
+  'a chip reopens the closed offer to resume, and %s removes it',
+  async (answer, expectedState) => {
+    const app = await relaunchDuringDrive();
+    await pressBack(app);
+    expect(screen.queryByText('Resume your drive?')).toBeNull();
+
+    await runSteps(app, 'Resume');
+    expect(screen.getByText('Resume your drive?')).toBeOnTheScreen();
+    await runSteps(app, answer);
+
+    expect(getSessionState(app)).toBe(expectedState);
+    expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
+  },
+);
+
+test('Back closes a linked place that was open before the drive resumed', async () => {
+  const { openPlace } = tripPlanningSlice.actions;
+  const app = await relaunchDuringDrive();
+  await act(async () => app.runtime.store.dispatch(openPlace({ ...CAR_POSITION, name: 'Depot' })));
+  await runSteps(app, 'Resume');
+  expect(screen.getByText('Depot')).toBeOnTheScreen();
+
+  await pressBack(app);
+
+  expect(screen.queryByText('Depot')).toBeNull();
+  expect(getSessionState(app)).toBe('guiding');
 });

@@ -4,6 +4,7 @@ import { getBoundingBoxAround, getDistanceM } from '@virage/geo';
 import { COLORS } from '@virage/theme';
 
 import { ApiError } from '../src/lib/api-error.ts';
+import { openIncidentDetails } from '../src/store/incidents-slice.ts';
 import { changeSettings } from '../src/store/settings-slice.ts';
 import { clearUserData } from '../src/store/user-data-actions.ts';
 import {
@@ -222,4 +223,14 @@ test('a signed-out driver is asked to sign in before reporting', async () => {
   await pressControl('Report incident');
   expect(screen.getByText('Sign in to warn other drivers')).toBeOnTheScreen();
   expect(screen.queryByText('Accident')).toBeNull();
+});
+
+test('selecting an incident that has just expired leaves the driving controls on screen', async () => {
+  const app = await renderTripApp();
+  await startGuidance(app);
+  await driveEast(app, 0, 100);
+
+  await act(async () => app.runtime.store.dispatch(openIncidentDetails('expired-incident')));
+
+  expect(screen.getByRole('button', { name: 'End' })).toBeOnTheScreen();
 });

@@ -82,3 +82,13 @@ test('offline, Skip gives way to how a stop is skipped without a new route', asy
   expect(screen.queryByText('Skip')).toBeNull();
   expect(screen.getByText(/rejoin the route beyond it/)).toBeOnTheScreen();
 });
+
+test('a pin is ignored while a stop is being added', async () => {
+  const { api } = await renderFuelResults();
+  api.routing.findRoutes.mockClear().mockReturnValue(new Promise(() => {}));
+
+  await pressStationPin();
+  await pressStationPin();
+
+  expect(api.routing.findRoutes).toHaveBeenCalledTimes(1);
+});

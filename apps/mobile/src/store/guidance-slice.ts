@@ -19,6 +19,7 @@ interface GuidanceSliceState {
   hasEnded: boolean;
   /** The trip that was under way when the app was killed. */
   resumableTrip?: Trip;
+  isResumeOfferDismissed: boolean;
   notices: GuidanceNotice[];
   isBackgroundOfferAnswered: boolean;
 }
@@ -27,6 +28,7 @@ const initialState: GuidanceSliceState = {
   view: { isFreeDriving: false },
   isPreviewing: false,
   hasEnded: false,
+  isResumeOfferDismissed: false,
   notices: [],
   isBackgroundOfferAnswered: false,
 };
@@ -58,6 +60,9 @@ export const guidanceSlice = createSlice({
     },
     setResumableTrip(state, { payload }: PayloadAction<Trip | undefined>) {
       state.resumableTrip = payload;
+    },
+    setResumeOfferDismissed(state, { payload }: PayloadAction<boolean>) {
+      state.isResumeOfferDismissed = payload;
     },
     addGuidanceNotice(state, { payload }: PayloadAction<GuidanceNotice>) {
       if (!state.notices.includes(payload)) state.notices.push(payload);
@@ -92,6 +97,7 @@ export const guidanceSlice = createSlice({
     selectIsFreeDriving: ({ view }) => view.isFreeDriving,
     selectTripSummary: ({ view }) => view.tripSummary,
     selectResumableTrip: ({ resumableTrip }) => resumableTrip,
+    selectIsResumeOfferDismissed: ({ isResumeOfferDismissed }) => isResumeOfferDismissed,
     selectGuidanceNotices: ({ notices }) => notices,
     selectIsBackgroundOfferAnswered: ({ isBackgroundOfferAnswered }) => isBackgroundOfferAnswered,
   },
@@ -101,6 +107,7 @@ export const {
   setGuidanceView,
   setPreviewing,
   setResumableTrip,
+  setResumeOfferDismissed,
   addGuidanceNotice,
   removeGuidanceNotice,
   setBackgroundOfferAnswered,
@@ -117,6 +124,7 @@ export const {
   selectIsFreeDriving,
   selectTripSummary,
   selectResumableTrip,
+  selectIsResumeOfferDismissed,
   selectGuidanceNotices,
   selectIsBackgroundOfferAnswered,
 } = guidanceSlice.selectors;

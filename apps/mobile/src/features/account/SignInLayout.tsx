@@ -38,13 +38,7 @@ export function SignInLayout({ title, message, children, footer, onBack }: SignI
           onPress={onBack ?? (() => navigation.goBack())}
         />
         {!isTall && (
-          <Typography
-            role="heading"
-            variant="title"
-            color="headerText"
-
-            style={styles.title}
-          >
+          <Typography role="heading" variant="title" color="headerText" style={styles.title}>
             {title}
           </Typography>
         )}

@@ -5,7 +5,7 @@ import { CATEGORY_ICONS } from '../place/category-icons.ts';
 
 export function AlongRoutePins() {
   const { data: places } = usePlacesAlongRoute();
-  const { addPlaceAsStop } = useStopAddition();
+  const { addPlaceAsStop, isAddingStop } = useStopAddition();
 
   return places?.map((place) => (
     <PinMarker
@@ -13,7 +13,9 @@ export function AlongRoutePins() {
       point={place}
       icon={CATEGORY_ICONS[place.category]}
       accessibilityLabel={place.name}
-      onPress={() => addPlaceAsStop(place)}
+      onPress={() => {
+        if (!isAddingStop) addPlaceAsStop(place);
+      }}
     />
   ));
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Favorite } from '@virage/contracts';
 import { SPACING } from '@virage/theme';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -17,7 +18,7 @@ import {
 const RECENT_FAVORITE_COUNT = 5;
 
 /** Home, Work and the latest favorites. An unset Home or Work leads to setting it. */
-export function FavoriteChips() {
+export function FavoriteChips({ leading }: { leading: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { favorites } = useFavorites();
@@ -40,6 +41,7 @@ export function FavoriteChips() {
       style={styles.list}
       contentContainerStyle={styles.chips}
     >
+      {leading}
       {FIXED_FAVORITE_KINDS.map((kind) => {
         const favorite = favorites.find((candidate) => candidate.kind === kind);
         return favorite ? (

@@ -42,7 +42,7 @@ export function GuidanceOverlay() {
     if (hasArrived) endGuidance();
     else if (cameraMode === 'following') confirmEnd();
     else recenterCamera();
-  });
+  }, !isSheetOpen);
   useEffect(() => closeSheet, [closeSheet]);
   useEffect(() => {
     if (hasArrived && sheet && sheet !== 'parking') closeSheet();

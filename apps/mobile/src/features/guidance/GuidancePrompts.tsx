@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '../../components/ui/ConfirmationDialog.tsx';
 import { useBackgroundGuidance } from '../../hooks/guidance/useBackgroundGuidance.ts';
 import { useGuidanceActions } from '../../hooks/guidance/useGuidanceActions.ts';
 import { useIsGuidanceOpen } from '../../hooks/guidance/useIsGuidanceOpen.ts';
-import { useResumableTrip } from '../../hooks/guidance/useResumableTrip.ts';
+import { useResumeOffer } from '../../hooks/guidance/useResumeOffer.ts';
 import { useSpeedSharingQuestion } from '../../hooks/traffic/useSpeedSharingQuestion.ts';
 import { DrivingSizes } from './DrivingSizes.tsx';
 
@@ -24,22 +23,22 @@ export function GuidancePrompts() {
 function PendingQuestion() {
   const { t } = useTranslation();
   const isGuidanceOpen = useIsGuidanceOpen();
-  const resumableTrip = useResumableTrip();
+  const resumeOffer = useResumeOffer();
   const { resumeTrip, discardResumableTrip } = useGuidanceActions();
-  const [isResumeOfferDismissed, setIsResumeOfferDismissed] = useState(false);
   const background = useBackgroundGuidance();
   const speedSharing = useSpeedSharingQuestion();
 
-  if (resumableTrip && !isResumeOfferDismissed) {
+  if (resumeOffer.trip && !resumeOffer.isDismissed) {
+    const destination = resumeOffer.trip.destination.name;
     return (
       <ConfirmationDialog
         title={t('guidance.resumeOffer.title')}
-        message={t('guidance.resumeOffer.message', { destination: resumableTrip.destination.name })}
+        message={t('guidance.resumeOffer.message', { destination })}
         confirmLabel={t('guidance.resumeOffer.confirm')}
         cancelLabel={t('guidance.resumeOffer.cancel')}
         onConfirm={resumeTrip}
         onCancel={discardResumableTrip}
-        onDismiss={() => setIsResumeOfferDismissed(true)}
+        onDismiss={resumeOffer.dismissOffer}
       />
     );
   }

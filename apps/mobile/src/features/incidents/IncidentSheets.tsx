@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
 
 import { useReportSheet } from '../../hooks/incidents/useIncidentReport.ts';
-import { useMapIncidents } from '../../hooks/incidents/useMapIncidents.ts';
+import { useIsIncidentSheetOpen, useMapIncidents } from '../../hooks/incidents/useMapIncidents.ts';
 import { IncidentDetailsSheet } from './IncidentDetailsSheet.tsx';
 import { ReportIncidentSheet } from './ReportIncidentSheet.tsx';
 
 export function IncidentSheets() {
   const isReportOpen = useReportSheet().isOpen;
   const { selectedIncident, closeDetails } = useMapIncidents();
-  // A selection whose incident has ended or left the view must not reopen the sheet later.
-  const hasSheet = isReportOpen || selectedIncident !== undefined;
+  // A selection whose incident has ended or left the view would keep the driving controls hidden.
+  const isSelectionStale = useIsIncidentSheetOpen() && !isReportOpen && !selectedIncident;
   useEffect(() => {
-    if (!hasSheet) closeDetails();
-  }, [hasSheet, closeDetails]);
+    if (isSelectionStale) closeDetails();
+  }, [isSelectionStale, closeDetails]);
 
   if (isReportOpen) return <ReportIncidentSheet />;
   return (

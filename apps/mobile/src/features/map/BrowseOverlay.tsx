@@ -12,6 +12,7 @@ import { Typography } from '../../components/ui/Typography.tsx';
 import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { FavoriteChips } from '../favorites/FavoriteChips.tsx';
+import { ResumeDriveChip } from '../guidance/ResumeDriveChip.tsx';
 import { ReportIncidentButton } from '../incidents/ReportIncidentButton.tsx';
 import { TrafficToggle } from '../traffic/TrafficToggle.tsx';
 import { LocateButton } from './LocateButton.tsx';
@@ -56,7 +57,7 @@ export function BrowseOverlay({
               <Icon name="search" />
               <Typography color="supportingText">{t('map.searchPrompt')}</Typography>
             </Touchable>
-            {hasFavorites && <FavoriteChips />}
+            {hasFavorites && <FavoriteChips leading={<ResumeDriveChip />} />}
           </>
         )}
         <View style={styles.notices}>

@@ -42,7 +42,6 @@ export function TripMenuSheet({ onClose }: { onClose: () => void }) {
           <Typography role="heading" weight="medium">
             {t('guidance.alongRoute.title')}
           </Typography>
-
           <CategoryChips onSelect={(selectedCategory) => openSheet('menu', selectedCategory)} />
         </>
       ) : (
