@@ -27,7 +27,7 @@ const SYNC_INTERVAL_MS = 3000;
 /** Holds the live traffic of each open graph. Reads come from memory, and work without MySQL. */
 @Injectable()
 export class TrafficService implements OnModuleDestroy {
-  /** The edges that have just closed, without those that a new graph loads. */
+  /** The edges that have just closed, without the feed's closures that a new graph loads. */
   readonly closures = new Subject<EdgeTraffic[]>();
   private readonly logger = new Logger(TrafficService.name);
   private readonly replicaByGraph = new WeakMap<RoadGraph, TrafficReplica>();

@@ -1,4 +1,5 @@
 import type { Point } from '@virage/contracts';
+import { measurePolyline, projectOntoPolyline } from '@virage/geo';
 
 import type { RoadGraph } from '../road-graph.ts';
 import { searchEdges } from '../search-edges.ts';
@@ -25,18 +26,23 @@ interface TimedPath {
 
 /**
  * Returns whether any path from the same first edge saves `minSavingS` at the live speeds, or undefined
- * if the search is too large. It minimises time and ignores avoid options, so Valhalla may not find
- * that path, but it costs a fraction of Valhalla's search.
+ * if it cannot decide. It minimises time and ignores avoid options, so Valhalla may not find that
+ * path, but it costs a fraction of Valhalla's search.
  */
 export function hasFasterPath(
   graph: RoadGraph,
   { origin, destination, edges }: TimedPath,
   minSavingS: number,
 ): boolean | undefined {
-  const deadlineS = edges.at(-1)!.arrivalS - minSavingS;
-  const nodeSearch = new NodeSearch(graph, origin, destination, deadlineS);
+  // `NodeSearch` omits destination-only edges, so it would miss another way into or out of their area.
+  if (edges.some(({ edge }) => edge.isDestinationOnly)) return undefined;
+  const last = edges.at(-1)!;
+  const deadlineS = last.arrivalS - minSavingS;
+  // `destination` may lie far from its road, and that distance is not driven.
+  const end = projectOntoPolyline(measurePolyline(graph.reader.getShape(last.edge)), destination);
+  const nodeSearch = new NodeSearch(graph, origin, end.point, deadlineS);
   let maxSavingS = 0;
-  // A detour may leave and rejoin at any node, so the path itself leads through dead ends and yards.
+  // A detour may leave and rejoin at any node, so the path itself leads through dead ends.
   for (const { edge, arrivalS } of edges) {
     nodeSearch.addSource(edge.endNodeId, arrivalS - maxSavingS);
     if (!nodeSearch.settleNodes(arrivalS - maxSavingS)) return undefined;

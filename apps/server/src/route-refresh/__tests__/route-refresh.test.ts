@@ -38,6 +38,34 @@ const oneWayRoad = maps.addMap('A-----B-----F', {
   cellSizeM: 100,
   ways: { ABF: { highway: 'primary', oneway: 'yes' } },
 });
+const MAIN_ROAD_TAGS = { highway: 'primary', maxspeed: '70' };
+const LOCAL_ACCESS_TAGS = { highway: 'residential', access: 'destination' };
+const localAccessArea = maps.addMap(
+  `
+  A-----B-----C-----D-----E
+        |                 e--F
+        |                 |
+        |                 |
+        G-----------------H
+  `,
+  {
+    cellSizeM: 100,
+    ways: {
+      ABCDE: MAIN_ROAD_TAGS,
+      BGH: MAIN_ROAD_TAGS,
+      EeH: LOCAL_ACCESS_TAGS,
+      eF: LOCAL_ACCESS_TAGS,
+    },
+  },
+);
+const lateRejoinTown = maps.addMap(
+  `
+  A-----B-----C-----D-----EF                  P
+        |               x-X
+        G-----------------H
+  `,
+  { cellSizeM: 100, ways: { ABCDEF: MAIN_ROAD_TAGS, BGHXE: MAIN_ROAD_TAGS, Xx: {} } },
+);
 
 let server;
 beforeAll(async () => {
@@ -147,6 +175,29 @@ test('offers the bypass when a jam that it could not beat by 3 minutes grows', a
   expect(formatPath(town, (await refreshRoute(server, route, 100)).replacement.route)).toBe(
     'BGHEF',
   );
+});
+
+test.each([
+  { direction: 'into', from: 'A', to: 'F', jam: 'CD', expectedPath: 'BGHeF' },
+  { direction: 'out of', from: 'F', to: 'A', jam: 'DC', expectedPath: 'eHGBA' },
+])(
+  'offers the other way $direction an area that is for local access only',
+  async ({ from, to, jam, expectedPath }) => {
+    const { points } = localAccessArea;
+    const [route] = await fetchRoutes(server, points[from], points[to]);
+    await setSpeed(localAccessArea, jam, 4);
+    const { replacement } = await refreshRoute(server, route, 100);
+    expect(replacement?.reason).toBe('faster');
+    expect(formatPath(localAccessArea, replacement.route)).toBe(expectedPath);
+  },
+);
+
+test('offers a saving of just over 3 minutes to a destination far from the road', async () => {
+  const [route] = await fetchRoutes(server, lateRejoinTown.points.A, lateRejoinTown.points.P);
+  await setSpeed(lateRejoinTown, 'CD', 8);
+  const { replacement } = await refreshRoute(server, route, 100);
+  expect(replacement?.reason).toBe('faster');
+  expect(replacement.savingS).toBeLessThan(210);
 });
 
 describe('a trip with a stop', () => {

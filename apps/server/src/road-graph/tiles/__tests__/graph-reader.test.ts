@@ -235,7 +235,8 @@ test("hasFasterPath finds Valhalla's saving round a jam, and seldom 30 s more", 
     const savingS = edges.at(-1).arrivalS - fastestRoute.durationS;
     const hasSameStart =
       tracePolyline(reader, fastestRoute.polyline)[0].edge.id === edges[0].edge.id;
-    if (savingS > 60 && hasSameStart) {
+    const hasDestinationOnlyEdge = edges.some(({ edge }) => edge.isDestinationOnly);
+    if (savingS > 60 && hasSameStart && !hasDestinationOnlyEdge) {
       const path = { origin: points[0], destination: points[1], edges };
       expect(hasFasterPath({ reader, liveSpeeds }, path, savingS - 10)).toBe(true);
       counts.savingCount++;
