@@ -38,7 +38,7 @@ export default function createAppConfig(): ExpoConfig {
   return {
     name: 'Virage',
     slug: 'virage',
-    version: '1.0.0',
+    version: '1.1.0',
     scheme: 'virage',
     platforms: ['ios', 'android'],
     orientation: 'default',
