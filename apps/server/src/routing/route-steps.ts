@@ -60,9 +60,13 @@ export function createSteps(
       sideRoadDistanceM:
         edges[0] && findSideRoadDistanceM(junctions, previousManeuver, maneuver, edges[0]),
     };
-    if (step.maneuver === 'roundabout') {
+    if (step.maneuver === 'roundabout' && edges.at(-1)?.isRoundabout && isArrival(nextManeuver)) {
+      // The target is on the ring, so there is no exit to name.
+      step.roundaboutExitNumber = undefined;
+      step.turnAngleDeg = 0;
+    } else if (step.maneuver === 'roundabout') {
       step.turnAngleDeg = getOverallTurnAngleDeg(line, offsetM, nextOffsetM);
-    } else if (step.maneuver === 'waypoint' || step.maneuver === 'arrive') {
+    } else if (isArrival(maneuver)) {
       step.arrivalSide = getArrivalSide(line, remainingTargets.shift()!, offsetM);
     }
     step.instruction = formatInstruction(step, language, arrivalDetails);
@@ -127,4 +131,8 @@ function formatLane({ directions, activeDirection }: Lane): string {
   return directions
     .map((direction) => (direction === activeDirection ? `${direction}*` : direction))
     .join(';');
+}
+
+function isArrival({ type }: Stretch['maneuver']): boolean {
+  return type === 'waypoint' || type === 'arrive';
 }

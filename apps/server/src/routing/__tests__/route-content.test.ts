@@ -224,6 +224,11 @@ test('a closed ring with two arms keeps its exit number', async () => {
   expect(steps[1]).toMatchObject({ maneuver: 'roundabout', roundaboutExitNumber: 1 });
 });
 
+test('a destination on the ring of a roundabout gets no exit and no direction', async () => {
+  const { steps } = await fetchMainRoute(closedRingMap, 'w', 'd');
+  expect(steps[1].instruction).toBe('Enter the roundabout');
+});
+
 test.each(forkCases)(
   'passing the fork of $description needs $expected',
   async ({ map, expected }) => {
