@@ -52,7 +52,6 @@ export const routeEdgesSchema = z.object({
   /** With live traffic and turn times. Their sum, rounded, is the route's `durationS`. */
   durationsS: z.array(z.number()),
 });
-type RouteEdges = z.infer<typeof routeEdgesSchema>;
 
 /** Holds all that the phone needs to guide offline, in any language and units. */
 export const routeSchema = z.object({

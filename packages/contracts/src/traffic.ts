@@ -10,6 +10,7 @@ import {
 import { stopAtFirstInvalidItem } from './long-array.ts';
 
 export const PROBE_BATCH_INTERVAL_S = 30;
+export const PROBE_LIFETIME_MS = 15 * 60_000;
 /** No probe covers this distance at either end of a trip. */
 export const PROBE_TRIP_MARGIN_M = 300;
 export const MAX_PROBE_SAMPLE_COUNT = 100;

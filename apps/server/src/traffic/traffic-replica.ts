@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import type { Polyline } from '@virage/contracts';
+import { type Polyline, PROBE_LIFETIME_MS } from '@virage/contracts';
 import { round } from 'es-toolkit';
 
 import type { Clock } from '../common/clock.ts';
@@ -20,7 +20,6 @@ import {
 import type { TrafficRecordRepository } from './traffic-record.repository.ts';
 import type { TrafficState } from './traffic-state.ts';
 
-const PROBE_LIFETIME_MS = 15 * 60_000;
 /** Keeps one record well under MySQL's packet limit. */
 const MAX_UNSAVED_PROBE_COUNT = 50_000;
 

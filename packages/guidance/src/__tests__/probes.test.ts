@@ -82,6 +82,13 @@ test('the wait in a queue is reported 300 m behind the car, and on its own edge 
   expect([4, 5, 6].map((edgeId) => samples.get(edgeId).stoppedS)).toEqual([0, 0, 125]);
 });
 
+test('samples held through a wait of over 15 minutes are not sent as current', () => {
+  const replay = standStill(startSharing().driveRoute({ toOffsetM: 1350, speedKmh: 36 }), 1000);
+  const edgeIds = [...getSamplesByEdgeId(replay.driveRoute({ speedKmh: 36 })).keys()];
+  expect(edgeIds).not.toContain(6);
+  expect(edgeIds).toEqual(expect.arrayContaining([4, 7, 8]));
+});
+
 test('a red light is not reported as a queue, and sends no repeated batch', () => {
   const replay = standStill(startSharing().driveRoute({ toOffsetM: 1150, speedKmh: 36 }), 30);
   const batchCount = replay.getEffects('send_probes').length;

@@ -1,6 +1,7 @@
 import {
   MAX_PROBE_SAMPLE_COUNT,
   PROBE_BATCH_INTERVAL_S,
+  PROBE_LIFETIME_MS,
   PROBE_MAX_SIGNAL_WAIT_S,
   PROBE_STOPPED_SPEED_KMH,
   PROBE_TRIP_MARGIN_M,
@@ -18,6 +19,7 @@ const RELEASE_STEP_M = 100;
 interface TrackedSample extends ProbeSample {
   /** The drive's `drivenDistanceM` at the end of the sample. */
   drivenDistanceM: number;
+  endedAtMs: number;
 }
 
 /**
@@ -82,6 +84,7 @@ function addInterval(
       durationS: totals.durationS + fraction * durationS,
       stoppedS: totals.stoppedS + (isStopped ? fraction * durationS : 0),
       drivenDistanceM,
+      endedAtMs: tracking.updatedAtMs,
     });
   }
   return nextSamples;
@@ -102,12 +105,12 @@ function roundSample({ edgeId, distanceM, durationS, stoppedS }: ProbeSample): P
  * therefore reported in the last released sample, on the road that leads to the queue.
  */
 function addQueueWait(releasedSample: TrackedSample, currentSample: TrackedSample): TrackedSample {
-  const { stoppedS, drivenDistanceM } = currentSample;
+  const { stoppedS, drivenDistanceM, endedAtMs } = currentSample;
   const waitS = stoppedS - releasedSample.stoppedS;
   // After a tunnel or a stop, the last released sample can be kilometres behind.
   const isNear = drivenDistanceM - releasedSample.drivenDistanceM < 2 * PROBE_TRIP_MARGIN_M;
   if (stoppedS <= PROBE_MAX_SIGNAL_WAIT_S || waitS <= 0 || !isNear) return releasedSample;
-  return { ...releasedSample, durationS: releasedSample.durationS + waitS, stoppedS };
+  return { ...releasedSample, durationS: releasedSample.durationS + waitS, stoppedS, endedAtMs };
 }
 
 /** Collects speeds for each edge while the driver shares them, and sends them in batches. */
@@ -145,6 +148,7 @@ export function updateProbes(
     const batch = {
       datasetId: drive.path.route.edges.datasetId,
       samples: [...samples, lastSample]
+        .filter(({ endedAtMs }) => timeMs - endedAtMs < PROBE_LIFETIME_MS)
         .map(roundSample)
         .filter(({ durationS }) => durationS > 0)
         .slice(-MAX_PROBE_SAMPLE_COUNT),
