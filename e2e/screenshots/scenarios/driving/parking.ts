@@ -11,7 +11,9 @@ export async function runParkingScenario(session: ScenarioSession): Promise<void
   await simulator.driveRoute({ speedKmh: 30, remainingDistanceM: 180, shouldFreezeTime: true });
   await session.captureScreen('approach');
   await session.captureErrorScreen('parking-error', '/parking-spots', openParking);
-  await session.pressControl(t('common.retry'));
+  await session.captureLoadingScreen('parking-loading', '/parking-spots', () =>
+    session.pressControl(t('common.retry')),
+  );
   await session.captureScreen('parking', t('parking.kinds.street'));
   await session.captureInLandscape('parking-landscape');
 
@@ -34,4 +36,12 @@ export async function runParkingScenario(session: ScenarioSession): Promise<void
   await page.getByRole('region', { name: t('parking.title') }).waitFor({ state: 'detached' });
   await simulator.driveRoute({ speedKmh: 30 });
   await session.captureScreen('on-foot', t('common.done'));
+
+  // The app caches parking spots by destination, so the empty response needs another trip.
+  await session.pressControl(t('common.done'));
+  await session.openRoutePreview(SAMPLE_LOCATIONS.townHall);
+  await session.pressControl(t('routePreview.go'));
+  await page.route('**/parking-spots?*', (route) => route.fulfill({ json: { parkingSpots: [] } }));
+  await openParking();
+  await session.captureScreen('parking-empty', t('parking.empty'));
 }

@@ -1,9 +1,28 @@
+import { MAX_WAYPOINT_COUNT } from '@virage/contracts';
+
 import { SAMPLE_LOCATIONS } from '../../../../dev/sample-map/town-plan.ts';
 import { startDriveToPin } from '../../../support/driving.ts';
 import type { ScenarioSession } from '../../scenario-session.ts';
 
 const SEARCH_PATH = '/places/along-route';
 const STATION_NAME = 'Station du Berry';
+
+/** Starts with one stop in the trip, and with the sheet of a linked place open. */
+async function captureStopLimit(session: ScenarioSession): Promise<void> {
+  const { t, phone } = session;
+  const { townHall, residence, marketHall, carPark } = SAMPLE_LOCATIONS;
+  const limitMessage = t('guidance.menu.stopLimit', { maxCount: MAX_WAYPOINT_COUNT });
+  const places = { Mairie: townHall, Tilleuls: residence, Halle: marketHall, Garage: carPark };
+  for (const [name, { lat, lng }] of Object.entries(places)) {
+    await session.pressControl(t('place.addStop'));
+    await phone.getButton(t('place.replaceDestination')).waitFor({ state: 'detached' });
+    await phone.simulator.openLink(`geo:0,0?q=${lat},${lng}(${name})`);
+  }
+  await session.captureScreen('link-stop-limit', limitMessage);
+  await session.pressControl(t('common.close'));
+  await session.pressControl(t('guidance.menu.title'));
+  await session.captureWithScrolling('stop-limit', limitMessage);
+}
 
 export async function runTripOptionsScenario(session: ScenarioSession): Promise<void> {
   const { t } = session;
@@ -47,4 +66,5 @@ export async function runTripOptionsScenario(session: ScenarioSession): Promise<
   await session.captureErrorScreen('link-error', '/routes', () =>
     session.pressControl(t('place.addStop')),
   );
+  await captureStopLimit(session);
 }
