@@ -5,7 +5,6 @@ import { App } from '@virage/mobile/src/app/App.tsx';
 import { registerRootComponent } from 'expo';
 
 import { applyFontScale } from './font-scale.ts';
-import { preventHiddenOverflowScrolling } from './hidden-overflow.ts';
 import { disableAutomaticDrawing } from './map/manual-drawing.ts';
 import { PreviewPage } from './panel/PreviewPage.tsx';
 import { createSimulatedPhone } from './simulator/simulated-phone.ts';
@@ -16,7 +15,6 @@ const parameters: PreviewParameters = Object.fromEntries(
 );
 
 if (parameters.view === 'phone') {
-  preventHiddenOverflowScrolling();
   if (parameters.fontScale) applyFontScale(Number(parameters.fontScale));
   if (parameters.mapDrawing === 'manual') disableAutomaticDrawing();
   const { runtime, simulator } = createSimulatedPhone({

@@ -91,6 +91,9 @@ export async function startAppEnvironment(
         mapDrawing: 'manual',
         ...(api && { api }),
       } satisfies PreviewParameters;
+      // Makes each action wait until the guard is gone. A retried click would scroll the sheet's container.
+      const doubleTapGuard = phone.page.getByTestId('double-tap-guard').filter({ visible: true });
+      await phone.page.addLocatorHandler(doubleTapGuard.first(), async () => {});
       await phone.page.goto(`${preview.url}/?${new URLSearchParams(parameters)}`);
       await phone.waitForApp();
       await phone.simulator.advanceSeconds(1);
