@@ -2,7 +2,8 @@ export const tr = {
   notificationChannel: 'Navigasyon',
   voiceStopped: {
     title: 'Sesli yol tarifi kapalı',
-    message: 'Virage kapatıldı. Yol tarifini yeniden duymak için uygulamayı açıp sürüşe devam edin.',
+    message:
+      'Virage kapatıldı. Yol tarifini yeniden duymak için uygulamayı açıp sürüşe devam edin.',
   },
   nextManeuver: 'Sonraki manevra',
   then: 'Ardından',
