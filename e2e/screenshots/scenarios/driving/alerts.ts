@@ -43,6 +43,7 @@ async function captureRouteRefreshes(session: ScenarioSession): Promise<void> {
   const route = extendRoute((await phone.simulator.getActiveRoute())!);
   await refreshRoute(session, () => ({ replacement: { route, reason: 'faster', savingS: 600 } }));
   await session.captureScreen('faster-route-on-long-trip', t('guidance.status.faster_route'));
+  await session.captureInLandscape('long-trip-landscape');
 }
 
 async function captureTunnelDrive(session: ScenarioSession): Promise<void> {

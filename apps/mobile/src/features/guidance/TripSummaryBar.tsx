@@ -1,6 +1,6 @@
 import { DENSE_MAX_FONT_SCALE, SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
 import { Icon } from '../../components/ui/Icon.tsx';
@@ -19,13 +19,15 @@ interface TripSummaryBarProps {
 export function TripSummaryBar({ onOpenMenu, onEnd }: TripSummaryBarProps) {
   const { t } = useTranslation();
   const textFormat = { t, language: useLanguage(), units: useSetting('units') };
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const progress = useRouteProgress();
   const figures = progress ? getRemainingFigures(progress, textFormat) : [];
   const figureTexts = figures.map(({ value, caption }) => `${value} ${caption}`);
 
   return (
     <BottomPanel>
-      <View style={styles.bar}>
+      <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
         <Touchable
           aria-label={[t('guidance.menu.title'), ...figureTexts].join(', ')}
           onPress={onOpenMenu}
@@ -34,7 +36,7 @@ export function TripSummaryBar({ onOpenMenu, onEnd }: TripSummaryBarProps) {
           {figures.map((figure, index) => (
             <TripFigure key={index} {...figure} />
           ))}
-          <Icon name="chevron-up" color="supportingText" />
+          {!isLandscape && <Icon name="chevron-up" color="supportingText" />}
         </Touchable>
         <Button
           label={t('guidance.end')}
@@ -50,6 +52,8 @@ export function TripSummaryBar({ onOpenMenu, onEnd }: TripSummaryBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  // The side panel is narrower than any portrait screen.
+  landscapeBar: { gap: SPACING.xxs, marginRight: -SPACING.sm },
   menuButton: {
     flex: 1,
     flexDirection: 'row',
