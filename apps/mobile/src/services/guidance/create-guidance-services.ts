@@ -3,7 +3,6 @@ import type { PositionFix } from '@virage/guidance';
 import {
   type GuidanceNotice,
   removeGuidanceNotice,
-  selectActiveRoute,
   setPreviewing,
 } from '../../store/guidance-slice.ts';
 import { receiveIncidents } from '../../store/incidents-slice.ts';
@@ -18,6 +17,7 @@ import { manageDrivingResources } from './driving-resources.ts';
 import { runRequestEffects } from './effect-requests.ts';
 import { createGuidanceEngine } from './guidance-engine.ts';
 import { createGuidanceVoice } from './guidance-voice.ts';
+import { createRefreshScheduler } from './refresh-scheduler.ts';
 import { publishGuidanceState } from './state-publisher.ts';
 import { createTripActions } from './trip-actions.ts';
 
@@ -36,7 +36,8 @@ export function createGuidanceServices(
   const voice = createGuidanceVoice(context, engine);
   const background = createBackgroundGuidance(context, engine, location, voice.waitUntilIdle);
   const persistence = createDrivePersistence(context, engine);
-  runRequestEffects(context, engine);
+  const refreshScheduler = createRefreshScheduler(engine, clock);
+  runRequestEffects(context, engine, refreshScheduler);
   manageDrivingResources(context, engine, location);
   publishGuidanceState(context, engine);
 
@@ -84,11 +85,7 @@ export function createGuidanceServices(
       });
       // Incidents may have ended, and traffic changed, while the socket was disconnected.
       socket.subscribeToConnect(() => engine.sendEvent({ type: 'refresh_requested' }));
-      socket.subscribe('route:closures', ({ edgeIds }) => {
-        const routeEdgeIds = new Set(selectActiveRoute(store.getState())?.edges.ids);
-        if (edgeIds.some((id) => routeEdgeIds.has(id)))
-          engine.sendEvent({ type: 'refresh_requested' });
-      });
+      socket.subscribe('route:closures', refreshScheduler.receiveClosures);
       await Promise.all([location.start(), background.start(), persistence.start()]);
     },
   };

@@ -4,9 +4,14 @@ import type { GuidanceEffect } from '@virage/guidance';
 import { ApiError } from '../../lib/api-error.ts';
 import type { ServiceContext } from '../service-context.ts';
 import type { GuidanceEngine } from './guidance-engine.ts';
+import type { RefreshScheduler } from './refresh-scheduler.ts';
 
 /** Sends the requests that the engine asks for, and returns their results to it as events. */
-export function runRequestEffects({ api }: ServiceContext, engine: GuidanceEngine): void {
+export function runRequestEffects(
+  { api }: ServiceContext,
+  engine: GuidanceEngine,
+  refreshScheduler: RefreshScheduler,
+): void {
   let controller = new AbortController();
 
   async function reportReroute(routeRevision: number, response: Promise<Route>): Promise<void> {
@@ -31,7 +36,9 @@ export function runRequestEffects({ api }: ServiceContext, engine: GuidanceEngin
         );
       case 'request_refresh': {
         const { request, routeRevision } = effect;
-        const response = await api.routing.refreshRoute(request, signal);
+        const refresh = api.routing.refreshRoute(request, signal);
+        refresh.then(refreshScheduler.recordSuccess, refreshScheduler.recordFailure);
+        const response = await refresh;
         return engine.sendEvent({ type: 'refresh_succeeded', routeRevision, response });
       }
       case 'request_road_ahead': {
