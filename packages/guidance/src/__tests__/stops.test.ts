@@ -1,5 +1,5 @@
 import { movePoint } from '@virage/geo';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { GuidanceReplay } from '../../../../dev/drive-simulator/guidance-replay.ts';
 import { createDriveSnapshot } from '../index.ts';
@@ -72,4 +72,55 @@ test('standing at the pin of a destination that lies 70 m from the road is an ar
   expect(replay.view.phase).toBe('guiding');
   driveStraight(replay, { headingDeg: 90, durationS: 2, speedKmh: 0 });
   expect(replay.getTranscript().at(-1)).toBe('You have arrived');
+});
+
+describe('a turn 10 m after a stop', () => {
+  const route = createSyntheticRoute([
+    { distanceM: 1000 },
+    { maneuver: 'waypoint', arrivalSide: 'right', distanceM: 10 },
+    { maneuver: 'left', road: { name: 'Mill Lane' }, distanceM: 500 },
+  ]);
+  const startStopDrive = () => startDrive(route, { trip: { stops: [STOP] } });
+
+  test('is chained to the prompts for the stop, and shown with it', () => {
+    const replay = startStopDrive().driveRoute({ toOffsetM: 990, speedKmh: 45 });
+    expect(replay.view.progress.followingStep).toBe(route.steps[2]);
+    expect(replay.driveRoute({ toOffsetM: 1020, speedKmh: 45 }).getTranscript().slice(1)).toEqual([
+      'In 300 meters, your stop is on your right, then turn left',
+      'Your stop is on your right. Then turn left',
+    ]);
+  });
+
+  test.each([980, 1002])('is announced as the car moves off after parking at %i m', (toOffsetM) => {
+    const replay = startStopDrive().driveRoute({ toOffsetM, standstillDurationS: 300 });
+    replay.effects = [];
+    replay.driveRoute({ toOffsetM: toOffsetM + 3, speedKmh: 10 });
+    expect(replay.getTranscript()).toEqual([expect.stringMatching(/^Turn left/)]);
+    expect(replay.driveRoute({ toOffsetM: 1100, speedKmh: 10 }).getTranscript()).toHaveLength(1);
+  });
+});
+
+describe('a stop 10 m after a turn', () => {
+  const route = createSyntheticRoute([
+    { distanceM: 1000 },
+    { maneuver: 'right', distanceM: 10 },
+    { maneuver: 'waypoint', arrivalSide: 'left', distanceM: 500 },
+  ]);
+  const approachTurn = (options) =>
+    startDrive(route, { trip: { stops: [STOP] } }).driveRoute({
+      toOffsetM: 995,
+      speedKmh: 30,
+      ...options,
+    });
+
+  test('is announced after the turn, without its side a second time', () => {
+    const replay = approachTurn();
+    expect(replay.getTranscript().at(-1)).toBe('Turn right, then your stop is on your left');
+    replay.driveRoute({ toOffsetM: 1010, speedKmh: 30 });
+    expect(replay.getTranscript().at(-1)).toBe('You have reached your stop');
+  });
+
+  test('is reached by parking before the turn', () => {
+    expect(approachTurn({ standstillDurationS: 5 }).view.trip.stops).toEqual([]);
+  });
 });

@@ -7,14 +7,11 @@ import { isVehicleMoving } from '../positioning/positioning.ts';
 import { findNextStepIndex } from '../route/measured-route.ts';
 import { summarizeTrip } from '../trip.ts';
 import { clearWarnings } from '../warnings/warnings.ts';
-import { getArrivalDetails } from './prompts.ts';
+import { getArrivalDetails, isArrivalSideAnnounced } from './prompts.ts';
 import { isParkedNear } from './stops.ts';
 
 /** With more route left, the car is on an overpass or a loop that only passes the destination. */
 const MAX_REMAINING_DISTANCE_M = 100;
-
-/** For this long after "…, then your destination is on your left", the side is not said again. */
-const SIDE_REPEAT_DELAY_MS = 10_000;
 
 function hasReachedRouteEnd({ drive, positioning }: DriveState): boolean {
   const { path, tracking, prompts } = drive;
@@ -56,11 +53,7 @@ export function updateArrival(state: DriveState, effects: GuidanceEffect[]): Dri
   if (!isParked && !hasReachedRouteEnd(state)) return state;
   const step = steps[steps.length - 1]!;
   const announcement: Announcement = { kind: 'maneuver', step, ...getArrivalDetails(drive) };
-  const { prompts } = drive;
-  const isSideAnnounced =
-    prompts?.stage === 'final' &&
-    prompts.announcedStepIndex === steps.length - 1 &&
-    timeMs - prompts.timeMs <= SIDE_REPEAT_DELAY_MS;
+  const isSideAnnounced = isArrivalSideAnnounced(state, steps.length - 1);
   // A car that came by its own way may face the other way, so the route's side does not apply.
   if (isSideAnnounced || isParked || drive.phase === 'rerouting') {
     announcement.step = { ...step, arrivalSide: undefined };

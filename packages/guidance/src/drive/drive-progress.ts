@@ -10,7 +10,7 @@ import { requestRerouteIfDue, updatePhase } from './rerouting.ts';
 import { requestRefreshIfDue } from './route-refresh.ts';
 import { isOnReachableRoute, trackVehicle } from './route-tracking.ts';
 import { estimateTunnelProgress, expireTracking } from './signal-gaps.ts';
-import { updateStops } from './stops.ts';
+import { isDepartingFromStop, updateStops } from './stops.ts';
 
 /** A less accurate fix is the position of a cell tower, and says nothing about the street. */
 const MAX_USABLE_ACCURACY_M = 200;
@@ -47,9 +47,11 @@ export function trackFix(
   const lastTracking = expireTracking(drive.tracking, state.timeMs);
   let nextState = { ...state, positioning, drive: { ...drive, tracking: lastTracking } };
   const tracking = trackVehicle(nextState, positioning.vehicle!);
+  const isLastPromptObsolete =
+    isLastPromptPremature(nextState.drive, tracking) || isDepartingFromStop(nextState);
   nextState = updateDrive(nextState, {
     tracking,
-    prompts: isLastPromptPremature(nextState.drive, tracking) ? undefined : drive.prompts,
+    prompts: isLastPromptObsolete ? undefined : drive.prompts,
     hasJoinedRoute: drive.hasJoinedRoute || tracking.status === 'matched',
     drivenDistanceM: drive.drivenDistanceM + positioning.movedDistanceM,
   });

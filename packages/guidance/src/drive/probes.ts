@@ -11,7 +11,7 @@ import {
 import type { GuidanceEffect } from '../guidance-events.ts';
 import { type DriveState, type RouteTracking, updateDrive } from '../guidance-state.ts';
 import { findEdgeIndex, findRange, getEdgeOffsets } from '../route/measured-route.ts';
-import { getCurrentLeg } from './stops.ts';
+import { getCurrentLeg } from './current-leg.ts';
 
 /** The totals of a long edge are released in steps of this length. */
 const RELEASE_STEP_M = 100;

@@ -11,6 +11,7 @@ import {
 import { getWeakFixErrorM } from '../positioning/positioning.ts';
 import { KMH_PER_MPS, STANDSTILL_SPEED_KMH } from '../positioning/velocity.ts';
 import { findNextStepIndex, getStepOffsetM } from '../route/measured-route.ts';
+import { getCurrentLeg } from './current-leg.ts';
 import {
   type Approach,
   isArrivalStep,
@@ -45,6 +46,9 @@ const MIN_OFFSET_CORRECTION_M = 75;
 const REMINDER_DELAY_MS = 60_000;
 const MIN_REMINDER_ADVANCE_M = 120;
 
+/** For this long after "…, then your destination is on your left", the side is not said again. */
+const SIDE_REPEAT_DELAY_MS = 10_000;
+
 export interface PromptHistory {
   /** The step of the last prompt, and that prompt's stage, time and distance from the step. */
   stepIndex: number;
@@ -68,13 +72,34 @@ export function findChainedStepIndex(
   steps: readonly Step[],
   stepIndex: number,
 ): number | undefined {
-  if (isArrivalStep(steps[stepIndex]!)) return undefined;
+  const nextStep = steps[stepIndex + 1];
+  // Two arrivals in one sentence would be taken for one.
+  if (!nextStep || (isArrivalStep(steps[stepIndex]!) && isArrivalStep(nextStep))) return undefined;
   // The prompt for a roundabout already names its exit.
-  const lastIndex =
-    steps[stepIndex + 1]?.maneuver === 'roundabout_exit' ? stepIndex + 1 : stepIndex;
+  const isExitImplied =
+    steps[stepIndex]!.maneuver === 'roundabout' && nextStep.maneuver === 'roundabout_exit';
+  const lastIndex = isExitImplied ? stepIndex + 1 : stepIndex;
   const { distanceM, durationS } = steps[lastIndex]!;
   const isClose = distanceM <= MIN_CHAIN_DISTANCE_M || durationS <= CHAIN_DURATION_S;
   return isClose ? lastIndex + 1 : undefined;
+}
+
+/** True if a final prompt has just named the side of the stop or destination at `stepIndex`. */
+export function isArrivalSideAnnounced(
+  { drive: { prompts }, timeMs }: DriveState,
+  stepIndex: number,
+): boolean {
+  return (
+    prompts?.stage === 'final' &&
+    prompts.announcedStepIndex === stepIndex &&
+    timeMs - prompts.timeMs <= SIDE_REPEAT_DELAY_MS
+  );
+}
+
+/** A car may stand just short of a stop that it has reached. Its first prompt looks past that stop. */
+function findPromptedStepIndex(drive: Drive): number {
+  const stepIndex = findNextStepIndex(drive.path, drive.tracking.offsetM);
+  return drive.prompts ? stepIndex : Math.max(stepIndex, getCurrentLeg(drive).startStepIndex + 1);
 }
 
 function isSameRoad({ previousStep, step }: Approach): boolean {
@@ -123,7 +148,7 @@ export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): Dri
   if (prompts && speedKmh < STANDSTILL_SPEED_KMH && !isEstimated && !isSignalWeak) return state;
 
   const { steps } = path.route;
-  const stepIndex = findNextStepIndex(path, tracking.offsetM);
+  const stepIndex = findPromptedStepIndex(drive);
   const step = steps[stepIndex]!;
   const previousStep = steps[stepIndex - 1]!;
   // Between fixes the car drives on, so that a short dropout does not cost the final prompt.

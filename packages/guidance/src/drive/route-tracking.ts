@@ -12,7 +12,7 @@ import {
 } from '../positioning/positioning.ts';
 import { findRange } from '../route/measured-route.ts';
 import { type DirectedPoint, locateOnRoute, matchFixToRoute } from '../route/route-matching.ts';
-import { getCurrentLeg } from './stops.ts';
+import { getCurrentLeg } from './current-leg.ts';
 import { isTurnAroundPending } from './turn-around.ts';
 
 /** At a standstill, a match that is ahead by less than this is noise and not progress. */

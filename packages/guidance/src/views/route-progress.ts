@@ -1,8 +1,8 @@
 import { type ArrivalDetails, PARKING_RADIUS_M, type Point, type Step } from '@virage/contracts';
 import { getBearingDeg, getDistanceM } from '@virage/geo';
 
+import { getCurrentLeg } from '../drive/current-leg.ts';
 import { findChainedStepIndex, getArrivalDetails } from '../drive/prompts.ts';
-import { getCurrentLeg } from '../drive/stops.ts';
 import { type Drive, type DriveState, isAwayFromStart } from '../guidance-state.ts';
 import {
   findNextStepIndex,

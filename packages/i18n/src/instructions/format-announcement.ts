@@ -65,17 +65,22 @@ function formatManeuverSentences(
   const { step, followingStep, distanceM } = announcement;
   const options = { ...announcement, isSpoken: true };
   let clause = formatStepClause(step, language, options);
+  const followingClause =
+    followingStep && formatStepClause(followingStep, language, { ...options, isBrief: true });
 
   if (distanceM !== undefined) {
     clause = grammar.addDistance(clause, formatSpokenDistance(distanceM, units, language));
   } else if (step.maneuver === 'arrive' || step.maneuver === 'waypoint') {
     const { target, side, entranceLabel } = getArrival(step, announcement);
     const isSideUseful = target !== 'parking_loop_end' && (side !== 'ahead' || entranceLabel);
-    if (!isSideUseful) return [grammar.arrivals[target]];
-    return target === 'destination' ? [grammar.arrivals[target], clause] : [clause];
+    return [
+      !isSideUseful || target === 'destination' ? grammar.arrivals[target] : undefined,
+      isSideUseful ? clause : undefined,
+      followingClause && grammar.formatFollowingClause(followingClause, false),
+    ];
   }
 
-  if (!followingStep) return [clause];
-  const followingClause = formatStepClause(followingStep, language, { ...options, isBrief: true });
-  return [grammar.joinClauses(clause, followingClause, followingStep.maneuver === step.maneuver)];
+  if (!followingClause) return [clause];
+  const isRepeated = followingStep.maneuver === step.maneuver;
+  return [`${clause}, ${grammar.formatFollowingClause(followingClause, isRepeated)}`];
 }

@@ -52,8 +52,8 @@ export interface Grammar {
   addRoad(clause: string, road: RoadLabel, maneuver: DrivingManeuver): string;
   addSignDestinations(clause: string, destinations: string[]): string;
   addDistance(clause: string, distance: string): string;
-  /** `isRepeated` says that both clauses describe the same manoeuvre. */
-  joinClauses(first: string, second: string, isRepeated: boolean): string;
+  /** "Then turn left". `isRepeated` says that the clause before it names the same manoeuvre. */
+  formatFollowingClause(clause: string, isRepeated: boolean): string;
   formatStretchLength(distance: string): string;
   /** "Entrance 2 is on your right". */
   formatArrivalSide(arrival: Arrival & { target: 'destination' | 'stop' | 'parking' }): string;

@@ -127,8 +127,7 @@ export const englishGrammar: Grammar = {
     maneuver === 'depart' ? `follow ${road.text}` : `${clause} onto ${road.text}`,
   addSignDestinations: (clause, destinations) => `${clause} toward ${destinations.join(' and ')}`,
   addDistance: (clause, distance) => `in ${distance}, ${clause}`,
-  joinClauses: (first, second, isRepeated) =>
-    `${first}, then ${second}${isRepeated ? ' again' : ''}`,
+  formatFollowingClause: (clause, isRepeated) => `then ${clause}${isRepeated ? ' again' : ''}`,
   formatStretchLength: (distance) => `continue for ${distance}`,
 
   formatArrivalSide({ target, side, entranceLabel }) {

@@ -104,8 +104,8 @@ export const frenchGrammar: Grammar = {
   addSignDestinations: (clause, destinations) =>
     `${clause} en direction ${destinations.map(addPrepositionDe).join(' et ')}`,
   addDistance: (clause, distance) => `dans ${distance}, ${clause}`,
-  joinClauses: (first, second, isRepeated) =>
-    `${first}, puis ${isRepeated ? second.replace(/ez(-vous)? /, '$&encore ') : second}`,
+  formatFollowingClause: (clause, isRepeated) =>
+    `puis ${isRepeated ? clause.replace(/ez(-vous)? /, '$&encore ') : clause}`,
   formatStretchLength: (distance) => `continuez sur ${distance}`,
 
   formatArrivalSide({ target, side, entranceLabel }) {

@@ -125,8 +125,7 @@ export const russianGrammar: Grammar = {
   addSignDestinations: (clause, destinations) =>
     `${clause} по указателю «${destinations.join(', ')}»`,
   addDistance: (clause, distance) => `через ${distance} ${clause}`,
-  joinClauses: (first, second, isRepeated) =>
-    `${first}, затем ${isRepeated ? 'снова ' : ''}${second}`,
+  formatFollowingClause: (clause, isRepeated) => `затем ${isRepeated ? 'снова ' : ''}${clause}`,
   formatStretchLength: (distance) => `прямо ${distance}`,
 
   formatArrivalSide({ target, side, entranceLabel }) {

@@ -113,8 +113,7 @@ export const turkishGrammar: Grammar = {
 
   addSignDestinations: (clause, destinations) => `${destinations.join(' ve ')} yönünde ${clause}`,
   addDistance: (clause, distance) => `${distance} sonra ${clause}`,
-  joinClauses: (first, second, isRepeated) =>
-    `${first}, ardından ${isRepeated ? 'tekrar ' : ''}${second}`,
+  formatFollowingClause: (clause, isRepeated) => `ardından ${isRepeated ? 'tekrar ' : ''}${clause}`,
   formatStretchLength: (distance) => `${distance} düz devam edin`,
 
   formatArrivalSide({ target, side, entranceLabel }) {
