@@ -45,6 +45,10 @@ export function isSlipRoad({ use }: GraphEdge): boolean {
   return use === 'ramp' || use === 'turn_channel';
 }
 
+export function isArrival({ type }: PathManeuver): boolean {
+  return type === 'waypoint' || type === 'arrive';
+}
+
 /** All covered countries drive on the right, so a U-turn is to the left. */
 export function getManeuverSide({ type }: PathManeuver): Side | undefined {
   if (type === 'uturn' || type?.endsWith('left')) return 'left';

@@ -3,28 +3,37 @@ import { sumBy } from 'es-toolkit';
 import type { GraphEdge } from '../road-graph/tiles/graph-edge.ts';
 import type { PathManeuver } from '../road-graph/valhalla/route-response.ts';
 import { MAX_STRAIGHT_ANGLE_DEG } from './junction-choice.ts';
-import { listSideBranches, type PathJunctions } from './junctions.ts';
+import { isArrival, listSideBranches, type PathJunctions } from './junctions.ts';
 import { getOverallTurnAngleDeg } from './turn-angle.ts';
 
 function isPropertyAccess({ use }: GraphEdge): boolean {
   return use === 'driveway' || use === 'parking_aisle';
 }
 
-/** Returns a roundabout's manoeuvres with the exit number that a driver counts, or none for a bend. */
+/**
+ * Returns a roundabout's manoeuvres with its overall angle and the exit number that a driver counts,
+ * or none for a bend. `exit` is the manoeuvre after `reportedEntry`.
+ */
 export function correctRoundabout(
   junctions: PathJunctions,
-  entry: PathManeuver,
+  reportedEntry: PathManeuver,
   exit: PathManeuver,
 ): PathManeuver[] {
+  // The stop or destination is on the ring, so there is neither an exit nor a direction to name.
+  if (isArrival(exit)) {
+    return [{ ...reportedEntry, roundaboutExitNumber: undefined, turnAngleDeg: 0 }, exit];
+  }
+
   const { line } = junctions.path;
-  const entryOffsetM = line.offsetsM[entry.polylineIndex]!;
+  const entryOffsetM = line.offsetsM[reportedEntry.polylineIndex]!;
   const exitOffsetM = line.offsetsM[exit.polylineIndex]!;
+  const turnAngleDeg = getOverallTurnAngleDeg(line, entryOffsetM, exitOffsetM);
+  const entry = { ...reportedEntry, turnAngleDeg };
   const ringJunctions = junctions.listJunctions(entryOffsetM, exitOffsetM + 1);
   // An arc without any branch, not even the rest of its ring, is either a mistagged bend or an
   // incompletely mapped roundabout, so its exit count is unreliable.
   if (ringJunctions.length === 0 || !entry.roundaboutExitNumber) {
-    const angleDeg = getOverallTurnAngleDeg(line, entryOffsetM, exitOffsetM);
-    const isStraight = Math.abs(angleDeg) <= MAX_STRAIGHT_ANGLE_DEG;
+    const isStraight = Math.abs(turnAngleDeg) <= MAX_STRAIGHT_ANGLE_DEG;
     return isStraight ? [] : [{ ...entry, roundaboutExitNumber: undefined }, exit];
   }
 

@@ -9,10 +9,9 @@ import type { RoadGraph } from '../road-graph/road-graph.ts';
 import type { PathEdge } from '../road-graph/road-path.ts';
 import type { PathManeuver } from '../road-graph/valhalla/route-response.ts';
 import { getArrivalSide } from './arrival-side.ts';
-import { isSlipRoad, PathJunctions } from './junctions.ts';
+import { isArrival, isSlipRoad, PathJunctions } from './junctions.ts';
 import { selectManeuvers } from './select-maneuvers.ts';
 import { findSideRoadDistanceM } from './side-roads.ts';
-import { getOverallTurnAngleDeg } from './turn-angle.ts';
 
 const MIN_EXPRESSWAY_SPEED_KMH = 69;
 
@@ -60,13 +59,7 @@ export function createSteps(
       sideRoadDistanceM:
         edges[0] && findSideRoadDistanceM(junctions, previousManeuver, maneuver, edges[0]),
     };
-    if (step.maneuver === 'roundabout' && edges.at(-1)?.isRoundabout && isArrival(nextManeuver)) {
-      // The target is on the ring, so there is no exit to name.
-      step.roundaboutExitNumber = undefined;
-      step.turnAngleDeg = 0;
-    } else if (step.maneuver === 'roundabout') {
-      step.turnAngleDeg = getOverallTurnAngleDeg(line, offsetM, nextOffsetM);
-    } else if (isArrival(maneuver)) {
+    if (isArrival(maneuver)) {
       step.arrivalSide = getArrivalSide(line, remainingTargets.shift()!, offsetM);
     }
     step.instruction = formatInstruction(step, language, arrivalDetails);
@@ -131,8 +124,4 @@ function formatLane({ directions, activeDirection }: Lane): string {
   return directions
     .map((direction) => (direction === activeDirection ? `${direction}*` : direction))
     .join(';');
-}
-
-function isArrival({ type }: Stretch['maneuver']): boolean {
-  return type === 'waypoint' || type === 'arrive';
 }

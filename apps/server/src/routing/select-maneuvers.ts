@@ -47,7 +47,7 @@ function removeObviousManeuvers(
   const selected: PathManeuver[] = [];
   for (const [index, maneuver] of maneuvers.entries()) {
     const type = maneuver.type!;
-    if (type === 'roundabout_exit' && selected.at(-1)!.type === 'roundabout') {
+    if (selected.at(-1)?.type === 'roundabout') {
       selected.push(...correctRoundabout(junctions, selected.pop()!, maneuver));
     } else if (OPTIONAL_TYPE_PATTERN.test(type)) {
       const offsetM = junctions.getOffsetM(maneuver);

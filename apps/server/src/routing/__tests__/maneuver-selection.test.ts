@@ -101,6 +101,7 @@ function addRoundaboutMap(armTags) {
   );
 }
 const streetArmMap = addRoundaboutMap({});
+const serviceArmMap = addRoundaboutMap({ highway: 'service' });
 const drivewayArmMap = addRoundaboutMap({ highway: 'service', service: 'driveway' });
 
 function addSideRoadMap(ways) {
@@ -145,6 +146,7 @@ test.each([
 
 test.each([
   ['past a street', streetArmMap, 'z', 2],
+  ['past a service road', serviceArmMap, 'z', 2],
   ['past a driveway', drivewayArmMap, 'z', 1],
   ['into a driveway', drivewayArmMap, 's', 1],
 ])("a roundabout's exit number %s", async (_, map, to, expectedNumber) => {

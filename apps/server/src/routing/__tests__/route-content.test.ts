@@ -229,6 +229,16 @@ test('a destination on the ring of a roundabout gets no exit and no direction', 
   expect(steps[1].instruction).toBe('Enter the roundabout');
 });
 
+test('a stop on the ring of a roundabout gets no exit and no direction', async () => {
+  const { w, d, e } = closedRingMap.points;
+  const [{ steps }] = await fetchRoutes(server, w, e, { waypoints: [d] });
+  expect(steps.slice(1, 4)).toMatchObject([
+    { instruction: 'Enter the roundabout' },
+    { maneuver: 'waypoint' },
+    { maneuver: 'roundabout_exit' },
+  ]);
+});
+
 test.each(forkCases)(
   'passing the fork of $description needs $expected',
   async ({ map, expected }) => {
