@@ -67,6 +67,8 @@ export const incidentReportSchema = pointSchema.extend({
   id: incidentIdSchema.optional(),
   /** When the driver made the report, if it was queued. */
   createdAt: timestampSchema.optional(),
+  /** The client's clock as it sends the request, by which the server corrects `createdAt`. */
+  sentAt: timestampSchema.optional(),
 });
 export type IncidentReport = z.infer<typeof incidentReportSchema>;
 

@@ -18,6 +18,7 @@ import { Between, type EntityManager, In, MoreThan, MoreThanOrEqual, Repository 
 import { hashEmail } from '../auth/user-keys.ts';
 import { ApiException } from '../common/api-exception.ts';
 import { Clock } from '../common/clock.ts';
+import { toServerTimeMs } from '../common/device-time.ts';
 import { ActionRateLimiter } from '../rate-limit/action-rate-limiter.ts';
 import { RetentionService } from '../retention/retention.service.ts';
 import { IncidentEntity } from './incident.entity.ts';
@@ -123,10 +124,12 @@ export class IncidentRepository {
     return this.incidents.manager.transaction('READ COMMITTED', task);
   }
 
-  /** A time in the future comes from a phone with a wrong clock, and counts as now. */
-  private getReportTime({ createdAt }: IncidentReport): Date {
+  /** Without `sentAt`, the client's clock is taken to be right. */
+  private getReportTime({ createdAt, sentAt }: IncidentReport): Date {
     const nowMs = this.clock.getTimeMs();
-    const timeMs = Math.min(nowMs, createdAt === undefined ? nowMs : Date.parse(createdAt));
+    if (createdAt === undefined) return new Date(nowMs);
+    const sentAtMs = sentAt === undefined ? nowMs : Date.parse(sentAt);
+    const timeMs = toServerTimeMs(createdAt, { sentAtMs, receivedAtMs: nowMs });
     if (nowMs - timeMs > QUEUED_REPORT_LIFETIME_S * 1000) {
       throw new ApiException(
         'REPORT_EXPIRED',

@@ -55,7 +55,7 @@ export function createReportService(context: ServiceContext) {
     if (!isOnline.getValue() || !isAuthorSignedIn || clock.getTimeMs() < rateLimitEndMs) return;
 
     try {
-      await sendReport(report);
+      await sendReport({ ...report, sentAt: new Date(clock.getTimeMs()).toISOString() });
       showToast(i18n.t('incidents.report.sent'), 'success');
     } catch (error) {
       if (error instanceof ApiError && error.retryAfterS) {

@@ -110,6 +110,21 @@ describe('reports', () => {
     expect(Date.parse(early.createdAt)).toBeLessThanOrEqual(fixture.server.clock.getTimeMs());
   });
 
+  test.each([3600, -3600])(
+    'a queued report keeps its age from a clock that is %i s slow',
+    async (skewS) => {
+      const getTimes = (ageS) => {
+        const sentAt = getTimestamp(skewS);
+        return { sentAt, createdAt: new Date(Date.parse(sentAt) - ageS * 1000).toISOString() };
+      };
+      expect((await sendReport(users[0], getTimes(610))).body.code).toBe('REPORT_EXPIRED');
+      const earliestTimeMs = Date.parse(getTimestamp(500));
+      const createdAtMs = Date.parse((await createIncident(users[0], getTimes(500))).createdAt);
+      expect(createdAtMs).toBeGreaterThanOrEqual(earliestTimeMs);
+      expect(createdAtMs).toBeLessThanOrEqual(Date.parse(getTimestamp(500)));
+    },
+  );
+
   test.each([
     ['the same type and direction 90 m away', { ...getEastPoint(90), heading: 110 }, 1],
     ['the same type and direction 110 m away', getEastPoint(110), 2],

@@ -60,7 +60,9 @@ test('a queued report survives a restart, and is sent once with its original pos
   phone.isOnline.setValue(true);
   await phone.advanceSeconds(60);
 
-  expect(sendReport.mock.calls).toEqual([[createReport('first')]]);
+  expect(sendReport.mock.calls).toEqual([
+    [{ ...createReport('first'), sentAt: '2026-06-15T10:05:00.000Z' }],
+  ]);
   expect(phone.getQueuedIds()).toEqual([]);
 });
 
