@@ -27,7 +27,9 @@ function enqueueRecords(state: SyncState, records: SyncRecord[]): SyncState {
   let { lastSequence, pendingChanges } = state;
   for (const record of records) {
     pendingChanges = pendingChanges.filter((change) => !isSuperseded(change.record, record));
-    pendingChanges.push({ sequence: ++lastSequence, record });
+    // A counter alone would repeat after a failed write to storage, and the server skips a repeat.
+    lastSequence = Math.max(lastSequence + 1, Date.parse(record.updatedAt));
+    pendingChanges.push({ sequence: lastSequence, record });
   }
   // Items that have already left the history need no upload, however long the device is offline.
   const evictedChanges = Object.entries(HISTORY_LIMITS).flatMap(([collection, limit]) =>

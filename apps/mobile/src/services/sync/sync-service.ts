@@ -30,6 +30,12 @@ export function createSyncService(context: ServiceContext, socket: SocketService
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let cancelScheduledSync = () => {};
 
+  /** Queues all of the device's items for upload, under a new `deviceId`. */
+  function linkDevice(userId: string): void {
+    const records = collectItemRecords(store.getState());
+    store.dispatch(linkAccount({ link: { userId, deviceId: dependencies.createUuid() }, records }));
+  }
+
   /** Runs one request, and returns whether another is needed. */
   async function exchangeChanges(): Promise<boolean> {
     const { link, cursor, pendingChanges: queuedChanges } = getSyncState();
@@ -41,6 +47,11 @@ export function createSyncService(context: ServiceContext, socket: SocketService
     );
     // The account left this device while the request was in flight.
     if (getSyncState().link !== link) return false;
+    // The server's database was restored from a backup, and lacks this device's later records.
+    if (cursor !== undefined && response.cursor <= cursor) {
+      linkDevice(link.userId);
+      return true;
+    }
 
     const lastSentSequence = changes.at(-1)?.sequence ?? 0;
     const pendingChanges = getSyncState().pendingChanges.filter(
@@ -109,10 +120,7 @@ export function createSyncService(context: ServiceContext, socket: SocketService
     const { link } = getSyncState();
     if (link?.userId !== userId) {
       if (link) removeAccountData();
-      const records = collectItemRecords(store.getState());
-      store.dispatch(
-        linkAccount({ link: { userId, deviceId: dependencies.createUuid() }, records }),
-      );
+      linkDevice(userId);
     }
     void syncNow();
   }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as waitForStorageWrites } from 'node:timers/promises';
 
 import { DEFAULT_SETTINGS } from '@virage/contracts';
+import { DataSource } from 'typeorm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import {
@@ -24,6 +25,23 @@ afterAll(() => server.stop());
 const startPair = () => startSignedInDevices(server, [0, 0]);
 const getNames = (device) => device.getData().favorites.map(({ name, address }) => name || address);
 const getQueries = (device) => device.getData().searches.map(({ query }) => query);
+
+/** Returns a function that restores the account's sync rows as they are now. */
+async function backUpAccount(userId) {
+  const database = server.application.get(DataSource);
+  const rowsByTable = new Map();
+  for (const table of ['sync_accounts', 'sync_devices', 'sync_records'])
+    rowsByTable.set(
+      table,
+      await database.query('SELECT * FROM ?? WHERE user_id = ?', [table, userId]),
+    );
+  return async () => {
+    for (const [table, rows] of rowsByTable) {
+      await database.query('DELETE FROM ?? WHERE user_id = ?', [table, userId]);
+      await database.query('INSERT INTO ?? VALUES ?', [table, rows.map(Object.values)]);
+    }
+  };
+}
 
 test('sign-in merges the device’s data into the account', async () => {
   const [first] = await startSignedInDevices(server, [0]);
@@ -221,6 +239,36 @@ test('a record that is damaged on the device returns from the server', async () 
   expect(getNames(restarted)).toEqual(['Flat']);
   await restarted.syncNow();
   expect(getNames(restarted)).toEqual(['Office', 'Flat']);
+});
+
+test('an edit is kept after earlier ones were uploaded but could not be stored on the device', async () => {
+  const [device] = await startSignedInDevices(server, [0]);
+  await waitForStorageWrites();
+  const storage = new Map(device.storage);
+  device.recordSearch('fuel');
+  await device.syncNow();
+
+  const restarted = await startSyncDevice(server, { storage });
+  restarted.saveFavorite('home', 'Flat');
+  await restarted.syncNow();
+  expect([getNames(restarted), getQueries(restarted)]).toEqual([['Flat'], ['fuel']]);
+});
+
+test('a device uploads again what a database restored from a backup has lost', async () => {
+  const [device] = await startSignedInDevices(server, [0]);
+  device.saveFavorite('home', 'Flat');
+  await device.syncNow();
+  const restoreBackup = await backUpAccount(device.store.getState().authSession.user.id);
+  device.saveFavorite('home', 'House');
+  device.saveFavorite('work', 'Office');
+  await device.syncNow();
+
+  await restoreBackup();
+  await device.syncNow();
+  const second = await startSyncDevice(server);
+  await second.signIn(device.email);
+  expect(getNames(device)).toEqual(['Office', 'House']);
+  expect(second.getData()).toEqual(device.getData());
 });
 
 test('a deletion reaches a device that returns after its tombstone was purged', async () => {
