@@ -16,6 +16,7 @@ import { selectCoarsePosition } from '../../store/location-slice.ts';
 import { selectMapViewport } from '../../store/map-slice.ts';
 import { observeState } from '../../store/observe-state.ts';
 import { selectLanguage } from '../../store/settings-slice.ts';
+import { clearUserData } from '../../store/user-data-actions.ts';
 import { runAuthorized } from '../auth/run-authorized.ts';
 import type { ServiceContext } from '../service-context.ts';
 import type { SocketService } from '../socket/socket-service.ts';
@@ -102,12 +103,17 @@ export function createChannelDirectory(
       await queryClient.prefetchQuery(channelsQuery);
   }
 
+  function removeCachedChats(): void {
+    subscribeToChannels([]);
+    queryClient.removeQueries({ queryKey: CHAT_QUERY_KEY });
+  }
+
   function startLookups(): void {
     observeState(store, selectCurrentUserId, (_userId, previousUserId) => {
-      if (!previousUserId) return;
-      subscribeToChannels([]);
-      queryClient.removeQueries({ queryKey: CHAT_QUERY_KEY });
+      if (previousUserId) removeCachedChats();
     });
+    // After a start without a readable token, there is a cache but no `previousUserId`.
+    context.startListening({ actionCreator: clearUserData, effect: removeCachedChats });
     observeState(store, selectLookupKey, () => void refreshChannels());
     isInForeground.subscribe(() => void refreshChannels());
     socket.subscribeToConnect(() => void refreshChannels());

@@ -24,8 +24,12 @@ type EventResult<Event extends ClientEvent> = Extract<
 /** The app's one socket. It is open whenever the phone is online, signed in or not. */
 export function createSocketService({ dependencies, store }: ServiceContext) {
   const { isOnline, isInForeground, clock } = dependencies;
+  let handshakeToken: string | undefined;
   // Socket.IO's types cannot follow a generic event name, so the methods below restore them.
-  const socket: Socket = dependencies.createSocket(() => selectAuthToken(store.getState()));
+  const socket: Socket = dependencies.createSocket(() => {
+    handshakeToken = selectAuthToken(store.getState());
+    return handshakeToken;
+  });
 
   function addListener(event: string, listener: Parameters<Socket['on']>[1]): Unsubscribe {
     socket.on(event, listener);
@@ -83,8 +87,14 @@ export function createSocketService({ dependencies, store }: ServiceContext) {
         .catch(() => {
           throw new ApiError('NO_CONNECTION');
         })) as Acknowledgement;
-      if (!acknowledgement.ok) throw new ApiError(acknowledgement.reason, acknowledgement);
-      return acknowledgement as EventResult<Event>;
+      if (acknowledgement.ok) return acknowledgement as EventResult<Event>;
+      // The server checks the handshake's token, which can expire after the session was renewed.
+      const isTokenRenewed = handshakeToken !== selectAuthToken(store.getState());
+      if (acknowledgement.reason === 'UNAUTHORIZED' && isTokenRenewed) {
+        restartConnection();
+        throw new ApiError('NO_CONNECTION');
+      }
+      throw new ApiError(acknowledgement.reason, acknowledgement);
     },
 
     startConnection(): void {
