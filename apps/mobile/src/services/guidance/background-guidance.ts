@@ -138,10 +138,11 @@ export function createBackgroundGuidance(
       });
     },
 
-    /** Resolves to the setting's new value, which is false when the permission is refused. */
-    setBackgroundGuidance: async (isRequested: boolean): Promise<boolean> => {
+    /** Resolves to whether this phone now guides in the background. */
+    setBackgroundGuidance: async (isEnabled: boolean): Promise<boolean> => {
       store.dispatch(setBackgroundOfferAnswered(true));
-      const isEnabled = isRequested && (await requestPermissions());
+      // A refusal leaves the setting alone, because it syncs to phones that have the permission.
+      if (isEnabled && !(await requestPermissions())) return false;
       if (isEnabled !== selectSettings(store.getState()).backgroundGuidance) {
         store.dispatch(changeSettings({ backgroundGuidance: isEnabled }));
       }

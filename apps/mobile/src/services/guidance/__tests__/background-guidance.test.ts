@@ -143,6 +143,15 @@ test.each([true, false])(
   },
 );
 
+test("a refused permission keeps a setting that is on, since it syncs to the driver's other phones", async () => {
+  const phone = await startHeadlessPhone({ settings: { backgroundGuidance: true } });
+  phone.location.requestBackgroundPermission = async () => {};
+  expect(await phone.guidance.setBackgroundGuidance(true)).toBe(false);
+  expect(phone.selectState(selectSettings).backgroundGuidance).toBe(true);
+  await phone.guidance.setBackgroundGuidance(false);
+  expect(phone.selectState(selectSettings).backgroundGuidance).toBe(false);
+});
+
 test('when the system refuses background updates, the notice appears too', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   const phone = await startHeadlessPhone(BACKGROUND_ALLOWED);
