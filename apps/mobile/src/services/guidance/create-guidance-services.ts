@@ -35,7 +35,7 @@ export function createGuidanceServices(
   const location = createLocationService(context, (fix) => receiveFixes([fix]));
   const voice = createGuidanceVoice(context, engine);
   const background = createBackgroundGuidance(context, engine, location, voice.waitUntilIdle);
-  const persistence = createDrivePersistence(context, engine);
+  const persistence = createDrivePersistence(context, engine, location);
   const refreshScheduler = createRefreshScheduler(engine, clock);
   runRequestEffects(context, engine, refreshScheduler);
   manageDrivingResources(context, engine, location);

@@ -6,7 +6,9 @@ import {
   isGuiding,
 } from '@virage/guidance';
 
-import { setResumableTrip } from '../../store/guidance-slice.ts';
+import { setResumableTrip, setResumeOfferDismissed } from '../../store/guidance-slice.ts';
+import { selectLocationStatus } from '../../store/location-slice.ts';
+import type { LocationService } from '../location/location-service.ts';
 import type { ServiceContext } from '../service-context.ts';
 import { createStoredValue, toKeyValueStorage } from '../storage/stored-value.ts';
 import type { EngineUpdate, GuidanceEngine } from './guidance-engine.ts';
@@ -20,7 +22,11 @@ const MAX_RESUMABLE_AGE_MS = 24 * 3_600_000;
  * Stores the drive so that it can be resumed after the app is killed. The route, which can be
  * megabytes, is written to a file once; the small snapshot of progress is written as the car moves.
  */
-export function createDrivePersistence(context: ServiceContext, engine: GuidanceEngine) {
+export function createDrivePersistence(
+  context: ServiceContext,
+  engine: GuidanceEngine,
+  locationService: LocationService,
+) {
   const { store, i18n, showToast } = context;
   const { keyValueStorage, fileStorage, clock } = context.dependencies;
   const storedRoute = createStoredValue<Route>(toKeyValueStorage(fileStorage), {
@@ -57,7 +63,8 @@ export function createDrivePersistence(context: ServiceContext, engine: Guidance
     else if (resumableSnapshot) discardSnapshot(resumableSnapshot);
     if (isNewRoute) storedRoute.writeValue(path.route).catch(console.warn);
 
-    const isDue = state.timeMs - savedAtMs >= SNAPSHOT_INTERVAL_MS;
+    // The difference is negative after the phone's clock is set back.
+    const isDue = Math.abs(state.timeMs - savedAtMs) >= SNAPSHOT_INTERVAL_MS;
     if (!isDue && !isNewRoute && trip === previousState.drive?.trip) return;
     savedAtMs = state.timeMs;
     storedSnapshot.writeValue(createDriveSnapshot(state)).catch(console.warn);
@@ -80,6 +87,14 @@ export function createDrivePersistence(context: ServiceContext, engine: Guidance
     },
 
     resumeTrip: async (): Promise<void> => {
+      // A one-time permission ends with the process.
+      if (selectLocationStatus(store.getState()) === 'undetermined')
+        await locationService.requestPermission().catch(console.warn);
+      if (selectLocationStatus(store.getState()) !== 'granted') {
+        // This uncovers the Map, whose notice says what to allow.
+        store.dispatch(setResumeOfferDismissed(true));
+        return;
+      }
       const route = await storedRoute.readValue();
       const snapshot = resumableSnapshot;
       if (!snapshot) return;

@@ -6,6 +6,7 @@ import {
   selectDrivingStatus,
   selectGuidanceNotices,
   selectIsFreeDriving,
+  selectIsResumeOfferDismissed,
   selectResumableTrip,
   selectRouteProgress,
   selectSessionState,
@@ -152,7 +153,7 @@ describe('changes to the trip', () => {
 });
 
 describe('after the app is killed', () => {
-  async function restartMidDrive({ route = TOWN_ROUTE, downtimeMs = 60_000 } = {}) {
+  async function restartMidDrive({ route = TOWN_ROUTE, downtimeMs = 60_000, locationAccess } = {}) {
     const phone = await startHeadlessPhone();
     await phone.startGuidance(route);
     await phone.driveRoute({ toOffsetM: 500 }, route);
@@ -160,6 +161,7 @@ describe('after the app is killed', () => {
     return startHeadlessPhone({
       storageEntries: new Map(phone.storageEntries),
       clock: phone.clock,
+      locationAccess,
     });
   }
 
@@ -188,6 +190,39 @@ describe('after the app is killed', () => {
       distanceM: 375,
     });
     expect(phone.storageEntries.has('drive-snapshot')).toBe(false);
+  });
+
+  test.each([
+    { foregroundPermission: 'denied' },
+    { isPrecise: false },
+    { areServicesEnabled: false },
+  ])('with location access %j, the drive is kept and not resumed', async (locationAccess) => {
+    const phone = await restartMidDrive({ locationAccess });
+    phone.guidance.resumeTrip();
+    await flushPromises();
+    expect(phone.selectState(selectSessionState)).toBe('idle');
+    expect(phone.selectState(selectIsResumeOfferDismissed)).toBe(true);
+    expect(phone.selectState(selectResumableTrip)).toBeDefined();
+  });
+
+  test('resuming asks for a one-time permission again', async () => {
+    const phone = await restartMidDrive({
+      locationAccess: { foregroundPermission: 'undetermined' },
+    });
+    phone.guidance.resumeTrip();
+    await flushPromises();
+    expect(phone.selectState(selectSessionState)).toBe('guiding');
+    expect(phone.getWatchedAccuracies()).toEqual(['navigation']);
+  });
+
+  test('progress is still stored after the clock is set back', async () => {
+    const phone = await startHeadlessPhone();
+    await phone.startGuidance();
+    phone.clock.setTime(phone.clock.getTimeMs() - 3_600_000);
+    await phone.driveRoute({ toOffsetM: 800 });
+    expect(JSON.parse(phone.storageEntries.get('drive-snapshot')).data.offsetM).toBeGreaterThan(
+      600,
+    );
   });
 
   test('a drive from days ago is not offered', async () => {
