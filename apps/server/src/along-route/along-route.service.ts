@@ -8,7 +8,7 @@ import { SearchIndexService } from '../places/index/search-index.service.ts';
 import { PlaceRepository } from '../places/place.repository.ts';
 import { PlaceService } from '../places/place.service.ts';
 import { RoadGraphService } from '../road-graph/road-graph.service.ts';
-import { findNearestRoadPosition, MAX_WALKING_DISTANCE_M } from '../routing/road-position.ts';
+import { MAX_WALKING_DISTANCE_M } from '../routing/road-position.ts';
 import { TargetResolver } from '../routing/target-resolver.ts';
 import { findCorridorCandidates } from './corridor-candidates.ts';
 import { type Detour, DetourSearch } from './detour-search.ts';
@@ -50,11 +50,10 @@ export class AlongRouteService {
       for (const place of sectionIds.map((id) => placeById.get(id)!)) {
         // The searches are synchronous, so other requests run between two candidates.
         await setImmediate();
-        if (!findNearestRoadPosition(graph.reader, place)) continue;
-        const { position } = await this.targets.resolvePlace(graph.reader, place, place.entrances);
-        if (position.distanceM > MAX_WALKING_DISTANCE_M) continue;
+        const target = await this.targets.resolvePlace(graph.reader, place, place.entrances);
+        if (!target || target.position.distanceM > MAX_WALKING_DISTANCE_M) continue;
         const maxDetourS = sortBy(sectionStops, ['detourS'])[sectionQuota - 1]?.detourS ?? Infinity;
-        const detour = search.measureDetour(position, maxDetourS);
+        const detour = search.measureDetour(target.position, maxDetourS);
         if (detour) sectionStops.push({ place, ...detour });
       }
       stops.push(...sortBy(sectionStops, ['score']).map((stop, rank) => ({ rank, ...stop })));

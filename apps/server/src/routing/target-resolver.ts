@@ -8,7 +8,11 @@ import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
 import type { GraphReader } from '../road-graph/tiles/graph-reader.ts';
 import { BasemapService } from '../tiles/basemap.service.ts';
 import { queryOptionalRows } from './optional-rows.ts';
-import { getNearestRoadPosition, WALKING_RADII_M } from './road-position.ts';
+import {
+  findNearestRoadPosition,
+  getNearestRoadPosition,
+  WALKING_RADII_M,
+} from './road-position.ts';
 import { findStopPosition } from './stop-position.ts';
 
 /** A point this near a road's centre line is on that road, and no water fits between the two. */
@@ -41,15 +45,16 @@ export class TargetResolver {
       position.distanceM <= ON_ROAD_DISTANCE_M &&
       !position.edge.isTunnel;
     if (isPinOnRoad) return { point, position };
-    return this.resolvePlace(reader, point, await this.findEntrances(target));
+    const entrances = await this.findEntrances(target);
+    return (await this.resolvePlace(reader, point, entrances)) ?? { point, position };
   }
 
-  /** Without `entrances`, the car stops near `point` itself. */
+  /** Without `entrances`, the car stops near `point` itself. Returns undefined outside the map. */
   async resolvePlace(
     reader: GraphReader,
     point: Point,
     entrances: Entrance[],
-  ): Promise<ResolvedTarget> {
+  ): Promise<ResolvedTarget | undefined> {
     const candidates: Candidate[] =
       entrances.length > 0
         ? entrances.map((entrance) => ({
@@ -58,8 +63,10 @@ export class TargetResolver {
           }))
         : [{ point }];
     const nearestTarget = selectTarget(reader, candidates, []);
-    if (!nearestTarget)
-      return { ...candidates[0]!, position: getNearestRoadPosition(reader, point) };
+    if (!nearestTarget) {
+      const position = findNearestRoadPosition(reader, point);
+      return position && { ...candidates[0]!, position };
+    }
     if (nearestTarget.position.distanceM <= ON_ROAD_DISTANCE_M) return nearestTarget;
     const waterLines = await this.findWaterLines(candidates);
     return (waterLines.length > 0 && selectTarget(reader, candidates, waterLines)) || nearestTarget;
