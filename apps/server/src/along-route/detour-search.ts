@@ -1,6 +1,7 @@
 import type { AvoidOptions } from '@virage/contracts';
 import { sortBy } from 'es-toolkit';
 
+import { getTurnTimeS } from '../road-graph/faster-path/turn-time.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { searchEdges } from '../road-graph/search-edges.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
@@ -25,7 +26,6 @@ const MAX_ENTRY_COST_BY_ROAD_CLASS: Partial<Record<RoadClass, number>> = {
   service: 75,
   residential: 150,
 };
-const TURN_DURATION_S = 4;
 const U_TURN_DURATION_S = 20;
 
 export interface Detour {
@@ -152,16 +152,15 @@ export class DetourSearch {
     const neighbours = isForward ? reader.getNextEdges(edge) : reader.getPreviousEdges(edge);
     // As in Valhalla, a car turns round only at a dead end.
     const isDeadEnd = neighbours.every((neighbour) => isUTurn(edge, neighbour));
-    const junctionS = neighbours.length > 2 ? TURN_DURATION_S : 0;
     return neighbours.flatMap((neighbour) => {
       const isOnRoute = this.timeline.findProgress(neighbour.id, 0) !== undefined;
       if (!isDeadEnd && isUTurn(edge, neighbour)) return [];
       if (!isOnRoute && this.isAvoided(neighbour)) return [];
       const isDescent = !isOnRoute && getRoadClassRank(neighbour) > getRoadClassRank(edge);
-      const turnS = neighbour.wayId === edge.wayId ? 0 : junctionS;
+      const [fromEdge, toEdge] = isForward ? [edge, neighbour] : [neighbour, edge];
       return {
         edge: neighbour,
-        durationS: isDeadEnd ? U_TURN_DURATION_S : turnS,
+        durationS: isDeadEnd ? U_TURN_DURATION_S : getTurnTimeS(reader, fromEdge, toEdge),
         maxCost:
           (isDescent ? MAX_ENTRY_COST_BY_ROAD_CLASS[neighbour.roadClass] : undefined) ?? Infinity,
       };
