@@ -29,6 +29,8 @@ export interface ManeuverAnnouncement extends ArrivalDetails {
   isUrgent?: boolean;
   /** A manoeuvre that comes too soon after `step` for an advance prompt of its own. */
   followingStep?: InstructionStep;
+  /** From `step` to `followingStep`, where "then" alone would point at an earlier junction. */
+  followingDistanceM?: number;
 }
 
 export type AnnouncedZoneKind = DangerZoneKind | 'concealed';

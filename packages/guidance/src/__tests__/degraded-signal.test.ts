@@ -5,6 +5,7 @@ import { simulateDrive } from '../../../../dev/drive-simulator/simulate-drive.ts
 import {
   createRange,
   createSyntheticRoute,
+  displaceFixes,
   driveStraight,
   EXIT_TEXT,
   getAnnouncements,
@@ -63,6 +64,35 @@ describe('network fixes', () => {
   test('bring a slow car to its arrival once it stands at the destination', () => {
     const replay = startDrive().driveRoute({ speedKmh: 15, standstillDurationS: 30 }, toNetworkFix);
     expect(replay.view.phase).toBe('arrived');
+  });
+
+  test('that run 120 m ahead of the car for a moment do not end the trip', () => {
+    const replay = startDrive().driveRoute({ toOffsetM: 2400, speedKmh: 30 }, toNetworkFix);
+    replay.driveRoute({ toOffsetM: 2495, speedKmh: 30 }, (fix) =>
+      toNetworkFix(displaceFixes(90, 120)(fix)),
+    );
+    expect(replay.view.phase).toBe('guiding');
+    expect(replay.driveRoute({ speedKmh: 30 }, toNetworkFix).view.phase).toBe('arrived');
+  });
+
+  test('every 20 s end the trip with the first one at the destination', () => {
+    const replay = startDrive().driveRoute({ toOffsetM: 2400, speedKmh: 36 }, toNetworkFix);
+    replay.timeMs += 19_000;
+    replay.sendFix(toNetworkFix(TOWN_ROUTE.destination));
+    expect(replay.view.phase).toBe('arrived');
+  });
+
+  test('that trail the car announce a turn 150 m after another with it, and with its distance', () => {
+    const route = createSyntheticRoute([
+      { distanceM: 500 },
+      { maneuver: 'right', distanceM: 150 },
+      { maneuver: 'left', distanceM: 500 },
+    ]);
+    const replay = startDrive(route);
+    replay.driveRoute({ toOffsetM: 640, speedKmh: 15 }, (fix) =>
+      toNetworkFix({ ...fix, ...getPoint(route, Math.max(0, replay.offsetM - 70)) }),
+    );
+    expect(replay.getTranscript().at(-1)).toBe('Turn right, then in 150 meters, turn left');
   });
 
   test('follow a car through a U-turn, and announce the turn after it', () => {

@@ -47,11 +47,11 @@ describe('off-route detection', () => {
     expect(driveBesideRoute(deviation).view.phase).toBe(expectedPhase);
   });
 
-  test('an accuracy above 50 m is a weak signal, and prompts continue', () => {
+  test('an accuracy above 50 m is a weak signal, and prompts continue with the road name', () => {
     const replay = startDrive();
     replay.driveRoute({ toOffsetM: 950, speedKmh: 50 }, displaceFixes(0, 60, { accuracyM: 80 }));
     expect(replay.view.status.signal).toBe('weak');
-    expect(replay.getTranscript().at(-1)).toBe('Turn right');
+    expect(replay.getTranscript().at(-1)).toBe('Turn right onto Second Street');
   });
 
   test('a position that drifts 46 m aside and back, against the heading, does not count', () => {
@@ -60,6 +60,24 @@ describe('off-route detection', () => {
       displaceFixes(0, 46 * Math.sin((Math.PI * replay.offsetM) / 300), { accuracyM: 15 })(fix),
     );
     expect(replay.getEffects('request_route')).toEqual([]);
+  });
+
+  test('fixes that return gradually within 5 s do not count, although the filter trails them', () => {
+    const replay = startDrive().driveRoute({ toOffsetM: 200, speedKmh: 36 });
+    const distancesM = [55, 55, 45, 38];
+    replay.driveRoute({ toOffsetM: 500, speedKmh: 36 }, (fix) =>
+      displaceFixes(0, distancesM.shift() ?? 30, { accuracyM: 22 })(fix),
+    );
+    expect(replay.getEffects('request_route')).toEqual([]);
+    expect(replay.view.progress.offsetM).toBeCloseTo(500, -1);
+  });
+
+  test('fixes that return to 35 m from the route after 5 s at 110 km/h do not count', () => {
+    const replay = startDrive(MOTORWAY_ROUTE).driveRoute({ toOffsetM: 1000, speedKmh: 110 });
+    replay.driveRoute({ toOffsetM: 1150, speedKmh: 110 }, displaceFixes(0, 45));
+    replay.driveRoute({ toOffsetM: 1500, speedKmh: 110 }, displaceFixes(0, 35));
+    expect(replay.getEffects('request_route')).toEqual([]);
+    expect(replay.view.progress.offsetM).toBeCloseTo(1500, -1);
   });
 
   test('fixes that return after 5 s at 110 km/h are on the route at once', () => {

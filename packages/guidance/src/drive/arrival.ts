@@ -1,9 +1,14 @@
-import { type Announcement, ARRIVAL_RADIUS_M } from '@virage/contracts';
+import { type Announcement, ARRIVAL_RADIUS_M, type Point } from '@virage/contracts';
 import { getDistanceM, toPoint } from '@virage/geo';
 
 import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
 import { type DriveState, isOnRoute, updateDrive } from '../guidance-state.ts';
-import { isVehicleMoving } from '../positioning/positioning.ts';
+import {
+  getWeakFixErrorM,
+  isVehicleMoving,
+  type Positioning,
+  type VehiclePosition,
+} from '../positioning/positioning.ts';
 import { findNextStepIndex } from '../route/measured-route.ts';
 import { summarizeTrip } from '../trip.ts';
 import { clearWarnings } from '../warnings/warnings.ts';
@@ -13,29 +18,53 @@ import { isParkedNear } from './stops.ts';
 /** With more route left, the car is on an overpass or a loop that only passes the destination. */
 const MAX_REMAINING_DISTANCE_M = 100;
 
-function hasReachedRouteEnd({ drive, positioning }: DriveState): boolean {
+/** About the time in which a car in town covers the error of a weak fix. */
+const WEAK_ARRIVAL_CONFIRMATION_MS = 15_000;
+
+/** A weak fix may lie far ahead of the car, so an earlier one must have been near `endPoint` too. */
+function isWeakArrivalConfirmed(positioning: Positioning, endPoint: Point): boolean {
+  const { recentFixes } = positioning;
+  const radiusM = ARRIVAL_RADIUS_M + getWeakFixErrorM(positioning);
+  const latestMs = recentFixes[recentFixes.length - 1]!.timestampMs - WEAK_ARRIVAL_CONFIRMATION_MS;
+  const earlierFixes = recentFixes.filter(({ timestampMs }) => timestampMs <= latestMs);
+  // With sparse fixes, the next one would come too late.
+  const isSparse = earlierFixes.length === recentFixes.length - 1;
+  return isSparse || earlierFixes.some((fix) => getDistanceM(fix, endPoint) <= radiusM);
+}
+
+function isNearRouteEnd({ drive, positioning }: DriveState, vehicle: VehiclePosition): boolean {
+  const { polyline, lengthM } = drive.path.line;
+  const endPoint = toPoint(polyline[polyline.length - 1]!);
+  const isAtEnd = (point: Point) => getDistanceM(point, endPoint) <= ARRIVAL_RADIUS_M;
+  const isProgressAtEnd =
+    lengthM - drive.tracking.offsetM <= ARRIVAL_RADIUS_M && isOnRoute(drive.tracking);
+  const isStanding = !isVehicleMoving(vehicle);
+  if (getWeakFixErrorM(positioning) === 0) {
+    return isProgressAtEnd || (isAtEnd(vehicle) && (isStanding || !positioning.isSignalWeak));
+  }
+  return (
+    (isProgressAtEnd || (isStanding && positioning.recentFixes.some(isAtEnd))) &&
+    isWeakArrivalConfirmed(positioning, endPoint)
+  );
+}
+
+function hasReachedRouteEnd(state: DriveState): boolean {
+  const { drive, positioning } = state;
   const { path, tracking, prompts } = drive;
   const { vehicle, isSignalWeak } = positioning;
   const remainingDistanceM = path.line.lengthM - tracking.offsetM;
   const isRerouting = drive.phase === 'rerouting';
   if (!vehicle) return false;
   if (remainingDistanceM > MAX_REMAINING_DISTANCE_M && !isRerouting) return false;
-
-  const { polyline, steps } = path.route;
-  const endDistanceM = getDistanceM(vehicle, toPoint(polyline[polyline.length - 1]!));
-  const isStanding = !isVehicleMoving(vehicle);
-  const isNearEnd =
-    (endDistanceM <= ARRIVAL_RADIUS_M && (isStanding || !isSignalWeak)) ||
-    (remainingDistanceM <= ARRIVAL_RADIUS_M && isOnRoute(tracking));
-  if (!isNearEnd) return false;
+  if (!isNearRouteEnd(state, vehicle)) return false;
   // Weak fixes cannot tell a slow car from a standing one.
-  if (isStanding && !isSignalWeak) return true;
+  if (!isVehicleMoving(vehicle) && !isSignalWeak) return true;
   // Off the route, only stopping tells the destination from a road above it.
   if (remainingDistanceM > MAX_REMAINING_DISTANCE_M) return false;
 
   // Arrival ends the prompts, so the driver must first have been told every remaining turn.
   const nextStepIndex = findNextStepIndex(path, tracking.offsetM);
-  return steps
+  return path.route.steps
     .slice(nextStepIndex, -1)
     .every(
       ({ maneuver }, index) =>

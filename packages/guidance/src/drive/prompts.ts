@@ -1,4 +1,4 @@
-import type { Announcement, ArrivalDetails, Step } from '@virage/contracts';
+import type { Announcement, ArrivalDetails } from '@virage/contracts';
 
 import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
 import {
@@ -11,6 +11,7 @@ import {
 import { getWeakFixErrorM } from '../positioning/positioning.ts';
 import { KMH_PER_MPS, STANDSTILL_SPEED_KMH } from '../positioning/velocity.ts';
 import { findNextStepIndex, getStepOffsetM } from '../route/measured-route.ts';
+import { findChainedStep } from './chained-step.ts';
 import { getCurrentLeg } from './current-leg.ts';
 import {
   type Approach,
@@ -20,9 +21,6 @@ import {
   type PromptStage,
   selectDueStage,
 } from './prompt-timing.ts';
-
-const CHAIN_DURATION_S = 10;
-const MIN_CHAIN_DISTANCE_M = 80;
 
 /** Beyond this distance, a manoeuvre's only prompt says how far it is. */
 const MAX_IMMEDIATE_DISTANCE_M = 80;
@@ -65,23 +63,6 @@ export function getArrivalDetails({ path: { route }, trip }: Drive): ArrivalDeta
   if (route.kind === 'parking_loop') return { arrivalTarget: 'parking_loop_end' };
   if (trip.parkingTarget) return { arrivalTarget: 'parking' };
   return { arrivalTarget: 'destination', entranceLabel: route.entrance?.label };
-}
-
-/** Returns the step after `stepIndex` if it comes too soon to be announced separately. */
-export function findChainedStepIndex(
-  steps: readonly Step[],
-  stepIndex: number,
-): number | undefined {
-  const nextStep = steps[stepIndex + 1];
-  // Two arrivals in one sentence would be taken for one.
-  if (!nextStep || (isArrivalStep(steps[stepIndex]!) && isArrivalStep(nextStep))) return undefined;
-  // The prompt for a roundabout already names its exit.
-  const isExitImplied =
-    steps[stepIndex]!.maneuver === 'roundabout' && nextStep.maneuver === 'roundabout_exit';
-  const lastIndex = isExitImplied ? stepIndex + 1 : stepIndex;
-  const { distanceM, durationS } = steps[lastIndex]!;
-  const isClose = distanceM <= MIN_CHAIN_DISTANCE_M || durationS <= CHAIN_DURATION_S;
-  return isClose ? lastIndex + 1 : undefined;
 }
 
 /** True if a final prompt has just named the side of the stop or destination at `stepIndex`. */
@@ -185,37 +166,41 @@ export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): Dri
   const isFinal = stage === 'final';
   const hadAdvancePrompt = lastStage === 'advance';
   const leadTimeS = (distanceM * KMH_PER_MPS) / speedKmh;
-  const isBrief = hadAdvancePrompt || leadTimeS < MIN_FULL_PROMPT_LEAD_TIME_S;
+  const isLate = leadTimeS < MIN_FULL_PROMPT_LEAD_TIME_S;
+  // With weak fixes, the prompt may come at another junction, and only the name tells them apart.
+  const isBrief = isLate || (hadAdvancePrompt && offsetErrorM === 0) || isSameRoad(approach);
   // Without a distance, "turn right" means the next road on the right.
   const isSideRoadAhead = distanceM > (step.sideRoadDistanceM ?? Infinity);
-  const isImmediate =
-    isFinal && !isSideRoadAhead && (isBrief || distanceM <= MAX_IMMEDIATE_DISTANCE_M);
+  const isNear = hadAdvancePrompt || isLate || distanceM <= MAX_IMMEDIATE_DISTANCE_M;
+  const isImmediate = isFinal && isNear && !isSideRoadAhead;
   // The announcement of an arrival or a stop is its final prompt.
   if (isImmediate && isArrivalStep(step)) return state;
 
-  const chainedStepIndex = stage === 'early' ? undefined : findChainedStepIndex(steps, stepIndex);
-  const chainedStep = chainedStepIndex === undefined ? undefined : steps[chainedStepIndex];
+  // Progress trails weak fixes by up to their error, and they trail the car by as much again.
+  const progressLagM = offsetErrorM > 0 ? 2 * offsetErrorM + fixSpacingM : 0;
+  const chained = stage === 'early' ? undefined : findChainedStep(steps, stepIndex, progressLagM);
   // "Keep left, then keep left again" has said all that there is to say.
   const isAnnounced =
     prompts?.stepIndex === stepIndex - 1 && prompts.announcedStepIndex === stepIndex;
   const isRedundant = isRepeatedFork(approach) || leadTimeS < MIN_REPEATED_PROMPT_LEAD_TIME_S;
-  if (isAnnounced && isRedundant && !chainedStep) return state;
+  if (isAnnounced && isRedundant && !chained) return state;
 
+  // In advance, a chained manoeuvre helps to choose a lane, and a chained arrival does not.
+  const following = chained && (isFinal || !isArrivalStep(chained.step)) ? chained : undefined;
   const announcement: Announcement = {
     kind: 'maneuver',
     step,
     distanceM: isImmediate ? undefined : distanceM,
-    isBrief: isBrief || isSameRoad(approach),
+    isBrief,
     isUrgent: isFinal,
-    // In advance, a chained manoeuvre helps to choose a lane, and a chained arrival does not.
-    followingStep:
-      chainedStep && (isFinal || !isArrivalStep(chainedStep)) ? chainedStep : undefined,
+    followingStep: following?.step,
+    followingDistanceM: following?.spokenDistanceM,
     ...getArrivalDetails(drive),
   };
   const timeToStepS = (distanceM * KMH_PER_MPS) / Math.max(speedKmh, STANDSTILL_SPEED_KMH);
   const lifetimeS = isFinal ? timeToStepS : DISTANCE_PROMPT_LIFETIME_S;
   effects.push(createSpeakEffect(announcement, timeMs, lifetimeS));
   return updateDrive(state, {
-    prompts: { ...history, announcedStepIndex: chainedStepIndex ?? stepIndex },
+    prompts: { ...history, announcedStepIndex: chained?.stepIndex ?? stepIndex },
   });
 }

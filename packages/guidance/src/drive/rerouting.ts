@@ -3,6 +3,7 @@ import { OFF_ROUTE_DURATION_S, REROUTE_INTERVAL_S } from '@virage/contracts';
 import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
 import { type DriveState, updateDrive } from '../guidance-state.ts';
 import { createParkingLoopRequest, createRouteRequest } from './route-requests.ts';
+import { isReportedPositionOnRoute } from './route-tracking.ts';
 
 /** Moves between `guiding` and `rerouting` as the car leaves and rejoins the route. */
 export function updatePhase(state: DriveState, effects: GuidanceEffect[]): DriveState {
@@ -18,6 +19,7 @@ export function updatePhase(state: DriveState, effects: GuidanceEffect[]): Drive
   }
 
   if (timeMs - offRouteSinceMs <= OFF_ROUTE_DURATION_S * 1000) return state;
+  if (isReportedPositionOnRoute(state)) return state;
   effects.push({ type: 'discard_prompts' });
   if (drive.hasJoinedRoute) {
     const announcedStatus = conditions.isOnline ? 'rerouting' : 'off_route';

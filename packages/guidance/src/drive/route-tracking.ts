@@ -140,6 +140,22 @@ function continuesProgress({ drive, timeMs }: DriveState, offsetM: number): bool
   );
 }
 
+/** Matches `position` beyond the window of the last match, which the car leaves while its fixes drift. */
+function matchAfterDrift(state: DriveState, position: VehiclePosition): number | undefined {
+  if (!state.drive.hasJoinedRoute || state.drive.tracking.offRouteSinceMs === undefined) {
+    return undefined;
+  }
+  const offsetM = locateVehicle(state, position, OFF_ROUTE_DISTANCE_M);
+  return offsetM !== undefined && continuesProgress(state, offsetM) ? offsetM : undefined;
+}
+
+/** True if the last fix, as reported, is back on the route. The filtered position follows it late. */
+export function isReportedPositionOnRoute(state: DriveState): boolean {
+  const { vehicle, recentFixes } = state.positioning;
+  const { lat, lng } = recentFixes[recentFixes.length - 1]!;
+  return matchAfterDrift(state, { ...vehicle!, lat, lng }) !== undefined;
+}
+
 /** Returns the tracking after a trusted fix. */
 export function trackVehicle(state: DriveState, vehicle: VehiclePosition): RouteTracking {
   const { drive, timeMs, positioning } = state;
@@ -150,7 +166,7 @@ export function trackVehicle(state: DriveState, vehicle: VehiclePosition): Route
     const isOffsetUncertain = tracking.status === 'estimated' || tracking.status === 'unknown';
     const offsetM = isOffsetUncertain
       ? locateVehicle(state, vehicle, radiusM)
-      : matchNearLastOffset(state, vehicle);
+      : (matchNearLastOffset(state, vehicle) ?? matchAfterDrift(state, vehicle));
     if (offsetM !== undefined) return { offsetM, status: 'matched', updatedAtMs: timeMs };
   }
 

@@ -5,8 +5,9 @@ import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
 import { type DriveState, updateDrive } from '../guidance-state.ts';
 import { isVehicleMoving } from '../positioning/positioning.ts';
 import { findNextStepIndex } from '../route/measured-route.ts';
+import { findChainedStep } from './chained-step.ts';
 import { getCurrentLeg } from './current-leg.ts';
-import { findChainedStepIndex, isArrivalSideAnnounced } from './prompts.ts';
+import { isArrivalSideAnnounced } from './prompts.ts';
 
 /** A stop further behind the car than this was bypassed, not reached. */
 const MAX_STOP_OVERSHOOT_M = 100;
@@ -76,11 +77,12 @@ function announceStop(
   const step = steps[stepIndex]!;
   // Off the route the car may face any way, so neither the route's side nor its next turn applies.
   const isSideOmitted = isParked || isArrivalSideAnnounced(state, stepIndex);
-  const chainedStepIndex = isParked ? undefined : findChainedStepIndex(steps, stepIndex);
+  const chained = isParked ? undefined : findChainedStep(steps, stepIndex);
   const announcement: Announcement = {
     kind: 'maneuver',
     step: isSideOmitted ? { ...step, arrivalSide: undefined } : step,
-    followingStep: chainedStepIndex === undefined ? undefined : steps[chainedStepIndex],
+    followingStep: chained?.step,
+    followingDistanceM: chained?.spokenDistanceM,
   };
   effects.push(createSpeakEffect(announcement, timeMs));
   return updateDrive(state, {
@@ -90,7 +92,7 @@ function announceStop(
       timeMs,
       distanceM: 0,
       isEstimated: false,
-      announcedStepIndex: chainedStepIndex ?? stepIndex,
+      announcedStepIndex: chained?.stepIndex ?? stepIndex,
     },
   });
 }

@@ -1,8 +1,9 @@
 import { type ArrivalDetails, PARKING_RADIUS_M, type Point, type Step } from '@virage/contracts';
 import { getBearingDeg, getDistanceM } from '@virage/geo';
 
+import { findChainedStep } from '../drive/chained-step.ts';
 import { getCurrentLeg } from '../drive/current-leg.ts';
-import { findChainedStepIndex, getArrivalDetails } from '../drive/prompts.ts';
+import { getArrivalDetails } from '../drive/prompts.ts';
 import { type Drive, type DriveState, isAwayFromStart } from '../guidance-state.ts';
 import {
   findNextStepIndex,
@@ -72,7 +73,6 @@ export function getRouteProgress(state: DriveState): RouteProgress {
   const { vehicle } = state.positioning;
   const { steps } = path.route;
   const stepIndex = findNextStepIndex(path, offsetM);
-  const chainedStepIndex = findChainedStepIndex(steps, stepIndex);
   const remainingDistanceM = path.line.lengthM - offsetM;
   const remainingDurationS = getRemainingDurationS(path, offsetM);
   const isOffRoute = phase === 'rerouting' || isAwayFromStart(state);
@@ -81,7 +81,7 @@ export function getRouteProgress(state: DriveState): RouteProgress {
     offsetM,
     nextStep: steps[stepIndex]!,
     distanceToStepM: getStepOffsetM(path, stepIndex) - offsetM,
-    followingStep: chainedStepIndex === undefined ? undefined : steps[chainedStepIndex],
+    followingStep: findChainedStep(steps, stepIndex)?.step,
     arrivalDetails: getArrivalDetails(drive),
     remainingDistanceM,
     remainingDurationS,

@@ -56,17 +56,32 @@ function formatSentences(
   }
 }
 
+function formatFollowingClause(
+  announcement: ManeuverAnnouncement,
+  units: Units,
+  language: Language,
+): string | undefined {
+  const { step, followingStep, followingDistanceM } = announcement;
+  if (!followingStep) return undefined;
+  const grammar = GRAMMARS[language];
+  const options = { ...announcement, isSpoken: true, isBrief: true };
+  const clause = formatStepClause(followingStep, language, options);
+  if (followingDistanceM === undefined) {
+    return grammar.formatFollowingClause(clause, followingStep.maneuver === step.maneuver);
+  }
+  const distance = formatSpokenDistance(followingDistanceM, units, language);
+  return grammar.formatFollowingClause(grammar.addDistance(clause, distance), false);
+}
+
 function formatManeuverSentences(
   announcement: ManeuverAnnouncement,
   units: Units,
   language: Language,
 ): (string | undefined)[] {
   const grammar = GRAMMARS[language];
-  const { step, followingStep, distanceM } = announcement;
-  const options = { ...announcement, isSpoken: true };
-  let clause = formatStepClause(step, language, options);
-  const followingClause =
-    followingStep && formatStepClause(followingStep, language, { ...options, isBrief: true });
+  const { step, distanceM } = announcement;
+  let clause = formatStepClause(step, language, { ...announcement, isSpoken: true });
+  const followingClause = formatFollowingClause(announcement, units, language);
 
   if (distanceM !== undefined) {
     clause = grammar.addDistance(clause, formatSpokenDistance(distanceM, units, language));
@@ -76,11 +91,8 @@ function formatManeuverSentences(
     return [
       !isSideUseful || target === 'destination' ? grammar.arrivals[target] : undefined,
       isSideUseful ? clause : undefined,
-      followingClause && grammar.formatFollowingClause(followingClause, false),
+      followingClause,
     ];
   }
-
-  if (!followingClause) return [clause];
-  const isRepeated = followingStep.maneuver === step.maneuver;
-  return [`${clause}, ${grammar.formatFollowingClause(followingClause, isRepeated)}`];
+  return [followingClause ? `${clause}, ${followingClause}` : clause];
 }
