@@ -39,9 +39,11 @@ export function SearchForm({ purpose, initialQuery = '' }: SearchFormProps) {
   const { recordSearch } = useSearchHistory();
   const { applyTarget, isApplying } = useSearchSelection(purpose);
 
-  const toTextSearch = (text: string) => (text.trim() ? { center, query: text.trim() } : undefined);
+  const toTextSearch = (text: string) => (text.trim() ? { query: text.trim() } : undefined);
   const [fieldText, setFieldText] = useState(initialQuery);
-  const [search, setSearch] = useState<PlaceSearch | undefined>(toTextSearch(initialQuery));
+  const [search, setSearch] = useState<Omit<PlaceSearch, 'center'> | undefined>(
+    toTextSearch(initialQuery),
+  );
   const scheduleSearch = useDebouncedCallback(setSearch, SEARCH_DEBOUNCE_MS);
 
   function changeText(text: string) {
@@ -66,7 +68,7 @@ export function SearchForm({ purpose, initialQuery = '' }: SearchFormProps) {
     // The map is busy with the route that the place is for, so the results are listed here.
     scheduleSearch.cancel();
     setFieldText(t(`search.categories.${category}`));
-    setSearch({ category, center });
+    setSearch({ category });
   }
 
   function renderContent() {
@@ -88,7 +90,7 @@ export function SearchForm({ purpose, initialQuery = '' }: SearchFormProps) {
       );
     return (
       <SearchResults
-        search={search}
+        search={{ ...search, center }}
         onSelect={(result) => selectTarget(toNamedTarget(result), toPlaceSelection(result))}
       />
     );

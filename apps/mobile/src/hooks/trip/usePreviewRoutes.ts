@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { type Route, type RouteOrigin, toRouteTarget } from '@virage/contracts';
-import { getDistanceM, isPointCovered } from '@virage/geo';
-import { useEffect, useMemo, useRef } from 'react';
+import { isPointCovered } from '@virage/geo';
+import { useMemo } from 'react';
 
 import { ApiError } from '../../lib/api-error.ts';
 import { findChosenRoute, type TripPlan } from '../../lib/trip-plan.ts';
@@ -10,11 +10,10 @@ import { useCoarsePosition } from '../location/useCoarsePosition.ts';
 import { useGetPosition } from '../location/useGetPosition.ts';
 import { useIsMoving } from '../location/useIsMoving.ts';
 import { useLocationAccess } from '../location/useLocationAccess.ts';
+import { usePositionJump } from '../location/usePositionJump.ts';
 import { useLanguage, useSettings } from '../settings/useSettings.ts';
 
 const REFRESH_INTERVAL_MS = { moving: 20_000, standing: 60_000 };
-/** Driving changes the coarse position in steps of about 100 m. */
-const POSITION_JUMP_M = 300;
 const QUERY_NAME = 'routes';
 const NO_ROUTES: Route[] = [];
 
@@ -81,15 +80,7 @@ export function usePreviewRoutes({ origin, stops, destination, routeChoice }: Tr
 /** Reloads the routes when the first fix after a time without GPS is far from where they start. */
 export function useRouteResetOnPositionJump({ origin }: TripPlan): void {
   const queryClient = useQueryClient();
-  const position = useCoarsePosition();
-  const previousPositionRef = useRef(position);
-
-  useEffect(() => {
-    const previousPosition = previousPositionRef.current;
-    previousPositionRef.current = position;
-    if (origin || !previousPosition || !position) return;
-    if (getDistanceM(previousPosition, position) > POSITION_JUMP_M) {
-      void queryClient.resetQueries({ queryKey: [QUERY_NAME] });
-    }
-  }, [origin, position, queryClient]);
+  usePositionJump((_position, previousPosition) => {
+    if (!origin && previousPosition) void queryClient.resetQueries({ queryKey: [QUERY_NAME] });
+  });
 }
