@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../hooks/app/useRuntime.ts';
 import { useToast } from '../../hooks/app/useToast.ts';
+import { useGuidanceActions } from '../../hooks/guidance/useGuidanceActions.ts';
+import { useSessionState } from '../../hooks/guidance/useSessionState.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import { parseLink } from './parse-link.ts';
 
@@ -14,9 +16,13 @@ export function IncomingLinkHandler() {
   const { systemLinks } = useDependencies();
   const { showPlace } = useTripActions();
   const showToast = useToast();
+  const { endGuidance } = useGuidanceActions();
+  const hasArrived = useSessionState() === 'arrived';
 
   const openLink = useEffectEvent((url: string) => {
     const target = parseLink(url);
+    // Drivers leave the arrival summary open, and the link is for their next trip.
+    if (hasArrived && target && target.kind !== 'invalid') endGuidance();
     if (target?.kind === 'place') showPlace(target.selection);
     else if (target?.kind === 'search') navigation.navigate('Search', { query: target.query });
     else if (target) showToast(t('map.invalidLink'), 'warning');

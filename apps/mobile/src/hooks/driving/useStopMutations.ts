@@ -20,7 +20,8 @@ export function useStopAddition() {
     ...ADD_STOP,
     mutationFn: ({ lat, lng, name, address, providerId }: Place) =>
       addStop({ lat, lng, name, address, placeId: providerId }),
-    onSuccess: (_result, { name }) => {
+    onSuccess: (isApplied, { name }) => {
+      if (!isApplied) return;
       closeSheet();
       showToast(t('guidance.alongRoute.stopAdded', { name }), 'success');
     },
@@ -34,7 +35,9 @@ export function useStopRemoval() {
   const { removeStop } = useGuidanceActions();
   return useMutation({
     mutationFn: (stopIndex: number) => removeStop(stopIndex),
-    onSuccess: closeSheet,
+    onSuccess: (isApplied) => {
+      if (isApplied) closeSheet();
+    },
     onError: useErrorToast(),
   });
 }

@@ -20,12 +20,15 @@ export function useParkingActions() {
     ...DRIVE_TO_SPOT,
     mutationFn: ({ lat, lng, placeId, name = t('parking.unnamed') }: ParkingSpot) =>
       driveToParking({ lat, lng, placeId, name }),
-    onSuccess: closeSheet,
+    onSuccess: (isApplied) => {
+      if (isApplied) closeSheet();
+    },
     onError: useErrorToast(),
   });
   const loopMutation = useMutation({
     mutationFn: () => startParkingLoop(),
-    onSuccess: () => {
+    onSuccess: (isApplied) => {
+      if (!isApplied) return;
       closeSheet();
       showToast(t('parking.loopStarted'));
     },

@@ -25,6 +25,21 @@ const NO_PARKING = { parkingTarget: undefined, rejectedParkingIds: [], parkingLo
 export function createTripActions({ api, dependencies }: ServiceContext, engine: GuidanceEngine) {
   let changeCount = 0;
 
+  function startGuidance(plan: GuidancePlan): void {
+    const { route, alternatives, destination, stops, avoidTolls, avoidUnpaved } = plan;
+    const trip = {
+      ...NO_PARKING,
+      id: dependencies.createUuid(),
+      startedAtMs: dependencies.clock.getTimeMs(),
+      origin: toPoint(route.polyline[0]!),
+      destination,
+      stops,
+      avoidTolls,
+      avoidUnpaved,
+    };
+    engine.sendEvent({ type: 'drive_started', trip, route, alternatives });
+  }
+
   async function findTripRoute(trip: Trip): Promise<Route> {
     const request = createRouteRequest(engine.getState(), trip);
     if (trip.stops.length > MAX_WAYPOINT_COUNT) throw new ApiError('VALIDATION_FAILED');
@@ -39,38 +54,32 @@ export function createTripActions({ api, dependencies }: ServiceContext, engine:
     return api.routing.findParkingLoop(createParkingLoopRequest(engine.getState(), trip));
   }
 
+  /** Resolves to false when a later change, or the end of the drive, has superseded this one. */
   async function changeTrip(
     getChanges: (trip: Trip) => Partial<Trip>,
     findRoute = findTripRoute,
-  ): Promise<void> {
+  ): Promise<boolean> {
     const originalTrip = engine.getState().drive?.trip;
-    if (!originalTrip) return;
+    if (!originalTrip) return false;
     const changeNumber = ++changeCount;
     const trip = { ...originalTrip, ...getChanges(originalTrip) };
     const route = await findRoute(trip);
 
-    const currentTrip = engine.getState().drive?.trip;
-    if (changeNumber !== changeCount || currentTrip?.id !== trip.id) return;
+    const { drive } = engine.getState();
+    if (changeNumber !== changeCount || drive?.trip.id !== trip.id) return false;
     // The car has reached a stop in the meantime, and `route` leads back to it.
-    if (currentTrip.stops !== originalTrip.stops) return changeTrip(getChanges, findRoute);
-    engine.sendEvent({ type: 'trip_changed', trip, route });
+    if (drive.trip.stops !== originalTrip.stops) return changeTrip(getChanges, findRoute);
+    if (drive.phase === 'arrived' && trip.destination !== originalTrip.destination) {
+      // Under the same trip id, this drive would replace the completed one in the history.
+      startGuidance({ ...trip, route, alternatives: [] });
+    } else {
+      engine.sendEvent({ type: 'trip_changed', trip, route });
+    }
+    return true;
   }
 
   return {
-    startGuidance: (plan: GuidancePlan): void => {
-      const { route, alternatives, destination, stops, avoidTolls, avoidUnpaved } = plan;
-      const trip = {
-        ...NO_PARKING,
-        id: dependencies.createUuid(),
-        startedAtMs: dependencies.clock.getTimeMs(),
-        origin: toPoint(route.polyline[0]!),
-        destination,
-        stops,
-        avoidTolls,
-        avoidUnpaved,
-      };
-      engine.sendEvent({ type: 'drive_started', trip, route, alternatives });
-    },
+    startGuidance,
 
     endGuidance: () => engine.sendEvent({ type: 'drive_ended' }),
 
