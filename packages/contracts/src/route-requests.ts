@@ -5,6 +5,8 @@ import { MAX_ROUTE_COUNT, MAX_WAYPOINT_COUNT } from './limits.ts';
 import { languageSchema } from './locale.ts';
 import { routeSchema } from './routes.ts';
 
+export const MAX_REACTION_DISTANCE_M = 200;
+
 const identifierSchema = z.string().min(1).max(64);
 
 export const routeOriginSchema = pointSchema.extend({ heading: headingSchema.optional() });
@@ -43,6 +45,8 @@ export const routeRequestSchema = avoidOptionsSchema.extend({
   language: languageSchema.default('en'),
   /** An overloaded server answers `reroute` requests first. */
   purpose: z.enum(['preview', 'reroute']).default('preview'),
+  /** A moving car would miss a turn that is nearer to `origin`, so the route avoids one. */
+  reactionDistanceM: z.number().min(0).max(MAX_REACTION_DISTANCE_M).optional(),
 });
 export type RouteRequest = z.input<typeof routeRequestSchema>;
 export type ParsedRouteRequest = z.output<typeof routeRequestSchema>;

@@ -41,7 +41,8 @@ export function predictPath(graph: RoadGraph, start: EdgeProjection): RoadPath {
   return { datasetId, line: measurePolyline(polyline), edges };
 }
 
-function selectContinuation(graph: RoadGraph, edge: GraphEdge): GraphEdge | undefined {
+/** Returns the edge that a driver without instructions takes after `edge`, if that is obvious. */
+export function selectContinuation(graph: RoadGraph, edge: GraphEdge): GraphEdge | undefined {
   const candidates = graph.reader.getNextEdges(edge).filter((next) => !isUTurn(edge, next));
   if (candidates.length <= 1) return candidates[0];
   if (edge.isRoundabout) return undefined;

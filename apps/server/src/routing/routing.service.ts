@@ -13,6 +13,7 @@ import type { SearchPriority } from '../road-graph/valhalla/valhalla-client.ts';
 import { getArrivalSide } from './arrival-side.ts';
 import { CountryBorders } from './country-borders.ts';
 import { assertPointsCovered } from './coverage.ts';
+import { avoidImminentTurn, type PathSearch } from './imminent-turn.ts';
 import { selectMainRoads } from './main-road.ts';
 import { getOriginPosition } from './road-position.ts';
 import { RouteAssembler, type RouteDescription } from './route-assembler.ts';
@@ -61,7 +62,7 @@ export class RoutingService {
     request: ParsedRouteRequest,
     { priority = request.purpose, ...options }: RouteSearchOptions = {},
   ): Promise<RoutePlan[]> {
-    const { origin, waypoints, destination, language } = request;
+    const { origin, waypoints, destination, language, reactionDistanceM } = request;
     assertPointsCovered([origin, ...waypoints, destination]);
     const graph = this.roadGraph.getGraph();
     const originLocation = getOriginLocation(graph, origin);
@@ -78,7 +79,16 @@ export class RoutingService {
       maxPathCount: isLongTrip ? Math.min(2, request.maxRouteCount) : request.maxRouteCount,
       ...options,
     };
-    const paths = await this.findPathsToTarget(graph, query, priority, targets.at(-1)!);
+    let search = { query, paths: await this.findAllowedPaths(graph, query, priority) };
+    if (search.paths.length === 0) {
+      throw new ApiException('ROUTE_NOT_FOUND', 'No open road connects the requested points.');
+    }
+    if (reactionDistanceM && origin.heading !== undefined) {
+      search = await avoidImminentTurn(graph, search, reactionDistanceM, (viaQuery) =>
+        this.findAllowedPaths(graph, viaQuery, priority),
+      );
+    }
+    const paths = await this.preferRightSide(graph, search, priority, targets.at(-1)!);
     return this.createPlans(graph, paths, { kind: 'trip', targets, language });
   }
 
@@ -118,17 +128,13 @@ export class RoutingService {
     return routes;
   }
 
-  private async findPathsToTarget(
+  private async preferRightSide(
     graph: RoadGraph,
-    query: PathQuery,
+    { query, paths }: PathSearch,
     priority: SearchPriority,
     target: ResolvedTarget,
   ): Promise<DrivingPath[]> {
-    const paths = await this.findAllowedPaths(graph, query, priority);
-    const [fastestPath] = paths;
-    if (!fastestPath) {
-      throw new ApiException('ROUTE_NOT_FOUND', 'No open road connects the requested points.');
-    }
+    const fastestPath = paths[0]!;
     // The caller discards such a route, so its arrival side does not matter.
     if (fastestPath.durationS > (query.maxDurationS ?? Infinity)) return paths;
     const isOnRight = ({ line }: DrivingPath) => getArrivalSide(line, target.point) === 'right';

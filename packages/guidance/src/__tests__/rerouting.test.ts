@@ -110,7 +110,7 @@ describe('off-route detection', () => {
 });
 
 describe('after a missed turn', () => {
-  test('the request has the heading, the avoid options and the entrance', () => {
+  test('the request has the heading, the distance of 5 s, the avoid options and the entrance', () => {
     const target = { ...TOWN_ROUTE.destination, placeId: 'w1', entranceId: 'n2' };
     const trip = { avoidTolls: true, destination: { ...target, name: 'Home' } };
     const replay = missFirstTurn(startDrive(TOWN_ROUTE, { trip }));
@@ -119,6 +119,7 @@ describe('after a missed turn', () => {
       origin: { heading: 90 },
       avoidTolls: true,
       purpose: 'reroute',
+      reactionDistanceM: 69,
     });
     expect(request.destination).toEqual(target);
     expect(replay.getTranscript().slice(-2)).toEqual(['Turn right', 'Rerouting']);

@@ -1,8 +1,17 @@
-import { type ParkingLoopRequest, type RouteOrigin, toRouteTarget } from '@virage/contracts';
+import {
+  MAX_REACTION_DISTANCE_M,
+  type ParkingLoopRequest,
+  type RouteOrigin,
+  toRouteTarget,
+} from '@virage/contracts';
 
 import type { GuidanceState } from '../guidance-state.ts';
+import { KMH_PER_MPS } from '../positioning/velocity.ts';
 import type { Trip } from '../trip.ts';
 import { getDisplayedVehicle } from '../views/driving-status.ts';
+
+/** From the request for a route until the driver has heard its first prompt and slowed down. */
+const REACTION_TIME_S = 5;
 
 /** On the route the matched position is used, since the raw one may be nearer to another road. */
 function getRouteOrigin(state: GuidanceState, trip: Trip): RouteOrigin {
@@ -31,7 +40,13 @@ export function createTripRequest(state: GuidanceState, trip: Trip) {
 }
 
 export function createRouteRequest(state: GuidanceState, trip: Trip) {
-  return { ...createTripRequest(state, trip), maxRouteCount: 1, purpose: 'reroute' as const };
+  const speedMps = (state.positioning.vehicle?.speedKmh ?? 0) / KMH_PER_MPS;
+  return {
+    ...createTripRequest(state, trip),
+    maxRouteCount: 1,
+    purpose: 'reroute' as const,
+    reactionDistanceM: Math.min(MAX_REACTION_DISTANCE_M, Math.round(REACTION_TIME_S * speedMps)),
+  };
 }
 
 export function createParkingLoopRequest(state: GuidanceState, trip: Trip): ParkingLoopRequest {
