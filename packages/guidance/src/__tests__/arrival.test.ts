@@ -37,6 +37,29 @@ describe('arrival', () => {
     expect(replay.getEffects('request_route')).toEqual([]);
   });
 
+  test('round two close corners names its side with the last turn, and not before the first', () => {
+    const route = createSyntheticRoute([
+      { distanceM: 500 },
+      { maneuver: 'right', distanceM: 20 },
+      { maneuver: 'right', distanceM: 30 },
+    ]);
+    expect(startDrive(route).driveRoute({ speedKmh: 20 }).getTranscript().slice(-3)).toEqual([
+      'Turn right, then turn right again',
+      'Turn right, then your destination is on your right',
+      'You have arrived',
+    ]);
+  });
+
+  test('110 m after the last turn has an advance prompt with its side', () => {
+    const legs = [{ distanceM: 500 }, { maneuver: 'right', distanceM: 110 }];
+    const replay = startDrive(createSyntheticRoute(legs, { speedKmh: 30 }));
+    expect(replay.driveRoute({ speedKmh: 30 }).getTranscript().slice(-3)).toEqual([
+      'Turn right',
+      'In 100 meters, your destination is on your right',
+      ARRIVAL_TEXT,
+    ]);
+  });
+
   test('is at the road for a pin 70 m from it, and then points at the pin', () => {
     const destination = movePoint(TOWN_ROUTE.destination, 180, 70);
     const replay = startDrive({ ...TOWN_ROUTE, destination }).driveRoute({ speedKmh: 50 });

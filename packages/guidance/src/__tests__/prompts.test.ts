@@ -199,6 +199,16 @@ test.each([
   },
 );
 
+test('a chained turn beyond a side road is announced with its distance', () => {
+  const route = createSyntheticRoute([
+    { distanceM: 1000 },
+    { maneuver: 'right', distanceM: 100 },
+    { maneuver: 'right', sideRoadDistanceM: 60, distanceM: 500 },
+  ]);
+  const replay = startDrive(route).driveRoute({ toOffsetM: 990, speedKmh: 30 });
+  expect(replay.getTranscript().at(-1)).toBe('Turn right, then in 100 meters, turn right');
+});
+
 test('an exit just after another one is announced at its usual time, with its distance', () => {
   const route = createSyntheticRoute([
     { distanceM: 3000 },

@@ -100,6 +100,19 @@ describe('a turn 10 m after a stop', () => {
   });
 });
 
+test('a turn that is chained to a stop is repeated only once the car has left the stop', () => {
+  const route = createSyntheticRoute([
+    { distanceM: 1000 },
+    { maneuver: 'waypoint', arrivalSide: 'right', distanceM: 45 },
+    { maneuver: 'left', distanceM: 500 },
+  ]);
+  const replay = startDrive(route, { trip: { stops: [STOP] } });
+  replay.driveRoute({ toOffsetM: 1010, speedKmh: 20 });
+  expect(replay.getTranscript().at(-1)).toBe('Your stop is on your right. Then turn left');
+  replay.driveRoute({ toOffsetM: 1020, speedKmh: 20 });
+  expect(replay.getTranscript().at(-1)).toBe('Turn left');
+});
+
 describe('a stop 10 m after a turn', () => {
   const route = createSyntheticRoute([
     { distanceM: 1000 },

@@ -62,14 +62,16 @@ function hasReachedRouteEnd(state: DriveState): boolean {
   // Off the route, only stopping tells the destination from a road above it.
   if (remainingDistanceM > MAX_REMAINING_DISTANCE_M) return false;
 
-  // Arrival ends the prompts, so the driver must first have been told every remaining turn.
+  // Arrival ends the prompts, so the driver must first have been told every remaining turn, and the
+  // side after it. Progress on weak fixes may never reach the prompt that names the side.
+  const lastAllowedTurnIndex = (prompts?.announcedStepIndex ?? 0) - (isSignalWeak ? 0 : 1);
   const nextStepIndex = findNextStepIndex(path, tracking.offsetM);
   return path.route.steps
     .slice(nextStepIndex, -1)
     .every(
       ({ maneuver }, index) =>
         maneuver === 'roundabout_exit' ||
-        (maneuver !== 'uturn' && nextStepIndex + index <= (prompts?.announcedStepIndex ?? 0)),
+        (maneuver !== 'uturn' && nextStepIndex + index <= lastAllowedTurnIndex),
     );
 }
 

@@ -8,7 +8,7 @@ const MIN_CHAIN_DISTANCE_M = 80;
 interface ChainedStep {
   step: Step;
   stepIndex: number;
-  /** Present if the step is too far away for "then" alone. */
+  /** Present if the step is far away or beyond a side road, so that "then" alone would mislead. */
   spokenDistanceM?: number;
 }
 
@@ -31,9 +31,7 @@ export function findChainedStep(
   const { distanceM, durationS } = steps[chainedIndex - 1]!;
   const isClose = distanceM <= MIN_CHAIN_DISTANCE_M || durationS <= CHAIN_DURATION_S;
   if (!isClose && distanceM > MIN_CHAIN_DISTANCE_M + progressLagM) return undefined;
-  return {
-    step: steps[chainedIndex]!,
-    stepIndex: chainedIndex,
-    spokenDistanceM: isClose ? undefined : distanceM,
-  };
+  const step = steps[chainedIndex]!;
+  const isNextJunction = isClose && step.sideRoadDistanceM === undefined;
+  return { step, stepIndex: chainedIndex, spokenDistanceM: isNextJunction ? undefined : distanceM };
 }

@@ -99,6 +99,10 @@ export function isRepeatedFork({ previousStep, step }: Approach): boolean {
   );
 }
 
+export function isPreviousStepComplete({ previousStep, distanceM }: Approach): boolean {
+  return previousStep.distanceM - distanceM >= MANEUVER_COMPLETION_M;
+}
+
 function isFollowRoadPromptDue({ previousStep, distanceM }: Approach): boolean {
   const completionM = FORK_MANEUVER_PATTERN.test(previousStep.maneuver) ? FORK_COMPLETION_M : 0;
   return (
@@ -130,10 +134,13 @@ export function selectDueStage(
     (distanceM - getPromptDistanceM(nextStage, approach)) / getExpectedSpeedMps(approach);
   if (intervalS < PROMPT_TIMINGS[stage].minIntervalS) {
     if (isFirstPrompt) return nextStage;
-    return stage === 'advance' && canMissFinalPrompt(approach) ? stage : undefined;
+    // An arrival is announced too late to choose a side, so it keeps its advance prompt.
+    const isRequired =
+      canMissFinalPrompt(approach) || (isArrivalStep(step) && isPreviousStepComplete(approach));
+    return stage === 'advance' && isRequired ? stage : undefined;
   }
   if (isFirstPrompt) return stage;
-  if (previousStep.distanceM - distanceM < MANEUVER_COMPLETION_M) return undefined;
+  if (!isPreviousStepComplete(approach)) return undefined;
   if (stage === 'follow_road') return isFollowRoadPromptDue(approach) ? stage : undefined;
   return isRepeatedFork(approach) && !canMissFinalPrompt(approach) ? undefined : stage;
 }

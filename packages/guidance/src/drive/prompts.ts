@@ -16,6 +16,7 @@ import { getCurrentLeg } from './current-leg.ts';
 import {
   type Approach,
   isArrivalStep,
+  isPreviousStepComplete,
   isRepeatedFork,
   PROMPT_STAGES,
   type PromptStage,
@@ -174,7 +175,8 @@ export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): Dri
   const isNear = hadAdvancePrompt || isLate || distanceM <= MAX_IMMEDIATE_DISTANCE_M;
   const isImmediate = isFinal && isNear && !isSideRoadAhead;
   // The announcement of an arrival or a stop is its final prompt.
-  if (isImmediate && isArrivalStep(step)) return state;
+  if (isArrivalStep(step) && (isImmediate || isArrivalSideAnnounced(state, stepIndex)))
+    return state;
 
   // Progress trails weak fixes by up to their error, and they trail the car by as much again.
   const progressLagM = offsetErrorM > 0 ? 2 * offsetErrorM + fixSpacingM : 0;
@@ -182,7 +184,10 @@ export function updatePrompts(state: DriveState, effects: GuidanceEffect[]): Dri
   // "Keep left, then keep left again" has said all that there is to say.
   const isAnnounced =
     prompts?.stepIndex === stepIndex - 1 && prompts.announcedStepIndex === stepIndex;
-  const isRedundant = isRepeatedFork(approach) || leadTimeS < MIN_REPEATED_PROMPT_LEAD_TIME_S;
+  // A driver who is pulling up at a stop has just heard what follows it.
+  const isAtStop = previousStep.maneuver === 'waypoint' && !isPreviousStepComplete(approach);
+  const isRedundant =
+    isAtStop || isRepeatedFork(approach) || leadTimeS < MIN_REPEATED_PROMPT_LEAD_TIME_S;
   if (isAnnounced && isRedundant && !chained) return state;
 
   // In advance, a chained manoeuvre helps to choose a lane, and a chained arrival does not.

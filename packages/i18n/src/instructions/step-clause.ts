@@ -13,6 +13,7 @@ const MAX_SPOKEN_SIGN_LENGTH = 36;
 /** A roundabout with a smaller change of direction is crossed, and one with a larger reverses it. */
 const MIN_ROUNDABOUT_TURN_ANGLE_DEG = 25;
 const MAX_ROUNDABOUT_TURN_ANGLE_DEG = 150;
+const MAX_SLIGHT_TURN_ANGLE_DEG = 45;
 
 /** At these manoeuvres a driver looks for the direction sign, not for the street's name. */
 const SIGNPOSTED_MANEUVER_PATTERN = /^(exit|ramp|keep)_/;
@@ -46,7 +47,9 @@ function formatAction(step: InstructionStep, maneuver: DrivingManeuver, grammar:
   if (maneuver === 'roundabout' && Math.abs(turnAngleDeg) > MIN_ROUNDABOUT_TURN_ANGLE_DEG) {
     const side = turnAngleDeg > 0 ? 'right' : 'left';
     const isUTurn = Math.abs(turnAngleDeg) > MAX_ROUNDABOUT_TURN_ANGLE_DEG;
-    return grammar.formatRoundaboutTurn(grammar.maneuvers[isUTurn ? 'uturn' : side]);
+    const isSlight = Math.abs(turnAngleDeg) <= MAX_SLIGHT_TURN_ANGLE_DEG;
+    const turn = isSlight ? (`slight_${side}` as const) : side;
+    return grammar.formatRoundaboutTurn(grammar.maneuvers[isUTurn ? 'uturn' : turn]);
   }
   if ((maneuver === 'exit_left' || maneuver === 'exit_right') && step.exitNumber) {
     return grammar.formatNumberedExit(step.exitNumber, maneuver === 'exit_left' ? 'left' : 'right');

@@ -178,6 +178,16 @@ test.each([
   expect(speakStep(language, { maneuver: 'arrive' }, { distanceM: 300 })).toBe(arrival);
 });
 
+test.each([
+  ['en', 'Your stop is on your right. Then in 100 meters, turn left'],
+  ['ru', 'Ваша остановка справа. Затем через сто метров поверните налево'],
+  ['tr', 'Durağınız sağınızda. Ardından 100 metre sonra sola dönün'],
+  ['fr', 'Votre étape se trouve sur votre droite. Puis dans 100 mètres, tournez à gauche'],
+])('%s chains a turn and its distance to a stop', (language, text) => {
+  const fields = { followingStep: { maneuver: 'left', road: {} }, followingDistanceM: 90 };
+  expect(speakStep(language, { maneuver: 'waypoint', arrivalSide: 'right' }, fields)).toBe(text);
+});
+
 test('a long sign is spoken up to its first destination, and written in full', () => {
   const step = { ...EXIT, signDestinations: ['Laval', 'Centre Hospitalier Universitaire Sud'] };
   expect(speakStep('en', step)).toBe('Take exit 7 on the right toward Laval');
@@ -186,6 +196,7 @@ test('a long sign is spoken up to its first destination, and written in full', (
 
 test.each([
   ['en', -90, 'At the roundabout, turn left'],
+  ['en', -30, 'At the roundabout, bear left'],
   ['en', 0, 'Enter the roundabout'],
   ['ru', 60, 'На круге поверните направо'],
   ['tr', -60, 'Döner kavşakta sola dönün'],
