@@ -11,7 +11,7 @@ import { BuildingRepository, type StoredBuilding } from './building.repository.t
 import { EntranceEditEntity } from './entrance-edit.entity.ts';
 import { isUserEntranceId, replayEdits } from './replay-edits.ts';
 
-/** A row without a position assigns the edits of a deleted building's entrance to its site. */
+/** A row without a position assigns to a site an entrance that only the edit log holds. */
 interface EntranceRow {
   id: string;
   siteId: string;
@@ -78,11 +78,14 @@ export class EntranceService {
       [entranceId],
     );
     if (row) return row.siteId;
-    const lastEdit = await this.dataSource.manager.findOne(EntranceEditEntity, {
-      where: { entranceId },
-      order: { id: 'DESC' },
-    });
-    return lastEdit?.buildingId;
+    // After a rollback, the last edit can name a building that `dataset` lacks.
+    const [edit] = await this.dataSource.query<{ buildingId: string }[]>(
+      `SELECT building.id AS buildingId FROM entrance_edits edit
+      JOIN ${dataset.getTableName('buildings')} building ON building.id = edit.building_id
+      WHERE edit.entrance_id = ? ORDER BY edit.id DESC LIMIT 1`,
+      [entranceId],
+    );
+    return edit?.buildingId;
   }
 
   private async findSiteEntrances(
@@ -91,24 +94,23 @@ export class EntranceService {
     manager = this.dataSource.manager,
   ): Promise<Map<string, Entrance[]>> {
     if (siteIds.length === 0) return new Map();
+    const tableName = dataset.getTableName('entrances');
     const rows = await manager.query<EntranceRow[]>(
-      `SELECT id, site_id AS siteId, lat, lng, label FROM ${dataset.getTableName('entrances')}
-      WHERE site_id IN (?)`,
-      [siteIds],
+      `SELECT id, site_id AS siteId, lat, lng, label FROM ${tableName} WHERE site_id IN (?)
+      UNION ALL
+      SELECT DISTINCT entrance_id, building_id, NULL, NULL, NULL FROM entrance_edits edit
+      WHERE building_id IN (?)
+        AND NOT EXISTS (SELECT 1 FROM ${tableName} entrance WHERE entrance.id = edit.entrance_id)`,
+      [siteIds, siteIds],
     );
     const siteIdByEntranceId = new Map(rows.map(({ id, siteId }) => [id, siteId]));
+    // Not by `buildingId`, which differs among an entrance's edits once its building was redrawn.
     const edits = await manager.find(EntranceEditEntity, {
-      where: [
-        { revertedAt: IsNull(), buildingId: In(siteIds) },
-        { revertedAt: IsNull(), entranceId: In([...siteIdByEntranceId.keys()]) },
-      ],
+      where: { revertedAt: IsNull(), entranceId: In([...siteIdByEntranceId.keys()]) },
       order: { id: 'ASC' },
     });
     const rowsBySiteId = groupBy(rows, ({ siteId }) => siteId);
-    const editsBySiteId = groupBy(
-      edits,
-      ({ entranceId, buildingId }) => siteIdByEntranceId.get(entranceId) ?? buildingId,
-    );
+    const editsBySiteId = groupBy(edits, ({ entranceId }) => siteIdByEntranceId.get(entranceId)!);
     return new Map(
       siteIds.map((siteId) => [
         siteId,

@@ -10,6 +10,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { importTestMap, startTestServer } from '../../../test/test-server.ts';
 import { BanService } from '../../auth/ban.service.ts';
 import { DatasetService } from '../../datasets/dataset.service.ts';
+import { rollBackMap } from '../../map-import/import-map.ts';
 import { EntranceEditService } from '../entrance-edit.service.ts';
 import { createEntranceMap } from './entrance-map.ts';
 
@@ -41,6 +42,17 @@ function addEntrance(user, overrides) {
 }
 
 const getHouseEntrances = async () => (await findPlace('9 rue Haute')).entrances;
+
+async function importMap(map) {
+  await importTestMap(server.environment, [map.builder]);
+  await server.application.get(DatasetService).refreshDataset();
+}
+
+async function rollBackTestMap() {
+  const mapDataDirectory = server.environment.variables.MAP_DATA_DIRECTORY;
+  await rollBackMap({ dataSource: server.dataSource, mapDataDirectory });
+  await server.application.get(DatasetService).refreshDataset();
+}
 
 beforeAll(async () => {
   server = await startTestServer({ mapFiles: [builder] });
@@ -205,10 +217,6 @@ describe('edits', () => {
     const user = await createUser();
     const { edit } = await addEntrance(user, { label: 'B' });
     await sendEdit(user, 'DELETE', `/entrances/n${nodeIds[3]}`);
-    const importMap = async (map) => {
-      await importTestMap(server.environment, [map.builder]);
-      await server.application.get(DatasetService).refreshDataset();
-    };
 
     await importMap(createEntranceMap());
     expect((await findPlace('1 rue Haute')).entrances).toHaveLength(3);
@@ -218,5 +226,22 @@ describe('edits', () => {
     expect(await getHouseEntrances()).toMatchObject([{ label: 'B' }]);
     await sendEdit(user, 'DELETE', `/entrances/${edit.entranceId}`);
     expect(await getHouseEntrances()).toEqual([]);
+  });
+
+  test('an entrance edited under two building ids survives a rollback and a further import', async () => {
+    const user = await createUser();
+    await importMap(createEntranceMap());
+    const { edit } = await addEntrance(user, { label: 'A' });
+    const setLabel = (label) =>
+      sendEdit(user, 'PUT', `/entrances/${edit.entranceId}`, { ...edit.after, label });
+    await importMap(createEntranceMap(1000));
+    await setLabel('B');
+
+    await rollBackTestMap();
+    expect(await getHouseEntrances()).toMatchObject([{ label: 'B' }]);
+    await importMap(createEntranceMap(1000));
+    expect(await getHouseEntrances()).toMatchObject([{ label: 'B' }]);
+    await rollBackTestMap();
+    expect((await setLabel('C')).building.entrances).toMatchObject([{ label: 'C' }]);
   });
 });
