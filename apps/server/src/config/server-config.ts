@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 
 import { COUNTRY_CODES, type CountryCode } from '@virage/contracts';
+import { attempt, mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
 import { OperatorError } from '../common/operator-error.ts';
@@ -23,9 +24,21 @@ function createListSchema(itemSchema: z.ZodType<string, string>, defaultText = '
     .pipe(z.array(itemSchema));
 }
 
-function createUrlSchema(protocol: RegExp, example: string) {
-  return z.url({ protocol, error: `expected a URL such as ${example}` });
+/** An unencoded "/", "?" or "#" in a password ends the URL's authority before its "@". */
+function hasEncodedCredentials(url: string): boolean {
+  const { username, password, pathname, searchParams, hash } = new URL(url);
+  const [decodingError] = attempt(() => decodeURIComponent(`${username}:${password}`));
+  return !decodingError && ![pathname, ...searchParams.keys(), hash].join().includes('@');
 }
+
+function createUrlSchema(protocol: RegExp, example: string) {
+  const error = `expected a URL such as ${example}, with special characters percent-encoded`;
+  return z
+    .url({ protocol, error, abort: true })
+    .refine(hasEncodedCredentials, { error, abort: true });
+}
+
+const bearerTokenSchema = z.string().regex(/^\S+$/, 'expected no whitespace').optional();
 
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: createUrlSchema(/^mysql$/, 'mysql://user:password@host:3306/virage').regex(
@@ -35,7 +48,10 @@ export const databaseSettingsSchema = z.object({
 });
 
 export const mapSettingsSchema = databaseSettingsSchema.extend({
-  MAP_DATA_DIRECTORY: z.string('expected a directory path').transform((path) => resolve(path)),
+  MAP_DATA_DIRECTORY: z
+    .string('expected a directory path')
+    .regex(/^[^~]/, 'expected a path without "~", which only a shell expands')
+    .transform((path) => resolve(path)),
 });
 
 const serverSettingsSchema = mapSettingsSchema.extend({
@@ -45,8 +61,8 @@ const serverSettingsSchema = mapSettingsSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   REDIS_URL: createUrlSchema(/^rediss?$/, 'redis://host:6379').optional(),
-  TRAFFIC_FEED_TOKEN: z.string().optional(),
-  METRICS_TOKEN: z.string().optional(),
+  TRAFFIC_FEED_TOKEN: bearerTokenSchema,
+  METRICS_TOKEN: bearerTokenSchema,
   TRUST_PROXY: z
     .union(
       [
@@ -93,19 +109,28 @@ const serverSettingsSchema = mapSettingsSchema.extend({
 
 type Environment = Record<string, string | undefined>;
 
+/** `docker run --env-file` passes quotes and trailing spaces on, and a shell passes on a CR. */
+function unquoteValue(value: string | undefined): string | undefined {
+  return value?.trim().replace(/^(["'])(.*)\1$/, '$2');
+}
+
 /** An empty variable counts as unset, except that an empty `CLOSED_BORDERS` opens every border. */
 export function parseSettings<Schema extends z.ZodType>(
   schema: Schema,
   environment: Environment,
 ): z.output<Schema> {
-  const variables = Object.entries(environment).filter(
+  // Every byte of `JWT_SECRET` is part of the key that has signed the users' tokens.
+  const values = mapValues(environment, (value, name) =>
+    name === 'JWT_SECRET' ? value : unquoteValue(value),
+  );
+  const variables = Object.entries(values).filter(
     ([name, value]) => value !== '' || name === 'CLOSED_BORDERS',
   );
   const result = schema.safeParse(Object.fromEntries(variables));
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => {
     const name = String(path[0]);
-    return `${name} is ${environment[name] ? 'invalid' : 'not set'}: ${message}`;
+    return `${name} is ${values[name] ? 'invalid' : 'not set'}: ${message}`;
   });
   throw new OperatorError(problems.join('\n'));
 }

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { ServerConfig } from '../server-config.ts';
@@ -20,7 +21,9 @@ test.each(Object.keys(REQUIRED_VARIABLES))('names %s when it is missing or empty
 test.each([
   ['DATABASE_URL', 'postgres://127.0.0.1/virage'],
   ['DATABASE_URL', 'mysql://127.0.0.1:3306'],
+  ['MAP_DATA_DIRECTORY', '~/maps'],
   ['SMTP_URL', 'mail.virage.test'],
+  ['TRAFFIC_FEED_TOKEN', 'two words'],
   ['JWT_SECRET', 'too-short'],
   ['PORT', 'eighty'],
   ['REDIS_URL', 'http://127.0.0.1'],
@@ -32,6 +35,50 @@ test.each([
 ])('names %s, but not its value, when it is %s', (name, value) => {
   expect(() => createConfig({ [name]: value })).toThrow(`${name} is invalid`);
   expect(() => createConfig({ [name]: value })).not.toThrow(value);
+});
+
+test.each([
+  ['DATABASE_URL', (password) => `mysql://virage:${password}@127.0.0.1:3306/virage?ssl={}`],
+  ['SMTP_URL', (password) => `smtps://no-reply@virage.test:${password}@127.0.0.1:465`],
+  ['REDIS_URL', (password) => `redis://default:${password}@127.0.0.1:6379`],
+])('%s with a special character in its password asks for percent-encoding', (name, createUrl) => {
+  for (const password of [
+    '50%off',
+    '50%ace',
+    'pa#ss',
+    'pa/ss',
+    'pa?ss',
+    '12#4',
+    '12/4',
+    '12?4',
+    'p@s#s',
+  ]) {
+    expect(() => createConfig({ [name]: createUrl(password) })).toThrow(/percent-encoded/);
+    expect(() => createConfig({ [name]: createUrl(encodeURIComponent(password)) })).not.toThrow();
+  }
+});
+
+test.each(['value ', 'value\r', '"value"', "'value'\r"])(
+  'reads %j from an environment file as the bare value',
+  (format) => {
+    const { JWT_SECRET, ...variables } = {
+      ...REQUIRED_VARIABLES,
+      MAP_DATA_DIRECTORY: '/var/lib/virage maps',
+      TRAFFIC_FEED_TOKEN: 'feed-token',
+      TRUST_PROXY: '1',
+      PORT: '',
+      CLOSED_BORDERS: '',
+    };
+    const fileVariables = mapValues(variables, (value) => format.replace('value', value));
+    expect(createConfig(fileVariables).settings).toEqual(createConfig(variables).settings);
+  },
+);
+
+test.each([
+  ['JWT_SECRET', `"${'x'.repeat(32)}" `],
+  ['MAIL_FROM', '"Virage, Paris" <no-reply@virage.test>'],
+])('keeps %s as %s', (name, value) => {
+  expect(createConfig({ [name]: value }).settings[name]).toBe(value);
 });
 
 test('reads lists in any case and with spaces', () => {
