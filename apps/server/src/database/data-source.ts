@@ -10,13 +10,13 @@ const MIGRATION_LOCK_TIMEOUT_S = 600;
 export function createDataSourceOptions(databaseUrl: string) {
   return {
     type: 'mysql',
-    url: databaseUrl,
     charset: 'utf8mb4_bin',
     timezone: 'Z',
     // OpenStreetMap ids and graph edge ids are BIGINT columns that fit in a JavaScript number.
     supportBigNumbers: true,
     bigNumberStrings: false,
     poolSize: 20,
+    // Only mysql2 parses `databaseUrl`. TypeORM's `url` option cuts an IPv6 host at its first colon.
     extra: { ...createDriverOptions(databaseUrl), queueLimit: 10_000 },
     migrations,
   } satisfies DataSourceOptions;
