@@ -3,22 +3,26 @@ import type { OpeningHours, Point } from '@virage/contracts';
 import { getCountryCode } from '@virage/geo';
 import { addDays, differenceInCalendarDays, getISODay, startOfDay, transpose } from 'date-fns';
 import { find as findTimeZones } from 'geo-tz';
+import { LRUCache } from 'lru-cache';
 import OpeningHoursRules, { type nominatim_object as RuleLocation } from 'opening_hours';
 
 const DAYS_PER_WEEK = 7;
 const MINUTES_PER_DAY = 1440;
 /** The library throws, and logs an error, on a holiday rule that it has no dates for. */
 const KNOWN_HOLIDAYS_COUNTRY_CODES = ['fr', 'ru', 'ua', 'by'];
+/** The library cannot compute these in the place's time zone, and assumes 06:00 and 18:00. */
+const SOLAR_EVENT = /sunrise|sunset|dawn|dusk/i;
 
-/** Returns undefined for `hours` that are malformed or only a comment, which the app shows as written. */
+/** By country and hours. Parsing costs twenty times as much as a lookup, and an entry about 26 kB. */
+const rulesCache = new LRUCache<string, OpeningHoursRules>({ max: 1000 });
+
+/** Returns undefined for `hours` that cannot be evaluated, which the app shows as written. */
 export function evaluateOpeningHours(
   hours: string,
   point: Point,
   now: Date,
 ): OpeningHours | undefined {
-  const [timeZone] = findTimeZones(point.lat, point.lng);
-  // The library works in the process's time zone, so it gets dates that show the place's wall clock.
-  const wallClockNow = transpose(new TZDate(now, timeZone), Date);
+  const { timeZone, wallClockNow } = getLocalTime(point, now);
   const today = startOfDay(wallClockNow);
   const intervals = listOpenIntervals(hours, point, today);
   if (!intervals) return undefined;
@@ -42,7 +46,7 @@ export function evaluateOpeningHours(
   const nextChange =
     change && change <= addDays(wallClockNow, DAYS_PER_WEEK)
       ? {
-          at: transpose(change, TZDate.tz(timeZone!)).toISOString(),
+          at: transpose(change, TZDate.tz(timeZone)).toISOString(),
           weekdayIndex: getISODay(change) - 1,
           minute: getMinute(change) % MINUTES_PER_DAY,
         }
@@ -50,18 +54,46 @@ export function evaluateOpeningHours(
   return { isOpen, todayIndex, nextChange, week };
 }
 
-function listOpenIntervals(hours: string, point: Point, today: Date): [Date, Date][] | undefined {
-  const countryCode = getCountryCode(point)?.toLowerCase() ?? '';
-  // School holidays differ by region, which is not known here.
-  const unknownHolidays = KNOWN_HOLIDAYS_COUNTRY_CODES.includes(countryCode) ? 'SH' : '[PS]H';
-  const rules = removeHolidays(hours, unknownHolidays);
-  const location: RuleLocation = {
-    lat: point.lat,
-    lon: point.lng,
-    address: { country_code: countryCode, state: '' },
-  };
+/** Returns false for `hours` that cannot be evaluated, or that leave the state at `now` unknown. */
+export function isClosedAt(hours: string, point: Point, now: Date): boolean {
+  const { wallClockNow } = getLocalTime(point, now);
   try {
-    const intervals = new OpeningHoursRules(rules, location).getOpenIntervals(
+    const rules = parseRules(hours, point);
+    return !rules.getState(wallClockNow) && !rules.getUnknown(wallClockNow);
+  } catch {
+    return false;
+  }
+}
+
+/** The library works in the process's time zone, so it gets dates that show the place's wall clock. */
+function getLocalTime({ lat, lng }: Point, now: Date): { timeZone: string; wallClockNow: Date } {
+  const timeZone = findTimeZones(lat, lng)[0]!;
+  return { timeZone, wallClockNow: transpose(new TZDate(now, timeZone), Date) };
+}
+
+/** Throws if `hours` are malformed or name a solar event. */
+function parseRules(hours: string, point: Point): OpeningHoursRules {
+  if (SOLAR_EVENT.test(hours)) throw new Error('`hours` name a solar event.');
+  const countryCode = getCountryCode(point)?.toLowerCase() ?? '';
+  const cacheKey = `${countryCode}:${hours}`;
+  let rules = rulesCache.get(cacheKey);
+  if (!rules) {
+    // School holidays differ by region, which is not known here.
+    const unknownHolidays = KNOWN_HOLIDAYS_COUNTRY_CODES.includes(countryCode) ? 'SH' : '[PS]H';
+    const location: RuleLocation = {
+      lat: point.lat,
+      lon: point.lng,
+      address: { country_code: countryCode, state: '' },
+    };
+    rules = new OpeningHoursRules(removeHolidays(hours, unknownHolidays), location);
+    rulesCache.set(cacheKey, rules);
+  }
+  return rules;
+}
+
+function listOpenIntervals(hours: string, point: Point, today: Date): [Date, Date][] | undefined {
+  try {
+    const intervals = parseRules(hours, point).getOpenIntervals(
       addDays(today, -1),
       addDays(today, DAYS_PER_WEEK + 2),
     );

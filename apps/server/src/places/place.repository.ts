@@ -8,7 +8,7 @@ import { createPointCondition, createShapeCondition } from './geometry/spatial-k
 import type { PlaceDetails, StoredPlace } from './stored-place.ts';
 
 /** `id` is valid in one dataset only. */
-type PlaceWithId = StoredPlace & { id: number };
+export type PlaceWithId = StoredPlace & { id: number };
 
 interface PlaceRow extends Pick<PlaceWithId, 'id' | 'providerId' | 'category' | 'lat' | 'lng'> {
   siteId: string | null;

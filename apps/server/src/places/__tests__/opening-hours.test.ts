@@ -55,6 +55,9 @@ test.each(['istanbul', 'almaty', 'minsk', 'kyiv'])(
   },
 );
 
-test.each(['sometimes', '"sur rendez-vous"', 'Mo-Fr 25:99'])('%j is not evaluated', (hours) => {
-  expect(evaluateOpeningHours(hours, CITIES.rennes, NOW)).toBeUndefined();
-});
+test.each(['sometimes', '"sur rendez-vous"', 'Mo-Fr 25:99', '08:00-sunset'])(
+  '%j is not evaluated',
+  (hours) => {
+    expect(evaluateOpeningHours(hours, CITIES.rennes, NOW)).toBeUndefined();
+  },
+);

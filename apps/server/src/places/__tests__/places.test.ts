@@ -32,7 +32,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 describe.each(Object.entries(SEARCH_CASES))('%s', (_kind, cases) => {
-  test.each(cases)('in %s, "%s"', async (city, query, expectedNames) => {
+  test.each(cases)('in %s, %j', async (city, query, expectedNames) => {
     const places = await searchPlaces(city, { query });
     const localPlaces = places.filter(({ distanceM }) => distanceM < 50_000);
     expect(localPlaces.map(({ name }) => name)).toEqual(expectedNames);
@@ -77,6 +77,21 @@ describe('search', () => {
       expect(await searchNames('2027-02-02T21:01+03:00')).toEqual(['Горздрав', 'Işık Eczanesi']);
     },
   );
+
+  test.each([
+    ['аптека открыто', '03:00', [150, 300]],
+    ['Садыхан открыто', '03:00', [150, 300]],
+    ['открытая аптека у вокзала', '03:00', [150, 300]],
+    ['открытая аптека у вокзала', '12:00', [1, 2, 3, 4, 5]],
+  ])('"%s" at %s looks past the closed places', async (query, time, expectedNumbers) => {
+    const getDate = vi.spyOn(server.application.get(Clock), 'getDate');
+    onTestFinished(() => getDate.mockRestore());
+    getDate.mockReturnValue(new Date(`2027-02-02T${time}+05:00`));
+    const places = await searchPlaces('almaty', { query });
+    expect(places.filter(({ distanceM }) => distanceM < 50_000).map(({ name }) => name)).toEqual(
+      expectedNumbers.map((number) => `Садыхан ${number}`),
+    );
+  });
 
   test('a house in another town does not replace the street nearby', async () => {
     expect(await searchPlaces('nantes', { query: '11 rue de Paris' })).toMatchObject([

@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest';
 
 import { getTypeTerm } from '../index/terms.ts';
 import { createIndexQuery } from '../search/index-query.ts';
+import { removeAddressExtras } from '../text/address-extras.ts';
 import { parseCoordinates } from '../text/coordinates.ts';
 import { findHouseNumberCandidates, normalizeHouseNumber } from '../text/house-number.ts';
 import { foldWord, normalizeText } from '../text/words.ts';
@@ -24,6 +25,11 @@ describe('coordinates', () => {
     "48°6.6', -1°40.8'",
     '48°06′36″ с. ш. 1°40′48″ з. д.',
     'geo:48.11,-1.68',
+    'https://www.google.com/maps/@48.11,-1.68,17z',
+    'https://yandex.ru/maps/?rtext=~48.11,-1.68',
+    'https://yandex.ru/maps/?pt=-1.68,48.11&z=17',
+    'https://yandex.com.tr/harita/?ll=-1.7,48.1&whatshere[point]=-1.68,48.11',
+    'https://2gis.kz/geo/-1.68,48.11',
     'Pharmacie\n12 Rue de Paris, 35000 Rennes\n48.110000, -1.680000',
   ])('%j is a point', (text) => {
     expect(parseCoordinates(text)).toEqual({
@@ -60,6 +66,15 @@ test.each([
     expect(candidates.map(({ key }) => key)).toEqual([expectedKey]);
   }
 });
+
+test.each(['8 495 123-45-67', '(044) 123 45 67', '+33 2 99 12 34 56', '0216 123 45 67'])(
+  'the phone number %s is removed without the house number or the postcode before it',
+  (phoneNumber) => {
+    for (const address of ['хрещатик 8', 'хрещатик 8 01001']) {
+      expect(removeAddressExtras(`${address} ${phoneNumber}`).text).toBe(address);
+    }
+  },
+);
 
 test('the key of the start of a word is the start of its key', () => {
   const unit = fc.constantFrom(...'abiyhkéışğœабеёийхщъыьюяіїєўәқң');

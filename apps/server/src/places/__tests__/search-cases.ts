@@ -66,8 +66,22 @@ export const SEARCH_CASES = {
     ['moscow', 'Тверская 12, 45', ['Тверская улица, 12']],
     ['moscow', 'Московская обл., Ивановка, д. 5', ['Ивановка, 5']],
     ['rennes', '11 rue de Paris, Bât B, 2ème étage, 35000 Rennes, France', ['11 Rue de Paris']],
+    ['rennes', 'Jean Dupont\n11 rue de Paris\nRennes', ['11 Rue de Paris']],
+    ['rennes', '11 rue de France', []],
     ['istanbul', 'Caferağa Mah. Moda Cd. No:28 D:3, 34710 İstanbul', ['Moda Caddesi No:28']],
   ],
+  'text pasted from a contact, a website or another map': ['\n', '\r\n', ' '].flatMap((separator) =>
+    [
+      ['moscow', ['Тверская улица, 12', 'Москва', 'Россия', '125009'], ['Тверская улица, 12']],
+      ['moscow', ['Россия', 'Москва', 'Тверская 12'], ['Тверская улица, 12']],
+      ['moscow', ['Наш адрес:', 'Тверская 12', '+7 (495) 123-45-67'], ['Тверская улица, 12']],
+      ['moscow', ['Тверская 12', '8 495 123-45-67'], ['Тверская улица, 12']],
+      ['moscow', ['Большой театр', 'https://maps.example/-/CDa4rZ'], ['Большой театр']],
+      ['rennes', ['11 rue de Paris', 'Rennes', 'France'], ['11 Rue de Paris']],
+      ['rennes', ['11 rue de Paris', 'Tél. : 02 99 12 34 56'], ['11 Rue de Paris']],
+      ['istanbul', ['Moda Cd. No:28', 'Kadıköy/İstanbul', 'Türkiye'], ['Moda Caddesi No:28']],
+    ].map(([city, lines, expectedNames]) => [city, lines.join(separator), expectedNames]),
+  ),
   'another script, language or keyboard layout': [
     ...['Kurskaya', 'Kurskaia', 'Kurskaja'].map((query) => ['moscow', query, ['Курская']]),
     ['moscow', 'Semyonovskaya', ['Семёновская']],

@@ -149,6 +149,15 @@ function addOtherCities(getCity) {
     addStreet(200, street);
     addHouses(200, [houseNumber], { 'addr:street': street.name });
   }
+  for (let index = 1; index <= 300; index++) {
+    const isNightPharmacy = index % 150 === 0;
+    getCity('almaty').addNode(10 * index, -100, {
+      amenity: 'pharmacy',
+      name: `Садыхан ${index}`,
+      opening_hours: isNightPharmacy ? '20:00-08:00' : `08:00-${18 + (index % 5)}:00`,
+    });
+  }
+  getCity('almaty').addNode(0, -200, { railway: 'station', name: 'Алматы-2' });
   getCity('kyiv').addStreet(500, { name: 'Солом’янська вулиця' });
   getCity('kyiv').addNode(5, 215, {
     amenity: 'bank',

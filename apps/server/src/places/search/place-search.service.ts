@@ -3,15 +3,15 @@ import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import type { PlaceSearchQuery, Point, SearchResult } from '@virage/contracts';
 import { getDistanceM } from '@virage/geo';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { chunk, sortBy, uniqBy } from 'es-toolkit';
 
 import { Clock } from '../../common/clock.ts';
 import { MAX_STREET_GAP_M } from '../import/street-index.ts';
 import type { IndexReader } from '../index/index-reader.ts';
 import { SearchIndexService } from '../index/search-index.service.ts';
 import { getTypeTerm } from '../index/terms.ts';
-import { evaluateOpeningHours } from '../opening-hours.ts';
-import { PlaceRepository } from '../place.repository.ts';
+import { isClosedAt } from '../opening-hours.ts';
+import { PlaceRepository, type PlaceWithId } from '../place.repository.ts';
 import { PlaceService } from '../place.service.ts';
 import type { StoredPlace } from '../stored-place.ts';
 import { parseCoordinates } from '../text/coordinates.ts';
@@ -22,8 +22,9 @@ import { searchText, type TextMatches } from './search-text.ts';
 /** Makes up for the parts of streets that are merged into one result. */
 const MATCH_COUNT_FACTOR = 4;
 const RESERVED_FRACTION = 0.15;
-/** Bounds the cost of evaluating opening hours, which far exceeds that of finding a place. */
-const MAX_OPEN_CANDIDATE_COUNT = 50;
+const OPEN_CANDIDATE_BATCH_SIZE = 100;
+/** Parsing hours is synchronous, so other requests run after this many places. */
+const EVALUATIONS_PER_TICK = 10;
 
 @Injectable()
 export class PlaceSearchService {
@@ -36,7 +37,7 @@ export class PlaceSearchService {
 
   /** Decides which places match, and then orders them by distance. */
   async searchPlaces(request: PlaceSearchQuery): Promise<SearchResult[]> {
-    const { lat, lng, query = '', language, limit } = request;
+    const { lat, lng, query = '', language } = request;
     const origin = { lat, lng };
     const measureDistanceM = (point: Point) => Math.round(getDistanceM(origin, point));
     const coordinates = parseCoordinates(query);
@@ -46,20 +47,33 @@ export class PlaceSearchService {
     }
 
     const index = this.searchIndex.createReader();
-    const { matches, entranceLabel, excludesClosed } = await findMatches(index, request);
+    const { matches, entranceLabel, excludesClosed, maxResultCount } = await findMatches(
+      index,
+      request,
+    );
+    const limit = Math.min(request.limit, maxResultCount ?? Infinity);
     const matchById = new Map(matches.map((match) => [match.id, match]));
-    const loadPlaces = async (count: number) => {
-      const ids = matches.slice(0, count).map(({ id }) => id);
+    const loadPlaces = async (batch: Match[]) => {
+      const ids = batch.map(({ id }) => id);
       const places = await this.repository.findByIds(index.dataset, ids);
       return mergeStreetParts(
         places.filter(({ id, details }) => !details.isUnlisted || matchById.get(id)!.isApproximate),
       );
     };
-    let storedPlaces = await loadPlaces(excludesClosed ? MAX_OPEN_CANDIDATE_COUNT : limit);
+    let storedPlaces: PlaceWithId[] = [];
     if (excludesClosed) {
-      storedPlaces = await selectOpenPlaces(storedPlaces, limit, this.clock.getDate());
-    } else if (storedPlaces.length < limit && matches.length > limit) {
-      storedPlaces = (await loadPlaces(limit * MATCH_COUNT_FACTOR)).slice(0, limit);
+      const now = this.clock.getDate();
+      for (const batch of chunk(matches, OPEN_CANDIDATE_BATCH_SIZE)) {
+        const missingCount = limit - storedPlaces.length;
+        if (missingCount === 0) break;
+        storedPlaces.push(...(await selectOpenPlaces(await loadPlaces(batch), missingCount, now)));
+      }
+    } else {
+      storedPlaces = await loadPlaces(matches.slice(0, limit));
+      if (storedPlaces.length < limit && matches.length > limit) {
+        storedPlaces = await loadPlaces(matches.slice(0, limit * MATCH_COUNT_FACTOR));
+        storedPlaces.splice(limit);
+      }
     }
     const places = await this.places.describePlaces(index.dataset, storedPlaces, language);
     const results = places.map((place, placeIndex): SearchResult => {
@@ -116,11 +130,10 @@ async function selectOpenPlaces<Item extends StoredPlace>(
   now: Date,
 ): Promise<Item[]> {
   const openPlaces: Item[] = [];
-  for (const place of places) {
-    // The evaluation is synchronous, so other requests run between two places.
-    await setImmediate();
+  for (const [index, place] of places.entries()) {
+    if (index % EVALUATIONS_PER_TICK === 0) await setImmediate();
     const { hours } = place.details;
-    if (hours && evaluateOpeningHours(hours, place, now)?.isOpen === false) continue;
+    if (hours && isClosedAt(hours, place, now)) continue;
     if (openPlaces.push(place) === limit) break;
   }
   return openPlaces;

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 
 import type { Clause, IndexEntry, IndexReader } from '../index/index-reader.ts';
 import { getTypeTerm, TERM_KIND } from '../index/terms.ts';
-import { removeAddressExtras } from '../text/address-extras.ts';
+import { joinLines, removeAddressExtras } from '../text/address-extras.ts';
 import {
   removeCaseEndings,
   removeOpenPhrase,
@@ -16,7 +16,9 @@ import { matchReadings, type UnboundedScope } from './match-readings.ts';
 import { isLocal, LOCAL_RADIUS_M, type Match, PlaceMatcher, toMatch } from './place-matcher.ts';
 
 const POSTCODE = /^\d{5,6}$/;
-const MAX_LANDMARK_MATCH_COUNT = 5;
+const MAX_LANDMARK_RESULT_COUNT = 5;
+/** Bounds the cost of evaluating opening hours, which far exceeds that of finding a place. */
+const MAX_OPEN_CANDIDATE_COUNT = 500;
 
 export interface TextMatches {
   matches: Match[];
@@ -24,6 +26,8 @@ export interface TextMatches {
   entranceLabel?: string;
   /** The query asks for places that are open now. `matches` still has the closed ones. */
   excludesClosed?: boolean;
+  /** Lowers the request's `limit`. */
+  maxResultCount?: number;
 }
 
 /** Such as «аптека возле метро Сокол». */
@@ -38,7 +42,8 @@ export async function searchText(
   scope: UnboundedScope,
   query: string,
 ): Promise<TextMatches> {
-  const { text, entranceLabel } = removeAddressExtras(removeRequestPhrases(normalizeText(query)));
+  const normalizedText = normalizeText(joinLines(query));
+  const { text, entranceLabel } = removeAddressExtras(removeRequestPhrases(normalizedText));
   const nearQuery = parseNearQuery(text);
   const matchStrictly = (radiusM: number) =>
     new PlaceMatcher(index, { ...scope, radiusM }, {}).findMatches(text);
@@ -48,17 +53,20 @@ export async function searchText(
     : await matchReadings(index, scope, text, query);
   const openPlaceText = removeOpenPhrase(text);
   if (openPlaceText && isOpenNowRequest(openPlaceText, matches)) {
-    return { ...(await searchText(index, scope, openPlaceText)), excludesClosed: true };
+    const openScope = { ...scope, count: MAX_OPEN_CANDIDATE_COUNT };
+    return { ...(await searchText(index, openScope, openPlaceText)), excludesClosed: true };
   }
   if (matches.length > 0) return { matches, entranceLabel };
 
-  let entries: IndexEntry[];
-  if (nearQuery) entries = await findNearLandmark(index, scope, nearQuery);
-  else if (POSTCODE.test(text)) entries = await findInPostcode(index, scope, text);
-  else entries = await findByType(index, scope, text);
+  if (POSTCODE.test(text)) return toMatches(await findInPostcode(index, scope, text), scope.origin);
+  if (!nearQuery) return findByType(index, scope, text);
+  const nearMatches = await findNearLandmark(index, scope, nearQuery);
   // «Театр на Таганке» is a name also for a driver in another city.
-  if (nearQuery && entries.length === 0) return { matches: await matchStrictly(Infinity) };
-  return { matches: entries.map((entry) => toMatch(entry, scope.origin)) };
+  return nearMatches.matches.length > 0 ? nearMatches : { matches: await matchStrictly(Infinity) };
+}
+
+function toMatches(entries: IndexEntry[], origin: Point): TextMatches {
+  return { matches: entries.map((entry) => toMatch(entry, origin)) };
 }
 
 /**
@@ -99,14 +107,14 @@ async function findNearLandmark(
   index: IndexReader,
   scope: UnboundedScope,
   { placeQuery, landmarkText }: NearQuery,
-): Promise<IndexEntry[]> {
+): Promise<TextMatches> {
   // «Біля вокзалу» means the nearest station, and not a place with that word in its name.
   const stemQuery = createIndexQuery(removeCaseEndings(landmarkText), {});
   const landmark = stemQuery?.hasOnlyKeywords
     ? (await index.findNearest(stemQuery.landmarkTypeClauses, scope.origin, 1, LOCAL_RADIUS_M))[0]
     : selectLandmark(await matchReadings(index, { ...scope, filterClauses: [] }, landmarkText));
   const clauses = placeQuery.hasOnlyKeywords ? placeQuery.typeClauses : placeQuery.nameClauses;
-  return landmark ? findAround(index, scope, clauses, landmark) : [];
+  return landmark ? findAround(index, scope, clauses, landmark) : { matches: [] };
 }
 
 /**
@@ -117,10 +125,10 @@ async function findByType(
   index: IndexReader,
   scope: UnboundedScope,
   text: string,
-): Promise<IndexEntry[]> {
+): Promise<TextMatches> {
   const { typeClauses = [], textWithoutType = '' } = createIndexQuery(text, {}) ?? {};
   const landmarkQuery = createIndexQuery(textWithoutType, {});
-  if (typeClauses.length === 0 || !landmarkQuery) return [];
+  if (typeClauses.length === 0 || !landmarkQuery) return { matches: [] };
   const matcher = new PlaceMatcher(index, { ...scope, filterClauses: [], radiusM: Infinity }, {});
   const landmark = selectLandmark(
     (await matcher.findMatches(textWithoutType)).filter(
@@ -129,8 +137,12 @@ async function findByType(
   );
   if (landmark) return findAround(index, scope, typeClauses, landmark);
   // "Rue de la Gare" asks for a street, even where the map has none.
-  if (landmarkQuery.isLikeAddress) return [];
-  return index.findNearest([...typeClauses, ...scope.filterClauses], scope.origin, scope.count);
+  if (landmarkQuery.isLikeAddress) return { matches: [] };
+  const { filterClauses, origin, count } = scope;
+  return toMatches(
+    await index.findNearest([...typeClauses, ...filterClauses], origin, count),
+    origin,
+  );
 }
 
 function selectLandmark(matches: Match[]): Match | undefined {
@@ -146,11 +158,13 @@ function selectLandmark(matches: Match[]): Match | undefined {
   )[0];
 }
 
-function findAround(
+/** The matches have their distance from `landmark`, which decides the ones that are listed. */
+async function findAround(
   index: IndexReader,
-  { filterClauses }: UnboundedScope,
+  { filterClauses, count }: UnboundedScope,
   clauses: Clause[],
   landmark: Point,
-): Promise<IndexEntry[]> {
-  return index.findNearest([...clauses, ...filterClauses], landmark, MAX_LANDMARK_MATCH_COUNT);
+): Promise<TextMatches> {
+  const entries = await index.findNearest([...clauses, ...filterClauses], landmark, count);
+  return { ...toMatches(entries, landmark), maxResultCount: MAX_LANDMARK_RESULT_COUNT };
 }

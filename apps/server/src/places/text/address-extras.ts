@@ -27,6 +27,16 @@ const COUNTRY = new RegExp(
   String.raw`(?<=^|, ?)(?:${COUNTRY_NAMES}) ?,|(?<=, ?|\d{5}.* )(?:${COUNTRY_NAMES})$`,
   'gu',
 );
+/** A single-line field replaces the line breaks of a pasted address with spaces. */
+const COUNTRY_WITHOUT_COMMA = new RegExp(
+  String.raw`^ *(?:${COUNTRY_NAMES}) (?=.*\d)|(?<=\d.*)(?<! d[eu]) (?:${COUNTRY_NAMES}) *$`,
+  'gu',
+);
+const ADDRESS_CAPTION = /^(?:.* )?(?:адреса?|adres(?:se)?|address) ?:[ ,]*/u;
+const LINK = /[ ,]*https?:\/\/\S*/g;
+/** International, Russian or Kazakh, and the other countries' national numbers, by their length. */
+const PHONE_NUMBER =
+  /(?:^|[ ,]+)(?:(?:тел|t[ée]l)[ .:]*)?\(?(?:\+(?:[ ().-]*\d){11,12}|8[ (-]*[3-9](?:[ ().-]*\d){9}|0(?:[ ().-]*\d){9,10})(?![ .-]*\d)/gu;
 /** In an address with a Ukrainian street type, «м.» stands for «місто». */
 const UKRAINIAN_STREET_TYPE = String.raw`(?<!\p{L})(?:вул|пров|просп|бул)`;
 const TOWN_ABBREVIATION = new RegExp(
@@ -38,13 +48,23 @@ const MISSING_SPACE = /(?<=\d)(?=(?:rue|avenue|av|boulevard|bd)\b)|(?<=\p{L}{4})
 const REGION_WORD =
   /(?<!\p{L})(?:область|обл|вобласць|облысы|край|республика|респ|район|р-н|ауданы|округ|oblast|mahallesi|mah|mh)(?!\p{L})/u;
 const LEADING_NEIGHBOURHOOD = /^.* (?:mahallesi|mah|mh)(?!\p{L})/u;
+/** A Turkish address ends in "district/province". */
+const DISTRICT_BEFORE_PROVINCE = /(?<=\d.* )\p{L}{3,} ?\/(?= ?\p{L}{3})/u;
 const FURTHER_NUMBERS = /(?<=\d\p{L}?)(?:[ ,]+\d+\p{L}?)+$/u;
 const POSTCODE = /(?<!\d)\d{5,6}(?!\d)/g;
 
-/** Removes what no map holds from normalised text: the flat, the floor, the door code. */
+/** The line breaks of a pasted address separate its parts, as commas do. */
+export function joinLines(text: string): string {
+  return text.trim().replace(/[\s,]*[\n\r\u2028\u2029]\s*/g, ', ');
+}
+
+/** Removes what no map holds from normalised text, such as the flat, the door code or a link. */
 export function removeAddressExtras(text: string): { text: string; entranceLabel?: string } {
   const trimmedText = text
     .trim()
+    .replace(LINK, '')
+    .replace(PHONE_NUMBER, '')
+    .replace(ADDRESS_CAPTION, '')
     .replace(TOWN_ABBREVIATION, '')
     .replace(COUNTRY, '')
     .replace(MISSING_SPACE, ' ');
@@ -64,10 +84,12 @@ export function removeAddressExtras(text: string): { text: string; entranceLabel
   return isAddress ? { text: addressText, entranceLabel } : { text: trimmedText };
 }
 
-/** Removes the postcode, the region and the district, which the map may lack for a street. */
+/** Removes the postcode, country, region and district, which the map may lack for a street. */
 export function removePostalAreas(text: string): string {
   return text
     .replace(POSTCODE, ' ')
+    .replace(COUNTRY_WITHOUT_COMMA, '')
+    .replace(DISTRICT_BEFORE_PROVINCE, '')
     .replace(LEADING_NEIGHBOURHOOD, '')
     .split(',')
     .filter((part) => /\d/.test(part) || !REGION_WORD.test(part))

@@ -16,6 +16,10 @@ const PATTERNS = [
   String.raw`^(-?\d{1,2}(?:\.\d+)?)()() ?[,;] ?(-?\d{1,3}(?:\.\d+)?)()()$(?<=[ ;.-].*)`,
 ].map((pattern) => new RegExp(String.raw`(?<![\p{L}\d.-])${pattern}(?![\p{L}\d])`, 'u'));
 
+/** Yandex Maps and 2GIS put the longitude first. The last point in a link is the selected one. */
+const LONGITUDE_FIRST_LINK =
+  /(?:YANDEX\.\S*[?&](?:LL|PT|WHATSHERE\[POINT\])=|2GIS\.\S*\/)(-?\d+\.\d+),(-?\d+\.\d+)/;
+
 const HEMISPHERE_BY_RUSSIAN_LETTER: Record<string, string> = { С: 'N', Ю: 'S', В: 'E', З: 'W' };
 
 /** Finds a latitude and a longitude in text, in decimal degrees or with minutes and seconds. */
@@ -23,6 +27,7 @@ export function parseCoordinates(text: string): Point | undefined {
   const normalizedText = text
     .replace(/[º˚]/g, '°')
     .toUpperCase()
+    .replace(LONGITUDE_FIRST_LINK, ' $2,$1')
     .replace(/[−–]/g, '-')
     .replace(/[′’]/g, "'")
     .replace(/[″”]/g, '"')
