@@ -37,7 +37,7 @@ export function createEntranceMap(firstId = 1) {
         P: createAddress('3'),
         Q: createAddress('5'),
         U: { entrance: 'yes' },
-        V: { entrance: 'yes' },
+        V: { entrance: 'yes', name: 'Service consulaire de l’ambassade du Japon' },
         6: { entrance: 'main' },
         7: { entrance: 'exit' },
         8: { entrance: 'service' },

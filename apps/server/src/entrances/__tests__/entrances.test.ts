@@ -133,6 +133,13 @@ describe('edits', () => {
     expect(routes[0].entrance).toMatchObject({ id: edit.entranceId, label: '<b>B</b>' });
   });
 
+  test('an imported entrance with a long name can be moved with its label', async () => {
+    const [{ id, label }] = (await findPlace('5 rue Haute')).entrances;
+    const request = { ...points.g, label };
+    const { edit } = await sendEdit(await createUser(), 'PUT', `/entrances/${id}`, request);
+    expect(edit.after.label).toBe('Service consulaire de l’ambassade du…');
+  });
+
   test('undo takes back a removal, a label, a move and an addition in turn', async () => {
     const user = await createUser();
     const responses = [await addEntrance(user)];

@@ -1,5 +1,10 @@
-import { ENTRANCE_MAX_SNAP_DISTANCE_M, type Point } from '@virage/contracts';
+import {
+  ENTRANCE_LABEL_MAX_LENGTH,
+  ENTRANCE_MAX_SNAP_DISTANCE_M,
+  type Point,
+} from '@virage/contracts';
 import { expandBoundingBox, getBoundingBoxAround } from '@virage/geo';
+import { truncate } from 'es-toolkit/compat';
 import type { DataSource } from 'typeorm';
 
 import { getPointBox } from '../../places/geometry/box-index.ts';
@@ -55,10 +60,13 @@ export function extractEntrance(feature: Feature, sink: RecordSink<SiteRecords>)
   const kind = tags.entrance;
   if (!kind || line || rings || UNUSABLE_ENTRANCE_KINDS.includes(kind)) return;
   if (tags.access === 'no' || tags.exit === 'emergency' || tags.exit === 'only') return;
-  const label = tags.ref ?? tags['entrance:ref'] ?? tags['addr:unit'] ?? tags.name;
+  const text = tags.ref ?? tags['entrance:ref'] ?? tags['addr:unit'] ?? tags.name;
+  // A request that moves the entrance repeats its label, which must then be within the limit.
+  const label =
+    text && truncate(text, { length: ENTRANCE_LABEL_MAX_LENGTH, separator: ' ', omission: '…' });
   sink.addRecord(
     'entrance',
-    { id, kind, label: label?.slice(0, 255), name: tags.name, ...point },
+    { id, kind, label, name: tags.name, ...point },
     getBoundingBoxAround(point, ENTRANCE_MARGIN_M),
   );
 }
