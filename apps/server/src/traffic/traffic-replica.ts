@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import { type Polyline, PROBE_LIFETIME_MS } from '@virage/contracts';
-import { round } from 'es-toolkit';
+import { memoize, round } from 'es-toolkit';
 
 import type { Clock } from '../common/clock.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
@@ -23,6 +23,12 @@ import type { TrafficState } from './traffic-state.ts';
 /** Keeps one record well under MySQL's packet limit. */
 const MAX_UNSAVED_PROBE_COUNT = 50_000;
 
+interface UnsavedProbe {
+  edge: GraphEdge;
+  sourceKey: string;
+  speedKmh: number;
+}
+
 type PendingRecord = Omit<TrafficRecord, 'updatedAt'>;
 
 /** Keeps the traffic of one graph on this instance in step with the records in MySQL. */
@@ -30,7 +36,7 @@ export class TrafficReplica {
   readonly poller: ChangePoller;
   /** Each graph has its own, so that a new graph also reads what this instance wrote for the old one. */
   private readonly writerId = randomUUID();
-  private readonly unsavedProbes: StoredProbe[] = [];
+  private readonly unsavedProbes: UnsavedProbe[] = [];
   private pendingRecord?: PendingRecord;
   /** A record takes its oldest probe's time, so that probes queued during an outage do not count as new. */
   private firstUnsavedTimeMs = 0;
@@ -51,8 +57,7 @@ export class TrafficReplica {
     if (nowMs - this.firstUnsavedTimeMs >= PROBE_LIFETIME_MS) this.unsavedProbes.length = 0;
     if (!isAccepted || this.unsavedProbes.length >= MAX_UNSAVED_PROBE_COUNT) return;
     if (this.unsavedProbes.length === 0) this.firstUnsavedTimeMs = nowMs;
-    const anchor = createEdgeAnchor(this.graph.reader, edge);
-    this.unsavedProbes.push([edge.id, sourceKey, round(speedKmh, 1), anchor]);
+    this.unsavedProbes.push({ edge, sourceKey, speedKmh });
   }
 
   /** A failed write is repeated by the next call, with the same key and expiry. */
@@ -81,7 +86,16 @@ export class TrafficReplica {
 
   /** A record has one time and is ordered by edge, so it does not show which probes came together. */
   private takeProbeRecord(): PendingRecord | undefined {
-    const probes = this.unsavedProbes.splice(0).sort(([firstId], [secondId]) => firstId - secondId);
+    const getAnchor = memoize((edge: GraphEdge) => createEdgeAnchor(this.graph.reader, edge));
+    const probes = this.unsavedProbes
+      .splice(0)
+      .sort((first, second) => first.edge.id - second.edge.id)
+      .map(({ edge, sourceKey, speedKmh }): StoredProbe => [
+        edge.id,
+        sourceKey,
+        round(speedKmh, 1),
+        getAnchor(edge),
+      ]);
     if (probes.length === 0) return undefined;
     return {
       key: randomUUID(),

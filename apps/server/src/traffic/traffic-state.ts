@@ -1,4 +1,5 @@
 import type { BoundingBox, Point } from '@virage/contracts';
+import { remove } from 'es-toolkit';
 import FlatQueue from 'flatqueue';
 import { Subject } from 'rxjs';
 
@@ -19,7 +20,11 @@ const MAX_PROBED_EDGE_COUNT = 400_000;
 const MAX_SOURCE_COUNT_BY_KIND = { probe: 5, feed: 64, incident: Infinity };
 const RECOVERY_CELL_SIZE_DEG = 0.1;
 
-/** The live traffic on one graph. Every operation costs in proportion to the edges that it changes. */
+/**
+ * The live traffic on one graph. Every operation costs in proportion to the edges that it changes.
+ * Observations and estimates are overwritten in place: a replaced object would already be in V8's old
+ * generation, and would hold its memory until the next full collection.
+ */
 export class TrafficState {
   /** The edges that have just closed, once routes avoid them. */
   readonly closures = new Subject<EdgeTraffic[]>();
@@ -87,11 +92,10 @@ export class TrafficState {
       sameKind.find((other) => other.sourceKey === sourceKey) ??
       evictable[MAX_SOURCE_COUNT_BY_KIND[kind] - 1];
     if (replaced && replaced.observedAtMs > observation.observedAtMs) return false;
+    if (replaced) Object.assign(replaced, observation);
+    else traffic.observations = traffic.observations.toSpliced(0, 0, { ...observation });
     // Within one feed request, the slower of two overlapping segments counts as the newer.
-    traffic.observations = [
-      observation,
-      ...traffic.observations.filter((other) => other !== replaced),
-    ].toSorted(
+    traffic.observations.sort(
       (first, second) =>
         second.observedAtMs - first.observedAtMs || first.speedKmh - second.speedKmh,
     );
@@ -137,8 +141,9 @@ export class TrafficState {
 
   private updateEstimate(traffic: EdgeTraffic, nowMs: number): void {
     const previousIndex = this.selectIndex(traffic);
-    traffic.observations = traffic.observations.filter(({ expiresAtMs }) => expiresAtMs > nowMs);
-    traffic.estimate = estimateTraffic(traffic.edge, traffic.observations);
+    remove(traffic.observations, ({ expiresAtMs }) => expiresAtMs <= nowMs);
+    const estimate = estimateTraffic(traffic.edge, traffic.observations);
+    traffic.estimate = estimate && Object.assign(traffic.estimate ?? {}, estimate);
     const index = this.selectIndex(traffic);
     if (index !== previousIndex) {
       previousIndex?.deleteItem(traffic);

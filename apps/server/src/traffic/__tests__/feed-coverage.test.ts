@@ -1,23 +1,11 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { TrafficState } from '../traffic-state.ts';
-
-const EDGE = { id: 1, lengthM: 1000, speedKmh: 60, roadClass: 'primary' };
+import { createTrafficState, EDGE } from './traffic-helpers.ts';
 
 /** Each segment is `[fromFraction, toFraction, speedKmh]`, oldest first. */
 function estimateSegments(...segments) {
-  const reader = {
-    getShape: () => [
-      [47, 2],
-      [47, 2.01],
-    ],
-  };
-  const state = new TrafficState(
-    reader,
-    { writeEdgeSpeeds() {}, isClosed: () => false, getDelayS: () => 0 },
-    () => false,
-  );
+  const state = createTrafficState();
   for (const [index, [fromFraction, toFraction, speedKmh]] of segments.entries()) {
     state.addObservation(EDGE, {
       kind: 'feed',

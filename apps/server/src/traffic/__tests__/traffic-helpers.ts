@@ -6,6 +6,7 @@ import {
 import { getBoundingBoxAround, toCoordinate } from '@virage/geo';
 
 import { SimulatedTrip } from '../../../../../dev/simulated-drivers/simulated-trip.ts';
+import { TrafficState } from '../traffic-state.ts';
 
 const FEED_TOKEN = 'feed-token-for-tests';
 
@@ -14,6 +15,21 @@ export const TRAFFIC_VARIABLES = {
   TRUST_PROXY: 'loopback',
   IP_RATE_LIMIT_MULTIPLIER: '1000',
 };
+
+export const EDGE = { id: 1, lengthM: 1000, speedKmh: 60, roadClass: 'primary' };
+
+/** Returns a state for `EDGE`, without a graph or a speed file. */
+export function createTrafficState() {
+  const shape = [
+    [47, 2],
+    [47, 2.01],
+  ];
+  return new TrafficState(
+    { getShape: () => shape },
+    { writeEdgeSpeeds() {}, isClosed: () => false, getDelayS: () => 0 },
+    () => false,
+  );
+}
 
 /** A 3 km main road from A to F, and a bypass of B to E that is about a minute slower. */
 export function addBypassMap(maps, { bypassTags = {}, sideRoadTags = {}, ...options } = {}) {
