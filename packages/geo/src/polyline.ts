@@ -130,8 +130,13 @@ export function projectOntoPolyline(
       nearestIndex = index;
     }
   }
+  const position = getPositionOnSegment(line, nearestIndex, nearest.fraction);
+  // With a leading spread, V8 would create a new hidden class for every result.
   return {
-    ...getPositionOnSegment(line, nearestIndex, nearest.fraction),
+    point: position.point,
+    segmentIndex: nearestIndex,
+    offsetM: position.offsetM,
+    bearingDeg: position.bearingDeg,
     distanceM: nearest.distanceM,
   };
 }

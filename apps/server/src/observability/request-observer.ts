@@ -16,7 +16,7 @@ export function createRequestObserver(registry: Registry): RequestHandler {
     response.once('finish', () => {
       const route = (request.route as { path: string } | undefined)?.path ?? 'other';
       const labels = { method: request.method, route, status: response.statusCode };
-      logger.log({ ...labels, durationMs: Math.round(stopTimer(labels) * 1000) });
+      logger.log({ durationMs: Math.round(stopTimer(labels) * 1000), ...labels });
     });
     next();
   };

@@ -113,7 +113,7 @@ export class ReplacementFinder {
     if (hasSaving) return 'live_alternatives';
     if (hasSaving === undefined)
       return (await this.isSlowerThanFreeFlow(refresh)) ? 'live' : undefined;
-    route.lastSearch = { ...this.createSnapshot(refresh), savingS: LOCAL_SEARCH_MIN_SAVING_S };
+    route.lastSearch = { savingS: LOCAL_SEARCH_MIN_SAVING_S, ...this.createSnapshot(refresh) };
     return undefined;
   }
 
@@ -149,7 +149,7 @@ export class ReplacementFinder {
     const { plan, savingS, avoidsClosure } = best;
     if (avoidsClosure) return this.offerReplacement(plan, 'closure');
     if (savingS >= FASTER_ROUTE_MIN_SAVING_S) return this.offerReplacement(plan, 'faster', savingS);
-    refresh.route.lastSearch = { ...snapshot, savingS: Math.max(0, savingS) };
+    refresh.route.lastSearch = { savingS: Math.max(0, savingS), ...snapshot };
     return undefined;
   }
 

@@ -97,8 +97,8 @@ export class RouteRefreshService {
       // A driver who picks a slower route has declined the faster one, until traffic changes.
       const savingS = Math.min(durationS - fastestS, FASTER_ROUTE_MIN_SAVING_S - 1);
       route.lastSearch = {
-        ...createSearchSnapshot(state, remaining, { points: steps, distanceM }),
         savingS,
+        ...createSearchSnapshot(state, remaining, { points: steps, distanceM }),
       };
     }
   }

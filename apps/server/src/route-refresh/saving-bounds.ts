@@ -62,7 +62,7 @@ export function hasLiveSaving(
   { edgeIds }: KnownRoute,
   { durationsS }: RemainingRoute,
 ): boolean | undefined {
-  const { waypoints, remainingDistanceM, edgeIndex } = request;
+  const { origin, destination, waypoints, remainingDistanceM, edgeIndex } = request;
   if (waypoints.length > 0 || remainingDistanceM > MAX_LOCAL_SEARCH_DISTANCE_M) return undefined;
   const edges: TimedEdge[] = [];
   let arrivalS = 0;
@@ -72,7 +72,7 @@ export function hasLiveSaving(
     if (!edge || arrivalS > MAX_LOCAL_SEARCH_DURATION_S) return undefined;
     edges.push({ edge, arrivalS });
   }
-  return hasFasterPath(graph, { ...request, edges }, LOCAL_SEARCH_MIN_SAVING_S);
+  return hasFasterPath(graph, { origin, destination, edges }, LOCAL_SEARCH_MIN_SAVING_S);
 }
 
 export function compareWithFreeFlowPath(

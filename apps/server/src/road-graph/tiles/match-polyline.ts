@@ -8,7 +8,7 @@ import {
 } from '@virage/geo';
 import FlatQueue from 'flatqueue';
 
-import type { GraphEdge } from './graph-edge.ts';
+import type { EdgeExtent, GraphEdge } from './graph-edge.ts';
 import type { GraphReader } from './graph-reader.ts';
 import { findAlignedEdges, MATCH_RADIUS_M } from './match-position.ts';
 
@@ -68,13 +68,20 @@ export function matchPolyline(reader: GraphReader, polyline: readonly Coordinate
   ) => {
     const shape = measurePolyline(reader.getShape(edge));
     const enqueueStretch = (toFraction: number, endCost?: number) => {
-      const stretch = { edge, fromFraction, toFraction };
-      const fit = fitStretch(line, previous?.offsetM ?? 0, shape, stretch);
+      const fit = fitStretch(line, previous?.offsetM ?? 0, shape, [fromFraction, toFraction]);
       const isFinal = endCost !== undefined;
       if (!fit || (isFinal && fit.offsetM < line.lengthM - MATCH_RADIUS_M)) return;
       const totalCost = cost + fit.cost + (endCost ?? 0);
       queue.push(
-        { ...stretch, previous, cost: totalCost, offsetM: fit.offsetM, isFinal },
+        {
+          edge,
+          fromFraction,
+          toFraction,
+          previous,
+          cost: totalCost,
+          offsetM: fit.offsetM,
+          isFinal,
+        },
         totalCost,
       );
     };
@@ -103,7 +110,7 @@ function fitStretch(
   line: MeasuredPolyline,
   startOffsetM: number,
   shape: MeasuredPolyline,
-  { fromFraction, toFraction }: EdgeStretch,
+  [fromFraction, toFraction]: EdgeExtent,
 ): { cost: number; offsetM: number } | undefined {
   const lengthM = (toFraction - fromFraction) * shape.lengthM;
   const sampleCount = Math.ceil(lengthM / SAMPLE_SPACING_M);
