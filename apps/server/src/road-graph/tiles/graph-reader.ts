@@ -9,17 +9,16 @@ import { type NodeBlock, readNodeBlock } from './node-block.ts';
 import { PagedFile } from './paged-file.ts';
 import { readArchiveIndex } from './tile-archive.ts';
 
-const MAX_CACHED_TILE_COUNT = 10_000;
 const EDGE_SLOT_COUNT = 2 ** 17;
 const NODE_SLOT_COUNT = 2 ** 16;
 /** About 30 kB each. */
 const MAX_CACHED_BLOCK_COUNT = 2000;
 
-/** Reads the road graph from Valhalla's tile archive, with memory that does not grow with it. */
+/** Reads the road graph from Valhalla's tile archive. It keeps tile headers, and bounded caches. */
 export class GraphReader {
   private readonly file: PagedFile;
   private readonly offsetByTileId: Map<number, number>;
-  private readonly tileById = new LRUCache<number, GraphTile>({ max: MAX_CACHED_TILE_COUNT });
+  private readonly tileById = new Map<number, GraphTile>();
   private readonly edgeById = new GraphIdCache<GraphEdge>(EDGE_SLOT_COUNT);
   private readonly drivableEdgesByNodeId = new GraphIdCache<GraphEdge[]>(NODE_SLOT_COUNT);
   private readonly blockById = new LRUCache<number, NodeBlock>({
@@ -72,13 +71,15 @@ export class GraphReader {
     return edge.isForward ? shape : shape.reverse();
   }
 
-  getOpposingEdge(edge: GraphEdge): GraphEdge {
-    return this.getEdge(this.getNodeEdgeIds(edge.endNodeId)[edge.opposingIndex]!);
+  getOpposingEdge({ endNodeId, opposingIndex }: GraphEdge): GraphEdge {
+    const tile = this.findTile(getTileId(endNodeId))!;
+    return this.getEdge(tile.readNodeEdgeId(getIndexInTile(endNodeId), opposingIndex));
   }
 
   /** Returns all edges that leave a node on its hierarchy level, with shortcuts and undrivable ones. */
   getNodeEdges(nodeId: number): GraphEdge[] {
-    return this.getNodeEdgeIds(nodeId).map((edgeId) => this.getEdge(edgeId));
+    const edgeIds = this.findTile(getTileId(nodeId))!.readNodeEdgeIds(getIndexInTile(nodeId));
+    return edgeIds.map((edgeId) => this.getEdge(edgeId));
   }
 
   /** Returns the drivable edges that leave the end of `edge`, with the U-turn and forbidden turns. */
@@ -138,10 +139,6 @@ export class GraphReader {
       getIndexInTile(nodeId),
     );
     return this.getNodeEdges(nodeId).concat(...otherNodeIds.map((id) => this.getNodeEdges(id)));
-  }
-
-  private getNodeEdgeIds(nodeId: number): number[] {
-    return this.findTile(getTileId(nodeId))!.readNodeEdgeIds(getIndexInTile(nodeId));
   }
 }
 

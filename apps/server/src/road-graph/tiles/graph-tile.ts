@@ -150,13 +150,17 @@ export class GraphTile {
 
   /** Returns the edges that leave a node on its own hierarchy level. */
   readNodeEdgeIds(nodeIndex: number): number[] {
-    const offset = this.getNodeOffset(nodeIndex);
-    const firstIndex = this.readBits(offset, 1, 0, 21);
+    const edgeCount = this.readBits(this.getNodeOffset(nodeIndex), 1, 21, 7);
     const edgeIds = [];
-    for (let index = 0; index < this.readBits(offset, 1, 21, 7); index++) {
-      edgeIds.push(createGraphId(this.tileId, firstIndex + index));
+    for (let index = 0; index < edgeCount; index++) {
+      edgeIds.push(this.readNodeEdgeId(nodeIndex, index));
     }
     return edgeIds;
+  }
+
+  readNodeEdgeId(nodeIndex: number, indexAtNode: number): number {
+    const firstIndex = this.readBits(this.getNodeOffset(nodeIndex), 1, 0, 21);
+    return createGraphId(this.tileId, firstIndex + indexAtNode);
   }
 
   readNode(nodeIndex: number): Point & { signalDelayS: number; isJunction: boolean } {
