@@ -107,7 +107,7 @@ function addDurations(graph: RoadGraph, path: ManeuverPath, query: PathQuery): D
       durationsS[index] = roundDurationS(durationsS[index]! + shareS);
     }
   }
-  return { ...path, freeFlowDurationsS, durationsS, durationS: Math.round(sum(durationsS)) };
+  return { freeFlowDurationsS, durationsS, durationS: Math.round(sum(durationsS)), ...path };
 }
 
 function roundDurationS(durationS: number): number {

@@ -161,7 +161,7 @@ export class ReplacementFinder {
         : Math.round(remaining.durationS) - FASTER_ROUTE_MIN_SAVING_S;
     const plan = (await this.planRoutes(request, kind, maxDurationS))[0]!;
     const edgeIds = plan.path.edges.map(({ id }) => id);
-    const pathAhead = { ...request, edgeIds };
+    const pathAhead = { edgeIds, origin: request.origin, destination: request.destination };
     const closedEdges = edgeIds.filter((_id, index) => entersClosure(graph, pathAhead, index));
     const avoidedEdgeCount = remaining.closedEdgeCount - closedEdges.length;
     const savingS =

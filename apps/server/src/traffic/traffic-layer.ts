@@ -50,8 +50,8 @@ export function buildTrafficLayer(
   );
   const chains = joinEdges(state.findMeasuredEdges(bbox, maxClassRank, MAX_EDGE_COUNT))
     .map((chain) => ({
-      ...chain,
       priority: PRIORITY_BY_LEVEL[chain.level] * sumBy(chain.edges, ({ lengthM }) => lengthM),
+      ...chain,
     }))
     .sort((first, second) => second.priority - first.priority)
     .slice(0, MAX_TRAFFIC_SEGMENT_COUNT);

@@ -50,11 +50,11 @@ export function matchPolyline(reader: GraphReader, polyline: readonly Coordinate
   const getPoint = (offsetM: number) => getPositionAtOffset(line, offsetM).point;
   const findEdgesAt = (offsetM: number) =>
     findAlignedEdges(reader, {
-      ...getPoint(offsetM),
       heading: getBearingDeg(
         getPoint(offsetM - HEADING_BASE_M),
         getPoint(offsetM + HEADING_BASE_M),
       ),
+      ...getPoint(offsetM),
     });
   const endByEdgeId = new Map(findEdgesAt(line.lengthM).map((end) => [end.edge.id, end]));
   if (endByEdgeId.size === 0) return [];
