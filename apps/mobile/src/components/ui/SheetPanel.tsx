@@ -16,6 +16,7 @@ import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { Divider } from './Divider.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Typography } from './Typography.tsx';
+import { useIsLandscape } from './useIsLandscape.ts';
 
 const HANDLE_HEIGHT = SPACING.gutter;
 const LONG_TITLE_LENGTH = 40;
@@ -59,7 +60,7 @@ export function SheetPanel({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = contentHeight > viewportHeight + 1;
-  const isLandscape = frame.width > frame.height;
+  const isLandscape = useIsLandscape();
   const sidePanelWidth = SIDE_PANEL_WIDTH + insets.left;
   const width = isLandscape ? sidePanelWidth : '100%';
   // The sheet ignores a move to position 0, so it must stay below the top edge.

@@ -1,8 +1,9 @@
 import { SPACING } from '@virage/theme';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectivityNotice } from '../../components/ui/ConnectivityNotice.tsx';
+import { useIsLandscape } from '../../components/ui/useIsLandscape.ts';
 import { useIsIncidentSheetOpen } from '../../hooks/incidents/useMapIncidents.ts';
 import { useMapFollowing } from '../../hooks/map/useMapFollowing.ts';
 import { AutomaticRecenter } from '../guidance/camera/AutomaticRecenter.tsx';
@@ -14,7 +15,7 @@ import { BrowseOverlay } from '../map/BrowseOverlay.tsx';
 /** The Map's own controls with a driver's, while the car moves without a destination. */
 export function FreeDriveOverlay() {
   const { left } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const { isFollowing, setFollowing } = useMapFollowing();
   const isSheetOpen = useIsIncidentSheetOpen();
 
@@ -26,7 +27,7 @@ export function FreeDriveOverlay() {
         <AutomaticRecenter onRecenter={() => setFollowing(true)} />
       )}
       {/* In landscape the favorites would push a warning onto the speedometer. */}
-      <BrowseOverlay hasControls={!isSheetOpen} hasFavorites={height > width}>
+      <BrowseOverlay hasControls={!isSheetOpen} hasFavorites={!isLandscape}>
         <RoadBanners isSingle isSheetOpen={isSheetOpen} notice={<ConnectivityNotice />} />
       </BrowseOverlay>
       {!isSheetOpen && (

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '../../components/ui/useIsLandscape.ts';
 import { useMapLayout } from '../../hooks/map/useMapLayout.ts';
 import { useMapPadding } from '../../hooks/map/useMapPadding.ts';
 import { DrivingSizes } from './DrivingSizes.tsx';
@@ -47,7 +48,7 @@ export function GuidanceLayout({
   const [controlsHeight, handleControlsLayout] = useMeasuredHeight();
   const [bannersHeight, setBannersHeight] = useState(0);
 
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   // In landscape a sheet or the arrival summary needs the whole side.
   const isPanelOverRoad = isLandscape && (isSheetOpen || hasArrived);
   const panelWidth = isLandscape ? Math.min(SIDE_PANEL_WIDTH + insets.left, width / 2) : width;

@@ -1,10 +1,11 @@
 import { DENSE_MAX_FONT_SCALE, SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button.tsx';
 import { Icon } from '../../components/ui/Icon.tsx';
 import { Touchable } from '../../components/ui/Touchable.tsx';
+import { useIsLandscape } from '../../components/ui/useIsLandscape.ts';
 import { useRouteProgress } from '../../hooks/guidance/useRouteProgress.ts';
 import { useLanguage, useSetting } from '../../hooks/settings/useSettings.ts';
 import { BottomPanel } from './BottomPanel.tsx';
@@ -19,8 +20,7 @@ interface TripSummaryBarProps {
 export function TripSummaryBar({ onOpenMenu, onEnd }: TripSummaryBarProps) {
   const { t } = useTranslation();
   const textFormat = { t, language: useLanguage(), units: useSetting('units') };
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const progress = useRouteProgress();
   const figures = progress ? getRemainingFigures(progress, textFormat) : [];
   const figureTexts = figures.map(({ value, caption }) => `${value} ${caption}`);

@@ -1,9 +1,10 @@
 import { RADIUS, SPACING } from '@virage/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HeaderPanel } from '../../components/ui/HeaderPanel.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
+import { useIsLandscape } from '../../components/ui/useIsLandscape.ts';
 import { useCurrentUser, useExpiredUser } from '../../hooks/account/useCurrentUser.ts';
 import { useSyncStatus } from '../../hooks/account/useSyncStatus.ts';
 import { useTheme } from '../../hooks/theme/useTheme.ts';
@@ -23,8 +24,7 @@ export function MenuHeader() {
   const currentUser = useCurrentUser();
   const expiredUser = useExpiredUser();
   const syncStatus = useSyncStatus();
-  const { width, height } = useWindowDimensions();
-  const isPortrait = height > width;
+  const isPortrait = !useIsLandscape();
   const title = (currentUser ?? expiredUser)?.nickname ?? t('account.signedOut');
 
   return (
