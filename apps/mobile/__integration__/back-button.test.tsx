@@ -142,7 +142,7 @@ test.each([
     [[/^Trip options/, 'Change destination']],
     [[/^Trip options/, /^Road chat/]],
   ]],
-  ['a report with a comment', [signIn, startGuidance, 'Report incident', 'Add a comment', () => fillField('Comment (optional)', 'Ice')], [[pressBack]]],
+  ['a report with a comment', [signIn, 'Report incident', 'Add a comment', () => fillField('Comment (optional)', 'Ice')], [[pressBack]]],
   ['Guidance near the destination', [startGuidance, driveTo(1400)], [['Parking']]],
   ['the arrival summary', [startGuidance, driveTo(1800)], [['Parking']]],
 ])('from %s, Back closes one layer at a time', async (_name, firstSteps, paths) => {

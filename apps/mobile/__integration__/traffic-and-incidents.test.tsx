@@ -213,7 +213,7 @@ test('a comment is checked as it is typed, and is kept after a refusal or an att
   await pressControl('Hazard');
   await screen.findByText(/^Wait 42/);
   await pressControl('Close');
-  await pressControl('Cancel');
+  await pressControl('Keep editing');
 
   expect(getCommentField()).toHaveDisplayValue('Ice');
 });

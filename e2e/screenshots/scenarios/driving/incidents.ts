@@ -23,8 +23,8 @@ export async function runIncidentsScenario(session: ScenarioSession): Promise<vo
   await session.fillField(t('incidents.report.comment'), t('incidents.types.closed'));
   await session.captureWithKeyboard('report-comment');
   await session.pressControl(t('common.close'));
-  await session.captureScreen('report-discard', t('incidents.report.discardMessage'));
-  await session.pressControl(t('incidents.report.discard'));
+  await session.captureScreen('report-discard', t('common.unsavedText.title'));
+  await session.pressControl(t('common.unsavedText.discard'));
 
   await startDriveToPin(phone, SAMPLE_LOCATIONS.pharmacy, t);
   await simulator.driveRoute({ speedKmh: 30, durationS: 3, shouldFreezeTime: true });

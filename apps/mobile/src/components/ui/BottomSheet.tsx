@@ -3,17 +3,25 @@ import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useBackHandler } from '../../hooks/app/useBackHandler.ts';
+import type { TextDraft } from '../../hooks/app/useTextDraft.tsx';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { DoubleTapGuard } from './DoubleTapGuard.tsx';
 import { SheetPanel, type SheetProps } from './SheetPanel.tsx';
 import { Toast } from './Toast.tsx';
+import { useDraftGuard } from './useDraftGuard.tsx';
+
+export interface BottomSheetProps extends SheetProps {
+  isModal?: boolean;
+  /** The text that a modal sheet edits. No way of closing the sheet loses it without a question. */
+  draft?: TextDraft;
+}
 
 /**
  * Open while it is mounted. A modal sheet dims the whole app; any other fills its parent, leaves the
  * map behind it usable, and pads that map.
  */
-export function BottomSheet({ isModal, ...sheetProps }: SheetProps & { isModal?: boolean }) {
-  return isModal ? <ModalSheet {...sheetProps} /> : <MapSheet {...sheetProps} />;
+export function BottomSheet({ isModal, draft, ...sheetProps }: BottomSheetProps) {
+  return isModal ? <ModalSheet draft={draft} {...sheetProps} /> : <MapSheet {...sheetProps} />;
 }
 
 function MapSheet(props: SheetProps) {
@@ -26,7 +34,8 @@ function MapSheet(props: SheetProps) {
   );
 }
 
-function ModalSheet(props: SheetProps) {
+function ModalSheet({ draft, ...sheetProps }: Omit<BottomSheetProps, 'isModal'>) {
+  const props = useDraftGuard(sheetProps, draft);
   const styles = useStyles();
   // A modal would otherwise stay above a screen that is pushed from it.
   const isFocused = useIsFocused();

@@ -13,6 +13,7 @@ import { Surface } from '../../components/ui/Surface.tsx';
 import { Typography } from '../../components/ui/Typography.tsx';
 import { useManualSync } from '../../hooks/account/useAccountMutations.ts';
 import { useSyncStatus } from '../../hooks/account/useSyncStatus.ts';
+import { useTextDraft } from '../../hooks/app/useTextDraft.tsx';
 import { createStylesHook } from '../../hooks/theme/useTheme.ts';
 import { BlockedUsersSection } from '../chat/BlockedUsersSection.tsx';
 import { BanNotice } from './BanNotice.tsx';
@@ -27,6 +28,7 @@ export function AccountProfile({ user }: { user: User }) {
   const syncStatus = useSyncStatus();
   const manualSync = useManualSync();
   const [isRenaming, setIsRenaming] = useState(false);
+  const nicknameDraft = useTextDraft('nickname', user.nickname);
   const [initial] = user.nickname.toUpperCase();
 
   return (
@@ -76,9 +78,10 @@ export function AccountProfile({ user }: { user: User }) {
         <BottomSheet
           isModal
           title={t('account.changeNickname')}
+          draft={nicknameDraft}
           onClose={() => setIsRenaming(false)}
         >
-          <NicknameForm initialNickname={user.nickname} onSaved={() => setIsRenaming(false)} />
+          <NicknameForm draft={nicknameDraft} onSaved={() => setIsRenaming(false)} />
         </BottomSheet>
       )}
     </ScreenLayout>

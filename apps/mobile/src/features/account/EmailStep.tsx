@@ -11,24 +11,24 @@ import { useCodeRequest } from '../../hooks/account/useAccountMutations.ts';
 import { useExpiredUser } from '../../hooks/account/useCurrentUser.ts';
 import { useHasUnsyncedChanges } from '../../hooks/account/useSyncStatus.ts';
 import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
+import type { TextDraft } from '../../hooks/app/useTextDraft.tsx';
 import { addEmailBreakPoint } from './email-text.ts';
 import { SignInLayout } from './SignInLayout.tsx';
 import { SignOutRow } from './SignOutRow.tsx';
 
 interface EmailStepProps {
-  initialEmail: string;
+  draft: TextDraft;
   onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
+export function EmailStep({ draft, onCodeSent }: EmailStepProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const codeRequest = useCodeRequest();
   const expiredUser = useExpiredUser();
   const hasUnsyncedChanges = useHasUnsyncedChanges();
-  const [text, setText] = useState(initialEmail);
   const [errorText, setErrorText] = useState<string>();
-  const email = emailSchema.safeParse(text).data;
+  const email = emailSchema.safeParse(draft.text).data;
 
   function requestCode() {
     setErrorText(email ? undefined : t('account.emailInvalid'));
@@ -58,7 +58,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
       <TextField
         label={t('account.email')}
         icon="mail-outline"
-        value={text}
+        value={draft.text}
         errorText={errorText}
         placeholder={t('account.emailExample')}
         inputMode="email"
@@ -66,8 +66,8 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onChangeText={(newText) => {
-          setText(newText);
+        onChangeText={(text) => {
+          draft.setText(text);
           setErrorText(undefined);
         }}
         onSubmitEditing={requestCode}

@@ -6,27 +6,30 @@ import { Button } from '../../components/ui/Button.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
 import { useNicknameUpdate } from '../../hooks/account/useAccountMutations.ts';
 import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
+import type { TextDraft } from '../../hooks/app/useTextDraft.tsx';
 
 interface NicknameFormProps {
-  initialNickname?: string;
+  draft: TextDraft;
   onSaved?: () => void;
 }
 
-export function NicknameForm({ initialNickname = '', onSaved }: NicknameFormProps) {
+export function NicknameForm({ draft, onSaved }: NicknameFormProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const update = useNicknameUpdate();
-  const [nickname, setNickname] = useState(initialNickname);
   const [errorText, setErrorText] = useState<string>();
   const lengthRule = t('account.nicknameLength', NICKNAME_LIMITS);
 
   function saveNickname() {
-    const violation = findTextViolation(nickname, NICKNAME_LIMITS);
+    const violation = findTextViolation(draft.text, NICKNAME_LIMITS);
     if (violation)
       setErrorText(violation === 'LINK_BLOCKED' ? t('common.errors.LINK_BLOCKED') : lengthRule);
     else if (!update.isPending)
-      update.mutate(nickname, {
-        onSuccess: onSaved,
+      update.mutate(draft.text, {
+        onSuccess() {
+          draft.clearDraft();
+          onSaved?.();
+        },
         onError: (error) => setErrorText(getErrorMessage(error)),
       });
   }
@@ -36,7 +39,7 @@ export function NicknameForm({ initialNickname = '', onSaved }: NicknameFormProp
       <TextField
         label={t('account.nickname')}
         icon="person-outline"
-        value={nickname}
+        value={draft.text}
         errorText={errorText}
         hint={lengthRule}
         autoCapitalize="none"
@@ -44,7 +47,7 @@ export function NicknameForm({ initialNickname = '', onSaved }: NicknameFormProp
         autoFocus
         returnKeyType="done"
         onChangeText={(text) => {
-          setNickname(text);
+          draft.setText(text);
           setErrorText(undefined);
         }}
         onSubmitEditing={saveNickname}

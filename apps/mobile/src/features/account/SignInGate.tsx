@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/ui/Button.tsx';
 import { useCurrentUser, useExpiredUser } from '../../hooks/account/useCurrentUser.ts';
+import { useTextDraft } from '../../hooks/app/useTextDraft.tsx';
 import { CodeStep } from './CodeStep.tsx';
 import { EmailStep } from './EmailStep.tsx';
 import { NicknameForm } from './NicknameForm.tsx';
@@ -14,6 +15,7 @@ export function SignInGate({ children }: { children: (user: User) => ReactNode }
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [isNicknamePostponed, setIsNicknamePostponed] = useState(false);
+  const nicknameDraft = useTextDraft('nickname');
 
   if (!user) return <CodeSignIn />;
   if (user.hasChosenNickname || isNicknamePostponed) return children(user);
@@ -29,23 +31,17 @@ export function SignInGate({ children }: { children: (user: User) => ReactNode }
         />
       }
     >
-      <NicknameForm />
+      <NicknameForm draft={nicknameDraft} />
     </SignInLayout>
   );
 }
 
 function CodeSignIn() {
-  const expiredUser = useExpiredUser();
-  const [{ email, isCodeSent }, setProgress] = useState({
-    email: expiredUser?.email ?? '',
-    isCodeSent: false,
-  });
-  return isCodeSent ? (
-    <CodeStep email={email} onChangeEmail={() => setProgress({ email, isCodeSent: false })} />
+  const emailDraft = useTextDraft('email', useExpiredUser()?.email);
+  const [codeRecipient, setCodeRecipient] = useState<string>();
+  return codeRecipient ? (
+    <CodeStep email={codeRecipient} onChangeEmail={() => setCodeRecipient(undefined)} />
   ) : (
-    <EmailStep
-      initialEmail={email}
-      onCodeSent={(recipient) => setProgress({ email: recipient, isCodeSent: true })}
-    />
+    <EmailStep draft={emailDraft} onCodeSent={setCodeRecipient} />
   );
 }

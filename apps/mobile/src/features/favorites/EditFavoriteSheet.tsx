@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button.tsx';
 import { DividedRows } from '../../components/ui/DividedRows.tsx';
 import { ListItem } from '../../components/ui/ListItem.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
+import { useTextDraft } from '../../hooks/app/useTextDraft.tsx';
 import { useFavorites } from '../../hooks/favorites/useFavorites.ts';
 import { useTripActions } from '../../hooks/trip/useTripActions.ts';
 import { getAddressDetail } from '../../lib/place-text.ts';
@@ -26,14 +27,17 @@ export function EditFavoriteSheet({
   const { previewRoute } = useTripActions();
   const savedName = getFavoriteName(favorite, t);
   const [step, setStep] = useState<'actions' | 'rename' | 'delete'>('actions');
-  const [name, setName] = useState(savedName);
-  const isNameBlank = !normalizeUserText(name);
+  const nameDraft = useTextDraft(`favorite/${favorite.id}`, savedName);
+  const isNameBlank = !normalizeUserText(nameDraft.text);
 
   const closeAndRun = (action: () => void) => () => {
     onClose();
     action();
   };
-  const saveName = closeAndRun(() => renameFavorite(favorite, name));
+  const saveName = closeAndRun(() => {
+    renameFavorite(favorite, nameDraft.text);
+    nameDraft.clearDraft();
+  });
 
   // Every step returns the same sheet: iOS does not present one modal while it dismisses another.
   if (step === 'delete') {
@@ -59,18 +63,19 @@ export function EditFavoriteSheet({
       <BottomSheet
         isModal
         title={t('menu.favorites.rename')}
+        draft={nameDraft}
         onClose={onClose}
         footer={<Button label={t('common.save')} isDisabled={isNameBlank} onPress={saveName} />}
       >
         <TextField
           label={t('menu.favorites.name')}
-          value={name}
+          value={nameDraft.text}
           errorText={isNameBlank ? t('menu.favorites.nameRequired') : undefined}
           maxLength={STORED_TEXT_MAX_LENGTH}
           autoFocus
           selectTextOnFocus
           returnKeyType="done"
-          onChangeText={setName}
+          onChangeText={nameDraft.setText}
           onSubmitEditing={isNameBlank ? undefined : saveName}
         />
       </BottomSheet>

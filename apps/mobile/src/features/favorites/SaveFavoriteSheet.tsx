@@ -1,5 +1,4 @@
 import { type FavoriteKind, type NamedTarget, STORED_TEXT_MAX_LENGTH } from '@virage/contracts';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/ui/BottomSheet.tsx';
@@ -7,7 +6,9 @@ import { Button } from '../../components/ui/Button.tsx';
 import { DividedRows } from '../../components/ui/DividedRows.tsx';
 import { ListItem } from '../../components/ui/ListItem.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
+import { useTextDraft } from '../../hooks/app/useTextDraft.tsx';
 import { useFavorites } from '../../hooks/favorites/useFavorites.ts';
+import { formatCoordinates } from '../../lib/place-text.ts';
 import { FAVORITE_ICONS, FIXED_FAVORITE_KINDS } from './favorite-labels.ts';
 
 export function SaveFavoriteSheet({
@@ -20,23 +21,27 @@ export function SaveFavoriteSheet({
   const { t } = useTranslation();
   const { favorites, findFavorite, saveFavorite, deleteFavorite } = useFavorites();
   const savedFavorite = findFavorite(target);
-  const [name, setName] = useState(savedFavorite?.name || target.name);
+  const nameDraft = useTextDraft(
+    `place/${formatCoordinates(target)}`,
+    savedFavorite?.name || target.name,
+  );
 
   function saveAs(kind: FavoriteKind) {
-    saveFavorite(kind, target, name);
+    saveFavorite(kind, target, nameDraft.text);
+    nameDraft.clearDraft();
     onClose();
   }
 
   return (
-    <BottomSheet isModal title={t('menu.favorites.saveTitle')} onClose={onClose}>
+    <BottomSheet isModal title={t('menu.favorites.saveTitle')} draft={nameDraft} onClose={onClose}>
       <TextField
         label={t('menu.favorites.name')}
-        value={name}
+        value={nameDraft.text}
         placeholder={target.name}
         maxLength={STORED_TEXT_MAX_LENGTH}
         selectTextOnFocus
         returnKeyType="done"
-        onChangeText={setName}
+        onChangeText={nameDraft.setText}
         onSubmitEditing={() => saveAs('custom')}
       />
       <Button label={t('common.save')} icon="star" onPress={() => saveAs('custom')} />

@@ -1,5 +1,4 @@
-import { BottomSheet } from '../../components/ui/BottomSheet.tsx';
-import type { SheetProps } from '../../components/ui/SheetPanel.tsx';
+import { BottomSheet, type BottomSheetProps } from '../../components/ui/BottomSheet.tsx';
 import { useIsFreeDriving } from '../../hooks/driving/useFreeDrive.ts';
 import { useIsGuidanceOpen } from '../../hooks/guidance/useIsGuidanceOpen.ts';
 import { DrivingSizes } from './DrivingSizes.tsx';
@@ -12,7 +11,7 @@ export function DrivingSheet({
   isModal,
   maxHeightFraction = MAX_HEIGHT_FRACTION,
   ...sheetProps
-}: SheetProps & { isModal?: boolean }) {
+}: BottomSheetProps) {
   const isGuidanceOpen = useIsGuidanceOpen();
   const isDriving = useIsFreeDriving() || isGuidanceOpen;
 

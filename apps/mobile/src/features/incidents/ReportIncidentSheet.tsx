@@ -22,6 +22,7 @@ import { useCurrentUser } from '../../hooks/account/useCurrentUser.ts';
 import { useErrorMessage } from '../../hooks/app/useErrorMessage.ts';
 import {
   useQueuedReportCount,
+  useReportComment,
   useReportSheet,
   useReportSubmission,
 } from '../../hooks/incidents/useIncidentReport.ts';
@@ -41,14 +42,15 @@ export function ReportIncidentSheet() {
   const { draft, closeSheet } = useReportSheet();
   const submission = useReportSubmission();
   const queuedCount = useQueuedReportCount();
-  // Undefined until the driver asks for the field.
-  const [comment, setComment] = useState<string>();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const commentViolation = findTextViolation(comment ?? '', COMMENT_LIMITS);
+  const commentDraft = useReportComment();
+  const [isCommentOpen, setIsCommentOpen] = useState(false);
+  // A kept comment may be about an earlier incident, so it is sent only while it is in view.
+  const comment = isCommentOpen ? commentDraft.text : '';
+  const commentViolation = findTextViolation(comment, COMMENT_LIMITS);
 
   function submitReport(type: IncidentType) {
     if (draft)
-      submission.mutate({ ...draft, type, comment: normalizeUserText(comment ?? '') || undefined });
+      submission.mutate({ ...draft, type, comment: normalizeUserText(comment) || undefined });
   }
 
   if (!user) {
@@ -71,25 +73,15 @@ export function ReportIncidentSheet() {
       </DrivingSheet>
     );
   }
-  // The question replaces the content of the same modal: iOS cannot swap one modal for another.
-  if (isConfirmingDiscard) {
-    const cancelDiscard = () => setIsConfirmingDiscard(false);
-    return (
-      <DrivingSheet isModal title={t('incidents.report.discardTitle')} onClose={cancelDiscard}>
-        <Typography color="supportingText">{t('incidents.report.discardMessage')}</Typography>
-        <Button label={t('incidents.report.discard')} variant="destructive" onPress={closeSheet} />
-        <Button label={t('common.cancel')} variant="secondary" onPress={cancelDiscard} />
-      </DrivingSheet>
-    );
-  }
   return (
     <DrivingSheet
       title={t('incidents.report.title')}
-      subtitle={comment === undefined ? undefined : t('incidents.report.commentHint')}
+      subtitle={isCommentOpen ? t('incidents.report.commentHint') : undefined}
       maxHeightFraction={MAX_HEIGHT_FRACTION}
       // Only a modal sheet moves above the keyboard.
-      isModal={comment !== undefined}
-      onClose={comment?.trim() ? () => setIsConfirmingDiscard(true) : closeSheet}
+      isModal={isCommentOpen}
+      draft={isCommentOpen ? commentDraft : undefined}
+      onClose={closeSheet}
     >
       {submission.isError && (
         <Notice
@@ -104,7 +96,7 @@ export function ReportIncidentSheet() {
           message={t('incidents.report.queuedCount', { count: queuedCount })}
         />
       )}
-      {comment !== undefined && (
+      {isCommentOpen && (
         <TextField
           autoFocus
           label={t('incidents.report.comment')}
@@ -116,7 +108,7 @@ export function ReportIncidentSheet() {
               {countCharacters(comment)}/{INCIDENT_COMMENT_MAX_LENGTH}
             </Typography>
           }
-          onChangeText={setComment}
+          onChangeText={commentDraft.setText}
         />
       )}
       {/* Larger labels would make two columns, and the driver would have to scroll to a type. */}
@@ -132,12 +124,16 @@ export function ReportIncidentSheet() {
           onSelect={submitReport}
         />
       </MaxFontScaleContext>
-      {comment === undefined && (
+      {!isCommentOpen && (
         <Button
-          label={t('incidents.report.addComment')}
+          label={t(
+            commentDraft.hasUnsavedText
+              ? 'incidents.report.continueComment'
+              : 'incidents.report.addComment',
+          )}
           icon="create-outline"
           variant="text"
-          onPress={() => setComment('')}
+          onPress={() => setIsCommentOpen(true)}
         />
       )}
     </DrivingSheet>

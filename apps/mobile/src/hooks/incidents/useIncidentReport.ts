@@ -11,9 +11,12 @@ import {
 import { selectLocationStatus, selectPosition } from '../../store/location-slice.ts';
 import { useAppDispatch, useAppSelector } from '../app/useAppStore.ts';
 import { useDependencies, useRuntime } from '../app/useRuntime.ts';
+import { useTextDraft } from '../app/useTextDraft.tsx';
 import { useErrorToast } from '../app/useToast.ts';
 
 export const useQueuedReportCount = () => useAppSelector(selectQueuedReports).length;
+
+export const useReportComment = () => useTextDraft('report-comment');
 
 export function useReportSheet() {
   const dispatch = useAppDispatch();
@@ -51,12 +54,15 @@ export function useReportSubmission() {
   const { t } = useTranslation();
   const { services, store, showToast } = useRuntime();
   const showErrorToast = useErrorToast();
+  const commentDraft = useReportComment();
   const isDraftOpen = (id: string) => selectReportSheet(store.getState())?.draft?.id === id;
 
   return useMutation({
     mutationFn: services.incidentReports.submitReport,
     onSuccess: (outcome, { id }) => {
       if (isDraftOpen(id)) store.dispatch(closeIncidentSheets());
+      // A sheet that is still open belongs to a later report.
+      if (!selectReportSheet(store.getState())) commentDraft.clearDraft();
       showToast(t(`incidents.report.${outcome}`), outcome === 'sent' ? 'success' : 'warning');
     },
     // An open sheet shows the refusal itself, and keeps the comment.

@@ -13,6 +13,11 @@ export const en = {
   saveFailed: "Couldn't save on this phone. Free up some space or restart Virage.",
   retryAfter: 'Wait {{duration}} and try again',
   bannedUntil: "You can't post or report until {{date}}",
+  unsavedText: {
+    title: 'Discard what you typed?',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
   tabs: {
     Map: 'Map',
     Chats: 'Chats',

@@ -13,6 +13,11 @@ export const fr = {
   saveFailed: 'Enregistrement impossible. Libérez de l’espace ou relancez Virage.',
   retryAfter: 'Patientez {{duration}}, puis réessayez',
   bannedUntil: 'Vous ne pouvez ni écrire ni signaler jusqu’au {{date}}',
+  unsavedText: {
+    title: 'Abandonner votre saisie ?',
+    discard: 'Abandonner',
+    keepEditing: 'Continuer la saisie',
+  },
   tabs: {
     Map: 'Carte',
     Chats: 'Discussions',

@@ -13,6 +13,11 @@ export const ru = {
   saveFailed: 'Не удалось сохранить данные. Освободите место или перезапустите Virage.',
   retryAfter: 'Подождите {{duration}} и повторите',
   bannedUntil: 'Вы не можете писать и отмечать события до {{date}}',
+  unsavedText: {
+    title: 'Удалить введённый текст?',
+    discard: 'Удалить',
+    keepEditing: 'Продолжить ввод',
+  },
   tabs: {
     Map: 'Карта',
     Chats: 'Чаты',

@@ -13,6 +13,11 @@ export const tr = {
   saveFailed: 'Telefona kaydedilemedi. Biraz yer açın veya uygulamayı yeniden başlatın.',
   retryAfter: '{{duration}} bekleyip yeniden deneyin',
   bannedUntil: '{{date}} tarihine kadar mesaj ve bildirim gönderemezsiniz',
+  unsavedText: {
+    title: 'Yazdıklarınız silinsin mi?',
+    discard: 'Sil',
+    keepEditing: 'Yazmaya devam et',
+  },
   tabs: {
     Map: 'Harita',
     Chats: 'Sohbetler',

@@ -25,6 +25,7 @@ export const en = {
     title: 'Report incident',
     comment: 'Comment (optional)',
     addComment: 'Add a comment',
+    continueComment: 'Continue your comment',
     commentHint: 'Pick a type to send the report',
     signInPrompt: 'Sign in to warn other drivers',
     noPosition: 'A report needs your exact position. Try again when the GPS signal is good.',
@@ -34,8 +35,5 @@ export const en = {
     queuedCount_other: '{{count}} reports are waiting to be sent',
     dropped: 'Your report “{{type}}” couldn’t be sent within 10 minutes and was dropped.',
     refused: 'Your report “{{type}}” wasn’t accepted. {{reason}}',
-    discardTitle: 'Discard this report?',
-    discardMessage: 'Your comment will be lost.',
-    discard: 'Discard',
   },
 };

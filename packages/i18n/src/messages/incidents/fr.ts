@@ -25,6 +25,7 @@ export const fr = {
     title: 'Signaler un incident',
     comment: 'Commentaire (facultatif)',
     addComment: 'Ajouter un commentaire',
+    continueComment: 'Finir le commentaire',
     commentHint: 'Choisissez un type pour envoyer',
     signInPrompt: 'Connectez-vous pour prévenir les autres conducteurs',
     noPosition:
@@ -35,8 +36,5 @@ export const fr = {
     queuedCount_other: '{{count}} signalements en attente d’envoi',
     dropped: 'Votre signalement « {{type}} » n’a pas pu partir en 10 minutes et a été supprimé.',
     refused: 'Votre signalement « {{type}} » a été refusé. {{reason}}',
-    discardTitle: 'Abandonner ce signalement ?',
-    discardMessage: 'Votre commentaire sera perdu.',
-    discard: 'Abandonner',
   },
 };

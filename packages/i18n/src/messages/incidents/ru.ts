@@ -27,6 +27,7 @@ export const ru = {
     title: 'Отметить событие',
     comment: 'Комментарий (необязательно)',
     addComment: 'Добавить комментарий',
+    continueComment: 'Дописать комментарий',
     commentHint: 'Выберите событие, чтобы отправить',
     signInPrompt: 'Войдите, чтобы предупреждать других водителей',
     noPosition:
@@ -39,8 +40,5 @@ export const ru = {
     queuedCount_other: '{{count}} отметки ждут отправки',
     dropped: 'Отметку «{{type}}» не удалось отправить за 10 минут, она удалена.',
     refused: 'Отметка «{{type}}» не принята. {{reason}}',
-    discardTitle: 'Не отправлять отметку?',
-    discardMessage: 'Комментарий не сохранится.',
-    discard: 'Не отправлять',
   },
 };

@@ -25,6 +25,7 @@ export const tr = {
     title: 'Olay bildir',
     comment: 'Yorum (isteğe bağlı)',
     addComment: 'Yorum ekle',
+    continueComment: 'Yoruma devam et',
     commentHint: 'Göndermek için bir tür seçin',
     signInPrompt: 'Diğer sürücüleri uyarmak için giriş yapın',
     noPosition: 'Bildirim için kesin konumunuz gerekli. GPS sinyali düzelince yeniden deneyin.',
@@ -34,8 +35,5 @@ export const tr = {
     queuedCount_other: '{{count}} bildirim gönderilmeyi bekliyor',
     dropped: '“{{type}}” bildiriminiz 10 dakika içinde gönderilemediği için silindi.',
     refused: '“{{type}}” bildiriminiz kabul edilmedi. {{reason}}',
-    discardTitle: 'Bildirim silinsin mi?',
-    discardMessage: 'Yorumunuz kaybolacak.',
-    discard: 'Sil',
   },
 };
