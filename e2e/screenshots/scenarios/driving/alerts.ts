@@ -103,6 +103,9 @@ export async function runAlertsScenario(session: ScenarioSession): Promise<void>
   await simulator.setPosition(SAMPLE_LOCATIONS.cameraApproach);
   await session.restartApp();
   await session.captureScreen('resume-offer', t('guidance.resumeOffer.title'));
+  await session.pressControl(t('common.close'));
+  await session.captureScreen('resume-chip', t('guidance.resumeOffer.confirm'));
+  await session.pressControl(t('guidance.resumeOffer.confirm'));
   await session.pressControl(t('guidance.resumeOffer.cancel'));
   await simulator.drivePolyline(polyline, { distanceM: 420, shouldFreezeTime: true });
   await session.captureScreen('free-drive', t('guidance.zones.concealed'));
