@@ -1,6 +1,17 @@
+import type { SearchResult } from '@virage/contracts';
+
 import { SAMPLE_LOCATIONS } from '../../../../dev/sample-map/index.ts';
 import type { ScenarioSession } from '../../scenario-session.ts';
 import { openSearchResult, runWithChangedResponse } from './steps.ts';
+
+/** Adds 11 results at the address of the first one. */
+function addFoodCourt({ places }: { places: SearchResult[] }) {
+  const copies = Array.from({ length: 11 }, (_, index) => ({
+    ...places[0]!,
+    providerId: `node/${1e9 + index}`,
+  }));
+  return { places: [...places, ...copies] };
+}
 
 export async function runPlacesScenario(session: ScenarioSession): Promise<void> {
   const { t } = session;
@@ -20,6 +31,11 @@ export async function runPlacesScenario(session: ScenarioSession): Promise<void>
   await session.pressControl('Pharmacie du Pont');
   await session.captureScreen('place', t('place.route'));
   await phone.simulator.pressBack();
+  await closeSheet();
+  await runWithChangedResponse(session, '/places', addFoodCourt, async () => {
+    await openCategory(t('search.categories.food'));
+    await session.captureScreen('category-clustered', 'Café de la République');
+  });
   await closeSheet();
   await session.captureErrorScreen('category-error', '/places', () =>
     openCategory(t('search.categories.hotel')),

@@ -1,5 +1,12 @@
 import type { Point } from '@virage/contracts';
-import { BORDER_WIDTH, PIN_CAPTION_SIZE, PIN_SIZE, RADIUS, SPACING } from '@virage/theme';
+import {
+  BORDER_WIDTH,
+  PIN_CAPTION_SIZE,
+  PIN_SIZE,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '@virage/theme';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../components/ui/Icon.tsx';
@@ -33,6 +40,8 @@ interface PinMarkerProps {
   variant?: keyof typeof VARIANT_COLORS;
   size?: keyof typeof PIN_SIZE;
   zIndex?: number;
+  /** Takes taps in a margin around the pin. For pins that are laid out a touch target apart. */
+  hasFullTouchTarget?: boolean;
   onPress?: () => void;
 }
 
@@ -43,6 +52,7 @@ export function PinMarker({
   variant = 'accent',
   size = 'medium',
   zIndex = MAP_Z_INDEX.pin,
+  hasFullTouchTarget,
   ...markerProps
 }: PinMarkerProps) {
   const { MapMarker } = useDependencies().map;
@@ -55,10 +65,11 @@ export function PinMarker({
       zIndex={zIndex}
       {...markerProps}
     >
-      <View style={!!caption && styles.captionedPin}>
+      <View style={[!!caption && styles.captionedPin, hasFullTouchTarget && styles.touchTarget]}>
         <View
           style={[
             styles.pin,
+            !!icon && text !== undefined && styles.pinWithIconAndText,
             { minWidth: PIN_SIZE[size], height: PIN_SIZE[size] },
             { backgroundColor: colors[background], borderColor: colors[border] },
           ]}
@@ -100,6 +111,17 @@ const styles = StyleSheet.create({
   captionedPin: { alignItems: 'center', paddingTop: PIN_CAPTION_SIZE.height },
   caption: PIN_CAPTION_SIZE,
   longText: { paddingHorizontal: SPACING.xxs },
+  touchTarget: {
+    minWidth: TOUCH_TARGET.standard,
+    minHeight: TOUCH_TARGET.standard,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pinWithIconAndText: {
+    flexDirection: 'row',
+    gap: BORDER_WIDTH.emphasis,
+    paddingHorizontal: SPACING.xxs,
+  },
   pin: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,6 +7,8 @@ export const en = {
   noResults: 'Nothing found. Check the spelling or add the town.',
   noCategoryResults: 'Nothing in this category nearby',
   searchThisArea: 'Search this area',
+  zoomToPlaces_one: 'Zoom in on {{count}} place',
+  zoomToPlaces_other: 'Zoom in on {{count}} places',
   approximate: 'House not found',
   exactMatch: 'Exact match',
   nearestFirst: 'Nearest first',

@@ -7,6 +7,8 @@ export const fr = {
   noResults: 'Aucun résultat. Vérifiez l’orthographe ou ajoutez la ville.',
   noCategoryResults: 'Aucun lieu de cette catégorie à proximité',
   searchThisArea: 'Chercher ici',
+  zoomToPlaces_one: 'Zoomer sur {{count}} lieu',
+  zoomToPlaces_other: 'Zoomer sur {{count}} lieux',
   approximate: 'Numéro introuvable',
   exactMatch: 'Résultat exact',
   nearestFirst: 'Les plus proches',

@@ -7,6 +7,8 @@ export const tr = {
   noResults: 'Sonuç bulunamadı. Yazımı kontrol edin veya şehri ekleyin.',
   noCategoryResults: 'Yakınlarda bu kategoride bir yer yok',
   searchThisArea: 'Burada ara',
+  zoomToPlaces_one: '{{count}} yeri yakından göster',
+  zoomToPlaces_other: '{{count}} yeri yakından göster',
   approximate: 'Kapı numarası bulunamadı',
   exactMatch: 'Tam eşleşme',
   nearestFirst: 'Yakından uzağa',
