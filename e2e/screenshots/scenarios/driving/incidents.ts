@@ -35,6 +35,11 @@ export async function runIncidentsScenario(session: ScenarioSession): Promise<vo
   await session.captureScreen('incident-passed', t('incidents.stillThere', { type }));
   await openReport();
   await session.captureScreen('report-in-guidance', t('incidents.types.accident'));
+  await session.pressControl(t('incidents.report.addComment'));
+  await session.fillField(t('incidents.report.comment'), type);
+  await session.pressControl(t('common.close'));
+  await openReport();
+  await session.captureScreen('report-with-kept-comment', t('incidents.report.continueComment'));
   await session.captureErrorScreen('report-refused', '/incidents', reportAccident);
   await simulator.setOnline(false);
   await reportAccident();
