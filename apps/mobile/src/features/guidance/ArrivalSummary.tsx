@@ -55,12 +55,7 @@ export function ArrivalSummary({ onOpenParking, onDone }: ArrivalSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-  },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   action: { flexGrow: 1 },
 });

@@ -23,4 +23,4 @@ export function TripFigure({ value, caption }: { value: string; caption: string 
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexShrink: 1 } });
+const styles = StyleSheet.create({ figure: { flexGrow: 1, flexShrink: 1 } });

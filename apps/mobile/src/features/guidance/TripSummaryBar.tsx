@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.xs,
   },
   endButton: { paddingHorizontal: SPACING.sm },
