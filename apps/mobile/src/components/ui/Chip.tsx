@@ -17,6 +17,8 @@ interface ChipProps {
   isDisabled?: boolean;
   /** `floating` is for chips over the map. */
   variant?: 'filled' | 'floating';
+  /** Fills the chip with the accent colour, as the main action of its screen. */
+  isPrimary?: boolean;
 }
 
 export function Chip({
@@ -28,9 +30,11 @@ export function Chip({
   role = isSelected === undefined ? 'button' : 'checkbox',
   isDisabled,
   variant = 'filled',
+  isPrimary,
 }: ChipProps) {
   const styles = useStyles();
   const shownIcon = isSelected ? 'checkmark' : icon;
+  const primaryColor = isPrimary ? 'actionForeground' : undefined;
   return (
     <Touchable
       role={role}
@@ -38,13 +42,18 @@ export function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.chip, styles[variant], isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        styles[variant],
+        isSelected && styles.selected,
+        isPrimary && styles.primary,
+      ]}
     >
-      {shownIcon && <Icon name={shownIcon} color="selectionForeground" />}
+      {shownIcon && <Icon name={shownIcon} color={primaryColor ?? 'selectionForeground'} />}
       <Typography
         variant="detail"
         weight="medium"
-        color={isSelected ? 'selectionForeground' : 'bodyText'}
+        color={primaryColor ?? (isSelected ? 'selectionForeground' : 'bodyText')}
         numberOfLines={variant === 'floating' ? 1 : 2}
         style={styles.label}
       >
@@ -73,5 +82,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.cardBackground,
   },
   selected: { backgroundColor: colors.selectionBackground },
+  primary: { borderColor: colors.actionBackground, backgroundColor: colors.actionBackground },
   label: { flexShrink: 1 },
 }));

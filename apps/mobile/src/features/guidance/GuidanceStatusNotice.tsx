@@ -15,7 +15,7 @@ const STATUS_STYLES = {
   estimated_position: { icon: 'locate-outline', tone: 'accent' },
   reroute_failed: { icon: 'alert-circle-outline', tone: 'warning' },
   rerouting: { icon: 'sync-outline', tone: 'accent' },
-  closure_ahead: { icon: 'remove-circle-outline', tone: 'error' },
+  closure_ahead: { icon: 'remove-circle-outline', tone: 'error', isMinor: false },
   faster_route: { icon: 'flash-outline', tone: 'success' },
   background_paused: { icon: 'pause-circle-outline', tone: 'accent' },
   voice_missing: { icon: 'volume-mute-outline', tone: 'warning' },
@@ -41,7 +41,7 @@ function useGuidanceStatus(): keyof typeof STATUS_STYLES | undefined {
   return notice ?? (isOnline ? undefined : 'offline');
 }
 
-/** Shows one line about the state of guidance itself. None needs a tap. */
+/** Shows one notice about the state of guidance itself. None needs a tap. */
 export function GuidanceStatusNotice() {
   const { t } = useTranslation();
   const { clock, isInForeground } = useDependencies();

@@ -11,6 +11,7 @@ export function ResumeDriveChip() {
   return (
     <Chip
       variant="floating"
+      isPrimary
       icon="play"
       label={t('guidance.resumeOffer.confirm')}
       onPress={reopenOffer}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTripPlanning } from '../../hooks/trip/useTripPlanning.ts';
+import { MAP_Z_INDEX } from '../map/map-z-index.ts';
 import { PinMarker } from '../map/PinMarker.tsx';
 
 export function LinkedPlacePin() {
@@ -11,6 +12,7 @@ export function LinkedPlacePin() {
     <PinMarker
       point={selection}
       icon="location"
+      zIndex={MAP_Z_INDEX.linkedPlace}
       accessibilityLabel={selection.name ?? t('place.droppedPin')}
     />
   );

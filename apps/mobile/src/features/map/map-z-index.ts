@@ -8,5 +8,6 @@ export const MAP_Z_INDEX = {
   incident: 50,
   destination: 60,
   entrance: 65,
+  linkedPlace: 68,
   vehicle: 70,
 } as const;

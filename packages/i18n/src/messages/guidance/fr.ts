@@ -34,14 +34,14 @@ export const fr = {
     rerouting: 'Recalcul de l’itinéraire',
     offRoute: 'Rejoignez l’itinéraire',
     weak_signal: 'Signal GPS faible',
-    estimated_position: 'Pas de GPS. Position estimée',
-    offline: 'Pas de connexion. Le guidage continue',
+    estimated_position: 'Pas de GPS.\nPosition estimée',
+    offline: 'Pas de connexion.\nLe guidage continue',
     voice_missing:
       'Ce téléphone n’a pas de voix française. Ajoutez-en une dans ses réglages de synthèse vocale.',
     background_paused: 'Le guidage vocal a été suspendu en arrière-plan.',
     faster_route: 'Itinéraire plus rapide trouvé',
-    closure_ahead: 'Route barrée plus loin. Aucune déviation trouvée',
-    reroute_failed: 'Recalcul impossible. Nouvel essai en cours',
+    closure_ahead: 'Route barrée plus loin.\nAucune déviation trouvée',
+    reroute_failed: 'Recalcul impossible.\nNouvel essai en cours',
   },
   endDialog: {
     title: 'Arrêter ce trajet ?',

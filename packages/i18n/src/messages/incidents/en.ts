@@ -9,7 +9,7 @@ export const en = {
     other: 'Other incident',
   },
   warning: '{{type}} in {{distance}}',
-  stillThere: '{{type}}. Still there?',
+  stillThere: '{{type}}.\nStill there?',
   reportedAt: 'Reported {{age}} ago',
   ownReport: 'Your report',
   confirmations_one: 'Confirmed by {{count}} driver',

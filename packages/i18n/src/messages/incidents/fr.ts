@@ -9,7 +9,7 @@ export const fr = {
     other: 'Autre incident',
   },
   warning: '{{type}} dans {{distance}}',
-  stillThere: '{{type}}. Toujours là ?',
+  stillThere: '{{type}}.\nToujours là ?',
   reportedAt: 'Signalé il y a {{age}}',
   ownReport: 'Votre signalement',
   confirmations_one: 'Confirmé par {{count}} conducteur',

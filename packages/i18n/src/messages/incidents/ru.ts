@@ -9,7 +9,7 @@ export const ru = {
     other: 'Другое событие',
   },
   warning: '{{type}} через {{distance}}',
-  stillThere: '{{type}}. Актуально?',
+  stillThere: '{{type}}.\nАктуально?',
   reportedAt: 'Отмечено {{age}} назад',
   ownReport: 'Ваша отметка',
   confirmations_one: 'Подтвердил {{count}} водитель',

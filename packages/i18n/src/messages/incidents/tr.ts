@@ -9,7 +9,7 @@ export const tr = {
     other: 'Diğer olay',
   },
   warning: '{{type}}, {{distance}} ileride',
-  stillThere: '{{type}}. Hâlâ sürüyor mu?',
+  stillThere: '{{type}}.\nHâlâ sürüyor mu?',
   reportedAt: '{{age}} önce bildirildi',
   ownReport: 'Sizin bildiriminiz',
   confirmations_one: '{{count}} sürücü doğruladı',
