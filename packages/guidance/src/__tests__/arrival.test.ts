@@ -115,6 +115,21 @@ describe('arrival', () => {
     expect(replay.view.phase).toBeUndefined();
     expect(replay.view.tripSummary).toMatchObject({ completed: false, distanceM: 500 });
   });
+
+  test('a trip started from a cached position is recorded from its first fix', () => {
+    const replay = startDrive();
+    const { trip, route } = replay.view;
+    replay.sendEvent({ type: 'drive_ended' });
+    replay.timeMs += 3_600_000;
+    const lateTrip = { ...trip, startedAtMs: replay.timeMs };
+    replay.sendEvent({ type: 'drive_started', trip: lateTrip, route, alternatives: [] });
+
+    const origin = movePoint(trip.origin, 0, 40_000);
+    replay.sendFix({ ...origin, speedKmh: 0, accuracyM: 5 });
+    driveStraight(replay, { headingDeg: 0, durationS: 20, speedKmh: 36, from: origin });
+    replay.sendEvent({ type: 'drive_ended' });
+    expect(replay.view.tripSummary).toMatchObject({ origin, distanceM: 200 });
+  });
 });
 
 describe('stops', () => {

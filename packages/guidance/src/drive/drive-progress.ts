@@ -15,6 +15,16 @@ import { isDepartingFromStop, updateStops } from './stops.ts';
 /** A less accurate fix is the position of a cell tower, and says nothing about the street. */
 const MAX_USABLE_ACCURACY_M = 200;
 
+const MAX_ORIGIN_AGE_MS = 10_000;
+
+/** True for the first fix of a drive that was started from an old position, such as a cached one. */
+function isOriginStale({ drive, positioning, timeMs }: DriveState, fix: PositionFix): boolean {
+  const lastFix = positioning.recentFixes[positioning.recentFixes.length - 1];
+  if (!lastFix || drive.drivenDistanceM > 0) return false;
+  const driveDurationMs = Math.max(0, timeMs - drive.trip.startedAtMs);
+  return fix.timestampMs - lastFix.timestampMs > driveDurationMs + MAX_ORIGIN_AGE_MS;
+}
+
 /** Moves the car along the route when there is no trusted fix. */
 export function trackWithoutFix(state: DriveState, effects: GuidanceEffect[]): DriveState {
   const tracking =
@@ -53,7 +63,9 @@ export function trackFix(
     tracking,
     prompts: isLastPromptObsolete ? undefined : drive.prompts,
     hasJoinedRoute: drive.hasJoinedRoute || tracking.status === 'matched',
-    drivenDistanceM: drive.drivenDistanceM + positioning.movedDistanceM,
+    ...(isOriginStale(state, fix)
+      ? { trip: { ...drive.trip, origin: { lat: fix.lat, lng: fix.lng } } }
+      : { drivenDistanceM: drive.drivenDistanceM + positioning.movedDistanceM }),
   });
   nextState = updatePhase(nextState, effects);
   nextState = updateStops(nextState, effects);
