@@ -182,8 +182,8 @@ test('a resend after a lost acknowledgement carries the same id, and shows once'
   await waitForTexts(1, 2, 9);
 });
 
-test('in a moving car, a phrase takes one tap and the keyboard asks once for a passenger', async () => {
-  const { socket, location, clock, getSentDrafts } = await openChannel();
+test('in a moving car, a phrase takes one tap and the keyboard asks for a passenger once an hour', async () => {
+  const { socket, location, clock, isInForeground, getSentDrafts } = await openChannel();
   socket.setHandler('message:send', acceptMessage);
   await act(async () => {
     clock.advanceTime(2000);
@@ -201,6 +201,15 @@ test('in a moving car, a phrase takes one tap and the keyboard asks once for a p
   await pressControl("I'm a passenger");
   fireEvent(screen.getByLabelText('Message'), 'focus');
   expect(screen.queryByText('Is a passenger typing?')).toBeNull();
+
+  await act(async () => isInForeground.setValue(false));
+  await act(async () => {
+    clock.advanceTime(3_700_000);
+    isInForeground.setValue(true);
+  });
+  await act(async () => location.emitFix({ ...CAR_POSITION, speedKmh: 40, headingDeg: 0 }));
+  fireEvent(screen.getByLabelText('Message'), 'focus');
+  expect(screen.getByText('Is a passenger typing?')).toBeOnTheScreen();
 });
 
 test('blocking an author hides their earlier and later messages', async () => {

@@ -3,11 +3,16 @@ import type { ChatMessage } from '@virage/contracts';
 
 import { clearUserData } from './user-data-actions.ts';
 
+interface PassengerConfirmation {
+  /** Absent for a drive without a route. */
+  tripId?: string;
+  timeMs: number;
+}
+
 interface ChatState {
   lastReadIdByChannel: Record<string, number>;
   draftByChannel: Record<string, string>;
-  /** The trip during which a passenger confirmed that they type. Empty for a drive without a route. */
-  passengerTripId?: string;
+  passengerConfirmation?: PassengerConfirmation;
 }
 
 /** A long drive passes through hundreds of channels, and only the latest ones are read again. */
@@ -31,18 +36,19 @@ export const chatSlice = createSlice({
     saveDraft(state, { payload }: PayloadAction<{ channelId: string; text: string }>) {
       state.draftByChannel[payload.channelId] = payload.text;
     },
-    confirmPassenger(state, { payload }: PayloadAction<string>) {
-      state.passengerTripId = payload;
+    confirmPassenger(state, { payload }: PayloadAction<PassengerConfirmation>) {
+      state.passengerConfirmation = payload;
     },
   },
   extraReducers: (builder) => builder.addCase(clearUserData, () => initialState),
   selectors: {
     selectReadMarkers: ({ lastReadIdByChannel }) => lastReadIdByChannel,
     selectMessageDraft: ({ draftByChannel }, channelId: string) => draftByChannel[channelId] ?? '',
-    selectPassengerTripId: ({ passengerTripId }) => passengerTripId,
+    selectPassengerConfirmation: ({ passengerConfirmation }) => passengerConfirmation,
   },
 });
 
 export const { restoreReadMarkers, markMessageRead, saveDraft, confirmPassenger } =
   chatSlice.actions;
-export const { selectReadMarkers, selectMessageDraft, selectPassengerTripId } = chatSlice.selectors;
+export const { selectReadMarkers, selectMessageDraft, selectPassengerConfirmation } =
+  chatSlice.selectors;
