@@ -126,3 +126,18 @@ test('sign-in keeps its email and nickname when it is left, until the account ch
   await signIn(app, { ...newUser, id: 'user-2' });
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('');
 });
+
+test('a channel keeps its unsent message when it is left', async () => {
+  const app = await renderTripApp();
+  const channel = { id: 'region-1', kind: 'region', name: 'Rennes', centerLat: 48, centerLng: -2 };
+  app.api.chat = {
+    findChannels: async () => [channel],
+    getMessagePage: async () => ({ messages: [], hasOlderMessages: false }),
+    listBlockedUsers: async () => [],
+  };
+  await signIn(app);
+  await pressControls(/^Chats/, /^Rennes, /);
+  await fillField('Message', 'Slow after');
+  await pressControls('Back', /^Rennes, /);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Slow after');
+});

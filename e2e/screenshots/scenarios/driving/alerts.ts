@@ -40,6 +40,7 @@ async function captureRouteRefreshes(session: ScenarioSession): Promise<void> {
     current: { ...current!, hasClosureAhead: true },
   }));
   await session.captureScreen('closure-ahead', t('guidance.status.closure_ahead'));
+  await session.captureInLandscape('closure-ahead-landscape');
   const route = extendRoute((await phone.simulator.getActiveRoute())!);
   await refreshRoute(session, () => ({ replacement: { route, reason: 'faster', savingS: 600 } }));
   await session.captureScreen('faster-route-on-long-trip', t('guidance.status.faster_route'));
