@@ -16,6 +16,8 @@ interface LocationState {
   isBackgroundGranted: boolean;
   position?: VehiclePosition;
   coarsePosition?: Point;
+  /** `position` is from an accurate fix, and the app has been in the foreground since. */
+  isPositionReliable?: boolean;
 }
 
 const initialState: LocationState = { status: 'unknown', isBackgroundGranted: false };
@@ -49,23 +51,28 @@ export const locationSlice = createSlice({
         state.coarsePosition = { lat: payload.lat, lng: payload.lng };
       }
     },
+    setPositionReliable(state, { payload }: PayloadAction<boolean>) {
+      state.isPositionReliable = payload;
+    },
   },
   selectors: {
     selectLocationStatus: ({ status }) => status,
     selectIsPositionAvailable: isPositionAvailable,
     selectIsBackgroundGranted: ({ isBackgroundGranted }) => isBackgroundGranted,
     selectPosition: ({ position }) => position,
+    selectIsPositionReliable: ({ isPositionReliable = false }) => isPositionReliable,
     selectCoarsePosition: ({ coarsePosition }) => coarsePosition,
     selectIsMoving: ({ position }) => (position?.speedKmh ?? 0) >= MOVING_SPEED_KMH,
   },
 });
 
-export const { setLocationAccess, setPosition } = locationSlice.actions;
+export const { setLocationAccess, setPosition, setPositionReliable } = locationSlice.actions;
 export const {
   selectLocationStatus,
   selectIsPositionAvailable,
   selectIsBackgroundGranted,
   selectPosition,
+  selectIsPositionReliable,
   selectCoarsePosition,
   selectIsMoving,
 } = locationSlice.selectors;

@@ -1,14 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { selectDrivingStatus } from '../../store/guidance-slice.ts';
+import { selectExactPosition } from '../../store/driving-selectors.ts';
 import {
   closeIncidentSheets,
   openReportSheet,
   selectQueuedReports,
   selectReportSheet,
 } from '../../store/incidents-slice.ts';
-import { selectLocationStatus, selectPosition } from '../../store/location-slice.ts';
 import { useAppDispatch, useAppSelector } from '../app/useAppStore.ts';
 import { useDependencies, useRuntime } from '../app/useRuntime.ts';
 import { useTextDraft } from '../app/useTextDraft.tsx';
@@ -26,10 +25,7 @@ export function useReportSheet() {
 
   /** Fixes the position now: the car is hundreds of metres further on when a type is picked. */
   function openSheet() {
-    const state = store.getState();
-    // Guidance knows the road's direction also for a standing car, whose fixes have no heading.
-    const status = selectDrivingStatus(state);
-    const position = status?.vehicle ?? selectPosition(state);
+    const position = selectExactPosition(store.getState());
     const draft = position && {
       id: createUuid(),
       lat: position.lat,
@@ -37,9 +33,7 @@ export function useReportSheet() {
       heading: position.headingDeg,
       createdAt: new Date(clock.getTimeMs()).toISOString(),
     };
-    // The last trusted position before a weak signal, or an approximate one, may be kilometres away.
-    const isPositionExact = status?.signal !== 'weak' && selectLocationStatus(state) === 'granted';
-    dispatch(openReportSheet(isPositionExact ? draft : undefined));
+    dispatch(openReportSheet(draft));
   }
 
   return {

@@ -5,7 +5,11 @@ import {
   removeGuidanceNotice,
   setGuidanceView,
 } from '../../store/guidance-slice.ts';
-import { setPosition } from '../../store/location-slice.ts';
+import {
+  selectIsPositionReliable,
+  setPosition,
+  setPositionReliable,
+} from '../../store/location-slice.ts';
 import type { ServiceContext } from '../service-context.ts';
 import type { GuidanceEngine } from './guidance-engine.ts';
 
@@ -60,9 +64,18 @@ export function publishGuidanceState(
     store.dispatch(setGuidanceView(getGuidanceView(state)));
   }
 
+  function publishReliability({ positioning }: GuidanceState, previousState: GuidanceState): void {
+    const wasReliable = selectIsPositionReliable(store.getState());
+    const hasNewFix = positioning.vehicle !== previousState.positioning.vehicle;
+    const isReliable =
+      (wasReliable || hasNewFix) && !positioning.isSignalWeak && isInForeground.getValue();
+    if (isReliable !== wasReliable) store.dispatch(setPositionReliable(isReliable));
+  }
+
   // A return to the foreground changes the engine's conditions, so it is published at once.
   engine.addListener(({ state, previousState, effects }) => {
     if (isInForeground.getValue() || isSignificantChange(publishedState, state)) publishView(state);
+    publishReliability(state, previousState);
 
     for (const [notice, flag] of DRIVE_FLAG_NOTICES) {
       const isSet = state.drive?.[flag];
