@@ -85,8 +85,11 @@ export class ReplacementFinder {
       const kind = await this.selectSearch(refresh);
       return kind && (await this.searchReplacement(refresh, kind));
     } catch (error) {
-      if (error instanceof ApiException) return undefined;
-      throw error;
+      if (!(error instanceof ApiException)) throw error;
+      // A closure without a replacement would tell the driver that there is no way around it.
+      if (error.code === 'SERVICE_UNAVAILABLE' && refresh.remaining.closedEdgeCount > 0)
+        throw error;
+      return undefined;
     }
   }
 

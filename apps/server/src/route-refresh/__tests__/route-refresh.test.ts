@@ -13,6 +13,7 @@ import {
 
 import { SimulatedTrip } from '../../../../../dev/simulated-drivers/simulated-trip.ts';
 import { startTestServer } from '../../../test/test-server.ts';
+import { ApiException } from '../../common/api-exception.ts';
 import { RoadGraphService } from '../../road-graph/road-graph.service.ts';
 import {
   createMapCollection,
@@ -298,6 +299,26 @@ test('a new closure is announced once, to the sockets whose route is near', asyn
     [{ edgeIds: [routes[0].edges.ids[2]] }],
     [],
   ]);
+});
+
+test('a refused search fails the refresh only if the route is closed ahead', async () => {
+  const route = await fetchRoute(town);
+  const { valhalla } = server.application.get(RoadGraphService).getGraph();
+  const requestRoute = vi
+    .spyOn(valhalla, 'requestRoute')
+    .mockRejectedValue(new ApiException('SERVICE_UNAVAILABLE', 'The route queue is full.'));
+  onTestFinished(() => requestRoute.mockRestore());
+  const body = new SimulatedTrip(route).createRefreshRequest(100);
+  const fetchStatus = async () =>
+    (await server.client.sendRequest('POST', '/routes/refresh', { body })).status;
+
+  await setSpeed(town, 'CD', 2);
+  expect(await fetchStatus()).toBe(200);
+  expect(requestRoute).toHaveBeenCalled();
+  await closeRoad(town, 'CD');
+  expect(await fetchStatus()).toBe(503);
+  requestRoute.mockRestore();
+  expect((await refreshRoute(server, route, 100)).replacement.reason).toBe('closure');
 });
 
 test('a closure with no way round keeps the route, and says so', async () => {
