@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { execa } from 'execa';
+import { execa, parseCommandString } from 'execa';
 
 import { OperatorError } from '../apps/server/src/common/operator-error.ts';
+import packageManifest from '../package.json' with { type: 'json' };
 import { ServerClient } from './server-client.ts';
 
 export const REPOSITORY_DIRECTORY = join(import.meta.dirname, '..');
@@ -55,18 +56,16 @@ export async function runServerCommand(
 export async function startServerProcess(
   variables: Record<string, string>,
 ): Promise<ServerProcess> {
-  const subprocess = execa(
-    process.execPath,
-    ['--enable-source-maps', join(SERVER_BUILD_DIRECTORY, 'main.js')],
-    {
-      env: variables,
-      stdin: 'ignore',
-      stderr: 'inherit',
-      buffer: false,
-      reject: false,
-      forceKillAfterDelay: 30_000,
-    },
-  );
+  const [, ...startArguments] = parseCommandString(packageManifest.scripts.start);
+  const subprocess = execa(process.execPath, ['--enable-source-maps', ...startArguments], {
+    cwd: REPOSITORY_DIRECTORY,
+    env: variables,
+    stdin: 'ignore',
+    stderr: 'inherit',
+    buffer: false,
+    reject: false,
+    forceKillAfterDelay: 30_000,
+  });
   const exit = subprocess.then(() => undefined);
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(subprocess.stdout).on('line', (line) => {
