@@ -1,7 +1,7 @@
 import type { AvoidOptions } from '@virage/contracts';
 import { sortBy } from 'es-toolkit';
 
-import { getTurnTimeS } from '../road-graph/faster-path/turn-time.ts';
+import { getTurnTimeS } from '../road-graph/tiles/turn-time.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { searchEdges } from '../road-graph/search-edges.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';

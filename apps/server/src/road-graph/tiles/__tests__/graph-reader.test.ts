@@ -18,7 +18,7 @@ import { getPlanPoint } from '../../../../../../dev/sample-map/town-plan.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import { DatasetService } from '../../../datasets/dataset.service.ts';
 import { hasFasterPath } from '../../faster-path/has-faster-path.ts';
-import { getTurnTimeS } from '../../faster-path/turn-time.ts';
+import { getTurnTimeS } from '../turn-time.ts';
 import { LiveSpeedFile } from '../../live-speeds/live-speed-file.ts';
 import { createServiceConfig, getTileArchivePath } from '../../valhalla/valhalla-config.ts';
 import { findEdgesNear } from '../find-edges-near.ts';

@@ -1,8 +1,8 @@
 import { getTurnAngleDeg } from '@virage/geo';
 
-import type { GraphEdge } from '../tiles/graph-edge.ts';
-import { getIndexInTile, getTileId } from '../tiles/graph-id.ts';
-import type { GraphReader } from '../tiles/graph-reader.ts';
+import type { GraphEdge } from './graph-edge.ts';
+import { getIndexInTile, getTileId } from './graph-id.ts';
+import type { GraphReader } from './graph-reader.ts';
 
 // Valhalla's time for a turn is a logistic function of its angle; see its sif/osrm_car_duration.h.
 const MAX_TURN_TIME_S = 7.5;
