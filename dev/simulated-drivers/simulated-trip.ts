@@ -4,6 +4,7 @@ import type {
   Route,
   RouteOrigin,
   RouteRefreshRequest,
+  RouteRequest,
 } from '@virage/contracts';
 import {
   getPositionAtOffset,
@@ -11,6 +12,9 @@ import {
   measurePolyline,
   slicePolyline,
 } from '@virage/geo';
+
+/** What the app sends at 50 km/h. */
+const REACTION_DISTANCE_M = 69;
 
 export interface TripEdge {
   id: number;
@@ -52,6 +56,16 @@ export class SimulatedTrip {
         edge.fromOffsetM < toOffsetM &&
         edge.toOffsetM - edge.fromOffsetM >= 1,
     );
+  }
+
+  createRerouteRequest(offsetM: number): RouteRequest {
+    return {
+      origin: this.getPosition(offsetM),
+      destination: this.route.destination,
+      maxRouteCount: 1,
+      purpose: 'reroute',
+      reactionDistanceM: REACTION_DISTANCE_M,
+    };
   }
 
   /** Returns the batch of a car that has just driven a stretch without stopping. */
