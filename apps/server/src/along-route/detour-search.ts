@@ -1,7 +1,6 @@
 import type { AvoidOptions } from '@virage/contracts';
 import { sortBy } from 'es-toolkit';
 
-import { getTurnTimeS } from '../road-graph/tiles/turn-time.ts';
 import type { RoadGraph } from '../road-graph/road-graph.ts';
 import { searchEdges } from '../road-graph/search-edges.ts';
 import type { EdgeProjection } from '../road-graph/tiles/find-edges-near.ts';
@@ -12,6 +11,7 @@ import {
   isUTurn,
   type RoadClass,
 } from '../road-graph/tiles/graph-edge.ts';
+import { getTurnTimeS } from '../road-graph/tiles/turn-time.ts';
 import type { RouteProgress, RouteTimeline } from './route-timeline.ts';
 
 /** Of the way from the route to the stop, and of the way back. */

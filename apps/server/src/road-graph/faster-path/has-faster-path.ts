@@ -4,8 +4,8 @@ import { measurePolyline, projectOntoPolyline } from '@virage/geo';
 import type { RoadGraph } from '../road-graph.ts';
 import { searchEdges } from '../search-edges.ts';
 import { getTravelTimeS, type GraphEdge, isUTurn } from '../tiles/graph-edge.ts';
-import { NodeSearch } from './node-search.ts';
 import { getTurnTimeS } from '../tiles/turn-time.ts';
+import { NodeSearch } from './node-search.ts';
 
 /** Bounds the time on the event loop. A search in a city takes a few hundred edges. */
 const MAX_EDGE_COUNT = 3000;

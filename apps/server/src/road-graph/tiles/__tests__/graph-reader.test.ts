@@ -18,7 +18,6 @@ import { getPlanPoint } from '../../../../../../dev/sample-map/town-plan.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import { DatasetService } from '../../../datasets/dataset.service.ts';
 import { hasFasterPath } from '../../faster-path/has-faster-path.ts';
-import { getTurnTimeS } from '../turn-time.ts';
 import { LiveSpeedFile } from '../../live-speeds/live-speed-file.ts';
 import { createServiceConfig, getTileArchivePath } from '../../valhalla/valhalla-config.ts';
 import { findEdgesNear } from '../find-edges-near.ts';
@@ -29,6 +28,7 @@ import { GraphIdCache } from '../graph-id-cache.ts';
 import { GraphReader } from '../graph-reader.ts';
 import { matchPolyline } from '../match-polyline.ts';
 import { tracePolyline } from '../trace-polyline.ts';
+import { getTurnTimeS } from '../turn-time.ts';
 
 const POINTS = fc
   .sample(
