@@ -4,6 +4,7 @@ import { getDistanceM, toPoint } from '@virage/geo';
 import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
 import { type DriveState, isOnRoute, updateDrive } from '../guidance-state.ts';
 import {
+  getLastTrustedFix,
   getWeakFixErrorM,
   isVehicleMoving,
   type Positioning,
@@ -25,7 +26,7 @@ const WEAK_ARRIVAL_CONFIRMATION_MS = 15_000;
 function isWeakArrivalConfirmed(positioning: Positioning, endPoint: Point): boolean {
   const { recentFixes } = positioning;
   const radiusM = ARRIVAL_RADIUS_M + getWeakFixErrorM(positioning);
-  const latestMs = recentFixes[recentFixes.length - 1]!.timestampMs - WEAK_ARRIVAL_CONFIRMATION_MS;
+  const latestMs = getLastTrustedFix(positioning)!.timestampMs - WEAK_ARRIVAL_CONFIRMATION_MS;
   const earlierFixes = recentFixes.filter(({ timestampMs }) => timestampMs <= latestMs);
   // With sparse fixes, the next one would come too late.
   const isSparse = earlierFixes.length === recentFixes.length - 1;

@@ -1,7 +1,11 @@
 import type { GuidanceEffect } from '../guidance-events.ts';
 import { type DriveState, isOnRoute, updateDrive } from '../guidance-state.ts';
 import type { PositionFix } from '../position-fix.ts';
-import { getWeakFixErrorM, updatePositioning } from '../positioning/positioning.ts';
+import {
+  getLastTrustedFix,
+  getWeakFixErrorM,
+  updatePositioning,
+} from '../positioning/positioning.ts';
 import { clearWarnings, updateWarnings } from '../warnings/warnings.ts';
 import { updateArrival } from './arrival.ts';
 import { updateProbes } from './probes.ts';
@@ -19,7 +23,7 @@ const MAX_ORIGIN_AGE_MS = 10_000;
 
 /** True for the first fix of a drive that was started from an old position, such as a cached one. */
 function isOriginStale({ drive, positioning, timeMs }: DriveState, fix: PositionFix): boolean {
-  const lastFix = positioning.recentFixes[positioning.recentFixes.length - 1];
+  const lastFix = getLastTrustedFix(positioning);
   if (!lastFix || drive.drivenDistanceM > 0) return false;
   const driveDurationMs = Math.max(0, timeMs - drive.trip.startedAtMs);
   return fix.timestampMs - lastFix.timestampMs > driveDurationMs + MAX_ORIGIN_AGE_MS;

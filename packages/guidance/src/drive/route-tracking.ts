@@ -5,6 +5,7 @@ import type { Drive, DriveState, RouteTracking } from '../guidance-state.ts';
 import type { PositionFix } from '../position-fix.ts';
 import { MAX_LOCAL_JUMP_M, MAX_PLAUSIBLE_SPEED_MPS } from '../positioning/position-jump.ts';
 import {
+  getLastTrustedFix,
   getWeakFixErrorM,
   isVehicleMoving,
   type Positioning,
@@ -151,9 +152,8 @@ function matchAfterDrift(state: DriveState, position: VehiclePosition): number |
 
 /** True if the last fix, as reported, is back on the route. The filtered position follows it late. */
 export function isReportedPositionOnRoute(state: DriveState): boolean {
-  const { vehicle, recentFixes } = state.positioning;
-  const { lat, lng } = recentFixes[recentFixes.length - 1]!;
-  return matchAfterDrift(state, { ...vehicle!, lat, lng }) !== undefined;
+  const { lat, lng } = getLastTrustedFix(state.positioning)!;
+  return matchAfterDrift(state, { ...state.positioning.vehicle!, lat, lng }) !== undefined;
 }
 
 /** Returns the tracking after a trusted fix. */

@@ -48,9 +48,13 @@ export function isVehicleMoving(vehicle: VehiclePosition): boolean {
   return vehicle.speedKmh >= STANDSTILL_SPEED_KMH;
 }
 
+export function getLastTrustedFix({ recentFixes }: Positioning): PositionFix | undefined {
+  return recentFixes[recentFixes.length - 1];
+}
+
 /** Returns the accuracy of the last trusted fix if it is weak, and otherwise 0. */
-export function getWeakFixErrorM({ recentFixes }: Positioning): number {
-  const fix = recentFixes[recentFixes.length - 1];
+export function getWeakFixErrorM(positioning: Positioning): number {
+  const fix = getLastTrustedFix(positioning);
   return fix && isFixWeak(fix) ? fix.accuracyM! : 0;
 }
 
@@ -63,7 +67,7 @@ export function updatePositioning(
   fix: PositionFix,
   isFixExpected?: () => boolean,
 ): Positioning {
-  const lastFix = positioning.recentFixes[positioning.recentFixes.length - 1];
+  const lastFix = getLastTrustedFix(positioning);
   const isReachable = lastFix !== undefined && isFixReachable(lastFix, fix);
   if (lastFix && isFixExpected && !(isReachable && positioning.wasReceiverOff)) {
     const jump = updatePositionJump(positioning.jump, lastFix, fix, isFixExpected);
