@@ -1,3 +1,4 @@
+import { SchedulerRegistry } from '@nestjs/schedule';
 import { DataSource } from 'typeorm';
 
 import { ServerClient } from '../../../dev/server-client.ts';
@@ -49,6 +50,11 @@ export async function startTestServer({ mapFiles = [], variables = {}, logDestin
     async restart(changedVariables = {}) {
       await closeApplication();
       await openApplication(changedVariables);
+    },
+    /** No `@Interval` method starts again until `restart`. */
+    cancelIntervals() {
+      const scheduler = server.application.get(SchedulerRegistry);
+      for (const name of scheduler.getIntervals()) scheduler.deleteInterval(name);
     },
     async stop() {
       await closeApplication();

@@ -44,6 +44,8 @@ export class TrafficService implements OnModuleDestroy {
     roadGraphs.addGraphInitializer(async (graph) => {
       const state = new TrafficState(graph.reader, graph.liveSpeeds, isTrafficDisabledAt);
       const replica = new TrafficReplica(graph, state, repository, clock);
+      // The new graph loads from MySQL, which lacks the serving graph's latest probes.
+      await this.saveProbes();
       await replica.poller.pollChanges();
       this.replicaByGraph.set(graph, replica);
       state.closures.subscribe(this.closures);

@@ -110,6 +110,8 @@ test('probes whose first write failed are saved by the next one', async () => {
 });
 
 test('a map update that renumbers the edges keeps traffic, incidents and the route that a driver chose', async () => {
+  // The probes are then still unsaved when the new graph opens.
+  server.cancelIntervals();
   await blockMainRoads();
   const fetchIncidentEdge = async () => {
     const query = { bbox: formatBoundingBox(getBoundingBoxAround(incidentTown.points.C, 1000)) };
