@@ -121,6 +121,8 @@ test('an instance with an empty map directory downloads the dataset', async () =
 });
 
 test('an instance that cannot open new datasets keeps its own, which is deleted once unused', async () => {
+  // A periodic maintenance run that spans `advanceSeconds` would find its own lease expired.
+  server.cancelIntervals();
   const { id } = getDatasets().getActiveDataset();
   const countTables = async () =>
     (await server.dataSource.query('SHOW TABLES LIKE ?', [`%${id}%`])).length;

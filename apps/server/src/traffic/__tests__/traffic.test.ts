@@ -47,6 +47,8 @@ beforeAll(async () => {
     mapFiles: [...maps.builders, streets],
     variables: TRAFFIC_VARIABLES,
   });
+  // A periodic save that is still in flight could insert a record again after its deletion.
+  server.cancelIntervals();
   mainTrip = new SimulatedTrip(await fetchRoute(A, F));
 });
 afterAll(() => server?.stop());
@@ -136,7 +138,7 @@ describe('probes', () => {
     const readRows = () => server.dataSource.query('SELECT * FROM traffic_records');
     await sendProbes('192.0.2.77');
     await server.application.get(TrafficService).syncSpeeds();
-    await expect.poll(readRows).not.toEqual([]);
+    expect(await readRows()).not.toEqual([]);
     expect(JSON.stringify(await readRows())).not.toContain('192.0.2.77');
 
     advanceTime(15 * 60 + 1);
