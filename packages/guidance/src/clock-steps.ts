@@ -25,7 +25,13 @@ export function setStateTime(state: GuidanceState, timeMs: number): GuidanceStat
     ...state,
     timeMs,
     drive: drive && {
-      ...shiftTimes(drive, 'refreshedAtMs', 'nextRerouteAtMs', 'turnAroundAnnouncedAtMs'),
+      ...shiftTimes(
+        drive,
+        'refreshedAtMs',
+        'earlyRefreshAtMs',
+        'nextRerouteAtMs',
+        'turnAroundAnnouncedAtMs',
+      ),
       tracking: shiftTimes(
         drive.tracking,
         'updatedAtMs',

@@ -40,6 +40,9 @@ export type GuidanceInput =
       routeRevision: number;
       response: RouteRefreshResponse;
     }
+  /** A failure that a retry may overcome. `randomFraction`, from 0 to 1, sets the retry's jitter. */
+  | { type: 'refresh_failed'; retryAfterS?: number; randomFraction: number }
+  | { type: 'closures_received'; edgeIds: readonly number[] }
   | { type: 'road_ahead_received'; roadAhead: RoadAhead }
   | { type: 'incidents_received'; incidents: readonly Incident[] };
 

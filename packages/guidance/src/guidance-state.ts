@@ -52,8 +52,9 @@ export interface Drive {
   prompts?: PromptHistory;
   drivenDistanceM: number;
   refreshedAtMs: number;
-  /** The next refresh does not wait for its usual interval. */
-  isRefreshUrgent: boolean;
+  /** From this time on, the next refresh does not wait for its usual interval. May be `Infinity`. */
+  earlyRefreshAtMs: number;
+  refreshFailureCount: number;
   /** The earliest time of the next reroute request. */
   nextRerouteAtMs: number;
   /** The `routeRevision` of the last reroute request. While it is current, none was answered. */

@@ -2,6 +2,11 @@ import { setStateTime } from './clock-steps.ts';
 import { updateArrival } from './drive/arrival.ts';
 import { endDrive, replaceRoute, resumeDrive, startDrive } from './drive/drive-lifecycle.ts';
 import { actOnProgress, trackFix, trackWithoutFix } from './drive/drive-progress.ts';
+import {
+  scheduleClosureRefresh,
+  scheduleRefresh,
+  scheduleRefreshRetry,
+} from './drive/early-refresh.ts';
 import { recordRerouteFailure, requestRerouteIfDue } from './drive/rerouting.ts';
 import { applyIncidentUpdates, applyRefresh, requestRefreshIfDue } from './drive/route-refresh.ts';
 import {
@@ -11,7 +16,7 @@ import {
   updateFreeDrive,
 } from './free-drive.ts';
 import type { GuidanceEffect, GuidanceEvent } from './guidance-events.ts';
-import { type DriveState, type GuidanceState, isGuiding, updateDrive } from './guidance-state.ts';
+import { type DriveState, type GuidanceState, isGuiding } from './guidance-state.ts';
 import type { PositionFix } from './position-fix.ts';
 import { sequenceFixes } from './positioning/fix-sequence.ts';
 import { updatePositioning } from './positioning/positioning.ts';
@@ -86,10 +91,14 @@ function applyEvent(
         ? recordRerouteFailure(state, event.retryAfterS)
         : state;
     case 'refresh_requested':
-      if (!isGuiding(state)) return state;
-      return requestRefreshIfDue(updateDrive(state, { isRefreshUrgent: true }), effects);
+      return isGuiding(state) ? requestRefreshIfDue(scheduleRefresh(state, 0), effects) : state;
     case 'refresh_succeeded':
       return isResponseCurrent(state, event) ? applyRefresh(state, event.response, effects) : state;
+    case 'refresh_failed':
+      return isGuiding(state) ? scheduleRefreshRetry(state, event) : state;
+    case 'closures_received':
+      if (!isGuiding(state)) return state;
+      return requestRefreshIfDue(scheduleClosureRefresh(state, event.edgeIds), effects);
     case 'road_ahead_received':
       return applyRoadAhead(state, event.roadAhead, effects);
     case 'incidents_received':

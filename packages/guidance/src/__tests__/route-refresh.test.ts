@@ -1,5 +1,5 @@
 import { routeRefreshRequestSchema } from '@virage/contracts';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   createIncident,
@@ -99,18 +99,58 @@ test('a faster route is dropped when the car has already passed its turn', () =>
   expect(replay.getTranscript()).not.toContain('Faster route found');
 });
 
-test.each([
-  [1, 1],
-  [0, 0],
-])(
-  'a closure ahead with %i confirmations causes %i early refreshes',
-  (confirmations, expectedCount) => {
-    const replay = driveFor(startDrive(ROUTE), 30);
-    const incident = createIncident(ROUTE, 9000, { type: 'closed', confirmations });
+describe('a reported closure', () => {
+  const createClosure = (offsetM, confirmations = 1) =>
+    createIncident(ROUTE, offsetM, { type: 'closed', confirmations });
+
+  /** Delivers `incident` to a car at 600 m, and returns the delays of the refreshes within 60 s. */
+  function getRefreshDelaysS(incident, { route = ROUTE, afterDelivery } = {}) {
+    const replay = driveFor(startDrive(route), 30);
     replay.sendEvent({ type: 'incidents_received', incidents: [incident] });
-    expect(driveFor(replay, 60).getEffects('request_refresh')).toHaveLength(expectedCount);
-  },
-);
+    afterDelivery?.(replay);
+    const startTimeMs = replay.timeMs;
+    const requests = driveFor(replay, 60).getEffects('request_refresh');
+    return requests.map(({ timeMs }) => (timeMs - startTimeMs) / 1000);
+  }
+
+  test.each([
+    [700, 1, [0]],
+    [2500, 1, [0]],
+    [10_100, 1, [8]],
+    [29_100, 1, [27]],
+    [300, 1, []],
+    [2500, 0, []],
+  ])(
+    'at %i m with %i confirmations causes refreshes after %j s',
+    (offsetM, confirmations, expectedDelaysS) => {
+      expect(getRefreshDelaysS(createClosure(offsetM, confirmations))).toEqual(expectedDelaysS);
+    },
+  );
+
+  test('causes no refresh when it is confirmed again', () => {
+    const route = { ...ROUTE, incidents: [createClosure(2500)] };
+    expect(getRefreshDelaysS(createClosure(2500, 2), { route })).toEqual([]);
+  });
+
+  test('that is matched on another map has the same delay', () => {
+    const incident = { ...createClosure(10_100), edge: { datasetId: 'newer', id: 9999 } };
+    expect(getRefreshDelaysS(incident)).toEqual([8]);
+  });
+
+  test('keeps its refresh when the route is replaced', () => {
+    const afterDelivery = (replay) =>
+      replay.sendEvent({ type: 'trip_changed', trip: replay.view.trip, route: ROUTE });
+    expect(getRefreshDelaysS(createClosure(29_100), { afterDelivery })).toEqual([27]);
+  });
+
+  test("keeps its delay when the phone's clock is set back", () => {
+    const afterDelivery = (replay) => {
+      replay.timeMs -= 3_600_000;
+      replay.sendEvent({ type: 'tick' });
+    };
+    expect(getRefreshDelaysS(createClosure(10_100), { afterDelivery })).toEqual([8]);
+  });
+});
 
 test('a closure with no way around is announced once, and again after it has been lifted', () => {
   const replay = startDrive(ROUTE);

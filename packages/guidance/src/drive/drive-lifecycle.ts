@@ -48,7 +48,8 @@ function createDrive(state: GuidanceState, trip: Trip, route: Route): Drive {
     hasClosureAhead: false,
     drivenDistanceM: 0,
     refreshedAtMs: state.timeMs,
-    isRefreshUrgent: false,
+    earlyRefreshAtMs: Infinity,
+    refreshFailureCount: 0,
     nextRerouteAtMs: state.timeMs,
     hasRerouteFailed: false,
     declinedRoutes: [],
@@ -92,7 +93,7 @@ export function resumeDrive(
         updatedAtMs: state.timeMs,
         unknownSinceMs: snapshot.savedAtMs,
       },
-      isRefreshUrgent: true,
+      earlyRefreshAtMs: state.timeMs,
       drivenDistanceM,
       declinedRoutes,
     },
@@ -115,7 +116,7 @@ export function replaceRoute(
   effects.push({ type: 'discard_prompts' });
   if (status) effects.push(createSpeakEffect({ kind: 'status', status }, state.timeMs));
 
-  const { drivenDistanceM, nextRerouteAtMs, declinedRoutes } = state.drive;
+  const { drivenDistanceM, nextRerouteAtMs, declinedRoutes, earlyRefreshAtMs } = state.drive;
   const vehicle = getDisplayedVehicle(state);
   let drive = createDrive(state, recordParkingLoop(trip, route), route);
   if (vehicle && isFacingAway(drive, vehicle)) drive = requireTurnAround(state, drive, effects);
@@ -123,6 +124,8 @@ export function replaceRoute(
     drivenDistanceM,
     nextRerouteAtMs,
     declinedRoutes,
+    // `route` may have been computed before the closure that scheduled this refresh.
+    earlyRefreshAtMs,
   });
   return drive.hasJoinedRoute ? updatePrompts(nextState, effects) : nextState;
 }

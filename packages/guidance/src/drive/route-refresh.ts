@@ -15,6 +15,7 @@ import { findEdgeIndex, getEdgeEndTimesS, getEdgeFraction } from '../route/measu
 import { locateIncidents, mergeIncidents } from '../route/route-incidents.ts';
 import { addAbandonedRoute, getRequiredSavingS } from './declined-routes.ts';
 import { replaceRoute } from './drive-lifecycle.ts';
+import { scheduleClosureRefresh } from './early-refresh.ts';
 import { createTripRequest } from './route-requests.ts';
 
 const STATUS_BY_REPLACEMENT_REASON = {
@@ -26,7 +27,8 @@ const STATUS_BY_REPLACEMENT_REASON = {
 export function requestRefreshIfDue(state: DriveState, effects: GuidanceEffect[]): DriveState {
   const { drive, timeMs, routeRevision } = state;
   const { path, tracking } = drive;
-  const intervalS = drive.isRefreshUrgent ? REROUTE_INTERVAL_S : ROUTE_REFRESH_INTERVAL_S;
+  const intervalS =
+    timeMs >= drive.earlyRefreshAtMs ? REROUTE_INTERVAL_S : ROUTE_REFRESH_INTERVAL_S;
   if (timeMs - drive.refreshedAtMs < intervalS * 1000) return state;
   // Any other route to a parking loop's end is faster, and defeats the loop's purpose.
   if (path.route.kind === 'parking_loop') return state;
@@ -42,7 +44,7 @@ export function requestRefreshIfDue(state: DriveState, effects: GuidanceEffect[]
     edges: path.route.edges,
   };
   effects.push({ type: 'request_refresh', routeRevision, request });
-  return updateDrive(state, { refreshedAtMs: timeMs, isRefreshUrgent: false });
+  return updateDrive(state, { refreshedAtMs: timeMs, earlyRefreshAtMs: Infinity });
 }
 
 function replaceIncidents(route: Route, incidents: RouteIncident[]): Route {
@@ -93,7 +95,8 @@ export function applyRefresh(
   { current, replacement }: RouteRefreshResponse,
   effects: GuidanceEffect[],
 ): DriveState {
-  const retimedState = current ? applyTiming(state, current) : state;
+  const refreshedState = updateDrive(state, { refreshFailureCount: 0 });
+  const retimedState = current ? applyTiming(refreshedState, current) : refreshedState;
   if (replacement) return applyReplacement(retimedState, replacement, effects);
 
   const hasClosureAhead = current?.hasClosureAhead ?? false;
@@ -103,20 +106,21 @@ export function applyRefresh(
   return updateDrive(retimedState, { hasClosureAhead });
 }
 
-/** A confirmed closure ahead brings the next refresh forward, which then finds a way around it. */
+function isConfirmedClosure({ type, confirmations }: Incident): boolean {
+  return type === 'closed' && confirmations > 0;
+}
+
 export function applyIncidentUpdates(state: DriveState, updates: readonly Incident[]): DriveState {
-  const { path, tracking, isRefreshUrgent } = state.drive;
+  const { path, tracking } = state.drive;
   const incidents = mergeIncidents(path, updates, tracking.offsetM);
   if (incidents === path.route.incidents) return state;
 
-  const countClosures = (routeIncidents: RouteIncident[]) =>
-    routeIncidents.filter(
-      ({ type, confirmations, offsetM }) =>
-        type === 'closed' && confirmations > 0 && offsetM > tracking.offsetM,
-    ).length;
-  return updateDrive(state, {
-    path: { ...path, route: replaceIncidents(path.route, incidents) },
-    isRefreshUrgent:
-      isRefreshUrgent || countClosures(incidents) > countClosures(path.route.incidents),
-  });
+  // A closure that was confirmed before the phone subscribed to the route has no `closures_received`.
+  const knownClosureIds = path.route.incidents.filter(isConfirmedClosure).map(({ id }) => id);
+  const closedEdgeIds = incidents
+    .filter(isConfirmedClosure)
+    .filter(({ id, offsetM }) => offsetM > tracking.offsetM && !knownClosureIds.includes(id))
+    .map(({ offsetM }) => path.route.edges.ids[findEdgeIndex(path, offsetM)]!);
+  const route = replaceIncidents(path.route, incidents);
+  return scheduleClosureRefresh(updateDrive(state, { path: { ...path, route } }), closedEdgeIds);
 }

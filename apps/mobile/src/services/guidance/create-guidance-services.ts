@@ -17,7 +17,6 @@ import { manageDrivingResources } from './driving-resources.ts';
 import { runRequestEffects } from './effect-requests.ts';
 import { createGuidanceEngine } from './guidance-engine.ts';
 import { createGuidanceVoice } from './guidance-voice.ts';
-import { createRefreshScheduler } from './refresh-scheduler.ts';
 import { publishGuidanceState } from './state-publisher.ts';
 import { createTripActions } from './trip-actions.ts';
 
@@ -36,8 +35,7 @@ export function createGuidanceServices(
   const voice = createGuidanceVoice(context, engine);
   const background = createBackgroundGuidance(context, engine, location, voice.waitUntilIdle);
   const persistence = createDrivePersistence(context, engine, location);
-  const refreshScheduler = createRefreshScheduler(engine, clock);
-  runRequestEffects(context, engine, refreshScheduler);
+  runRequestEffects(context, engine);
   manageDrivingResources(context, engine, location);
   publishGuidanceState(context, engine);
 
@@ -85,7 +83,9 @@ export function createGuidanceServices(
       });
       // Incidents may have ended, and traffic changed, while the socket was disconnected.
       socket.subscribeToConnect(() => engine.sendEvent({ type: 'refresh_requested' }));
-      socket.subscribe('route:closures', refreshScheduler.receiveClosures);
+      socket.subscribe('route:closures', ({ edgeIds }) =>
+        engine.sendEvent({ type: 'closures_received', edgeIds }),
+      );
       await Promise.all([location.start(), background.start(), persistence.start()]);
     },
   };

@@ -1,17 +1,12 @@
 import type { Route } from '@virage/contracts';
 import type { GuidanceEffect } from '@virage/guidance';
 
-import { ApiError } from '../../lib/api-error.ts';
+import { ApiError, isRetryableError } from '../../lib/api-error.ts';
 import type { ServiceContext } from '../service-context.ts';
 import type { GuidanceEngine } from './guidance-engine.ts';
-import type { RefreshScheduler } from './refresh-scheduler.ts';
 
 /** Sends the requests that the engine asks for, and returns their results to it as events. */
-export function runRequestEffects(
-  { api }: ServiceContext,
-  engine: GuidanceEngine,
-  refreshScheduler: RefreshScheduler,
-): void {
+export function runRequestEffects({ api }: ServiceContext, engine: GuidanceEngine): void {
   let controller = new AbortController();
 
   async function reportReroute(routeRevision: number, response: Promise<Route>): Promise<void> {
@@ -21,6 +16,12 @@ export function runRequestEffects(
         ({ retryAfterS }: ApiError) => ({ type: 'reroute_failed', routeRevision, retryAfterS }),
       ),
     );
+  }
+
+  function reportRefreshFailure(error: ApiError): void {
+    if (!isRetryableError(error)) return;
+    const { retryAfterS } = error;
+    engine.sendEvent({ type: 'refresh_failed', retryAfterS, randomFraction: Math.random() });
   }
 
   async function runEffect(effect: GuidanceEffect, signal: AbortSignal): Promise<void> {
@@ -37,7 +38,7 @@ export function runRequestEffects(
       case 'request_refresh': {
         const { request, routeRevision } = effect;
         const refresh = api.routing.refreshRoute(request, signal);
-        refresh.then(refreshScheduler.recordSuccess, refreshScheduler.recordFailure);
+        refresh.catch(reportRefreshFailure);
         const response = await refresh;
         return engine.sendEvent({ type: 'refresh_succeeded', routeRevision, response });
       }

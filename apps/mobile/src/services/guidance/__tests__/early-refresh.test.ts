@@ -2,6 +2,7 @@ import { afterEach, describe, expect, jest, test } from '@jest/globals';
 
 import { ApiError } from '../../../lib/api-error.ts';
 import {
+  createIncident,
   createSyntheticRoute,
   flushPromises,
   getPoint,
@@ -60,6 +61,15 @@ describe('an announced closure', () => {
     await drive.announceClosures(...offsetsM);
     await drive.driveSeconds(60);
     expect(drive.refreshTimesS).toEqual(expectedTimesS);
+  });
+
+  test('that drivers confirmed also arrives as an incident, and causes one delayed refresh', async () => {
+    const drive = await startDrive();
+    const incident = createIncident(ROUTE, 10_100, { type: 'closed', confirmations: 1 });
+    drive.phone.socket.emitEvent('incident:update', incident);
+    await drive.announceClosures(10_000);
+    await drive.driveSeconds(60);
+    expect(drive.refreshTimesS).toEqual([8]);
   });
 
   test('on another road is ignored', async () => {
