@@ -51,15 +51,16 @@ function deleteApisMissingInHermes() {
   delete globalThis.FinalizationRegistry;
 }
 
+jest.useFakeTimers();
+process.env.EXPO_PUBLIC_API_URL = 'https://virage.test';
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+deleteApisMissingInHermes();
+// With an empty Jest cache this transforms the whole app, which can take longer than `testTimeout`.
+jest.requireActual('../index.ts');
+
 afterEach(() => void jest.clearAllTimers());
 
 test('the entry defines its headless tasks before any view mounts, and then shows the Google map', async () => {
-  jest.useFakeTimers();
-  process.env.EXPO_PUBLIC_API_URL = 'https://virage.test';
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-
-  deleteApisMissingInHermes();
-  jest.requireActual('../index.ts');
   expect(new Intl.PluralRules('ru').select(3)).toBe('few');
   expect(defineTask).toHaveBeenCalledTimes(1);
   expect(notifee.registerForegroundService).toHaveBeenCalledTimes(1);
