@@ -5,6 +5,7 @@ import { Modal } from 'react-native';
 
 import { updateSession } from '../src/store/auth-session-slice.ts';
 import { fillField, openMenuItem, USER } from '../test/account-fixtures.ts';
+import { createFakeMap } from '../test/fake-map.tsx';
 import { createIncident, driveEast, startGuidance } from '../test/guidance-screen.ts';
 import { dropPin, PHARMACY, pressControl, renderTripApp } from '../test/trip-fixtures.ts';
 
@@ -127,17 +128,74 @@ test('sign-in keeps its email and nickname when it is left, until the account ch
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('');
 });
 
-test('a channel keeps its unsent message when it is left', async () => {
-  const app = await renderTripApp();
-  const channel = { id: 'region-1', kind: 'region', name: 'Rennes', centerLat: 48, centerLng: -2 };
-  app.api.chat = {
-    findChannels: async () => [channel],
-    getMessagePage: async () => ({ messages: [], hasOlderMessages: false }),
-    listBlockedUsers: async () => [],
-  };
-  await signIn(app);
-  await pressControls(/^Chats/, /^Rennes, /);
-  await fillField('Message', 'Slow after');
-  await pressControls('Back', /^Rennes, /);
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Slow after');
+describe('an unsent chat message', () => {
+  const getMessageField = () => screen.getByLabelText('Message');
+
+  async function openChannelWithDraft(options) {
+    const app = await renderTripApp(options);
+    const region = { kind: 'region', centerLat: 48, centerLng: -2 };
+    app.api.chat = {
+      findChannels: async () => ['Rennes', 'Cesson'].map((name) => ({ ...region, id: name, name })),
+      getMessagePage: async () => ({ messages: [], hasOlderMessages: false }),
+      listBlockedUsers: async () => [],
+    };
+    await signIn(app);
+    await pressControls(/^Chats/, /^Rennes, /);
+    await fillField('Message', 'Slow after');
+    return app;
+  }
+
+  test('is kept for its own channel only', async () => {
+    await openChannelWithDraft();
+    await pressControls('Back', /^Cesson, /);
+    expect(getMessageField()).toHaveDisplayValue('');
+    await pressControls('Back', /^Rennes, /);
+    expect(getMessageField()).toHaveDisplayValue('Slow after');
+  });
+
+  test('is cleared at sign-out', async () => {
+    const app = await openChannelWithDraft();
+    await pressControl('Back');
+    await act(async () => app.runtime.services.auth.signOut());
+    await signIn(app);
+    await pressControl(/^Rennes, /);
+    expect(getMessageField()).toHaveDisplayValue('');
+  });
+
+  test('is kept through a render error', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const MapMarker = jest.fn(() => null);
+    await openChannelWithDraft({ map: { ...createFakeMap().components, MapMarker } });
+    await pressControls('Back', 'Map');
+    MapMarker.mockImplementation(() => {
+      throw new Error('MapMarker failed');
+    });
+    dropPin(PHARMACY);
+    await screen.findByText('Something went wrong');
+    MapMarker.mockImplementation(() => null);
+    await pressControls('Retry', 'Close', /^Chats/, /^Rennes, /);
+    expect(getMessageField()).toHaveDisplayValue('Slow after');
+    consoleError.mockRestore();
+  });
+
+  test.each([
+    ['Slow after', ''],
+    ['Clear now', 'Clear now'],
+  ])(
+    '%j becomes %j when "Slow after" is acknowledged after a reopening',
+    async (text, expected) => {
+      const { socket } = await openChannelWithDraft();
+      let acknowledgeMessage;
+      socket.setHandler('message:send', (draft) => {
+        const message = { ...draft, id: '1', authorId: USER.id, createdAt: USER.createdAt };
+        return new Promise(
+          (resolve) => (acknowledgeMessage = () => resolve({ ok: true, message })),
+        );
+      });
+      await pressControls('Send', 'Back', /^Rennes, /);
+      await fillField('Message', text);
+      await act(async () => acknowledgeMessage());
+      expect(getMessageField()).toHaveDisplayValue(expected);
+    },
+  );
 });

@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 
 import { Toast } from '../components/ui/Toast.tsx';
 import { RuntimeContext } from '../hooks/app/useRuntime.ts';
+import { TextDraftProvider } from '../hooks/app/useTextDraft.tsx';
 import { RootNavigator } from '../navigation/RootNavigator.tsx';
 import { CrashScreen } from './CrashScreen.tsx';
 import type { AppRuntime } from './create-app-runtime.ts';
@@ -22,12 +23,14 @@ export function App({ runtime }: { runtime: AppRuntime }) {
             <GestureHandlerRootView>
               <SafeAreaProvider>
                 <ThemeProvider>
-                  <ErrorBoundary FallbackComponent={CrashScreen}>
-                    <StartupGate ready={runtime.ready}>
-                      <RootNavigator />
-                      <Toast />
-                    </StartupGate>
-                  </ErrorBoundary>
+                  <TextDraftProvider>
+                    <ErrorBoundary FallbackComponent={CrashScreen}>
+                      <StartupGate ready={runtime.ready}>
+                        <RootNavigator />
+                        <Toast />
+                      </StartupGate>
+                    </ErrorBoundary>
+                  </TextDraftProvider>
                 </ThemeProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>

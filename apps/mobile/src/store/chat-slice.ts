@@ -11,14 +11,13 @@ interface PassengerConfirmation {
 
 interface ChatState {
   lastReadIdByChannel: Record<string, number>;
-  draftByChannel: Record<string, string>;
   passengerConfirmation?: PassengerConfirmation;
 }
 
 /** A long drive passes through hundreds of channels, and only the latest ones are read again. */
 const REMEMBERED_CHANNEL_COUNT = 100;
 
-const initialState: ChatState = { lastReadIdByChannel: {}, draftByChannel: {} };
+const initialState: ChatState = { lastReadIdByChannel: {} };
 
 export const chatSlice = createSlice({
   name: 'chat',
@@ -33,9 +32,6 @@ export const chatSlice = createSlice({
       const markers = Object.entries({ ...otherMarkers, [channelId]: Number(id) });
       state.lastReadIdByChannel = Object.fromEntries(markers.slice(-REMEMBERED_CHANNEL_COUNT));
     },
-    saveDraft(state, { payload }: PayloadAction<{ channelId: string; text: string }>) {
-      state.draftByChannel[payload.channelId] = payload.text;
-    },
     confirmPassenger(state, { payload }: PayloadAction<PassengerConfirmation>) {
       state.passengerConfirmation = payload;
     },
@@ -43,12 +39,9 @@ export const chatSlice = createSlice({
   extraReducers: (builder) => builder.addCase(clearUserData, () => initialState),
   selectors: {
     selectReadMarkers: ({ lastReadIdByChannel }) => lastReadIdByChannel,
-    selectMessageDraft: ({ draftByChannel }, channelId: string) => draftByChannel[channelId] ?? '',
     selectPassengerConfirmation: ({ passengerConfirmation }) => passengerConfirmation,
   },
 });
 
-export const { restoreReadMarkers, markMessageRead, saveDraft, confirmPassenger } =
-  chatSlice.actions;
-export const { selectReadMarkers, selectMessageDraft, selectPassengerConfirmation } =
-  chatSlice.selectors;
+export const { restoreReadMarkers, markMessageRead, confirmPassenger } = chatSlice.actions;
+export const { selectReadMarkers, selectPassengerConfirmation } = chatSlice.selectors;

@@ -11,11 +11,15 @@ export interface TextDraft {
   setText: (text: string) => void;
   /** Returns to the saved text. */
   clearDraft: () => void;
+  /** Compares `expectedText` with the latest draft, also after the field has unmounted. */
+  clearDraftIfEqual: (expectedText: string) => void;
 }
 
+type TextByKey = Record<string, string | undefined>;
+
 interface TextDrafts {
-  textByKey: Record<string, string | undefined>;
-  writeDraft: (key: string, text: string | undefined) => void;
+  textByKey: TextByKey;
+  setTextByKey: (update: (previous: TextByKey) => TextByKey) => void;
 }
 
 const TextDraftsContext = createContext<TextDrafts | undefined>(undefined);
@@ -24,15 +28,12 @@ const TextDraftsContext = createContext<TextDrafts | undefined>(undefined);
 export function TextDraftProvider({ children }: { children: ReactNode }) {
   const userId = useAppSelector((state) => selectSessionUser(state)?.id);
   const [ownerId, setOwnerId] = useState(userId);
-  const [textByKey, setTextByKey] = useState<TextDrafts['textByKey']>({});
+  const [textByKey, setTextByKey] = useState<TextByKey>({});
   if (ownerId !== userId) {
     setOwnerId(userId);
     setTextByKey({});
   }
-  const writeDraft: TextDrafts['writeDraft'] = (key, text) =>
-    setTextByKey((previous) => ({ ...previous, [key]: text }));
-
-  return <TextDraftsContext value={{ textByKey, writeDraft }}>{children}</TextDraftsContext>;
+  return <TextDraftsContext value={{ textByKey, setTextByKey }}>{children}</TextDraftsContext>;
 }
 
 /** The state of a text field, which outlives the field. `text` follows `savedText` until it is edited. */
@@ -41,10 +42,14 @@ export function useTextDraft(key: string, savedText = ''): TextDraft {
   if (!drafts) throw new Error(`useTextDraft("${key}") requires a TextDraftProvider`);
   const text = drafts.textByKey[key] ?? savedText;
   const normalizedText = normalizeUserText(text);
+  const updateDraft = (update: (previousText?: string) => string | undefined) =>
+    drafts.setTextByKey((previous) => ({ ...previous, [key]: update(previous[key]) }));
   return {
     text,
     hasUnsavedText: normalizedText !== '' && normalizedText !== normalizeUserText(savedText),
-    setText: (newText) => drafts.writeDraft(key, newText),
-    clearDraft: () => drafts.writeDraft(key, undefined),
+    setText: (newText) => updateDraft(() => newText),
+    clearDraft: () => updateDraft(() => undefined),
+    clearDraftIfEqual: (expectedText) =>
+      updateDraft((previousText) => (previousText === expectedText ? undefined : previousText)),
   };
 }

@@ -1,25 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { saveDraft, selectMessageDraft } from '../../store/chat-slice.ts';
-import { useAppSelector } from '../app/useAppStore.ts';
 import { useRuntime } from '../app/useRuntime.ts';
+import { useTextDraft } from '../app/useTextDraft.tsx';
 
-/** The draft lives in the store, so that it survives leaving the channel and a refused send. */
 export function useComposer(channelId: string) {
-  const { store, services } = useRuntime();
-  const draft = useAppSelector((state) => selectMessageDraft(state, channelId));
-  const setDraft = (text: string) => store.dispatch(saveDraft({ channelId, text }));
+  const { services } = useRuntime();
+  const draft = useTextDraft(`chat/${channelId}`);
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (text: string) => services.chat.sendMessage(channelId, text),
-    onSuccess(_result, text) {
-      if (selectMessageDraft(store.getState(), channelId) === text) setDraft('');
-    },
+    onSuccess: (_result, text) => draft.clearDraftIfEqual(text),
   });
 
   return {
-    draft,
+    draft: draft.text,
     changeDraft: (text: string) => {
-      setDraft(text);
+      draft.setText(text);
       if (error) reset();
     },
     sendText: mutate,
