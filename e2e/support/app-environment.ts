@@ -96,7 +96,6 @@ export async function startAppEnvironment(
       await phone.page.addLocatorHandler(doubleTapGuard.first(), async () => {});
       await phone.page.goto(`${preview.url}/?${new URLSearchParams(parameters)}`);
       await phone.waitForApp();
-      await phone.simulator.advanceSeconds(1);
       return phone;
     },
     async closePhones() {

@@ -51,6 +51,10 @@ export class Phone {
     return (await this.simulator.getDeviceOutput()).spokenPrompts.map(({ text }) => text);
   }
 
+  /**
+   * Waits for the map, the socket and the first fix. The last two reload the session and the chats,
+   * which must not happen in the middle of a test.
+   */
   async waitForApp(): Promise<void> {
     await this.page
       .locator('canvas')
@@ -59,12 +63,19 @@ export class Phone {
       .catch((cause: unknown) => {
         throw new Error(`The app did not start: ${this.consoleErrors.join('\n')}`, { cause });
       });
+    await this.page.waitForFunction(() => window.simulator!.isSocketConnected());
+    await this.simulator.advanceSeconds(1);
   }
 
-  /** Pans to `point` and long-presses it. */
-  async dropPin(point: Point): Promise<void> {
-    const { x, y } = await this.simulator.panMap(point, 15.9);
-    await this.page.mouse.click(x, y, { button: 'right' });
+  /** Pans to `point` and long-presses it in one task, so that no change of padding moves it between. */
+  dropPin(point: Point): Promise<void> {
+    return this.page.evaluate((center) => {
+      const { x, y } = window.simulator!.panMap(center, 15.9);
+      const target = document.elementFromPoint(x, y)!;
+      const rightClick = { clientX: x, clientY: y, button: 2, bubbles: true };
+      for (const type of ['mousedown', 'contextmenu', 'mouseup'])
+        target.dispatchEvent(new MouseEvent(type, rightClick));
+    }, point);
   }
 
   /** Kills the app and opens it again. Its storage and the car's position remain. */

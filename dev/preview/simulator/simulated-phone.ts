@@ -115,6 +115,7 @@ export function createSimulatedPhone({
       isInForeground.setValue(true);
     },
     setOnline: (isOnline) => network.isOnline.setValue(isOnline),
+    isSocketConnected: runtime.services.socket.isConnected.getValue,
     setInForeground: (isVisible) => isInForeground.setValue(isVisible),
     setTheme: (theme) => void runtime.store.dispatch(restoreSettings({ theme })),
     setMapFailing: (isFailing) => isMapFailing.setValue(isFailing),

@@ -76,6 +76,7 @@ export interface SimulatorApi {
   setGpsQuality(quality: GpsQuality): void;
   setLocationAccess(change: LocationAccessChange): void;
   setOnline(isOnline: boolean): void;
+  isSocketConnected(): boolean;
   setInForeground(isInForeground: boolean): void;
   /** Changes the theme setting as another device's sync would. */
   setTheme(theme: ThemeName): void;
