@@ -177,6 +177,8 @@ test('a distant click, a lost connection and a ban are explained', async () => {
   await site.clickMap(getPlanPoint([-100, 340]));
   await site.waitForStatus("Place the entrance on the building's outline");
 
+  // MapLibre logs an error for each tile that is still loading.
+  await site.page.locator('[aria-busy="true"]').waitFor({ state: 'detached' });
   await site.page.context().setOffline(true);
   await site.clickMap(townHall);
   await site.waitForStatus('No connection');

@@ -83,14 +83,13 @@ test('when tiles fail to load, the map stays mounted and the route and the car a
   const phone = await app.openPhone({ position: centralBridge });
   const { simulator, page } = phone;
   const canvas = await page.locator('canvas').first().elementHandle();
+  const failedUrls = [];
+  page.context().on('requestfailed', (request) => failedUrls.push(request.url()));
   await page.context().route('**/tiles/**', (request) => request.abort());
-  const tileFailure = page
-    .context()
-    .waitForEvent('requestfailed', (request) => request.url().includes('/tiles/'));
 
   await startDriveToPin(phone, pharmacy);
   await simulator.driveRoute({ remainingDistanceM: 100 });
-  await tileFailure;
+  await expect.poll(() => failedUrls).toContainEqual(expect.stringContaining('/tiles/'));
 
   expect(await canvas.evaluate((element) => element.isConnected)).toBe(true);
   await expect.poll(() => isActiveRouteDrawn(phone, -2)).toBe(true);
@@ -108,6 +107,7 @@ test('after the app is killed, it offers to resume the drive where the car is', 
 
   await phone.restartApp();
   await phone.getButton('Resume').click();
+  await getManeuverPanel(phone).waitFor();
   await simulator.advanceSeconds(2);
 
   const line = measurePolyline((await simulator.getActiveRoute()).polyline);

@@ -50,6 +50,8 @@ test('a driver who shares speeds puts the middle of the trip on the traffic laye
 test('simulated drivers cause a jam that makes a guided driver hear "Faster route found"', async () => {
   const phone = await app.openPhone();
   const { simulator } = phone;
+  // Real time would move the refresh along the roundabout, where the routes part.
+  await simulator.setTimeScale(0);
   await startDriveToPin(phone, pharmacy);
   const firstRoute = await simulator.getActiveRoute();
   const jam = await jamRouteAhead(app.server.client, firstRoute, 0);

@@ -90,7 +90,7 @@ test("the road's chat opens from Guidance, which keeps speaking behind it", asyn
   await startDriveToPin(phone, DESTINATION);
 
   await openTripMenu(phone);
-  await phone.getButton(/^Road chat/).click();
+  await phone.getButton(/^Road chat, D\s12/).click();
   await phone.page.getByRole('heading', { name: /D\s12/ }).waitFor();
   await phone.simulator.driveRoute({ remainingDistanceM: 250 });
 

@@ -3,10 +3,12 @@ import { openTripMenu, startDriveToPin } from '../../../support/driving.ts';
 import type { ScenarioSession } from '../../scenario-session.ts';
 import { MESSAGE_TEXTS, seedCommunity } from './community-data.ts';
 
+const TOWN_NAME_PATTERN = '(Belrive|Бельрив)';
+
 export async function runChatScenario(session: ScenarioSession): Promise<void> {
   const { t } = session;
   const { driver, bannedDriver, channelId } = await seedCommunity(session.app.server);
-  const openChannel = () => session.phone.getButton(/^(Belrive|Бельрив)/).click();
+  const openChannel = () => session.phone.getButton(new RegExp(`^${TOWN_NAME_PATTERN}`)).click();
   const fillMessage = (text: string) => session.fillField(t('chat.message'), text);
 
   await session.openPhone();
@@ -26,6 +28,8 @@ export async function runChatScenario(session: ScenarioSession): Promise<void> {
     session.pressControl(t('common.retry')),
   );
   await session.captureScreen('no-channels', t('chat.noChannels'));
+  // With the clock stopped, the automatic retry cannot replace the error before Retry is pressed.
+  await simulator.setTimeScale(0);
   const messagesPath = `/chat/channels/${channelId}/messages`;
   await session.captureErrorScreen('channel-error', messagesPath, async () => {
     await simulator.setPosition(SAMPLE_LOCATIONS.southApproach);
@@ -60,7 +64,10 @@ export async function runChatScenario(session: ScenarioSession): Promise<void> {
   const phone = await session.openSignedInPhone();
   await startDriveToPin(phone, SAMPLE_LOCATIONS.pharmacy, t);
   await openTripMenu(phone, t);
-  await session.pressControl(t('guidance.menu.chat'));
+  // Until the road's channel has been looked up, the row opens the town's.
+  await phone
+    .getButton(new RegExp(`^${t('guidance.menu.chat')}, (?!${TOWN_NAME_PATTERN})`))
+    .click();
   await session.captureScreen('corridor-empty', t('chat.emptyChannel'));
   await phone.simulator.driveRoute({ speedKmh: 30, distanceM: 50, shouldFreezeTime: true });
   await session.pressControl(t('chat.message'), 'textbox');
