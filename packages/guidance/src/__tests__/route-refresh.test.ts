@@ -99,6 +99,42 @@ test('a faster route is dropped when the car has already passed its turn', () =>
   expect(replay.getTranscript()).not.toContain('Faster route found');
 });
 
+describe('a replacement near a turn, at 72 km/h', () => {
+  const createTurningRoute = (distanceM, options) =>
+    createSyntheticRoute([{ distanceM }, { maneuver: 'right', distanceM: 5000 }], options);
+
+  /** Answers the refresh with `replacement`, and returns what happens within the next 12 s. */
+  function getOutcome(replay, replacement) {
+    answerRefresh(replay, { replacement: { reason: 'faster', savingS: 600, ...replacement } });
+    const isTaken = replay.view.route === replacement.route;
+    replay.effects = [];
+    return { isTaken, refreshCount: driveFor(replay, 12).getEffects('request_refresh').length };
+  }
+
+  test.each([
+    ['faster', 110, { isTaken: true, refreshCount: 0 }],
+    ['faster', 90, { isTaken: false, refreshCount: 1 }],
+    ['closure', 90, { isTaken: true, refreshCount: 0 }],
+  ])('for reason %s that turns off in %i m: %j', (reason, distanceM, expectedOutcome) => {
+    const replay = driveFor(startDrive(ROUTE), 120);
+    const origin = replay.view.status.vehicle;
+    const route = createTurningRoute(distanceM, { origin, firstEdgeId: 1000 });
+    expect(getOutcome(replay, { route, reason })).toEqual(expectedOutcome);
+  });
+
+  test('is requested again when the car has just passed its turn', () => {
+    const replay = driveFor(startDrive(ROUTE), 120);
+    const route = createTurningRoute(25, { origin: replay.view.status.vehicle, firstEdgeId: 1000 });
+    expect(getOutcome(driveFor(replay, 3), { route })).toEqual({ isTaken: false, refreshCount: 1 });
+  });
+
+  test('is requested again when the driver is about to make a turn that it omits', () => {
+    const replay = driveFor(startDrive(createTurningRoute(2450, { speedKmh: 72 })), 120);
+    const route = createRouteFromVehicle(replay);
+    expect(getOutcome(replay, { route })).toEqual({ isTaken: false, refreshCount: 1 });
+  });
+});
+
 describe('a reported closure', () => {
   const createClosure = (offsetM, confirmations = 1) =>
     createIncident(ROUTE, offsetM, { type: 'closed', confirmations });

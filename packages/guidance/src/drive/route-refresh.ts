@@ -10,13 +10,19 @@ import {
 } from '@virage/contracts';
 
 import { createSpeakEffect, type GuidanceEffect } from '../guidance-events.ts';
-import { type DriveState, updateDrive } from '../guidance-state.ts';
-import { findEdgeIndex, getEdgeEndTimesS, getEdgeFraction } from '../route/measured-route.ts';
+import { type Drive, type DriveState, updateDrive } from '../guidance-state.ts';
+import {
+  findEdgeIndex,
+  findNextStepIndex,
+  getEdgeEndTimesS,
+  getEdgeFraction,
+  getStepOffsetM,
+} from '../route/measured-route.ts';
 import { locateIncidents, mergeIncidents } from '../route/route-incidents.ts';
 import { addAbandonedRoute, getRequiredSavingS } from './declined-routes.ts';
 import { replaceRoute } from './drive-lifecycle.ts';
-import { scheduleClosureRefresh } from './early-refresh.ts';
-import { createTripRequest } from './route-requests.ts';
+import { scheduleClosureRefresh, scheduleRefresh } from './early-refresh.ts';
+import { createTripRequest, getReactionDistanceM } from './route-requests.ts';
 
 const STATUS_BY_REPLACEMENT_REASON = {
   faster: 'faster_route',
@@ -67,6 +73,11 @@ function applyTiming(state: DriveState, timing: RouteTiming): DriveState {
   });
 }
 
+/** Returns the distance from the car to the first step beyond `fromOffsetM`, negative once passed. */
+function getStepDistanceM({ path, tracking }: Drive, fromOffsetM = tracking.offsetM): number {
+  return getStepOffsetM(path, findNextStepIndex(path, fromOffsetM)) - tracking.offsetM;
+}
+
 function applyReplacement(
   state: DriveState,
   { route, reason, savingS }: RouteReplacement,
@@ -83,6 +94,13 @@ function applyReplacement(
   const nextState = replaceRoute(state, change, replacementEffects);
   // While the request was in flight, the car may have passed the junction where the routes part.
   if (nextState.drive.tracking.status !== 'matched') return state;
+  // It may be too late to make the new route's first turn, or to abandon the current route's next.
+  const stepDistanceM = Math.min(
+    getStepDistanceM(nextState.drive, 0),
+    getStepDistanceM(state.drive),
+  );
+  if (stepDistanceM < getReactionDistanceM(state)) return scheduleRefresh(state, 0);
+
   effects.push(...replacementEffects);
   const remainingEdgeIds = path.route.edges.ids.slice(findEdgeIndex(path, tracking.offsetM));
   return updateDrive(nextState, {

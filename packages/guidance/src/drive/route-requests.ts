@@ -39,13 +39,17 @@ export function createTripRequest(state: GuidanceState, trip: Trip) {
   };
 }
 
+export function getReactionDistanceM({ positioning }: GuidanceState): number {
+  const speedMps = (positioning.vehicle?.speedKmh ?? 0) / KMH_PER_MPS;
+  return Math.min(MAX_REACTION_DISTANCE_M, Math.round(REACTION_TIME_S * speedMps));
+}
+
 export function createRouteRequest(state: GuidanceState, trip: Trip) {
-  const speedMps = (state.positioning.vehicle?.speedKmh ?? 0) / KMH_PER_MPS;
   return {
     ...createTripRequest(state, trip),
     maxRouteCount: 1,
     purpose: 'reroute' as const,
-    reactionDistanceM: Math.min(MAX_REACTION_DISTANCE_M, Math.round(REACTION_TIME_S * speedMps)),
+    reactionDistanceM: getReactionDistanceM(state),
   };
 }
 
