@@ -50,7 +50,7 @@ test('a driver who shares speeds puts the middle of the trip on the traffic laye
 test('simulated drivers cause a jam that makes a guided driver hear "Faster route found"', async () => {
   const phone = await app.openPhone();
   const { simulator } = phone;
-  // Real time would move the refresh along the roundabout, where the routes part.
+  // The refresh then happens at a fixed offset, 60 m before the roundabout where the routes part.
   await simulator.setTimeScale(0);
   await startDriveToPin(phone, pharmacy);
   const firstRoute = await simulator.getActiveRoute();
@@ -58,7 +58,7 @@ test('simulated drivers cause a jam that makes a guided driver hear "Faster rout
   const countAnnouncements = async () =>
     (await phone.getSpokenTexts()).filter((text) => text.includes('Faster route found')).length;
 
-  await simulator.driveRoute({ speedKmh: 8, durationS: 125 });
+  await simulator.driveRoute({ speedKmh: 6, durationS: 125 });
   await expect.poll(countAnnouncements).toBe(1);
   const { edges } = await simulator.getActiveRoute();
   expect(edges.ids.filter((id) => jam.edgeIds.has(id))).toEqual([]);
